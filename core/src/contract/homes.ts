@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import {
+  dateTimeSchema,
+  doneSchema,
+  idSchema,
+  locationSchema,
+  nameSchema,
+  pairingCodeSchema,
+  serialSchema,
+  systemModeSchema,
+  timezoneSchema,
+} from './fields';
+import { roomSchema } from './rooms';
+import { defineRoutes } from './route';
+
+export const roleSchema = z.enum(['owner', 'member']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const stationStatusSchema = z.object({
+  stationOnline: z.boolean(),
+  stationLastSeen: dateTimeSchema.nullable(),
+  /** Changes are stored that the station has not received. */
+  waitingForStation: z.boolean(),
+});
+export type StationStatus = z.infer<typeof stationStatusSchema>;
+
+export const homeSchema = stationStatusSchema.extend({
+  id: idSchema,
+  name: z.string(),
+  stationSerial: z.string(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  timezone: z.string(),
+  systemMode: systemModeSchema,
+  predictionEnabled: z.boolean(),
+  geofenceEnabled: z.boolean(),
+  geofenceRadiusM: z.int(),
+  voiceLinked: z.boolean(),
+  /** The caller's role in this home. */
+  role: roleSchema,
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const claimHomeSchema = z.object({
+  name: nameSchema,
+  serial: serialSchema,
+  pairingCode: pairingCodeSchema,
+  timezone: timezoneSchema,
+});
+export type ClaimHome = z.output<typeof claimHomeSchema>;
+
+export const homeDetailsSchema = z
+  .object({ name: nameSchema, timezone: timezoneSchema, location: locationSchema.nullable() })
+  .partial();
+export type HomeDetails = z.output<typeof homeDetailsSchema>;
+
+export const homeRoutes = defineRoutes({
+  listHomes: {
+    method: 'get',
+    path: '/homes',
+    access: 'signedIn',
+    summary: 'The homes that the user belongs to',
+    response: z.array(homeSchema),
+  },
+  claimHome: {
+    method: 'post',
+    path: '/homes/claim',
+    access: 'signedIn',
+    summary: 'Claim a base station as a new home',
+    body: claimHomeSchema,
+    response: z.object({ home: homeSchema, rooms: z.array(roomSchema) }),
+  },
+  updateHome: {
+    method: 'patch',
+    path: '/homes/:id',
+    access: 'owner',
+    summary: "Change the home's name, time zone or location",
+    body: homeDetailsSchema,
+    response: homeSchema,
+  },
+  deleteHome: {
+    method: 'delete',
+    path: '/homes/:id',
+    access: 'owner',
+    summary: 'Delete everything about the home and free its station',
+    response: doneSchema,
+  },
+});

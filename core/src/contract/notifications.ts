@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { dateTimeSchema, doneSchema, idSchema } from './fields';
+import { defineRoutes } from './route';
+
+/** The types that have a toggle. Frost alerts and installer changes have none. */
+export const mutableTypeSchema = z.enum([
+  'windowOpen',
+  'roomOffline',
+  'stationOffline',
+  'modeEnded',
+  'lowBattery',
+  'supportRequest',
+  'notWarming',
+]);
+export type MutableNotificationType = z.infer<typeof mutableTypeSchema>;
+
+export const notificationTypeSchema = z.enum([
+  ...mutableTypeSchema.options,
+  'frost',
+  'installerChange',
+  'household',
+  'earlyArrival',
+]);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  homeId: idSchema,
+  roomId: idSchema.nullable(),
+  type: notificationTypeSchema,
+  title: z.string(),
+  body: z.string(),
+  createdAt: dateTimeSchema,
+  read: z.boolean(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+const notificationPageSchema = z.object({
+  items: z.array(notificationSchema),
+  /** Pass as `before` for the next page. */
+  nextCursor: z.int().nullable(),
+});
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+const notificationSettingsSchema = z.record(mutableTypeSchema, z.boolean());
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export const notificationRoutes = defineRoutes({
+  listNotifications: {
+    method: 'get',
+    path: '/notifications',
+    access: 'signedIn',
+    summary: 'A page of the inbox, newest first',
+    query: z.object({
+      before: z.coerce.number<number>().int().min(1).optional(),
+      limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+    }),
+    response: notificationPageSchema,
+  },
+  countUnread: {
+    method: 'get',
+    path: '/notifications/unread',
+    access: 'signedIn',
+    summary: 'How many notifications are unread',
+    response: z.object({ count: z.int() }),
+  },
+  markRead: {
+    method: 'post',
+    path: '/notifications/read',
+    access: 'signedIn',
+    summary: 'Mark one notification as read, or all without an id',
+    body: z.object({ id: idSchema.optional() }),
+    response: doneSchema,
+  },
+  deleteNotification: {
+    method: 'delete',
+    path: '/notifications/:id',
+    access: 'signedIn',
+    summary: 'Delete a notification',
+    response: doneSchema,
+  },
+  getNotificationSettings: {
+    method: 'get',
+    path: '/me/notification-settings',
+    access: 'signedIn',
+    summary: 'Which types the user gets',
+    response: notificationSettingsSchema,
+  },
+  setNotificationSetting: {
+    method: 'patch',
+    path: '/me/notification-settings',
+    access: 'signedIn',
+    summary: 'Turn one type on or off',
+    body: z.object({ type: mutableTypeSchema, enabled: z.boolean() }),
+    response: notificationSettingsSchema,
+  },
+});

@@ -1,0 +1,151 @@
+import { z } from 'zod';
+import {
+  activeStateSchema,
+  dateTimeSchema,
+  idSchema,
+  nameSchema,
+  targetTempSchema,
+} from './fields';
+import { LIMITS } from './limits';
+import { defineRoutes } from './route';
+import { reasonSchema, roomFactsSchema } from './timeline';
+import { roomWatchSchema } from './windows';
+
+export const roomIconSchema = z.enum(
+  [
+    'living',
+    'bedroom',
+    'kitchen',
+    'bathroom',
+    'office',
+    'dining',
+    'nursery',
+    'hall',
+    'laundry',
+    'gym',
+    'garage',
+    'other',
+  ],
+  'Choose an icon',
+);
+export type RoomIcon = z.infer<typeof roomIconSchema>;
+
+export const windowSensitivitySchema = z.enum(['low', 'medium', 'high']);
+export type WindowSensitivity = z.infer<typeof windowSensitivitySchema>;
+
+const holdSchema = z.object({
+  temp: z.number(),
+  until: dateTimeSchema,
+  kind: z.enum(['nextSchedule', 'hours', 'boost']),
+  source: z.enum(['app', 'wallDial', 'voice']),
+  author: z.string().nullable(),
+  /** An open window outranks it for now. */
+  waiting: z.boolean(),
+});
+export type Hold = z.infer<typeof holdSchema>;
+
+export const roomSchema = z.object({
+  id: idSchema,
+  homeId: idSchema,
+  /** "Room 1" and so on until `named`. */
+  name: z.string(),
+  named: z.boolean(),
+  icon: roomIconSchema,
+  currentTemp: z.number().nullable(),
+  humidity: z.number().nullable(),
+  /** Null while cooling is off. */
+  targetTemp: z.number().nullable(),
+  minTarget: z.number(),
+  maxTarget: z.number(),
+  allowHeating: z.boolean(),
+  allowCooling: z.boolean(),
+  activeState: activeStateSchema,
+  windowOpen: z.boolean(),
+  windowSensitivity: windowSensitivitySchema,
+  scheduleId: idSchema.nullable(),
+  holdUntil: dateTimeSchema.nullable(),
+  online: z.boolean(),
+  batteryLow: z.boolean(),
+  lastSeen: dateTimeSchema.nullable(),
+  warmOnTime: z.boolean(),
+  hold: holdSchema.nullable(),
+  watch: roomWatchSchema,
+  /** Why `targetTemp` is what it is. It lasts until `next.at`. */
+  why: z.object({
+    reason: reasonSchema,
+    author: z.string().nullable(),
+    source: z.enum(['app', 'wallDial', 'voice', 'geofence']).nullable(),
+    limitedFrom: z.number().nullable(),
+  }),
+  next: z
+    .object({ at: dateTimeSchema, target: z.number().nullable(), reason: reasonSchema })
+    .nullable(),
+});
+export type Room = z.infer<typeof roomSchema>;
+
+const HOLD_RANGE = `A hold lasts 1 to ${LIMITS.maxHoldHours} hours`;
+export const setTargetSchema = z.object({
+  targetTemp: targetTempSchema,
+  /** Null holds until the next schedule change, or sets the target of a room with no schedule. */
+  holdHours: z
+    .int(HOLD_RANGE)
+    .min(1, HOLD_RANGE)
+    .max(LIMITS.maxHoldHours, HOLD_RANGE)
+    .nullable()
+    .default(null),
+});
+export type SetTarget = z.output<typeof setTargetSchema>;
+
+export const roomLabelSchema = z.object({ name: nameSchema, icon: roomIconSchema });
+
+export const roomRoutes = defineRoutes({
+  listRooms: {
+    method: 'get',
+    path: '/homes/:id/rooms',
+    access: 'household',
+    summary: 'The rooms with their state',
+    response: z.array(roomSchema),
+  },
+  nameRooms: {
+    method: 'put',
+    path: '/homes/:id/room-names',
+    access: 'owner',
+    summary: 'Set the name and icon of one or more rooms',
+    body: z.object({
+      rooms: z
+        .array(roomLabelSchema.extend({ id: idSchema }))
+        .min(1)
+        .max(LIMITS.roomsPerHome),
+    }),
+    response: z.array(roomSchema),
+  },
+  setTarget: {
+    method: 'put',
+    path: '/rooms/:id/target',
+    access: 'household',
+    summary: 'Hold a target. Answers once the station confirms it, or 504 after 15 s',
+    body: setTargetSchema,
+    response: roomSchema,
+  },
+  boostRoom: {
+    method: 'post',
+    path: '/rooms/:id/boost',
+    access: 'household',
+    summary: 'Hold 2 °C past comfort for an hour, confirmed like a target',
+    response: roomSchema,
+  },
+  resumeSchedule: {
+    method: 'delete',
+    path: '/rooms/:id/hold',
+    access: 'household',
+    summary: 'End the hold, confirmed like a target',
+    response: roomSchema,
+  },
+  getRoomFacts: {
+    method: 'get',
+    path: '/rooms/:id/facts',
+    access: 'household',
+    summary: "What the room's coming targets are derived from",
+    response: roomFactsSchema,
+  },
+});

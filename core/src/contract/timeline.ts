@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { instantSchema, systemModeSchema } from './fields';
+
+export const levelSchema = z.enum(['comfort', 'eco']);
+export type Level = z.infer<typeof levelSchema>;
+
+export const modeTypeSchema = z.enum(['home', 'away', 'party', 'holiday']);
+export type ModeType = z.infer<typeof modeTypeSchema>;
+
+/** Why a target is what it is. `off`: the room may not heat or cool in this season. */
+export const reasonSchema = z.enum([
+  'off',
+  'window',
+  'hold',
+  'holiday',
+  'away',
+  'party',
+  'earlyStart',
+  'warmOnTime',
+  'comfort',
+  'eco',
+  'manual',
+]);
+export type Reason = z.infer<typeof reasonSchema>;
+
+/** A target and its reason, from `at` until the next stretch. A null target is off. */
+export interface Stretch {
+  at: number;
+  target: number | null;
+  reason: Reason;
+  /** The value that was asked for, where the room's limits changed it. */
+  limitedFrom?: number;
+}
+
+const dayBlockSchema = z.object({ start: z.string(), end: z.string(), level: levelSchema });
+export type DayBlock = z.infer<typeof dayBlockSchema>;
+
+const plannedStartSchema = z.object({
+  startAt: instantSchema,
+  /** The scheduled start that this one brings forward. Ignored once the schedule has none there. */
+  comfortAt: instantSchema,
+  reason: z.enum(['earlyStart', 'warmOnTime']),
+});
+export type PlannedStart = z.infer<typeof plannedStartSchema>;
+
+/** Everything that a room's targets are derived from. */
+export const roomFactsSchema = z.object({
+  timezone: z.string(),
+  systemMode: systemModeSchema,
+  minTarget: z.number(),
+  maxTarget: z.number(),
+  allowHeating: z.boolean(),
+  allowCooling: z.boolean(),
+  schedule: z
+    .object({
+      comfortHeat: z.number(),
+      ecoHeat: z.number(),
+      comfortCool: z.number(),
+      ecoCool: z.number(),
+      blocks: z.array(dayBlockSchema.extend({ weekday: z.int() })),
+      /** On the local dates `from` to `to`, both included, these blocks replace the weekday's. */
+      exceptions: z.array(
+        z.object({ from: z.string(), to: z.string(), blocks: z.array(dayBlockSchema) }),
+      ),
+    })
+    .nullable(),
+  /** Applies while the room has no schedule. */
+  manualTarget: z.number(),
+  /** The active mode and booked ones. Each cancels the one before when it starts. */
+  modes: z.array(
+    z.object({
+      type: modeTypeSchema,
+      startAt: instantSchema,
+      endAt: instantSchema.nullable(),
+      setbackTemp: z.number().nullable(),
+    }),
+  ),
+  hold: z.object({ temp: z.number(), until: instantSchema }).nullable(),
+  windowOpenUntil: instantSchema.nullable(),
+  /** The earlier of the two starts applies, never their sum. */
+  earlyStart: z.object({
+    coldLeadMinutes: z.int(),
+    /** The cold-weather lead applies to comfort that is scheduled to start before this. */
+    coldLeadUntil: instantSchema,
+    /** Starts fixed for single comfort periods: learned ones, and ones that have begun. */
+    planned: z.array(plannedStartSchema),
+  }),
+});
+export type RoomFacts = z.infer<typeof roomFactsSchema>;
+export type ScheduleFacts = NonNullable<RoomFacts['schedule']>;
+export type ScheduleBlock = ScheduleFacts['blocks'][number];
