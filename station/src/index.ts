@@ -1,0 +1,3 @@
+export type { ChannelReading, Demand, DeviceEvent, Devices } from './devices';
+export { AT_REST, regulate, type Regulation } from './regulator';
+export { createFileStorage, type StationStorage } from './storage';
