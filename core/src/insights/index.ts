@@ -1,0 +1,2 @@
+export { energyStarSavings } from './energy-star';
+export type { RuntimeDay } from './fill-gaps';
