@@ -1,0 +1,6 @@
+export type { ThermalModel, ThermalState } from '../contract';
+export { FIT_HISTORY, fitThermalModel } from './fit';
+export { MAX_LEAD, warmUpLead } from './lead';
+export { THERMAL_STEP, coolingHours, settledState, stateAfter, type ThermalReading } from './model';
+export * from './outdoor';
+export * from './simulate';

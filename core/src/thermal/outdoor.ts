@@ -1,0 +1,63 @@
+import { DAY, HOUR } from '../time';
+
+export interface OutdoorPoint {
+  at: number;
+  tempC: number;
+}
+
+export interface Forecast {
+  fetchedAt: number;
+  /** Hourly, oldest first. */
+  hourly: OutdoorPoint[];
+}
+
+/** A forecast as it stands at one moment. */
+export interface Outlook {
+  /** Up to 24 hours, from the running one. */
+  hours: OutdoorPoint[];
+  /** The extremes of the hours that count towards the cold-weather lead. */
+  low: OutdoorPoint;
+  high: OutdoorPoint;
+  /** The end of the last hour that counts. */
+  until: number;
+}
+
+export const FORECAST_MAX_AGE = 6 * HOUR;
+export const COLD_LOOKAHEAD = 12 * HOUR;
+
+/** Null is "Weather unavailable": no forecast, a stale one, or one that misses hours that count. */
+export function outlookAt(forecast: Forecast | null, now: number): Outlook | null {
+  if (!forecast || now - forecast.fetchedAt > FORECAST_MAX_AGE) return null;
+  const hours = forecast.hourly.filter(({ at }) => at + HOUR > now && at + HOUR <= now + DAY);
+  const counted = hours.filter(({ at }) => at < now + COLD_LOOKAHEAD);
+  if (counted.length < COLD_LOOKAHEAD / HOUR) return null;
+  return {
+    hours,
+    low: counted.reduce((low, hour) => (hour.tempC < low.tempC ? hour : low)),
+    high: counted.reduce((high, hour) => (hour.tempC > high.tempC ? hour : high)),
+    until: Math.max(...counted.map(({ at }) => at)) + HOUR,
+  };
+}
+
+/** Minutes that comfort starts early for the lowest temperature of the next 12 hours. */
+export function coldLeadMinutes(lowC: number): number {
+  if (lowC < -10) return 60;
+  return lowC < 0 ? 30 : 0;
+}
+
+/** Reads a series at instants that only grow: straight between its points, level past its ends. */
+export function outdoorReader(series: readonly OutdoorPoint[]): (at: number) => number {
+  const [first] = series;
+  if (!first) throw new RangeError('At least one outdoor temperature is needed');
+  let index = 1;
+  let last = first;
+  return (at) => {
+    let next = series[index];
+    while (next && next.at <= at) {
+      last = next;
+      next = series[++index];
+    }
+    if (!next || at <= last.at) return last.tempC;
+    return last.tempC + ((next.tempC - last.tempC) * (at - last.at)) / (next.at - last.at);
+  };
+}
