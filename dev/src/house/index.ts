@@ -1,0 +1,6 @@
+export * from './habits';
+export * from './physics';
+export * from './random';
+export * from './room-kinds';
+export * from './rooms';
+export * from './weather';
