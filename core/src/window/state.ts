@@ -1,0 +1,70 @@
+import type { EpisodeEnding, SystemMode } from '../contract';
+import type { Drift } from './drift';
+import { EPISODE_SPAN, type Episode } from './episode';
+import type { Measurement } from './sudden-drop';
+
+/** All that is remembered about a room's windows: plain JSON of bounded size. */
+export interface WindowState {
+  recent: Measurement[];
+  drift: Drift | null;
+  /** The running episode, or the last one while the room recovers from it. */
+  episode: Episode | null;
+  /** How often "Not a window" was the answer here. */
+  caution: number;
+  /** The second detector raises nothing before this. */
+  calmUntil: number;
+  /** When the household was last told of an open window that has not been seen to close. */
+  toldOpenAt: number | null;
+  toldSuspectedAt: number | null;
+}
+
+export const INITIAL_WINDOW_STATE: WindowState = {
+  recent: [],
+  drift: null,
+  episode: null,
+  caution: 0,
+  calmUntil: 0,
+  toldOpenAt: null,
+  toldSuspectedAt: null,
+};
+
+export function runningEpisode({ episode }: WindowState): Episode | null {
+  return episode?.endAt === null ? episode : null;
+}
+
+/** The end of the room's pause, as its targets need it. Null unless it is paused. */
+export function windowOpenUntil(state: WindowState): number | null {
+  const episode = runningEpisode(state);
+  return episode && episode.pausedAt !== null ? episode.until : null;
+}
+
+export function latestTemp({ recent }: WindowState): number | null {
+  return recent[recent.length - 1]?.[1] ?? null;
+}
+
+export function seasonDirection(systemMode: SystemMode): Episode['direction'] {
+  return systemMode === 'heating' ? -1 : 1;
+}
+
+export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding): WindowState {
+  const episode = runningEpisode(state);
+  if (!episode) return state;
+  const seenToClose = ending === 'closed' || ending === 'turnedBack';
+  return {
+    ...state,
+    episode: { ...episode, endAt: Math.max(at, episode.pausedAt ?? episode.startAt), ending },
+    // The drop that raised this episode must not raise the next.
+    recent: state.recent.filter(
+      ([measuredAt], index) =>
+        index === state.recent.length - 1 || (ending === 'timeUp' && measuredAt > episode.startAt),
+    ),
+    calmUntil: at + EPISODE_SPAN,
+    toldOpenAt: seenToClose ? null : state.toldOpenAt,
+  };
+}
+
+/** Ends an episode whose time is up. Due at `runningEpisode(state).until`. */
+export function settleWindow(state: WindowState, now: number): WindowState {
+  const episode = runningEpisode(state);
+  return episode && episode.until <= now ? endEpisode(state, episode.until, 'timeUp') : state;
+}
