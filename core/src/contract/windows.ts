@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateTimeSchema } from './fields';
+import { dateTimeSchema, doneSchema, instantSchema } from './fields';
 import { defineRoutes } from './route';
 
 /** `drop` is the five-minute rule, `drift` the second detector, `airing` a tap on "Air the room". */
@@ -33,4 +33,90 @@ export const roomWatchSchema = z.object({
 });
 export type RoomWatch = z.infer<typeof roomWatchSchema>;
 
-export const windowRoutes = defineRoutes({});
+const windowEpisodeSchema = z.object({
+  startAt: dateTimeSchema,
+  /** Null while it lasts. */
+  endAt: dateTimeSchema.nullable(),
+  cause: episodeCauseSchema,
+  ending: episodeEndingSchema.nullable(),
+  /** False where the window was only suspected, and the room went on heating or cooling. */
+  paused: z.boolean(),
+  /** The furthest that the temperature moved: negative where the room lost warmth. */
+  change: z.number().nullable(),
+  /** From `endAt` until the room was back. Null if that has not been seen. */
+  recoveryMinutes: z.int().nullable(),
+});
+export type WindowEpisode = z.infer<typeof windowEpisodeSchema>;
+
+const windowSettingsSchema = z.object({
+  /** Whether "Window may be open" pauses the room by itself. */
+  autoPause: z.boolean(),
+  /** "Not a window" has made the second detector more careful here. */
+  careful: z.boolean(),
+});
+export type WindowSettings = z.infer<typeof windowSettingsSchema>;
+
+const PAUSE_RANGE = 'A pause lasts 5 minutes to 4 hours';
+
+export const windowRoutes = defineRoutes({
+  pauseRoom: {
+    method: 'put',
+    path: '/rooms/:id/window/pause',
+    access: 'household',
+    summary: 'Pause the room for a time, as if its window were open',
+    body: z.object({ minutes: z.int(PAUSE_RANGE).min(5, PAUSE_RANGE).max(240, PAUSE_RANGE) }),
+    response: doneSchema,
+  },
+  resumeRoom: {
+    method: 'delete',
+    path: '/rooms/:id/window/pause',
+    access: 'household',
+    summary: 'End the pause. Refused while a window contact is open',
+    response: doneSchema,
+  },
+  dismissWindow: {
+    method: 'post',
+    path: '/rooms/:id/window/dismiss',
+    access: 'household',
+    summary: '"Not a window": end the episode, and be slower to suspect one in this room',
+    response: doneSchema,
+  },
+  getWindowSettings: {
+    method: 'get',
+    path: '/rooms/:id/window/settings',
+    access: 'household',
+    summary: 'How the room treats a suspected window',
+    response: windowSettingsSchema,
+  },
+  setWindowSettings: {
+    method: 'patch',
+    path: '/rooms/:id/window/settings',
+    access: 'owner',
+    summary: 'Switch the automatic pause, or forget every "Not a window"',
+    body: z.object({ autoPause: z.boolean().optional(), careful: z.literal(false).optional() }),
+    response: windowSettingsSchema,
+  },
+  listWindowEpisodes: {
+    method: 'get',
+    path: '/rooms/:id/window/episodes',
+    access: 'household',
+    summary: 'A page of the episodes that began before a time, newest first',
+    query: z.object({
+      before: dateTimeSchema.optional(),
+      limit: z.coerce.number<number>().int().min(1).max(200).default(30),
+    }),
+    response: z.object({
+      items: z.array(windowEpisodeSchema),
+      /** Pass as `before` for the next page. */
+      nextCursor: dateTimeSchema.nullable(),
+    }),
+  },
+  getWindowCurve: {
+    method: 'get',
+    path: '/rooms/:id/window/curve',
+    access: 'household',
+    summary: 'The temperature around the episode that began at a time, as [instant, °C]',
+    query: z.object({ startAt: dateTimeSchema }),
+    response: z.array(z.tuple([instantSchema, z.number()])),
+  },
+});
