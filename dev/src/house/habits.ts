@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
+import { DAY, MINUTE, instantOnDay, weekdayOfDayNumber } from '@roomtide/core/time';
 import type { Activity, WindowPosition } from './physics';
 import { deriveSeed, noiseAt, randomAt } from './random';
 
@@ -29,25 +28,14 @@ export interface Happening extends Partial<Activity> {
 const DEFAULT_JITTER = 20;
 const OPENNESS: Record<WindowPosition, number> = { closed: 0, tilted: 1, wide: 2 };
 
-// Asking Intl for an offset costs as much as simulating an hour.
-const midnights = new Map<number, number>();
-
-function midnightOf(day: number): number {
-  let midnight = midnights.get(day);
-  if (midnight === undefined) {
-    midnight = day * DAY - tzOffset(HOUSE_TIMEZONE, new Date((day + 0.5) * DAY)) * MINUTE;
-    midnights.set(day, midnight);
-  }
-  return midnight;
-}
-
-/** `day` counts from 1 January 1970, a Thursday. */
 function happeningsOn(habits: Habit[], seed: number, day: number): Happening[] {
   return habits.flatMap((habit, index) => {
     const { hour, minutes, days, chance = 1, jitter = DEFAULT_JITTER, ...activity } = habit;
     const luck = deriveSeed(deriveSeed(seed, index), day);
-    if (days?.includes((day + 4) % 7) === false || randomAt(luck, -1) >= chance) return [];
-    const from = midnightOf(day) + hour * HOUR + Math.round(jitter * noiseAt(luck, 0)) * MINUTE;
+    if (days?.includes(weekdayOfDayNumber(day)) === false || randomAt(luck, -1) >= chance)
+      return [];
+    const start = Math.round(hour * 60 + jitter * noiseAt(luck, 0));
+    const from = instantOnDay(day, start, HOUSE_TIMEZONE);
     const stretch = jitter === 0 ? 1 : 0.8 + 0.4 * randomAt(luck, -2);
     return { ...activity, from, to: from + Math.round(minutes * stretch) * MINUTE };
   });

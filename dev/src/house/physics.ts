@@ -1,3 +1,4 @@
+import type { ActiveState } from '@roomtide/core/contract';
 import { saturationMoisture } from './moisture';
 import { noiseAt } from './random';
 import type { Outdoors } from './weather';
@@ -62,8 +63,8 @@ export interface RoomState {
   lost: number;
 }
 
-/** −1 cools, 0 rests, 1 heats. */
 export type Drive = -1 | 0 | 1;
+export const DRIVES: Record<ActiveState, Drive> = { cooling: -1, idle: 0, heating: 1 };
 
 /** Longer steps would overshoot with a window wide open. */
 export const MAX_STEP_SECONDS = 60;
