@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel columns of one length */
 import { quantile } from 'simple-statistics';
 import type { SystemMode, ThermalModel } from '../contract';
 import { DAY } from '../time';

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel columns of one length */
 export interface Regression {
   coefficients: number[];
   /** The weighted sum of squared residuals. */

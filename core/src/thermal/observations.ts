@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel columns of one length */
 import type { SystemMode } from '../contract';
 import { HOUR } from '../time';
 import { STEP_HOURS, THERMAL_STEP, dutyOf, lagShare, type ThermalReading } from './model';
