@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween } from '../time';
-import { doneSchema, idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
+import { idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
 import type { ScheduleBlock } from './timeline';
@@ -34,7 +34,7 @@ export const blockTimeSchema = z
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: TIME, abort: true })
   .regex(/(00|15|30|45)$/, `Use steps of ${SCHEDULE_STEP_MINUTES} minutes`);
 
-const blockSchema = z
+export const scheduleBlockSchema = z
   .object({
     weekday: weekdaySchema,
     start: blockTimeSchema,
@@ -65,7 +65,7 @@ export function blockProblems(blocks: readonly ScheduleBlock[]): BlockProblem[] 
 }
 
 const blocksSchema = z
-  .array(blockSchema, 'List the blocks')
+  .array(scheduleBlockSchema, 'List the blocks')
   .max(7 * MAX_BLOCKS_PER_DAY, {
     error: `Use at most ${MAX_BLOCKS_PER_DAY} blocks a day`,
     abort: true,
@@ -106,15 +106,15 @@ export const scheduleExceptionsSchema = z
     });
   });
 
-const tempsSchema = z.object({
+export const scheduleTempsSchema = z.object({
   comfortHeat: targetTempSchema,
   ecoHeat: targetTempSchema,
   comfortCool: targetTempSchema,
   ecoCool: targetTempSchema,
 });
-export type ScheduleTemps = z.infer<typeof tempsSchema>;
+export type ScheduleTemps = z.infer<typeof scheduleTempsSchema>;
 
-const contentSchema = tempsSchema.extend({
+const contentSchema = scheduleTempsSchema.extend({
   name: nameSchema,
   blocks: blocksSchema,
   exceptions: scheduleExceptionsSchema,
