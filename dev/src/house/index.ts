@@ -5,3 +5,4 @@ export * from './room-kinds';
 export * from './room-run';
 export * from './rooms';
 export * from './weather';
+export * from './window-watch';

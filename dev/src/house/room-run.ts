@@ -28,6 +28,7 @@ export interface SimulatedSample {
   window: WindowPosition;
   /** The target and the valve during the minute that has just ended. */
   target: number | null;
+  reason: Reason;
   active: boolean;
 }
 
@@ -120,6 +121,7 @@ export class RoomRun {
         outdoor: outdoors.temp,
         window: activity.window,
         target: this.regulation.target,
+        reason: this.stretches.current.reason,
         active: this.regulation.state !== 'idle',
       },
       this,
