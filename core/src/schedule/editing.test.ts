@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+import { fieldErrors, scheduleDraftSchema, type ScheduleBlock } from '../contract';
+import { timeOf } from '../time';
+import {
+  DEFAULT_SCHEDULE,
+  SCHEDULE_TEMPLATES,
+  copyDay,
+  freeSlot,
+  parseTypedTime,
+  splitOverMidnight,
+  unusedName,
+} from '.';
+
+const block = (weekday: number, start: string, end: string): ScheduleBlock => ({
+  weekday,
+  start,
+  end,
+  level: 'comfort',
+});
+
+it('splits a block over midnight, also from Saturday to Sunday', () => {
+  expect(splitOverMidnight(block(6, '22:00', '06:00'))).toEqual([
+    block(6, '22:00', '24:00'),
+    block(0, '00:00', '06:00'),
+  ]);
+  expect(splitOverMidnight(block(1, '22:00', '00:00'))).toEqual([block(1, '22:00', '24:00')]);
+  expect(splitOverMidnight(block(1, '06:00', '22:00'))).toEqual([block(1, '06:00', '22:00')]);
+});
+
+it('replaces the days that a day is copied to, and no others', () => {
+  const blocks = [
+    block(1, '06:00', '08:00'),
+    block(2, '10:00', '12:00'),
+    block(4, '01:00', '02:00'),
+  ];
+  expect(copyDay(blocks, 1, [2, 3])).toEqual([
+    ...[1, 2, 3].map((weekday) => block(weekday, '06:00', '08:00')),
+    blocks[2],
+  ]);
+  expect(copyDay(blocks, 0, [1, 2])).toEqual([blocks[2]]);
+});
+
+it.each([
+  [[], { start: '07:00', end: '09:00' }],
+  [[block(1, '06:00', '22:00')], { start: '22:00', end: '24:00' }],
+  [[block(1, '00:30', '24:00')], { start: '00:00', end: '00:30' }],
+  [[block(1, '00:00', '24:00')], null],
+])('proposes free time for a new block (%#)', (blocks, expected) => {
+  expect(freeSlot(blocks, 1)).toEqual(expected);
+});
+
+it.each([
+  ['7', '07:00'],
+  ['730', '07:30'],
+  ['130', '01:30'],
+  ['1745', '17:45'],
+  [' 7.30 ', '07:30'],
+  ['7,30', '07:30'],
+  ['7:30 PM', '19:30'],
+  ['12am', '00:00'],
+  ['24', '24:00'],
+  ['7:75', '7:75'],
+  ['7:3', '7:3'],
+  ['25', '25'],
+  ['13pm', '13pm'],
+])('reads the typed time "%s" as "%s"', (typed, expected) => {
+  expect(parseTypedTime(typed)).toBe(expected);
+});
+
+it('finds a name that is free and short enough', () => {
+  expect(unusedName('Bedroom', ['Everyday'])).toBe('Bedroom');
+  expect(unusedName('Bedroom', ['bedroom', 'Bedroom 2'])).toBe('Bedroom 3');
+  expect(unusedName('🛁'.repeat(60), ['🛁'.repeat(60)])).toBe(`${'🛁'.repeat(58)} 2`);
+});
+
+describe('a draft', () => {
+  function errorsOf(changes: object) {
+    const draft = { ...DEFAULT_SCHEDULE, exceptions: [], roomIds: [], ...changes };
+    const { error } = scheduleDraftSchema.safeParse(draft);
+    return error ? fieldErrors(error) : {};
+  }
+  const blocks = (...list: unknown[]) => ({ blocks: list });
+  const dates = (...ranges: string[][]) => ({
+    exceptions: ranges.map(([from, to]) => ({ from, to, weekday: 0, scheduleId: null })),
+  });
+  const hourly = Array.from({ length: 11 }, (_, h) =>
+    block(1, timeOf(h * 60), timeOf(h * 60 + 30)),
+  );
+
+  it.each(Object.values(SCHEDULE_TEMPLATES))('from the template $name is valid', (template) => {
+    expect(errorsOf(template)).toEqual({});
+  });
+
+  it('may have touching blocks, and one that ends at 24:00', () => {
+    expect(errorsOf(blocks(block(1, '07:00', '09:00'), block(1, '09:00', '24:00')))).toEqual({});
+  });
+
+  it.each([
+    [
+      'Monday: 08:00–10:00 overlaps 07:00–09:00',
+      'blocks.1',
+      blocks(block(1, '07:00', '09:00'), block(1, '08:00', '10:00')),
+    ],
+    ['Use steps of 15 minutes', 'blocks.0.start', blocks(block(1, '07:10', '09:00'))],
+    ['Enter a time like 06:30', 'blocks.0.end', blocks(block(1, '07:00', '24:15'))],
+    ['End after the start', 'blocks.0.end', blocks(block(1, '09:00', '09:00'))],
+    ['Choose a day of the week', 'blocks.0.weekday', blocks(block(7, '07:00', '09:00'))],
+    ['Monday: use at most 10 blocks a day', 'blocks.10', blocks(...hourly)],
+    ['Use at most 10 blocks a day', 'blocks', blocks(...Array(3000).fill(hourly[0]))],
+    ['For heating, eco cannot be warmer than comfort', 'ecoHeat', { ecoHeat: 22 }],
+    ['For cooling, eco cannot be cooler than comfort', 'ecoCool', { ecoCool: 23 }],
+    ['Use steps of 0.5 °C', 'comfortHeat', { comfortHeat: 21.3 }],
+    ['End on or after the first day', 'exceptions.0.to', dates(['2027-02-02', '2027-02-01'])],
+    ['Enter a date', 'exceptions.0.from', dates(['2027-02-30', '2027-03-05'])],
+    ['An exception lasts at most 366 days', 'exceptions.0.to', dates(['2027-01-01', '2028-01-02'])],
+    [
+      'These dates overlap another exception',
+      'exceptions.1',
+      dates(['2027-02-01', '2027-02-05'], ['2027-02-05', '2027-02-06']),
+    ],
+  ])('is refused with "%s"', (message, field, changes) => {
+    expect(errorsOf(changes)).toEqual({ [field]: message });
+  });
+});
