@@ -1,0 +1,56 @@
+import type { ChannelStatus, ChannelType, RoomSample } from '@roomtide/core/contract';
+import type { ChannelReading, Devices } from './devices';
+import { shiftInstant } from './station-time';
+
+/** A valve's own thermometer sits on the radiator, so it is the last resort. */
+const TRUST: readonly ChannelType[] = ['sensor', 'thermostat', 'actuator'];
+
+export interface Sensed extends ChannelReading {
+  number: number;
+  type: ChannelType;
+}
+
+type Climate = Omit<RoomSample, 'roomId' | 'target' | 'reason' | 'state' | 'activeSeconds'>;
+
+function hundredths(value: number | null | undefined): number | null {
+  return typeof value === 'number' ? Math.round(value * 100) / 100 : null;
+}
+
+/** Reads every channel, with its times moved by the clock's correction. */
+export function senseChannels(devices: Devices, clockOffset: number): Sensed[] {
+  return devices.channels.map(({ number, type }) => {
+    const reading = devices.read(number);
+    return {
+      ...reading,
+      number,
+      type,
+      lastSeen: shiftInstant(reading.lastSeen, clockOffset),
+      measuredAt: shiftInstant(reading.measuredAt, clockOffset),
+    };
+  });
+}
+
+export function statusOf(channel: Sensed): ChannelStatus {
+  const { number, online, batteryLow, signalPct, lastSeen } = channel;
+  return { number, online, batteryLow, signalPct: Math.round(signalPct), lastSeen };
+}
+
+/** What the channels of one room say together. */
+export function climateOf(channels: Sensed[]): Climate {
+  const working = channels
+    .filter(({ online }) => online)
+    .sort((a, b) => TRUST.indexOf(a.type) - TRUST.indexOf(b.type) || a.number - b.number);
+  const thermometer = working.find(({ temp }) => temp !== null);
+  const contacts = working.flatMap(({ contactOpen }) => contactOpen ?? []);
+  // After a restart a sleeping sensor has said nothing yet, which is no reason for an alert.
+  const mayStillSpeak =
+    working.length === channels.length && channels.some(({ type }) => type !== 'actuator');
+  return {
+    temp: hundredths(thermometer?.temp),
+    measuredAt: thermometer?.measuredAt ?? null,
+    humidity: hundredths(working.find(({ humidity }) => humidity !== null)?.humidity),
+    contactOpen: contacts.length > 0 ? contacts.includes(true) : null,
+    sensorLost: !thermometer && !mayStillSpeak,
+    batteryLow: channels.some(({ batteryLow }) => batteryLow),
+  };
+}
