@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { HomeScreen } from './screens/home/HomeScreen';
+import { ServicesContext, type Services } from './services';
 
-export function App(): ReactElement {
+export function App({ services }: { services: Services }): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Text>Roomtide</Text>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <HomeScreen />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
   );
 }

@@ -1,6 +1,7 @@
 import { App } from '@roomtide/app/src/App';
 import { registerRootComponent } from 'expo';
+import { browserServices } from './browser-services';
 
 registerRootComponent(function DevApp() {
-  return <App />;
+  return <App services={browserServices} />;
 });

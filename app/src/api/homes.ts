@@ -1,0 +1,53 @@
+import type { ClaimHome, Home, HomeDetails } from '@roomtide/core/contract';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { selectHome } from '../store/preferences';
+import { updateCached } from './cache';
+import { request, type Answer } from './client';
+import { accessKey } from './keys';
+import { roomsKey } from './rooms';
+
+export const homesKey = accessKey('homes');
+
+export function cacheHome(client: QueryClient, homeId: string, change: Partial<Home>): void {
+  updateCached<Home[]>(client, homesKey, (homes) =>
+    homes.map((home) => (home.id === homeId ? { ...home, ...change } : home)),
+  );
+}
+
+export function useHomes(): UseQueryResult<Home[]> {
+  return useQuery({ queryKey: homesKey, queryFn: () => request('listHomes') });
+}
+
+export function useClaimHome(): UseMutationResult<Answer<'claimHome'>, Error, ClaimHome> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => request('claimHome', { body }),
+    onSuccess({ home, rooms }) {
+      // Marked as old: the station may have reported before this answer arrived.
+      client.setQueryData(roomsKey(home.id), rooms, { updatedAt: 0 });
+      updateCached<Home[]>(client, homesKey, (homes) =>
+        homes.some(({ id }) => id === home.id) ? homes : [...homes, home],
+      );
+      void client.invalidateQueries({ queryKey: homesKey });
+      selectHome(home.id);
+    },
+  });
+}
+
+export function useUpdateHome(homeId: string): UseMutationResult<Home, Error, HomeDetails> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => request('updateHome', { params: { id: homeId }, body }),
+    onSuccess(home) {
+      cacheHome(client, homeId, home);
+      void client.invalidateQueries({ queryKey: [homeId] });
+    },
+  });
+}

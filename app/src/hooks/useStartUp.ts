@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { clearStoredCache } from '../api/cache';
+import { http } from '../api/client';
+import type { Services } from '../services';
+import { useConnection } from '../store/connection';
+import { usePreferences } from '../store/preferences';
+import { readStoredSession, setSession, storeSession, useSession } from '../store/session';
+
+/** Reads what the phone remembers, and keeps it in step with the session. True once read. */
+export function useStartUp({ apiUrl, crashReporter, secureStore }: Services): boolean {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    http.defaults.baseURL = apiUrl;
+    Promise.all([
+      readStoredSession(secureStore).then(setSession),
+      usePreferences.persist.rehydrate(),
+      useConnection.persist.rehydrate(),
+    ])
+      .catch(crashReporter.record)
+      .finally(() => setReady(true));
+  }, [apiUrl, crashReporter, secureStore]);
+
+  useEffect(() => {
+    if (!ready) return;
+    return useSession.subscribe(({ session }, { session: before }) => {
+      storeSession(secureStore, session).catch(crashReporter.record);
+      if (before && !session) clearStoredCache(before.user.id).catch(crashReporter.record);
+    });
+  }, [crashReporter, ready, secureStore]);
+
+  return ready;
+}

@@ -1,0 +1,59 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../services';
+import { setSession } from '../store/session';
+import { emitAppEvent } from './app-events';
+import { applyEvent, refetch } from './apply-event';
+import { openSocket } from './socket';
+
+/** Keeps the session's socket open, the cache current and `useOnline` true to both. */
+export function useLiveConnection(token: string): void {
+  const { apiUrl, connectivity, crashReporter, push } = useServices();
+  const client = useQueryClient();
+
+  useEffect(() => {
+    push.register(token).catch(crashReporter.record);
+    return () => void push.unregister().catch(crashReporter.record);
+  }, [crashReporter, push, token]);
+
+  useEffect(() => {
+    const link = { network: true, server: true };
+    function setLink(change: Partial<typeof link>): void {
+      Object.assign(link, change);
+      onlineManager.setOnline(link.network && link.server);
+    }
+
+    const socket = openSocket(apiUrl, token, {
+      onConnected() {
+        setLink({ server: true });
+        refetch(client);
+      },
+      onEvent(event) {
+        applyEvent(client, event);
+        emitAppEvent(event);
+      },
+      onLost: () => setLink({ server: false }),
+      onUnauthorized: () => setSession(null),
+    });
+
+    const stopWatchingNetwork = connectivity.subscribe((network) => {
+      if (network && !link.network) socket.restart();
+      setLink({ network });
+    });
+
+    // A suspended app's socket dies without a close event.
+    let wasSuspended = false;
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && wasSuspended) socket.restart();
+      if (state !== 'inactive') wasSuspended = state === 'background';
+    });
+
+    return () => {
+      appState.remove();
+      stopWatchingNetwork();
+      socket.close();
+      onlineManager.setOnline(true);
+    };
+  }, [apiUrl, client, connectivity, token]);
+}

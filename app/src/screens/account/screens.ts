@@ -1,0 +1,5 @@
+import type { ScreenList } from '../../navigation/types';
+
+export type AccountParams = Record<never, never>;
+
+export const accountScreens: ScreenList<AccountParams> = {};

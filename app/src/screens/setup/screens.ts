@@ -1,0 +1,5 @@
+import type { ScreenList } from '../../navigation/types';
+
+export type SetupParams = { AddHome: undefined; RoomsSetup: undefined };
+
+export const setupScreens: ScreenList<SetupParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenList } from '../../navigation/types';
+
+export type SupportParams = Record<never, never>;
+
+export const supportScreens: ScreenList<SupportParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenList } from '../../navigation/types';
+
+export type VoiceParams = Record<never, never>;
+
+export const voiceScreens: ScreenList<VoiceParams> = {};

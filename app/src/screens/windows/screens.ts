@@ -1,0 +1,5 @@
+import type { ScreenList } from '../../navigation/types';
+
+export type WindowParams = { WindowHistory: { roomId: string } };
+
+export const windowScreens: ScreenList<WindowParams> = {};

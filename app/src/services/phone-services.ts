@@ -1,0 +1,21 @@
+import type { Services } from '.';
+import { createPhoneConnectivity } from './connectivity';
+import { createPhoneCrashReporter } from './crash-reporter';
+import { phoneHaptics } from './haptics';
+import { phoneLocation } from './location';
+import { createSocketPushGateway } from './push-gateway';
+import { phoneSecureStore } from './secure-store';
+import { phoneSharing } from './sharing';
+
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    connectivity: createPhoneConnectivity(apiUrl),
+    crashReporter: createPhoneCrashReporter(),
+    haptics: phoneHaptics,
+    location: phoneLocation,
+    push: createSocketPushGateway(),
+    secureStore: phoneSecureStore,
+    sharing: phoneSharing,
+  };
+}
