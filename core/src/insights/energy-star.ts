@@ -7,8 +7,8 @@ const BASELINE_QUANTILE = { heating: 0.9, cooling: 0.1 };
 const MAX_OFFSET = 13.9;
 const MAX_SCATTER = 0.6;
 
-export interface EnergyStarResult {
-  days: RuntimeDay[];
+export interface EnergyStarResult<Day extends RuntimeDay> {
+  days: Day[];
   fit: DemandFit;
   /** The comfort temperature that the room's own history shows. */
   baselineTemp: number;
@@ -32,10 +32,10 @@ export function savingsAtOffset(
 }
 
 /** The ENERGY STAR method for connected thermostats. Null without a single usable day. */
-export function energyStarSavings(
-  history: RuntimeDay[],
+export function energyStarSavings<Day extends RuntimeDay>(
+  history: Day[],
   season: SystemMode,
-): EnergyStarResult | null {
+): EnergyStarResult<Day> | null {
   const days = usableDays(history, season);
   if (days.length === 0) return null;
   const fit = fitDemand(days, season);

@@ -1,0 +1,38 @@
+import type { SystemMode, ThermalModel } from '../contract';
+import { MINUTES_PER_DAY } from '../time';
+import type { DemandFit } from './demand';
+import type { RoomHistory } from './history';
+import type { RoomDay } from './room-day';
+import type { RoomSavings } from './savings';
+import { typicalWeather, type TypicalWeather } from './what-if';
+
+/** A room that is known well enough to try other settings on it. */
+export interface LearnedRoom {
+  room: RoomHistory;
+  model: ThermalModel;
+  fit: DemandFit;
+  /** The usable days of the last 12 months, and their weather. */
+  seasonDays: RoomDay[];
+  weather: TypicalWeather;
+}
+
+/**
+ * A fortnight shows well how fast a room answers, but poorly how its needs follow the weather.
+ * So the model keeps its dynamics and takes its energy balance from the whole season's fit.
+ */
+function balancedForSeason(model: ThermalModel, fit: DemandFit): ThermalModel {
+  const loss = (Math.abs(model.power) * fit.minutesPerDegree) / MINUTES_PER_DAY;
+  return { ...model, loss, gains: [loss * fit.offset] };
+}
+
+export function learnRoom(
+  room: RoomHistory,
+  { result }: RoomSavings,
+  season: SystemMode,
+): LearnedRoom | null {
+  const model = room.thermal[season];
+  if (!model || !result) return null;
+  const { fit, days } = result;
+  const weather = typicalWeather(days);
+  return { room, model: balancedForSeason(model, fit), fit, seasonDays: days, weather };
+}
