@@ -1,0 +1,131 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import { Touchable } from './Touchable';
+
+type ChipValue = string | number | boolean | null;
+
+export interface ChipOption<Value extends ChipValue> {
+  value: Value;
+  label: string;
+  /** Said instead of a short label: "Monday" for "M". */
+  spokenLabel?: string;
+  icon?: LucideIcon;
+  disabled?: boolean;
+}
+
+interface GroupProps<Value extends ChipValue> {
+  /** Names the choice for screen readers; not shown. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  /** Chips as wide as their labels, over several lines. Otherwise they share one line equally. */
+  wrap?: boolean;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+interface ChipGroupProps<Value extends ChipValue> extends GroupProps<Value> {
+  role: 'radio' | 'checkbox';
+  isChosen: (value: Value) => boolean;
+  onPress: (value: Value) => void;
+}
+
+function ChipGroup<Value extends ChipValue>({
+  label,
+  options,
+  wrap,
+  tone = 'primary',
+  disabled,
+  role,
+  isChosen,
+  onPress,
+}: ChipGroupProps<Value>): ReactNode {
+  const styles = useStyles();
+  const { colors, fill } = useTheme();
+  const { background, foreground } = fill(tone);
+  return (
+    <View
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+      style={[styles.group, wrap ? styles.wrapping : options.length > 4 && styles.tight]}
+    >
+      {options.map((option) => {
+        const chosen = isChosen(option.value);
+        const color = chosen ? foreground : colors.text;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={role}
+            aria-label={option.spokenLabel ?? option.label}
+            aria-checked={chosen}
+            disabled={disabled || option.disabled}
+            onPress={() => onPress(option.value)}
+            style={[
+              styles.chip,
+              wrap ? styles.hugging : styles.sharing,
+              chosen && { backgroundColor: background, borderColor: background },
+            ]}
+          >
+            {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+            <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.4}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+interface ChipsProps<Value extends ChipValue> extends GroupProps<Value> {
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+/** One choice out of a few. */
+export function Chips<Value extends ChipValue>({
+  value,
+  onChange,
+  ...group
+}: ChipsProps<Value>): ReactNode {
+  return <ChipGroup role="radio" isChosen={(one) => one === value} onPress={onChange} {...group} />;
+}
+
+interface MultiChipsProps<Value extends ChipValue> extends GroupProps<Value> {
+  value: readonly Value[];
+  onChange: (value: NoInfer<Value>[]) => void;
+}
+
+export function MultiChips<Value extends ChipValue>({
+  value,
+  onChange,
+  ...group
+}: MultiChipsProps<Value>): ReactNode {
+  const isChosen = (one: Value): boolean => value.includes(one);
+  const toggle = (one: Value): void =>
+    onChange(isChosen(one) ? value.filter((other) => other !== one) : [...value, one]);
+  return <ChipGroup role="checkbox" isChosen={isChosen} onPress={toggle} {...group} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  group: { flexDirection: 'row', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  tight: { gap: space.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    borderWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  sharing: { flex: 1, paddingHorizontal: 2 },
+  hugging: { minWidth: size.touch, maxWidth: '100%', paddingHorizontal: 14 },
+}));

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorName, type Tone } from '../../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  tone?: ColorName;
+  /** For an icon on a fill; otherwise use `tone`. */
+  color?: string;
+}
+
+/** Hidden from screen readers: a label always goes with it. */
+export function Icon({ icon: Glyph, size = 20, tone = 'text', color }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color ?? colors[tone]} />
+    </View>
+  );
+}
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps): ReactNode {
+  const { tint } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.28,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: tint(tone, 0.1),
+      }}
+    >
+      <Icon icon={icon} tone={tone} size={Math.round(size / 2)} />
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space, useTheme } from '../../theme';
+import { column } from './column';
+import { FadeIn } from './FadeIn';
+
+/** What every screen shows under its header, such as the offline bar. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** Room for a field's error message between the field and the keyboard. */
+const KEYBOARD_CLEARANCE = 56;
+
+interface ScreenProps {
+  header?: ReactNode;
+  children: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn behind everything. */
+  backdrop?: ReactNode;
+  /** False where the content is a list that scrolls itself. */
+  scroll?: boolean;
+  /** False where the content sets its own margins. */
+  padded?: boolean;
+  /** Centres short content vertically. */
+  centred?: boolean;
+  /** Turns on pull-to-refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Screen({
+  header,
+  children,
+  footer,
+  backdrop,
+  scroll = true,
+  padded = true,
+  centred,
+  onRefresh,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const banner = useContext(ScreenBannerContext);
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  }
+
+  const bottom = aboveTabBar ? 0 : insets.bottom;
+  const safeArea = {
+    paddingTop: header ? 0 : insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const content = (
+    <FadeIn
+      style={[
+        column,
+        scroll ? styles.growing : styles.filling,
+        padded ? styles.padded : styles.flush,
+        centred && styles.centred,
+        !footer && { marginBottom: bottom },
+      ]}
+    >
+      {children}
+    </FadeIn>
+  );
+
+  return (
+    <View style={[styles.page, safeArea]}>
+      {backdrop}
+      {header}
+      {banner}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE + (footer ? footerHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          style={styles.filling}
+          contentContainerStyle={styles.growing}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tintColor={colors.muted}
+              />
+            )
+          }
+        >
+          {content}
+        </KeyboardAwareScrollView>
+      ) : (
+        content
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[styles.footer, { paddingBottom: bottom }]}
+        >
+          <View
+            style={[column, styles.footerContent]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  filling: { flex: 1 },
+  growing: { flexGrow: 1 },
+  padded: { gap: space.md, paddingTop: 14, paddingBottom: space.lg },
+  flush: { paddingHorizontal: 0 },
+  centred: { justifyContent: 'center' },
+  footer: { backgroundColor: colors.page },
+  footerContent: { gap: space.sm, paddingVertical: space.md },
+}));

@@ -1,0 +1,101 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
+import { Button } from '../controls/Button';
+import { IconTile } from '../display/Icon';
+import { Text } from '../display/Text';
+import { column } from '../layout/column';
+import { FadeIn } from '../layout/FadeIn';
+import { Row, Stack } from '../layout/Stack';
+import { useAnnouncement } from '../states/useAnnouncement';
+
+interface ToastContent {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+const BRIEF_MS = 3500;
+const LONG_MS = 8000;
+
+const useToast = create<{ content: ToastContent | null }>(() => ({ content: null }));
+const show = (content: ToastContent): void => useToast.setState({ content });
+const hide = (): void => useToast.setState({ content: null });
+
+/** A passing message at the top of the screen. A new one replaces the last. */
+export const toast = {
+  show,
+  hide,
+  success: (message: string, action?: ToastContent['action']): void =>
+    show({ message, action, tone: 'success', icon: CircleCheck }),
+  error: (message: string, action?: ToastContent['action']): void =>
+    show({ message, action, tone: 'danger', icon: CircleAlert }),
+};
+
+export function Toast(): ReactNode {
+  const styles = useStyles();
+  const { tint } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const content = useToast((state) => state.content);
+
+  useAnnouncement(content && [content.title, content.message].filter(Boolean).join('. '));
+  useEffect(() => hide, []);
+  useEffect(() => {
+    if (!content) return;
+    const brief = content.tone === 'success' && !content.action;
+    const timer = setTimeout(hide, brief ? BRIEF_MS : LONG_MS);
+    return () => clearTimeout(timer);
+  }, [content]);
+  if (!content) return null;
+
+  const { message, title, tone = 'primary', icon = Info, action } = content;
+  return (
+    <View style={[styles.anchor, styles.passThrough, { top: top + space.xs }]}>
+      <FadeIn key={message} style={[column, { pointerEvents: 'box-none' }]}>
+        <Row style={[styles.toast, styles.passThrough, { borderColor: tint(tone, 0.5) }]}>
+          <Row role={tone === 'danger' ? 'alert' : 'status'} gap="md" grow style={styles.words}>
+            <IconTile icon={icon} tone={tone} size={32} />
+            <Stack gap="none" grow>
+              {title ? <Text variant="strong">{title}</Text> : null}
+              <Text variant={title ? 'caption' : 'label'}>{message}</Text>
+            </Stack>
+          </Row>
+          {action && (
+            <Button
+              label={action.label}
+              variant="ghost"
+              size="small"
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            />
+          )}
+        </Row>
+      </FadeIn>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  anchor: { position: 'absolute', left: 0, right: 0 },
+  // The header's buttons stay usable under a toast.
+  passThrough: { pointerEvents: 'box-none' },
+  words: { pointerEvents: 'none', paddingVertical: 10 },
+  toast: {
+    minHeight: 56,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: size.border,
+    backgroundColor: colors.card,
+    boxShadow: '0 8px 24px rgba(3, 6, 12, 0.18)',
+  },
+}));

@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import type { Tone } from '../../theme';
+import { Card } from '../display/Card';
+import { IconTile } from '../display/Icon';
+import { Text } from '../display/Text';
+import { Row, Stack } from '../layout/Stack';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS: Partial<Record<Tone, LucideIcon>> = {
+  danger: CircleAlert,
+  warning: TriangleAlert,
+  success: CircleCheck,
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  /** `primary` and `muted` inform quietly; the others colour the border and the title. */
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** Buttons, below the text. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'primary',
+  icon = ICONS[tone] ?? Info,
+  children,
+}: NoticeProps): ReactNode {
+  const accent = tone === 'primary' || tone === 'muted' ? undefined : tone;
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : null);
+  return (
+    <Card tone={accent} gap="md">
+      <Row gap="md" role={isError ? 'alert' : undefined}>
+        <IconTile icon={icon} tone={tone} />
+        <Stack gap="none" grow>
+          {title ? (
+            <Text variant="strong" tone={accent}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'caption' : 'small'} tone={title ? 'muted' : 'text'}>
+            {message}
+          </Text>
+        </Stack>
+      </Row>
+      {children}
+    </Card>
+  );
+}

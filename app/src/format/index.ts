@@ -1,0 +1,4 @@
+export * from './numbers';
+export * from './rooms';
+export * from './time';
+export * from './words';
