@@ -1,0 +1,121 @@
+import { LIMITS } from '@roomtide/core/contract';
+import { HOUR } from '@roomtide/core/time';
+import type { ChannelReading, Demand, DeviceEvent } from '../devices';
+import type { ChannelSettings } from '../settings';
+import { Output, type OutputValue } from './output';
+import { setpointSchema, switchSchema, type DeviceState } from './payloads';
+
+/** Thermometers speak about hourly even in a room that does not change. */
+const THERMOMETER_SILENCE = 2.5 * HOUR;
+/** What Zigbee2MQTT allows a battery device; used where its availability feature is off. */
+const DEVICE_SILENCE = 25 * HOUR;
+const LOW_BATTERY_PCT = 15;
+
+/** What the station knows of one Zigbee device, and what it has to tell it. */
+export class ZigbeeChannel {
+  private readonly output = new Output();
+  private readonly last: Omit<ChannelReading, 'online'> = {
+    batteryLow: false,
+    signalPct: 0,
+    lastSeen: null,
+    temp: null,
+    measuredAt: null,
+    humidity: null,
+    contactOpen: null,
+  };
+  private available: boolean | null = null;
+  /** The newest `last_seen`, which is by Zigbee2MQTT's clock. */
+  private stamp: number | null = null;
+  private parked = false;
+
+  constructor(
+    readonly settings: ChannelSettings,
+    private readonly startedAt: number,
+  ) {}
+
+  read(now: number): ChannelReading {
+    const { last, available, startedAt } = this;
+    const measuring = now - (last.measuredAt ?? startedAt) < THERMOMETER_SILENCE;
+    const reachable = available ?? now - (last.lastSeen ?? startedAt) < DEVICE_SILENCE;
+    const online = reachable && (measuring || this.settings.kind !== 'sensor');
+    return measuring ? { ...last, online } : { ...last, online, temp: null, humidity: null };
+  }
+
+  /** The payload for the device's `set` topic, if one is due. */
+  drive(demand: Demand, now: number): Record<string, OutputValue> | null {
+    const { settings } = this;
+    if (!('property' in settings)) return null;
+    let value: OutputValue;
+    if (settings.kind === 'relay') {
+      value = (demand.state === 'idle') === settings.normallyOpen ? 'ON' : 'OFF';
+    } else {
+      // A radiator cannot cool: it would sweat.
+      this.parked = settings.kind === 'valve' && demand.systemMode === 'cooling';
+      const target = (this.parked ? null : demand.target) ?? LIMITS.minTarget;
+      value = Math.round(target / settings.step) * settings.step;
+    }
+    return this.output.set(value, now) ? { [settings.property]: value } : null;
+  }
+
+  resend(): void {
+    this.output.resend();
+  }
+
+  hearAvailability(available: boolean): void {
+    if (available && this.available === false) this.resend();
+    this.available = available;
+  }
+
+  hearState(state: DeviceState, retained: boolean, now: number): DeviceEvent[] {
+    // Without `last_seen`, a retained message may be from last winter.
+    if (retained && state.last_seen === undefined) return [];
+    const { settings, last } = this;
+    const channel = settings.number;
+    const events: DeviceEvent[] = [];
+
+    const seenAt = this.timeOf(state, retained, now);
+    if (seenAt !== null) this.measure(state, seenAt);
+    if (state.contact !== undefined && !state.contact !== last.contactOpen) {
+      last.contactOpen = !state.contact;
+      events.push({ type: 'contact', channel });
+    }
+    if ('property' in settings && !retained) {
+      const schema = settings.kind === 'relay' ? switchSchema : setpointSchema;
+      const { data: value } = schema.safeParse(state[settings.property]);
+      const byPerson = value !== undefined && this.output.hear(value, now);
+      if (byPerson && typeof value === 'number' && !this.parked) {
+        events.push({ type: 'dial', channel, target: value });
+      }
+    }
+    return events;
+  }
+
+  /** When the device spoke, or null for a repeat of Zigbee2MQTT's cache, as at each of its starts. */
+  private timeOf({ last_seen: stamp }: DeviceState, retained: boolean, now: number): number | null {
+    if (stamp === undefined) return now;
+    if (stamp === this.stamp) return null;
+    // A stamp seen moving is fresh, whatever the two computers' clocks say.
+    const fresh = this.stamp !== null && !retained;
+    this.stamp = stamp;
+    return fresh ? now : Math.min(stamp, now);
+  }
+
+  private measure(state: DeviceState, at: number): void {
+    const { last } = this;
+    const { battery, battery_low: batteryLow, linkquality } = state;
+    // On a relay or a contact, `temperature` is that of its own chip.
+    const measuresRoom = this.settings.kind !== 'relay' && this.settings.kind !== 'contact';
+    const temp = state.local_temperature ?? state.temperature;
+
+    last.lastSeen = at;
+    if (linkquality !== undefined) last.signalPct = Math.round((linkquality / 255) * 100);
+    if (battery !== undefined || batteryLow !== undefined) {
+      last.batteryLow = batteryLow === true || (battery ?? 100) <= LOW_BATTERY_PCT;
+    }
+    if (measuresRoom) last.humidity = state.humidity ?? last.humidity;
+    if (measuresRoom && temp !== undefined) {
+      last.temp = temp;
+      last.measuredAt = at;
+    }
+  }
+}
