@@ -1,10 +1,9 @@
 import type { Services } from '@roomtide/app/src/services';
 import { createBrowserLocation } from './browser-location';
+import { browserSecureStore } from './browser-secure-store';
 import { browserSharing } from './browser-sharing';
 import { createFakePushGateway } from './fake-push-gateway';
 import { phoneState } from './phone-state';
-
-const secureKey = (key: string): string => `roomtide.secure.${key}`;
 
 export const browserServices: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
@@ -18,10 +17,6 @@ export const browserServices: Services = {
   haptics: { step() {}, limit() {}, success() {} },
   location: createBrowserLocation(),
   push: createFakePushGateway(),
-  secureStore: {
-    get: async (key) => localStorage.getItem(secureKey(key)),
-    set: async (key, value) => localStorage.setItem(secureKey(key), value),
-    remove: async (key) => localStorage.removeItem(secureKey(key)),
-  },
+  secureStore: browserSecureStore,
   sharing: browserSharing,
 };

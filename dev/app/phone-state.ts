@@ -1,6 +1,8 @@
-import { locationSchema } from '@roomtide/core/contract';
+import { storeSession } from '@roomtide/app/src/store/session';
+import { locationSchema, routes } from '@roomtide/core/contract';
 import { z } from 'zod';
 import { createStore } from 'zustand';
+import { browserSecureStore } from './browser-secure-store';
 
 const phoneSchema = z.object({
   position: locationSchema,
@@ -9,7 +11,11 @@ const phoneSchema = z.object({
   online: z.boolean(),
 });
 
-const steeringSchema = phoneSchema.partial().extend({ type: z.literal('roomtide.phone') });
+const steeringSchema = phoneSchema.partial().extend({
+  type: z.literal('roomtide.phone'),
+  /** Signs the app in, in place of whoever is. */
+  session: routes.verifyCode.response.optional(),
+});
 
 /** The phone that the browser pretends to be. */
 export const phoneState = createStore<z.infer<typeof phoneSchema>>(() => ({
@@ -26,6 +32,7 @@ window.addEventListener('offline', () => phoneState.setState({ online: false }))
 window.addEventListener('message', ({ data, source }) => {
   const steering = steeringSchema.safeParse(data);
   if (source !== window.parent || !steering.success) return;
-  const { type, ...change } = steering.data;
+  const { type, session, ...change } = steering.data;
   phoneState.setState(change);
+  if (session) void storeSession(browserSecureStore, session).then(() => window.location.reload());
 });
