@@ -1,7 +1,8 @@
 import type { SystemMode } from '../contract';
 import { MINUTE } from '../time';
 import { newEpisode } from './episode';
-import { endEpisode, latestTemp, runningEpisode, seasonDirection, type WindowState } from './state';
+import { seasonDirection } from './sample';
+import { endEpisode, latestTemp, runningEpisode, type WindowState } from './state';
 
 const MAX_CAUTION = 4;
 

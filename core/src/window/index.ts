@@ -9,3 +9,9 @@ export {
   windowOpenUntil,
   type WindowState,
 } from './state';
+export {
+  INITIAL_HEATING_STATE,
+  observeHeating,
+  type HeatingAlert,
+  type HeatingState,
+} from './heating-alerts';

@@ -9,12 +9,11 @@ import {
   withWorstTemp,
   type Episode,
 } from './episode';
-import { toHundredths, type WatchSample, type WindowContext } from './sample';
+import { seasonDirection, toHundredths, type WatchSample, type WindowContext } from './sample';
 import {
   endEpisode,
   latestTemp,
   runningEpisode,
-  seasonDirection,
   settleWindow,
   type WindowState,
 } from './state';
@@ -39,10 +38,11 @@ function measure(state: WindowState, sample: WatchSample, context: WindowContext
   const measuredAt = sample.measuredAt ?? sample.at;
   // A sleeping sensor's one measurement arrives with every report.
   const isNew = measuredAt > (state.recent[state.recent.length - 1]?.[0] ?? -Infinity);
+  const windowClosed = !runningEpisode(state) && sample.at >= state.calmUntil;
   return {
     ...state,
     recent: isNew ? addMeasurement(state.recent, [measuredAt, temp]) : state.recent,
-    drift: followDrift(state.drift, { ...sample, temp: sample.temp }, context, state.caution),
+    drift: followDrift(state.drift, sample, context, { caution: state.caution, windowClosed }),
     episode:
       state.episode && !isComplete(state.episode, sample.at)
         ? withWorstTemp(state.episode, temp)
@@ -96,7 +96,7 @@ function followTemperature(state: WindowState, at: number, context: WindowContex
   }
   if (running) return hasTurnedBack(running, temp) ? endEpisode(state, at, 'turnedBack') : state;
 
-  const drift = at >= state.calmUntil ? findDrift(state.drift) : null;
+  const drift = at >= state.calmUntil ? findDrift(state.drift, context) : null;
   if (!drift) return state;
   const suspected = newEpisode(at, 'drift', seasonDirection(context.systemMode), temp);
   const pausedAt = context.autoPause ? at : null;

@@ -19,3 +19,8 @@ export function toHundredths(degrees: number): number {
   // Adding 0 turns −0 into the 0 that JSON would give back.
   return Math.round(degrees * 100) + 0;
 }
+
+/** The way that outside air moves a room's temperature in this season. */
+export function seasonDirection(systemMode: SystemMode): -1 | 1 {
+  return systemMode === 'heating' ? -1 : 1;
+}

@@ -1,4 +1,4 @@
-import type { EpisodeEnding, SystemMode } from '../contract';
+import type { EpisodeEnding } from '../contract';
 import type { Drift } from './drift';
 import { EPISODE_SPAN, type Episode } from './episode';
 import type { Measurement } from './sudden-drop';
@@ -40,10 +40,6 @@ export function windowOpenUntil(state: WindowState): number | null {
 
 export function latestTemp({ recent }: WindowState): number | null {
   return recent[recent.length - 1]?.[1] ?? null;
-}
-
-export function seasonDirection(systemMode: SystemMode): Episode['direction'] {
-  return systemMode === 'heating' ? -1 : 1;
 }
 
 export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding): WindowState {
