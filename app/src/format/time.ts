@@ -1,5 +1,12 @@
-import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
-import { daysBetween, localDate, localTime, zoneOffset } from '@roomtide/core/time';
+import {
+  DAY,
+  daysBetween,
+  HOUR,
+  localDate,
+  localTime,
+  MINUTE,
+  zoneOffset,
+} from '@roomtide/core/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { plural } from './words';
