@@ -5,6 +5,7 @@ export { IconButton } from './controls/IconButton';
 export { Stepper } from './controls/Stepper';
 export { SwitchRow } from './controls/SwitchRow';
 export { Touchable } from './controls/Touchable';
+export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';
 export { Card } from './display/Card';
 export { FigureTile } from './display/FigureTile';

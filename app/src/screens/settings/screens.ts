@@ -1,5 +1,6 @@
 import type { ScreenList } from '../../navigation/types';
+import { AppearanceScreen } from './AppearanceScreen';
 
-export type SettingsParams = Record<never, never>;
+export type SettingsParams = { Appearance: undefined };
 
-export const settingsScreens: ScreenList<SettingsParams> = {};
+export const settingsScreens: ScreenList<SettingsParams> = { Appearance: AppearanceScreen };

@@ -1,0 +1,40 @@
+import type { Home } from '@roomtide/core/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import HousePlus from 'lucide-react-native/icons/house-plus';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { StackParams } from '../../navigation/types';
+import type { Tone } from '../../theme';
+
+/** The screens that open without being told anything. */
+type PlainScreen = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
+}[keyof StackParams];
+
+const GROUPS = ['Comfort', 'Your home', 'Service', 'You'] as const;
+
+interface MenuRow {
+  group: (typeof GROUPS)[number];
+  title: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  screen: PlainScreen;
+  /** Hides the row from users without a home, or from all but its owner. */
+  needs?: 'home' | 'owner';
+}
+
+const ROWS: MenuRow[] = [
+  { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
+
+  { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
+
+  { group: 'You', title: 'Appearance', icon: SunMoon, screen: 'Appearance' },
+];
+
+export function menuFor(home: Home | undefined): { title: string; rows: MenuRow[] }[] {
+  const has = { home: home !== undefined, owner: home?.role === 'owner' };
+  return GROUPS.map((title) => ({
+    title,
+    rows: ROWS.filter(({ group, needs }) => group === title && (!needs || has[needs])),
+  })).filter(({ rows }) => rows.length > 0);
+}
