@@ -1,15 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { HomeScreen } from './screens/home/HomeScreen';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CacheProvider } from './api/CacheProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+import { useStartUp } from './hooks/useStartUp';
+import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services';
+import { useSession } from './store/session';
+import { ThemeProvider } from './theme';
 
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ services }: { services: Services }): ReactNode {
+  const ready = useStartUp(services);
+  const userId = useSession((state) => state.session?.user.id);
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <HomeScreen />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <ErrorBoundary crashReporter={services.crashReporter}>
+                {ready && (
+                  <CacheProvider key={userId} userId={userId}>
+                    <RootNavigator />
+                  </CacheProvider>
+                )}
+              </ErrorBoundary>
+            </ThemeProvider>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

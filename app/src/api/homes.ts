@@ -21,8 +21,10 @@ export function cacheHome(client: QueryClient, homeId: string, change: Partial<H
   );
 }
 
-export function useHomes(): UseQueryResult<Home[]> {
-  return useQuery({ queryKey: homesKey, queryFn: () => request('listHomes') });
+export function useHomes<Selected = Home[]>(
+  select?: (homes: Home[]) => Selected,
+): UseQueryResult<Selected> {
+  return useQuery({ queryKey: homesKey, queryFn: () => request('listHomes'), select });
 }
 
 export function useClaimHome(): UseMutationResult<Answer<'claimHome'>, Error, ClaimHome> {

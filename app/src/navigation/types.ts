@@ -17,6 +17,8 @@ import type { VoiceParams } from '../screens/voice/screens';
 import type { WeatherParams } from '../screens/weather/screens';
 import type { WindowParams } from '../screens/windows/screens';
 
+export type SignedOutParams = { SignIn: undefined; Code: { email: string } };
+
 export type TabParams = {
   Home: undefined;
   Schedules: undefined;

@@ -1,6 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import type { ComponentType } from 'react';
 import { useCurrentHome } from '../hooks/useCurrentHome';
+import { NoHomeScreen } from '../screens/setup/NoHomeScreen';
 
 /** Hands a screen the current home, and starts it afresh when the user switches to another. */
 export function withHome<Props extends object>(
@@ -8,6 +9,6 @@ export function withHome<Props extends object>(
 ): ComponentType<Omit<Props, 'home'>> {
   return function WithHome(props) {
     const home = useCurrentHome();
-    return home ? <Screen key={home.id} {...(props as Props)} home={home} /> : null;
+    return home ? <Screen key={home.id} {...(props as Props)} home={home} /> : <NoHomeScreen />;
   };
 }

@@ -1,0 +1,10 @@
+import './src/polyfills';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { API_URL } from './src/config';
+import { createPhoneServices } from './src/services/phone-services';
+
+const services = createPhoneServices(API_URL);
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,42 @@
+/** Packages that ship as ES modules or as source. */
+const UNBUILT_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@marceloterreiro',
+  'lucide-react-native',
+  'moti',
+  'd3-',
+  'internmap',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: `${__dirname}/..`,
+  roots: ['<rootDir>/test/app'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: '<rootDir>/test/app/support/resolver.cjs',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+  transform: Object.fromEntries(
+    ['\\.[jt]sx?$', '\\.mjs$'].map((pattern) => [
+      pattern,
+      [
+        'babel-jest',
+        {
+          configFile: `${__dirname}/babel.config.js`,
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
+    ]),
+  ),
+  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };

@@ -1,0 +1,3 @@
+export function phoneZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,0 +1,29 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { OverlayProvider } from '../components';
+import { useSession } from '../store/session';
+import { useTheme } from '../theme';
+import { navigationRef } from './navigation-ref';
+import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
+
+export function RootNavigator(): ReactNode {
+  const token = useSession((state) => state.session?.token);
+  const { colors, scheme } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...colors, background: colors.page, notification: colors.primary },
+    }),
+    [colors, scheme],
+  );
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <OverlayProvider>
+        {token ? <SignedInStack token={token} /> : <SignedOutStack />}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsRestoring } from '@tanstack/react-query';
+import type { ComponentType, ReactNode } from 'react';
+import { useHomes } from '../api/homes';
+import { BrandHeader, QueryView, Screen, ScreenBannerContext } from '../components';
+import { OfflineBar } from '../realtime/OfflineBar';
+import { useLiveConnection } from '../realtime/useLiveConnection';
+import { stackScreens } from './stack-screens';
+import { Tabs } from './Tabs';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const screens = Object.entries(stackScreens) as [keyof StackParams, ComponentType][];
+const banner = <OfflineBar />;
+
+export function SignedInStack({ token }: { token: string }): ReactNode {
+  useLiveConnection(token);
+  const restoring = useIsRestoring();
+  const hasHome = useHomes((homes) => homes.length > 0);
+
+  if (restoring) return null;
+  if (hasHome.data === undefined) {
+    return (
+      <Screen header={<BrandHeader />}>
+        <QueryView query={hasHome}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <ScreenBannerContext value={banner}>
+      <Stack.Navigator
+        initialRouteName={hasHome.data ? 'Tabs' : 'AddHome'}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </ScreenBannerContext>
+  );
+}

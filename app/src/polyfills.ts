@@ -1,0 +1,13 @@
+// partysocket copies every message into a `MessageEvent`, which React Native does not expose.
+class MessageEvent extends Event {
+  readonly data: unknown;
+
+  constructor(type: string, init: { data?: unknown } = {}) {
+    super(type);
+    this.data = init.data;
+  }
+}
+
+Object.assign(globalThis, { MessageEvent });
+
+export {};

@@ -1,0 +1,33 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Icon, Row, Text } from '../components';
+import { formatWhen } from '../format';
+import { phoneZone } from '../format/phone-zone';
+import { useNow } from '../hooks/useNow';
+import { useOnline } from '../hooks/useOnline';
+import { useConnection } from '../store/connection';
+import { makeStyles, space } from '../theme';
+
+export function OfflineBar(): ReactNode {
+  return useOnline() ? null : <LastUpdated />;
+}
+
+function LastUpdated(): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const lastHeardAt = useConnection((state) => state.lastHeardAt);
+  return (
+    <Row role="status" aria-live="polite" justify="center" style={styles.bar}>
+      <Icon icon={WifiOff} tone="page" size={15} />
+      <Text variant="badge" tone="page">
+        {/* On the phone's clock, to be compared with the one in the status bar. */}
+        Offline
+        {lastHeardAt !== null && ` · Last updated ${formatWhen(lastHeardAt, phoneZone(), now)}`}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { paddingVertical: space.sm, paddingHorizontal: space.lg, backgroundColor: colors.text },
+}));

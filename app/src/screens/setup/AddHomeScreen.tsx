@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { claimHomeSchema } from '@roomtide/core/contract';
+import Barcode from 'lucide-react-native/icons/barcode';
+import House from 'lucide-react-native/icons/house';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Router from 'lucide-react-native/icons/router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { ApiError } from '../../api/errors';
+import { showRefusal } from '../../api/form-errors';
+import { useClaimHome } from '../../api/homes';
+import {
+  BackHeader,
+  Button,
+  FormTextField,
+  Notice,
+  Screen,
+  Stack,
+  TabHeader,
+} from '../../components';
+import { phoneZone } from '../../format/phone-zone';
+import type { ScreenProps } from '../../navigation/types';
+
+const ADVICE_BY_STATUS: Record<number, string> = {
+  404: 'Check both the serial and the pairing code against the label.',
+  409: 'Ask its owner to invite you, or to delete the home so that you can add it.',
+};
+
+const PRINTED_CODE = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode {
+  const claim = useClaimHome();
+  const form = useForm({
+    resolver: zodResolver(claimHomeSchema),
+    defaultValues: { name: '', serial: '', pairingCode: '', timezone: phoneZone() },
+  });
+  const submit = form.handleSubmit((details) =>
+    claim.mutate(details, {
+      onSuccess: () =>
+        navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'RoomsSetup' }] }),
+      onError: (error) => showRefusal(form, error),
+    }),
+  );
+
+  const isFirstScreen = navigation.getState().routes[0]?.name === 'AddHome';
+  const Header = isFirstScreen ? TabHeader : BackHeader;
+  const refusal = form.formState.errors.root?.message;
+  const advice = claim.error instanceof ApiError && ADVICE_BY_STATUS[claim.error.status ?? 0];
+
+  return (
+    <Screen header={<Header eyebrow="Step 1 of 2" title="Add home" />}>
+      <Stack gap="lg">
+        <Notice
+          icon={Router}
+          title="Look at your base station"
+          message="The serial and the pairing code are printed on its label."
+        />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Home name"
+          icon={House}
+          placeholder="Our house"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('serial')}
+        />
+        <FormTextField
+          control={form.control}
+          name="serial"
+          label="Serial"
+          hint="12 letters and digits"
+          icon={Barcode}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('pairingCode')}
+          {...PRINTED_CODE}
+        />
+        <FormTextField
+          control={form.control}
+          name="pairingCode"
+          label="Pairing code"
+          hint="8 letters and digits"
+          icon={KeyRound}
+          enterKeyHint="done"
+          onSubmitEditing={() => claim.isPending || submit()}
+          {...PRINTED_CODE}
+        />
+        {refusal ? (
+          <Notice tone="danger" title={advice ? refusal : undefined} message={advice || refusal} />
+        ) : null}
+        <Button label="Add home" loading={claim.isPending} onPress={submit} />
+      </Stack>
+      {isFirstScreen && (
+        <Button
+          label="Skip for now"
+          variant="ghost"
+          size="small"
+          onPress={() => navigation.replace('Tabs')}
+        />
+      )}
+    </Screen>
+  );
+}

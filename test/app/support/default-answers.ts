@@ -1,0 +1,27 @@
+import { aHome, aMode, aRoom, id, someFacts, TOKEN, user } from './fixtures';
+import type { Answers } from './stand-in-api';
+
+/** An owner with one home of two rooms. A test overrides or adds whichever routes it needs. */
+export const defaultAnswers: Answers = {
+  requestCode: { ok: true },
+  verifyCode: { token: TOKEN, user },
+  signOut: { ok: true },
+  getMe: user,
+  listHomes: [aHome()],
+  listRooms: [
+    aRoom(),
+    aRoom({
+      id: id(101),
+      name: 'Bedroom',
+      icon: 'bedroom',
+      currentTemp: 21.2,
+      activeState: 'idle',
+    }),
+  ],
+  getRoomFacts: someFacts(),
+  getModes: { active: null, booked: [] },
+  startMode: aMode(),
+  cancelMode: { active: null, booked: [] },
+  listNotifications: { items: [], nextCursor: null },
+  countUnread: { count: 0 },
+};
