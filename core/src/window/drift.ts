@@ -25,6 +25,8 @@ export interface Drift {
 const FACTORS: Record<WindowSensitivity, number> = { high: 0.8, medium: 1, low: 1.4 };
 const FACTOR_PER_CAUTION = 0.25;
 const SUSTAINED_FOR = 4 * MINUTE;
+/** More than a door's draught takes, so two samples in a row are enough. */
+const STEEP_FALL = 70;
 const LEAST_FALL = 10;
 const LEAST_OUTDOOR_GAP = 3;
 const LEAST_ENTRIES = 3;
@@ -119,9 +121,11 @@ export function followDrift(
 export function findDrift(drift: Drift | null, context: WindowContext): Evidence | null {
   if (!drift || drift.since === null) return null;
   const { temps, enteredAt, latest } = drift.trail;
-  if (latest.at - drift.since < SUSTAINED_FOR) return null;
-  const from = median(temps);
   const direction = seasonDirection(context.systemMode);
+  const lasted = latest.at - drift.since;
+  const steep = lasted > 0 && fallOf(drift.trail, direction) >= STEEP_FALL;
+  if (!steep && lasted < SUSTAINED_FOR) return null;
+  const from = median(temps);
   const entriesAgo = [...temps].reverse().findIndex((temp) => (temp - from) * direction <= 0);
   return {
     from: Math.round(from),

@@ -1,4 +1,4 @@
-import { HOUR } from '../time';
+import { HOUR, MINUTE } from '../time';
 import { findDrift, followDrift } from './drift';
 import {
   EPISODE_SPAN,
@@ -10,13 +10,7 @@ import {
   type Episode,
 } from './episode';
 import { seasonDirection, toHundredths, type WatchSample, type WindowContext } from './sample';
-import {
-  endEpisode,
-  latestTemp,
-  runningEpisode,
-  settleWindow,
-  type WindowState,
-} from './state';
+import { endEpisode, latestTemp, runningEpisode, settleWindow, type WindowState } from './state';
 import { addMeasurement, findSuddenDrop, type Evidence } from './sudden-drop';
 
 export type WindowAlert = 'open' | 'stillOpen' | 'suspected';
@@ -30,6 +24,8 @@ export interface WindowStep {
 }
 
 const REMIND_AFTER = HOUR;
+/** A suspicion that a sudden drop confirms within this time makes one notification, not two. */
+const SUSPECT_FOR = 5 * MINUTE;
 const SUSPECT_AGAIN_AFTER = 3 * HOUR;
 
 function measure(state: WindowState, sample: WatchSample, context: WindowContext): WindowState {
@@ -123,8 +119,8 @@ function dueAlert(state: WindowState, { at, contactOpen }: WatchSample): WindowA
   const episode = runningEpisode(state);
   if (!episode || at - (state.toldOpenAt ?? -Infinity) < REMIND_AFTER) return null;
   if (contactOpen) return at - episode.startAt >= EPISODE_SPAN ? 'stillOpen' : 'open';
-  if (episode.seen?.at !== at) return null;
-  if (episode.cause === 'drop') return 'open';
+  if (episode.cause === 'drop' && episode.seen?.at === at) return 'open';
+  if (episode.cause !== 'drift' || episode.timed || at - episode.startAt < SUSPECT_FOR) return null;
   return at - (state.toldSuspectedAt ?? -Infinity) >= SUSPECT_AGAIN_AFTER ? 'suspected' : null;
 }
 
