@@ -1,0 +1,234 @@
+CREATE TABLE "homes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"station_serial" text NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"timezone" text NOT NULL,
+	"system_mode" text DEFAULT 'heating' NOT NULL,
+	"prediction_enabled" boolean DEFAULT false NOT NULL,
+	"cold_lead_minutes" integer DEFAULT 0 NOT NULL,
+	"cold_lead_until" timestamp with time zone,
+	"outdoor" json DEFAULT '[]'::json NOT NULL,
+	"geofence_enabled" boolean DEFAULT false NOT NULL,
+	"geofence_radius_m" integer DEFAULT 500 NOT NULL,
+	"voice_linked" boolean DEFAULT false NOT NULL,
+	"station_online" boolean NOT NULL,
+	"waiting_for_station" boolean DEFAULT false NOT NULL,
+	"deadlines" json DEFAULT '{}'::json NOT NULL,
+	"next_deadline_at" timestamp with time zone,
+	"settle_failures" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "homes_station_serial_unique" UNIQUE("station_serial")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"home_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"inside_geofence" boolean,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "memberships_home_id_user_id_pk" PRIMARY KEY("home_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "modes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone,
+	"setback_temp" real,
+	"created_by" uuid,
+	"source" text NOT NULL,
+	"state" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"mail" json NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"home_id" uuid NOT NULL,
+	"room_id" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hourly_readings" (
+	"room_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"temp" real,
+	"humidity" real,
+	"target" real,
+	"outdoor" real,
+	"heating_seconds" smallint NOT NULL,
+	"cooling_seconds" smallint NOT NULL,
+	"reading_count" smallint NOT NULL,
+	"cooling_mode_count" smallint NOT NULL,
+	"comfort_count" smallint NOT NULL,
+	"on_target_count" smallint NOT NULL,
+	"window_count" smallint NOT NULL,
+	"hold_count" smallint NOT NULL,
+	CONSTRAINT "hourly_readings_room_id_at_pk" PRIMARY KEY("room_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "readings" (
+	"room_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"temp" real,
+	"humidity" real,
+	"target" real,
+	"outdoor" real,
+	"samples" integer NOT NULL,
+	"active_seconds" smallint NOT NULL,
+	"system_mode" text NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "readings_room_id_at_pk" PRIMARY KEY("room_id","at")
+) PARTITION BY RANGE ("at");
+--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"type" text NOT NULL,
+	"room_id" uuid,
+	CONSTRAINT "channels_number_unique" UNIQUE("home_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "commands" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"change" json NOT NULL,
+	"plan_version" bigint NOT NULL,
+	"deadline" timestamp with time zone NOT NULL,
+	"confirmed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"wired_room" integer,
+	"name" text,
+	"icon" text DEFAULT 'other' NOT NULL,
+	"min_target" real DEFAULT 5 NOT NULL,
+	"max_target" real DEFAULT 30 NOT NULL,
+	"allow_heating" boolean DEFAULT true NOT NULL,
+	"allow_cooling" boolean DEFAULT true NOT NULL,
+	"schedule_id" uuid,
+	"manual_heat" real DEFAULT 21 NOT NULL,
+	"manual_cool" real DEFAULT 24 NOT NULL,
+	"hold" json,
+	"live" json,
+	"window_sensitivity" text DEFAULT 'medium' NOT NULL,
+	"window_open_until" timestamp with time zone,
+	"watch" json,
+	"warm_on_time" boolean DEFAULT false NOT NULL,
+	"planned_starts" json DEFAULT '[]'::json NOT NULL,
+	"thermal_model" json
+);
+--> statement-breakpoint
+CREATE TABLE "schedules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"comfort_heat" real NOT NULL,
+	"eco_heat" real NOT NULL,
+	"comfort_cool" real NOT NULL,
+	"eco_cool" real NOT NULL,
+	"blocks" json NOT NULL,
+	"exceptions" json DEFAULT '[]'::json NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "station_plans" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"message" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stations" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	"pairing_code_hash" text NOT NULL,
+	"installer_pin_hash" text NOT NULL,
+	"wiring" json DEFAULT '[]'::json NOT NULL,
+	"channel_status" json DEFAULT '[]'::json NOT NULL,
+	"log_id" uuid,
+	"last_seq" bigint DEFAULT 0 NOT NULL,
+	"plan_version" bigint DEFAULT 0 NOT NULL,
+	"acked_version" bigint DEFAULT 0 NOT NULL,
+	"last_seen" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"muted_types" json DEFAULT '[]'::json NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "homes" ADD CONSTRAINT "homes_station_serial_stations_serial_fk" FOREIGN KEY ("station_serial") REFERENCES "public"."stations"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "modes" ADD CONSTRAINT "modes_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "modes" ADD CONSTRAINT "modes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hourly_readings" ADD CONSTRAINT "hourly_readings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "readings" ADD CONSTRAINT "readings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_plans" ADD CONSTRAINT "station_plans_serial_stations_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."stations"("serial") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "modes_home_id_state_index" ON "modes" USING btree ("home_id","state");--> statement-breakpoint
+CREATE INDEX "mail_outbox_next_attempt_at_index" ON "mail_outbox" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_home_id_index" ON "notifications" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "channels_room_id_index" ON "channels" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "commands_home_id_index" ON "commands" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "rooms_schedule_id_index" ON "rooms" USING btree ("schedule_id");--> statement-breakpoint
+CREATE INDEX "schedules_home_id_index" ON "schedules" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

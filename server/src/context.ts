@@ -1,0 +1,19 @@
+import type { Clock } from '@roomtide/core/time';
+import type { Logger } from 'pino';
+import type { ServerOptions } from './config/options';
+import type { Database } from './database/connection';
+import type { Mailer } from './mail/mailer';
+import type { SignalListener } from './realtime/signal-listener';
+import type { WeatherFeed } from './services/weather/feed';
+
+/** What every service is handed. */
+export interface Context {
+  db: Database;
+  clock: Clock;
+  mailer: Mailer;
+  /** Null where the operator has set no feed. */
+  weather: WeatherFeed | null;
+  log: Logger;
+  options: ServerOptions;
+  signals: SignalListener;
+}

@@ -1,0 +1,14 @@
+import { lt } from 'drizzle-orm';
+import type { Context } from '../context';
+import { rateLimits, sessions, signInCodes } from '../models/users';
+import { dropOldPartitions } from '../services/readings/partitions';
+
+/** Removes what has expired and belongs to no single home. */
+export async function sweep(context: Context): Promise<void> {
+  const { db, clock } = context;
+  await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
+  await db.delete(signInCodes).where(lt(signInCodes.expiresAt, clock.now()));
+  // Throttles run on real time.
+  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  await dropOldPartitions(context);
+}

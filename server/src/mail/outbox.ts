@@ -1,0 +1,55 @@
+import { HOUR, MINUTE } from '@roomtide/core/time';
+import { eq, lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import { transaction } from '../database/connection';
+import { mailOutbox } from '../models/notifications';
+import type { HomeChange } from '../services/home/home-change';
+import { composeMail, type Letter } from './letter';
+
+/** With waits that double up to an hour, this keeps trying for about a day. */
+const MAX_ATTEMPTS = 30;
+
+/** The mail goes out after the change commits, and is retried until the mail server takes it. */
+export async function queueMail(change: HomeChange, letters: Letter[]): Promise<void> {
+  if (letters.length === 0) return;
+  const { home, now } = change;
+  await change.tx
+    .insert(mailOutbox)
+    .values(
+      letters.map((letter) => ({ homeId: home.id, mail: composeMail(letter), nextAttemptAt: now })),
+    );
+}
+
+/** Books the retry before sending, so that no lock is held while the mail server answers. */
+function takeDueMail({ db, clock }: Context): Promise<typeof mailOutbox.$inferSelect | undefined> {
+  return transaction(db, async (tx) => {
+    const [due] = await tx
+      .select()
+      .from(mailOutbox)
+      .where(lte(mailOutbox.nextAttemptAt, clock.now()))
+      .orderBy(mailOutbox.nextAttemptAt)
+      .limit(1)
+      .for('update', { skipLocked: true });
+    if (!due) return undefined;
+    const retry = {
+      attempts: due.attempts + 1,
+      nextAttemptAt: clock.now() + Math.min(MINUTE * 2 ** due.attempts, HOUR),
+    };
+    await tx.update(mailOutbox).set(retry).where(eq(mailOutbox.id, due.id));
+    return { ...due, ...retry };
+  });
+}
+
+export async function deliverMail(context: Context, stopping: AbortSignal): Promise<void> {
+  while (!stopping.aborted) {
+    const due = await takeDueMail(context);
+    if (!due) return;
+    try {
+      await context.mailer.send(due.mail);
+    } catch (err) {
+      context.log.warn({ err, attempts: due.attempts }, 'mail not delivered');
+      if (due.attempts < MAX_ATTEMPTS) continue;
+    }
+    await context.db.delete(mailOutbox).where(eq(mailOutbox.id, due.id));
+  }
+}

@@ -1,0 +1,66 @@
+import type { HomeAccess, Role, RouteDefinition } from '@roomtide/core/contract';
+import type { Request } from 'express';
+import type { Context } from '../context';
+import { runNamed } from '../database/connection';
+import { notFound, Refusal } from '../refusal';
+import { findSession, type Session } from '../services/auth/sessions';
+
+export interface HomeCaller extends Session {
+  homeId: string;
+  /** Null for an installer who is not of the household. */
+  role: Role | null;
+}
+
+/** The column that leads from a path's `:id` to its home, by the path's first word. */
+const HOME_COLUMN = { homes: 'id', rooms: 'home_id', schedules: 'home_id' };
+
+async function requireSession(context: Context, request: Request): Promise<Session> {
+  const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  const session = token && (await findSession(context, token));
+  if (!session) throw new Refusal(401, 'signed_out', 'Sign in again');
+  return session;
+}
+
+async function findStanding(
+  { db }: Context,
+  path: string,
+  id: string | undefined,
+  userId: string,
+): Promise<Pick<HomeCaller, 'homeId' | 'role'> | undefined> {
+  const table = path.split('/')[1] as keyof typeof HOME_COLUMN;
+  const homeId = `found.${HOME_COLUMN[table]}`;
+  const { rows } = await runNamed<Pick<HomeCaller, 'homeId' | 'role'>>(db, {
+    name: `standing_in_${table}`,
+    text: `select ${homeId} as "homeId", memberships.role from ${table} as found
+      left join memberships on memberships.home_id = ${homeId} and memberships.user_id = $2
+      where found.id = $1`,
+    values: [id, userId],
+  });
+  return rows[0];
+}
+
+function checkRole(access: HomeAccess, { role }: HomeCaller): void {
+  // To a stranger, someone else's home looks like none at all.
+  if (!role) throw notFound();
+  if (access === 'installer')
+    throw new Refusal(403, 'installer_only', 'Enter installer mode first');
+  if (access === 'owner' && role !== 'owner')
+    throw new Refusal(403, 'owner_only', "Only the home's owner can do this");
+}
+
+/** Enforces a route's access rule, and returns who is calling. */
+export async function admit(
+  context: Context,
+  route: RouteDefinition,
+  request: Request,
+  id: string | undefined,
+): Promise<Session | HomeCaller | undefined> {
+  if (route.access === 'public' || route.access === 'assistant') return undefined;
+  const session = await requireSession(context, request);
+  if (route.access === 'signedIn') return session;
+  const standing = await findStanding(context, route.path, id, session.user.id);
+  if (!standing) throw notFound();
+  const caller = { ...session, ...standing };
+  checkRole(route.access, caller);
+  return caller;
+}

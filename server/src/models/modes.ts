@@ -1,0 +1,24 @@
+import type { Mode, ModeSource, ModeType } from '@roomtide/core/contract';
+import { index, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { homes } from './homes';
+import { users } from './users';
+
+export const modes = pgTable(
+  'modes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    homeId: uuid()
+      .notNull()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    type: text().$type<ModeType>().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant(),
+    setbackTemp: real(),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    source: text().$type<ModeSource>().notNull(),
+    state: text().$type<Mode['state']>().notNull(),
+  },
+  (table) => [index().on(table.homeId, table.state)],
+);
+export type ModeRow = typeof modes.$inferSelect;

@@ -1,0 +1,107 @@
+import type {
+  ChannelType,
+  Hold,
+  PlannedStart,
+  RoomIcon,
+  RoomSample,
+  WindowSensitivity,
+} from '@roomtide/core/contract';
+import type { ThermalModel } from '@roomtide/core/thermal';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  json,
+  pgTable,
+  real,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { StoredWatch } from '../services/windows/watch';
+import { instant } from './columns';
+import { homes } from './homes';
+import { schedules } from './schedules';
+
+export interface StoredHold extends Pick<Hold, 'temp' | 'kind' | 'source'> {
+  until: number;
+  authorId: string | null;
+}
+
+/** The station's latest word on a room. Measurements keep their last value while a sensor is lost. */
+export type RoomLive = Pick<
+  RoomSample,
+  'temp' | 'humidity' | 'measuredAt' | 'sensorLost' | 'batteryLow' | 'state' | 'target' | 'reason'
+>;
+
+export const rooms = pgTable(
+  'rooms',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    homeId: uuid()
+      .notNull()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    /** The room's number in the station's own settings, unless an installer added it. */
+    wiredRoom: integer(),
+    name: text(),
+    icon: text().$type<RoomIcon>().notNull().default('other'),
+    minTarget: real().notNull().default(5),
+    maxTarget: real().notNull().default(30),
+    allowHeating: boolean().notNull().default(true),
+    allowCooling: boolean().notNull().default(true),
+    scheduleId: uuid().references(() => schedules.id, { onDelete: 'set null' }),
+    /** One per season, so that a changeover never cools a room to its heating target. */
+    manualHeat: real().notNull().default(21),
+    manualCool: real().notNull().default(24),
+    hold: json().$type<StoredHold>(),
+    live: json().$type<RoomLive>(),
+    windowSensitivity: text().$type<WindowSensitivity>().notNull().default('medium'),
+    windowOpenUntil: instant(),
+    watch: json().$type<StoredWatch>(),
+    warmOnTime: boolean().notNull().default(false),
+    plannedStarts: json().$type<PlannedStart[]>().notNull().default([]),
+    thermalModel: json().$type<ThermalModel>(),
+  },
+  (table) => [index().on(table.homeId), index().on(table.scheduleId)],
+);
+export type RoomRow = typeof rooms.$inferSelect;
+
+/** What a target command does to its room. */
+export type TargetChange = Pick<RoomRow, 'hold'> &
+  Partial<Pick<RoomRow, 'manualHeat' | 'manualCool'>>;
+
+export const commands = pgTable(
+  'commands',
+  {
+    id: uuid().primaryKey(),
+    homeId: uuid()
+      .notNull()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    roomId: uuid().notNull(),
+    change: json().$type<TargetChange>().notNull(),
+    /** The first plan that contains it. */
+    planVersion: bigint({ mode: 'number' }).notNull(),
+    deadline: instant().notNull(),
+    confirmed: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.homeId)],
+);
+
+export const channels = pgTable(
+  'channels',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    homeId: uuid()
+      .notNull()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    number: integer().notNull(),
+    type: text().$type<ChannelType>().notNull(),
+    roomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
+  },
+  (table) => [
+    unique('channels_number_unique').on(table.homeId, table.number),
+    index().on(table.roomId),
+  ],
+);

@@ -1,0 +1,23 @@
+import type { ScheduleBlock, ScheduleException } from '@roomtide/core/contract';
+import { index, integer, json, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { homes } from './homes';
+
+export const schedules = pgTable(
+  'schedules',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    homeId: uuid()
+      .notNull()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    comfortHeat: real().notNull(),
+    ecoHeat: real().notNull(),
+    comfortCool: real().notNull(),
+    ecoCool: real().notNull(),
+    blocks: json().$type<ScheduleBlock[]>().notNull(),
+    exceptions: json().$type<ScheduleException[]>().notNull().default([]),
+    revision: integer().notNull().default(1),
+  },
+  (table) => [index().on(table.homeId)],
+);
+export type ScheduleRow = typeof schedules.$inferSelect;

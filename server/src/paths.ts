@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+// This file sits as deep in src/ as the bundle does in dist/, so one path serves both.
+export const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));

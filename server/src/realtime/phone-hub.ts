@@ -1,0 +1,114 @@
+import { type AppEvent, CLOSE_CODES } from '@roomtide/core/contract';
+import type { WebSocket } from 'ws';
+import type { Context } from '../context';
+import { findSession } from '../services/auth/sessions';
+import { homeIdsOf } from '../services/home/members';
+import { loadNotification } from '../services/notifications/inbox';
+import { homeEvents, type HomeSignal } from './home-events';
+import { OrderedTasks } from './ordered-tasks';
+import type { Signal } from './signals';
+import { sendText, TRY_AGAIN_LATER } from './socket-server';
+
+interface Phone {
+  socket: WebSocket;
+  token: string;
+  userId?: string;
+  expiresAt: number;
+  /** The user's id and the ids of their homes. */
+  keys: string[];
+}
+
+/** Turns signals into events for the phones connected to this process. */
+export class PhoneHub {
+  readonly tasks = new OrderedTasks<string | Phone>();
+  private readonly phonesByKey = new Map<string, Set<Phone>>();
+
+  constructor(private readonly context: Context) {
+    context.signals.on('signal', (signal) => this.hear(signal));
+    // A phone refetches everything when it reconnects.
+    context.signals.on('resync', () => this.phonesByKey.forEach((phones) => this.sendAway(phones)));
+  }
+
+  accept(socket: WebSocket, token: string): void {
+    const phone: Phone = { socket, token, expiresAt: 0, keys: [] };
+    socket.on('close', () => this.file(phone, []));
+    socket.on('message', () => socket.close(CLOSE_CODES.badMessage, 'This socket only sends'));
+    this.authorise(phone, () => ({ type: 'server.time', now: this.context.clock.now() }));
+  }
+
+  private authorise(phone: Phone, greeting: () => AppEvent): void {
+    this.tasks.add(
+      phone,
+      async () => {
+        const session = await findSession(this.context, phone.token);
+        if (!session) return phone.socket.close(CLOSE_CODES.unauthorized, 'Sign in again');
+        const homeIds = await homeIdsOf(this.context.db, session.user.id);
+        if (phone.socket.readyState !== phone.socket.OPEN) return;
+        phone.userId = session.user.id;
+        phone.expiresAt = session.expiresAt;
+        this.file(phone, [session.user.id, ...homeIds]);
+        this.send([phone], greeting());
+      },
+      (err) => this.sendAway([phone], err),
+    );
+  }
+
+  private hear(signal: Signal): void {
+    if (signal.kind === 'plan' || signal.kind === 'command') return;
+    const key = 'userId' in signal ? signal.userId : signal.homeId;
+    const phones = this.phonesByKey.get(key);
+    if (!phones) return;
+    if (signal.kind === 'access') {
+      for (const phone of phones) this.authorise(phone, () => ({ type: 'access.changed' }));
+    } else if (signal.kind === 'grantRevoked') {
+      this.send(phones, { type: 'grant.revoked', homeId: signal.homeId, grantId: signal.grantId });
+    } else {
+      const tell = (): Promise<void> =>
+        signal.kind === 'notification'
+          ? this.tellUser(key, signal.notificationId)
+          : this.tellHome(signal);
+      this.tasks.add(key, tell, (err) => this.sendAway(this.phonesOf(key), err));
+    }
+  }
+
+  private async tellUser(userId: string, notificationId: string): Promise<void> {
+    const notification = await loadNotification(this.context.db, notificationId);
+    if (notification) this.send(this.phonesOf(userId), { type: 'notification.new', notification });
+  }
+
+  private async tellHome(signal: HomeSignal): Promise<void> {
+    const { userIds, events } = await homeEvents(this.context, signal);
+    const phones = this.phonesOf(signal.homeId).filter(
+      ({ userId }) => userId && userIds.includes(userId),
+    );
+    for (const event of events) this.send(phones, event);
+  }
+
+  private send(phones: Iterable<Phone>, event: AppEvent): void {
+    const text = JSON.stringify(event);
+    for (const phone of phones) {
+      if (phone.expiresAt > this.context.clock.now()) sendText(phone.socket, text);
+      else this.sendAway([phone]);
+    }
+  }
+
+  private sendAway(phones: Iterable<Phone>, err?: unknown): void {
+    if (err) this.context.log.warn({ err }, 'event not delivered');
+    for (const { socket } of phones) socket.close(TRY_AGAIN_LATER);
+  }
+
+  private phonesOf(key: string): Phone[] {
+    return [...(this.phonesByKey.get(key) ?? [])];
+  }
+
+  private file(phone: Phone, keys: string[]): void {
+    for (const key of phone.keys) {
+      const phones = this.phonesByKey.get(key);
+      phones?.delete(phone);
+      if (phones?.size === 0) this.phonesByKey.delete(key);
+    }
+    phone.keys = keys;
+    for (const key of keys)
+      this.phonesByKey.set(key, (this.phonesByKey.get(key) ?? new Set<Phone>()).add(phone));
+  }
+}

@@ -1,0 +1,27 @@
+import type { Topic } from '@roomtide/core/contract';
+import { type Queries, runNamed } from '../database/connection';
+
+export const SIGNAL_CHANNEL = 'roomtide';
+
+/** What one server process tells all of them. Ids only: whoever holds a socket loads the rest. */
+export type Signal =
+  | { kind: 'rooms'; homeId: string; roomIds: string[] }
+  | { kind: 'modes'; homeId: string }
+  | { kind: 'station'; homeId: string }
+  | { kind: 'topic'; homeId: string; topic: Topic }
+  | { kind: 'notification'; userId: string; notificationId: string }
+  /** The user's sessions, homes or invitations changed. */
+  | { kind: 'access'; userId: string }
+  | { kind: 'grantRevoked'; userId: string; homeId: string; grantId: string }
+  | { kind: 'command'; commandId: string; confirmed: boolean }
+  | { kind: 'plan'; serial: string };
+
+/** Inside a transaction, PostgreSQL delivers them only if it commits. */
+export async function sendSignals(queries: Queries, signals: Signal[]): Promise<void> {
+  if (signals.length === 0) return;
+  await runNamed(queries, {
+    name: 'send_signals',
+    text: `select pg_notify('${SIGNAL_CHANNEL}', payload) from unnest($1::text[]) as payload`,
+    values: [signals.map((signal) => JSON.stringify(signal))],
+  });
+}

@@ -1,0 +1,124 @@
+import {
+  CLOSE_CODES,
+  type Hello,
+  type ServerMessage,
+  type StationMessage,
+  stationMessageSchema,
+} from '@roomtide/core/contract';
+import pLimit from 'p-limit';
+import type { RawData, WebSocket } from 'ws';
+import type { Context } from '../context';
+import { acknowledgePlan } from '../services/stations/delivery';
+import { loadNewerPlan } from '../services/stations/plans';
+import { takeReports } from '../services/stations/reports';
+import { signInStation } from '../services/stations/sign-in';
+import { OrderedTasks } from './ordered-tasks';
+import { sendText, TRY_AGAIN_LATER } from './socket-server';
+
+const HELLO_TIMEOUT_MS = 30_000;
+/** A station sends one batch at a time, so more than this unanswered is a flood. */
+const MAX_WAITING_MESSAGES = 64;
+/** Leaves most database connections to people's requests while every station reconnects at once. */
+const BULK_CONCURRENCY = 6;
+
+interface Link {
+  socket: WebSocket;
+  serial?: string;
+  sentVersion: number;
+  waiting: number;
+}
+
+function parseMessage(data: RawData): StationMessage | undefined {
+  try {
+    return stationMessageSchema.parse(JSON.parse(data.toString()));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Speaks the station protocol with the stations connected to this process. */
+export class StationGateway {
+  readonly tasks = new OrderedTasks<Link>();
+  private readonly links = new Map<string, Link>();
+  private readonly bulk = pLimit(BULK_CONCURRENCY);
+
+  constructor(private readonly context: Context) {
+    context.signals.on('signal', (signal) => {
+      const link = signal.kind === 'plan' && this.links.get(signal.serial);
+      if (link) this.queue(link, () => this.sendPlan(link));
+    });
+    context.signals.on('resync', () => {
+      for (const link of this.links.values())
+        this.queue(link, () => this.inBulk(link, () => this.sendPlan(link)));
+    });
+  }
+
+  accept(socket: WebSocket): void {
+    const link: Link = { socket, sentVersion: 0, waiting: 0 };
+    const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
+    socket.on('close', () => {
+      clearTimeout(helloTimer);
+      if (link.serial && this.links.get(link.serial) === link) this.links.delete(link.serial);
+    });
+    socket.on('message', (data) => {
+      clearTimeout(helloTimer);
+      const message = parseMessage(data);
+      if (!message) return socket.close(CLOSE_CODES.badMessage, 'Not a valid message');
+      if (++link.waiting > MAX_WAITING_MESSAGES) return socket.terminate();
+      this.queue(link, async () => {
+        await this.handle(link, message);
+        link.waiting--;
+      });
+    });
+  }
+
+  private async handle(link: Link, message: StationMessage): Promise<void> {
+    const { serial, socket } = link;
+    if (message.type === 'hello' && !serial)
+      return this.inBulk(link, () => this.greet(link, message));
+    if (message.type === 'hello' || !serial)
+      return socket.close(CLOSE_CODES.badMessage, 'Say hello first, and once');
+    if (message.type === 'plan.ack') return acknowledgePlan(this.context, serial, message.version);
+    return this.inBulk(link, async () => {
+      const seq = await takeReports(this.context, serial, message.reports);
+      this.send(link, { type: 'reports.ack', seq });
+    });
+  }
+
+  private async greet(link: Link, hello: Hello): Promise<void> {
+    const station = await signInStation(this.context, hello);
+    if (!station) return link.socket.close(CLOSE_CODES.unauthorized, 'Unknown serial or secret');
+    if (link.socket.readyState !== link.socket.OPEN) return;
+    this.links.get(hello.serial)?.socket.close(CLOSE_CODES.replaced);
+    this.links.set(hello.serial, link);
+    link.serial = hello.serial;
+    link.sentVersion = hello.planVersion;
+    this.send(link, { type: 'welcome', now: this.context.clock.now(), lastSeq: station.lastSeq });
+    await this.sendPlan(link);
+  }
+
+  private async sendPlan(link: Link): Promise<void> {
+    const plan =
+      link.serial && (await loadNewerPlan(this.context.db, link.serial, link.sentVersion));
+    if (!plan) return;
+    link.sentVersion = plan.version;
+    sendText(link.socket, plan.message);
+  }
+
+  private send({ socket }: Link, message: ServerMessage): void {
+    sendText(socket, JSON.stringify(message));
+  }
+
+  /** A station that left while it waited sends the same again, so its turn is skipped. */
+  private inBulk({ socket }: Link, task: () => Promise<void>): Promise<void> {
+    return this.bulk(() => (socket.readyState === socket.OPEN ? task() : undefined));
+  }
+
+  /** After a failure the station reconnects and repeats whatever was not acknowledged. */
+  private queue(link: Link, task: () => Promise<void>): void {
+    this.tasks.add(link, task, (err) => {
+      this.context.log.warn({ err, serial: link.serial }, 'station message failed');
+      link.socket.close(TRY_AGAIN_LATER);
+    });
+  }
+}

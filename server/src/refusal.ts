@@ -1,0 +1,23 @@
+/** An answer that a person can act on. Anything else that is thrown is the server's own fault. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export function invalid(fields: Record<string, string>): Refusal {
+  return new Refusal(400, 'invalid', Object.values(fields)[0] ?? 'Check what you entered', fields);
+}
+
+export function notFound(message = 'This no longer exists'): Refusal {
+  return new Refusal(404, 'not_found', message);
+}
+
+export function conflict(code: string, message: string): Refusal {
+  return new Refusal(409, code, message);
+}

@@ -1,0 +1,14 @@
+import type { authRoutes } from '@roomtide/core/contract';
+import { endSession, openSession, userView } from '../services/auth/sessions';
+import { mailSignInCode, spendSignInCode } from '../services/auth/sign-in-codes';
+import { done, type Handlers } from './handler';
+
+export const authHandlers: Handlers<typeof authRoutes> = {
+  requestCode: (context, { body, client }) => done(mailSignInCode(context, body.email, client)),
+  async verifyCode(context, { body, client }) {
+    await spendSignInCode(context, body, client);
+    return openSession(context, body.email);
+  },
+  signOut: (context, session) => done(endSession(context, session)),
+  getMe: (_context, { user }) => userView(user),
+};

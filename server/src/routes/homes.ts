@@ -1,0 +1,27 @@
+import type { homeRoutes } from '@roomtide/core/contract';
+import { throttle } from '../services/auth/throttle';
+import { changeHome } from '../services/home/change-home';
+import { claimHome } from '../services/home/claim';
+import { deleteHome } from '../services/home/delete-home';
+import { updateHomeDetails } from '../services/home/details';
+import { listHomes, loadHomeView } from '../services/home/home-view';
+import { listRooms } from '../services/rooms/room-view';
+import { done, type Handlers } from './handler';
+
+export const homeHandlers: Handlers<typeof homeRoutes> = {
+  listHomes: ({ db }, { user }) => listHomes(db, user.id),
+  async claimHome(context, { user, body, client }) {
+    await throttle(context, { name: 'claim-user', tries: 25, minutes: 60 }, user.id);
+    await throttle(context, { name: 'claim-client', tries: 60, minutes: 60 }, client);
+    const homeId = await claimHome(context, user.id, body);
+    return {
+      home: await loadHomeView(context.db, user.id, homeId),
+      rooms: await listRooms(context, homeId),
+    };
+  },
+  async updateHome(context, { homeId, user, body }) {
+    await changeHome(context, homeId, (change) => updateHomeDetails(change, body));
+    return loadHomeView(context.db, user.id, homeId);
+  },
+  deleteHome: (context, { homeId }) => done(deleteHome(context, homeId)),
+};

@@ -1,0 +1,21 @@
+import type { modeRoutes } from '@roomtide/core/contract';
+import { changeHome } from '../services/home/change-home';
+import { requireSnapshot } from '../services/home/snapshot';
+import { cancelMode } from '../services/modes/mode-state';
+import { modesView, modeView } from '../services/modes/mode-view';
+import { startMode } from '../services/modes/start-mode';
+import type { Handlers } from './handler';
+
+export const modeHandlers: Handlers<typeof modeRoutes> = {
+  getModes: async ({ db }, { homeId }) => modesView(await requireSnapshot(db, homeId)),
+  async startMode(context, { homeId, body, user }) {
+    const mode = await changeHome(context, homeId, (change) =>
+      startMode(change, body, { source: 'app', createdBy: user.id }),
+    );
+    return modeView(mode, user.displayName);
+  },
+  async cancelMode(context, { homeId, params }) {
+    await changeHome(context, homeId, (change) => cancelMode(change, params.modeId));
+    return modesView(await requireSnapshot(context.db, homeId));
+  },
+};

@@ -1,0 +1,40 @@
+import type { roomRoutes } from '@roomtide/core/contract';
+import { changeHome } from '../services/home/change-home';
+import { requireSnapshot } from '../services/home/snapshot';
+import { commandRoom } from '../services/rooms/command-room';
+import { boostChange, targetChange } from '../services/rooms/holds';
+import { roomFacts } from '../services/rooms/room-facts';
+import { listRooms, roomIn } from '../services/rooms/room-view';
+import type { Handlers } from './handler';
+
+export const roomHandlers: Handlers<typeof roomRoutes> = {
+  listRooms: (context, { homeId }) => listRooms(context, homeId),
+  async nameRooms(context, { homeId, body }) {
+    await changeHome(context, homeId, (change) => {
+      for (const { id, ...label } of body.rooms) {
+        const room = change.room(id);
+        change.updateRoom(room, label);
+        change.announceRoom(room);
+      }
+    });
+    return listRooms(context, homeId);
+  },
+  setTarget: (context, { homeId, params, body, user }) =>
+    commandRoom(context, {
+      homeId,
+      roomId: params.id,
+      decide: (facts, now) => targetChange(facts, now, body, { source: 'app', authorId: user.id }),
+    }),
+  boostRoom: (context, { homeId, params, user }) =>
+    commandRoom(context, {
+      homeId,
+      roomId: params.id,
+      decide: (facts, now) => boostChange(facts, now, { source: 'app', authorId: user.id }),
+    }),
+  resumeSchedule: (context, { homeId, params }) =>
+    commandRoom(context, { homeId, roomId: params.id, decide: () => ({ hold: null }) }),
+  async getRoomFacts({ db }, { homeId, params }) {
+    const snapshot = await requireSnapshot(db, homeId);
+    return roomFacts(snapshot, roomIn(snapshot, params.id));
+  },
+};

@@ -1,0 +1,4 @@
+import type { weatherRoutes } from '@roomtide/core/contract';
+import type { Handlers } from './handler';
+
+export const weatherHandlers: Partial<Handlers<typeof weatherRoutes>> = {};

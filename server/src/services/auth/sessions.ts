@@ -1,0 +1,78 @@
+import type { User } from '@roomtide/core/contract';
+import { DAY, toIso } from '@roomtide/core/time';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { only, prepared } from '../../database/connection';
+import { sessions, type UserRow, users } from '../../models/users';
+import { sendSignals } from '../../realtime/signals';
+import { hashToken, randomToken } from './secrets';
+
+/** Counted from the last use. Longer than a summer in which nobody opens a heating app. */
+const SESSION_LIFETIME = 180 * DAY;
+
+export interface Session {
+  sessionId: string;
+  user: UserRow;
+  expiresAt: number;
+}
+
+export function userView({ id, email, displayName, createdAt }: UserRow): User {
+  return { id, email, displayName, createdAt: toIso(createdAt) };
+}
+
+/** "anna.berg+home@…" becomes "Anna Berg", until the user picks a name. */
+function nameFromAddress(email: string): string {
+  const words = email
+    .replace(/[+@].*/, '')
+    .split(/[._-]+/)
+    .filter(Boolean);
+  const name = words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
+  return name.slice(0, 60) || 'Someone';
+}
+
+/** Signs in whoever has proved to hold the address, creating their account the first time. */
+export async function openSession(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  email: string,
+): Promise<{ token: string; user: User }> {
+  const user = only(
+    await db
+      .insert(users)
+      .values({ email, displayName: nameFromAddress(email), createdAt: clock.now() })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning(),
+  );
+  const token = randomToken();
+  await db.insert(sessions).values({
+    userId: user.id,
+    tokenHash: hashToken(token),
+    expiresAt: clock.now() + SESSION_LIFETIME,
+  });
+  return { token, user: userView(user) };
+}
+
+const sessionByToken = prepared((queries) =>
+  queries
+    .select({ sessionId: sessions.id, expiresAt: sessions.expiresAt, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('session_by_token'),
+);
+
+export async function findSession(
+  { db, clock }: Context,
+  token: string,
+): Promise<Session | undefined> {
+  const [session] = await sessionByToken(db).execute({ tokenHash: hashToken(token) });
+  if (!session || session.expiresAt <= clock.now()) return undefined;
+  const expiresAt = clock.now() + SESSION_LIFETIME;
+  if (expiresAt - session.expiresAt < DAY) return session;
+  await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.sessionId));
+  return { ...session, expiresAt };
+}
+
+export async function endSession({ db }: Context, { sessionId, user }: Session): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  await sendSignals(db, [{ kind: 'access', userId: user.id }]);
+}

@@ -1,0 +1,47 @@
+import type { Home, StationStatus } from '@roomtide/core/contract';
+import { toIso } from '@roomtide/core/time';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../../database/connection';
+import { type HomeRow, homes, memberships } from '../../models/homes';
+import { stations } from '../../models/stations';
+import { notFound } from '../../refusal';
+
+export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
+  const { stationOnline, waitingForStation } = home;
+  return { stationOnline, waitingForStation, stationLastSeen: toIso(lastSeen) };
+}
+
+export async function listHomes(queries: Queries, userId: string): Promise<Home[]> {
+  const rows = await queries
+    .select({ home: homes, role: memberships.role, lastSeen: stations.lastSeen })
+    .from(memberships)
+    .innerJoin(homes, eq(homes.id, memberships.homeId))
+    .innerJoin(stations, eq(stations.serial, homes.stationSerial))
+    .where(eq(memberships.userId, userId))
+    .orderBy(homes.createdAt, homes.name);
+  return rows.map(({ home, role, lastSeen }) => ({
+    id: home.id,
+    name: home.name,
+    stationSerial: home.stationSerial,
+    lat: home.lat,
+    lon: home.lon,
+    timezone: home.timezone,
+    systemMode: home.systemMode,
+    predictionEnabled: home.predictionEnabled,
+    geofenceEnabled: home.geofenceEnabled,
+    geofenceRadiusM: home.geofenceRadiusM,
+    voiceLinked: home.voiceLinked,
+    role,
+    ...stationStatus(home, lastSeen),
+  }));
+}
+
+export async function loadHomeView(
+  queries: Queries,
+  userId: string,
+  homeId: string,
+): Promise<Home> {
+  const home = (await listHomes(queries, userId)).find(({ id }) => id === homeId);
+  if (!home) throw notFound('This home no longer exists');
+  return home;
+}

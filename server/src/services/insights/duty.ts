@@ -1,0 +1,3 @@
+import type { Duty } from '../home/duty';
+
+export const insightsDuty: Duty = { background: true, settle: () => null };

@@ -1,0 +1,25 @@
+import { eq } from 'drizzle-orm';
+import { type ModeRow, modes } from '../../models/modes';
+import { notFound } from '../../refusal';
+import type { HomeChange } from '../home/home-change';
+import { loadOpenModes } from '../home/snapshot';
+
+export function modesChanged(change: HomeChange): void {
+  change.signal({ kind: 'modes', homeId: change.home.id });
+  change.replan();
+}
+
+export async function setModeState(
+  change: HomeChange,
+  mode: ModeRow,
+  state: ModeRow['state'],
+): Promise<void> {
+  await change.tx.update(modes).set({ state }).where(eq(modes.id, mode.id));
+  modesChanged(change);
+}
+
+export async function cancelMode(change: HomeChange, modeId: string): Promise<void> {
+  const mode = (await loadOpenModes(change.tx, change.home.id)).find(({ id }) => id === modeId);
+  if (!mode) throw notFound('This mode has already ended');
+  await setModeState(change, mode, 'cancelled');
+}

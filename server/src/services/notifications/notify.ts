@@ -1,0 +1,46 @@
+import type { NotificationType } from '@roomtide/core/contract';
+import { queueMail } from '../../mail/outbox';
+import { notifications } from '../../models/notifications';
+import type { HomeChange } from '../home/home-change';
+import { loadMembers } from '../home/members';
+
+/** A closed app gets no push, so what cannot wait also goes by mail. */
+const MAILED_TYPES: NotificationType[] = ['frost', 'stationOffline'];
+
+interface Notice {
+  type: NotificationType;
+  title: string;
+  body: string;
+  roomId?: string;
+  /** The whole household unless given. */
+  to?: 'owner' | { userId: string };
+}
+
+export async function notify(change: HomeChange, { to, ...notice }: Notice): Promise<void> {
+  const { tx, home, now } = change;
+  const recipients = (await loadMembers(tx, home.id))
+    .filter(({ user, role }) => !to || (to === 'owner' ? role === to : user.id === to.userId))
+    .map(({ user }) => user)
+    .filter(({ mutedTypes }) => !mutedTypes.some((type) => type === notice.type));
+  if (recipients.length === 0) return;
+
+  const stored = await tx
+    .insert(notifications)
+    .values(
+      recipients.map(({ id }) => ({ ...notice, userId: id, homeId: home.id, createdAt: now })),
+    )
+    .returning({ notificationId: notifications.id, userId: notifications.userId });
+  for (const ids of stored) change.signal({ kind: 'notification', ...ids });
+
+  if (!MAILED_TYPES.includes(notice.type)) return;
+  await queueMail(
+    change,
+    recipients.map(({ email }) => ({
+      to: email,
+      subject: `${home.name}: ${notice.title}`,
+      heading: notice.title,
+      paragraphs: [notice.body],
+      footer: `You get this mail because you belong to ${home.name} in Roomtide.`,
+    })),
+  );
+}

@@ -1,0 +1,101 @@
+import { toIso } from '@roomtide/core/time';
+import { type Database, type Queries, runNamed } from '../../database/connection';
+import type { ReadingRow } from '../../models/readings';
+import { ensurePartitions } from './partitions';
+
+const IMPORT_BATCH = 20_000;
+
+function mergedMean(column: string): string {
+  return `${column} = coalesce(
+    (readings.${column}::float8 * readings.samples + excluded.${column}::float8 * excluded.samples)
+      / nullif(readings.samples + excluded.samples, 0),
+    excluded.${column}, readings.${column})`;
+}
+
+const INSERT_READINGS = `
+  insert into readings (room_id, at, temp, humidity, target, outdoor, samples, active_seconds, system_mode, reason)
+  select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, samples, "activeSeconds", "systemMode", reason
+  from json_to_recordset($1) as added(
+    "roomId" uuid, at bigint, temp real, humidity real, target real, outdoor real,
+    samples integer, "activeSeconds" smallint, "systemMode" text, reason text)`;
+
+const MERGE_READINGS = `${INSERT_READINGS}
+  on conflict (room_id, at) do update set
+    ${mergedMean('temp')},
+    ${mergedMean('humidity')},
+    outdoor = coalesce(readings.outdoor, excluded.outdoor),
+    samples = readings.samples + excluded.samples,
+    active_seconds = least(readings.active_seconds + excluded.active_seconds, 300)`;
+
+const IN_COMFORT = "reason = 'comfort' and temp is not null";
+const HOURLY_COLUMNS = {
+  temp: 'avg(temp)',
+  humidity: 'avg(humidity)',
+  target: 'avg(target)',
+  outdoor: 'avg(outdoor)',
+  heating_seconds: "coalesce(sum(active_seconds) filter (where system_mode = 'heating'), 0)",
+  cooling_seconds: "coalesce(sum(active_seconds) filter (where system_mode = 'cooling'), 0)",
+  reading_count: 'count(*)',
+  cooling_mode_count: "count(*) filter (where system_mode = 'cooling')",
+  comfort_count: `count(*) filter (where ${IN_COMFORT})`,
+  on_target_count: `count(*) filter (where ${IN_COMFORT}
+    and case system_mode when 'heating' then target - temp else temp - target end <= 0.5)`,
+  window_count: "count(*) filter (where reason = 'window')",
+  hold_count: "count(*) filter (where reason = 'hold')",
+};
+const hourlyNames = Object.keys(HOURLY_COLUMNS);
+
+// Whole hours are worked out afresh from their readings, so late reports need no special case.
+const ROLL_UP_HOURS = `
+  insert into hourly_readings (room_id, at, ${hourlyNames.join(', ')})
+  select room_id, date_trunc('hour', at, $4::text), ${Object.values(HOURLY_COLUMNS).join(', ')}
+  from readings
+  where room_id = any($1::uuid[])
+    and at >= date_trunc('hour', $2::timestamptz, $4)
+    and at < date_trunc('hour', $3::timestamptz, $4) + interval '1 hour'
+  group by 1, 2
+  on conflict (room_id, at) do update set ${hourlyNames.map((name) => `${name} = excluded.${name}`).join(', ')}`;
+
+async function rollUpHours(queries: Queries, timezone: string, added: ReadingRow[]): Promise<void> {
+  const times = added.map(({ at }) => at);
+  const roomIds = [...new Set(added.map(({ roomId }) => roomId))];
+  await runNamed(queries, {
+    name: 'roll_up_hours',
+    text: ROLL_UP_HOURS,
+    values: [roomIds, toIso(Math.min(...times)), toIso(Math.max(...times)), timezone],
+  });
+}
+
+/** Adds to the 5-minute readings, and brings their hours up to date. */
+export async function storeReadings(
+  queries: Queries,
+  timezone: string,
+  added: ReadingRow[],
+): Promise<void> {
+  if (added.length === 0) return;
+  await runNamed(queries, {
+    name: 'merge_readings',
+    text: MERGE_READINGS,
+    values: [JSON.stringify(added)],
+  });
+  await rollUpHours(queries, timezone, added);
+}
+
+/** Stores a long history of one home, leaving readings that exist as they are. */
+export async function importReadings(
+  db: Database,
+  timezone: string,
+  history: Omit<ReadingRow, 'samples'>[],
+): Promise<void> {
+  await ensurePartitions(
+    db,
+    history.map(({ at }) => at),
+  );
+  for (let start = 0; start < history.length; start += IMPORT_BATCH) {
+    const batch = history
+      .slice(start, start + IMPORT_BATCH)
+      .map((reading) => ({ ...reading, samples: reading.temp === null ? 0 : 1 }));
+    await db.$client.query(`${INSERT_READINGS} on conflict do nothing`, [JSON.stringify(batch)]);
+    await rollUpHours(db, timezone, batch);
+  }
+}

@@ -1,0 +1,34 @@
+import { LIMITS } from '@roomtide/core/contract';
+import { eq } from 'drizzle-orm';
+import { only } from '../../database/connection';
+import { type RoomRow, rooms } from '../../models/rooms';
+import { schedules } from '../../models/schedules';
+import { conflict } from '../../refusal';
+import type { HomeChange } from '../home/home-change';
+
+/** A new room joins the first room's schedule, or else any that the home has. */
+export async function addRoom(
+  change: HomeChange,
+  details: Partial<Pick<RoomRow, 'name' | 'icon' | 'wiredRoom'>>,
+): Promise<RoomRow> {
+  const { tx, home } = change;
+  if (change.rooms.length >= LIMITS.roomsPerHome) {
+    throw conflict('limit', `A home can have at most ${LIMITS.roomsPerHome} rooms`);
+  }
+  const scheduleId =
+    change.rooms.find((room) => room.scheduleId)?.scheduleId ??
+    (await tx.select({ id: schedules.id }).from(schedules).where(eq(schedules.homeId, home.id)))[0]
+      ?.id;
+  const position = change.rooms.length + 1;
+  const room = only(
+    await tx
+      .insert(rooms)
+      .values({ ...details, homeId: home.id, position, scheduleId })
+      .returning(),
+  );
+  change.rooms.push(room);
+  change.renewPlan();
+  change.announce('rooms');
+  change.announce('schedules');
+  return room;
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { NOT_CONFIRMED_MESSAGE, type Room, type RoomFacts } from '@roomtide/core/contract';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { commands, type TargetChange } from '../../models/rooms';
+import type { Signal } from '../../realtime/signals';
+import { conflict, Refusal } from '../../refusal';
+import { changeHome } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { loadHomeFacts } from '../home/snapshot';
+import { withdrawCommands } from './commands';
+import { roomFacts } from './room-facts';
+import { loadRoomView } from './room-view';
+
+interface RoomCommand {
+  homeId: string;
+  roomId: string;
+  decide(facts: RoomFacts, now: number): TargetChange;
+}
+
+async function place(
+  change: HomeChange,
+  id: string,
+  { homeId, roomId, decide }: RoomCommand,
+): Promise<void> {
+  const { tx, home, now } = change;
+  const room = change.room(roomId);
+  if (!home.stationOnline) throw conflict('station_offline', 'The base station is offline');
+  const decided = decide(roomFacts(await loadHomeFacts(tx, home), room), now);
+  const heating = home.systemMode === 'heating';
+  if (decided.hold && !(heating ? room.allowHeating : room.allowCooling)) {
+    throw conflict('room_off', `${heating ? 'Heating' : 'Cooling'} is turned off for this room`);
+  }
+  const deadline = now + change.context.options.commandTimeoutMs;
+  await tx.insert(commands).values({
+    id,
+    homeId,
+    roomId,
+    change: decided,
+    planVersion: change.station.planVersion + 1,
+    deadline,
+  });
+  change.wake('commands', deadline);
+  change.renewPlan();
+}
+
+/** Withdraws the command, unless the station's acknowledgement got the home's lock first. */
+async function confirmedInTime(change: HomeChange, id: string): Promise<boolean> {
+  await withdrawCommands(change, [id]);
+  return (await change.tx.$count(commands, eq(commands.id, id))) > 0;
+}
+
+/** Sends a target change to the station, and answers with the room once the station has confirmed it. */
+export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
+  const { homeId, roomId } = command;
+  const id = randomUUID();
+  let report: (confirmed?: boolean) => void;
+  const outcome = new Promise<boolean | undefined>((resolve) => (report = resolve));
+  const hear = (signal: Signal): void => {
+    if (signal.kind === 'command' && signal.commandId === id) report(signal.confirmed);
+  };
+  const timer = setTimeout(() => report(), context.options.commandTimeoutMs);
+  context.signals.on('signal', hear);
+  try {
+    await changeHome(context, homeId, (change) => place(change, id, command));
+    const confirmed =
+      (await outcome) ??
+      (await changeHome(context, homeId, (change) => confirmedInTime(change, id)));
+    if (!confirmed) throw new Refusal(504, 'not_confirmed', NOT_CONFIRMED_MESSAGE);
+  } finally {
+    clearTimeout(timer);
+    context.signals.off('signal', hear);
+  }
+  return loadRoomView(context, homeId, roomId);
+}

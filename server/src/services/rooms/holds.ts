@@ -1,0 +1,55 @@
+import type { RoomFacts, SetTarget } from '@roomtide/core/contract';
+import { boostTarget, clampTarget, nextLevelChange } from '@roomtide/core/schedule';
+import { HOUR } from '@roomtide/core/time';
+import type { RoomRow, StoredHold, TargetChange } from '../../models/rooms';
+import { type Duty, earliest } from '../home/duty';
+import type { HomeChange } from '../home/home-change';
+
+export type HoldOrigin = Pick<StoredHold, 'source' | 'authorId'>;
+
+export function targetChange(
+  facts: RoomFacts,
+  now: number,
+  { targetTemp, holdHours }: SetTarget,
+  origin: HoldOrigin,
+): TargetChange {
+  const temp = clampTarget(targetTemp, facts);
+  if (holdHours !== null)
+    return { hold: { temp, until: now + holdHours * HOUR, kind: 'hours', ...origin } };
+  // A mode outranks a manual target, so there only a hold would give what the person asked for.
+  const underMode = facts.modes.some(({ type, startAt }) => type !== 'home' && startAt <= now);
+  if (!facts.schedule && !underMode) {
+    return { hold: null, [facts.systemMode === 'heating' ? 'manualHeat' : 'manualCool']: temp };
+  }
+  return { hold: { temp, until: nextLevelChange(facts, now), kind: 'nextSchedule', ...origin } };
+}
+
+export function boostChange(facts: RoomFacts, now: number, origin: HoldOrigin): TargetChange {
+  return { hold: { temp: boostTarget(facts), until: now + HOUR, kind: 'boost', ...origin } };
+}
+
+export function endHolds(change: HomeChange, rooms: RoomRow[] = change.rooms): void {
+  for (const room of rooms.filter(({ hold }) => hold)) {
+    change.updateRoom(room, { hold: null });
+    change.replan([room]);
+  }
+}
+
+/** The plan already ends each hold; this only tells the phones. */
+export const holdsDuty: Duty = {
+  settle(change) {
+    for (const room of change.rooms) {
+      if (!room.hold || room.hold.until > change.now) continue;
+      change.updateRoom(room, { hold: null });
+      change.announceRoom(room);
+    }
+    return earliest(change.rooms.map(({ hold }) => hold?.until));
+  },
+};
+
+/** Makes a target change a fact. */
+export function applyTargetChange(change: HomeChange, room: RoomRow, target: TargetChange): void {
+  change.updateRoom(room, target);
+  change.announceRoom(room);
+  if (target.hold) change.wake('holds', target.hold.until);
+}

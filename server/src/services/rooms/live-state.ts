@@ -1,0 +1,79 @@
+import { LIMITS, type RoomSample } from '@roomtide/core/contract';
+import type { RoomLive, RoomRow } from '../../models/rooms';
+import type { HomeChange } from '../home/home-change';
+import { loadHomeFacts } from '../home/snapshot';
+import { notify } from '../notifications/notify';
+import { applyTargetChange, targetChange } from './holds';
+import { roomFacts } from './room-facts';
+import { roomName } from './room-name';
+
+const SHOWN_FIELDS = [
+  'temp',
+  'humidity',
+  'sensorLost',
+  'batteryLow',
+  'state',
+  'target',
+  'reason',
+] as const;
+
+async function raiseDeviceAlerts(change: HomeChange, room: RoomRow, live: RoomLive): Promise<void> {
+  const name = roomName(room);
+  if (live.sensorLost && !room.live?.sensorLost) {
+    const meanwhile =
+      change.home.systemMode === 'heating' ? 'The room is heated gently' : 'Cooling is paused';
+    await notify(change, {
+      type: 'roomOffline',
+      roomId: room.id,
+      title: `${name} is offline`,
+      body: `Its sensor has stopped answering. ${meanwhile} until it is back. Check its battery.`,
+    });
+  }
+  if (live.batteryLow && !room.live?.batteryLow) {
+    await notify(change, {
+      type: 'lowBattery',
+      roomId: room.id,
+      title: `Low battery in ${name}`,
+      body: 'A device in this room needs a new battery soon.',
+    });
+  }
+}
+
+/** Takes a fresh sample as the room's state, and tells the phones only if what they show changed. */
+export async function updateLiveState(
+  change: HomeChange,
+  room: RoomRow,
+  sample: RoomSample,
+): Promise<void> {
+  const before = room.live;
+  const live: RoomLive = {
+    temp: sample.temp === null ? (before?.temp ?? null) : Math.round(sample.temp * 10) / 10,
+    humidity: sample.humidity === null ? (before?.humidity ?? null) : Math.round(sample.humidity),
+    measuredAt: sample.temp === null ? (before?.measuredAt ?? null) : sample.measuredAt,
+    sensorLost: sample.sensorLost,
+    batteryLow: sample.batteryLow,
+    state: sample.state,
+    target: sample.target,
+    reason: sample.reason,
+  };
+  await raiseDeviceAlerts(change, room, live);
+  change.updateRoom(room, { live });
+  if (SHOWN_FIELDS.some((field) => live[field] !== before?.[field])) change.announceRoom(room);
+}
+
+export async function takeDialTurn(
+  change: HomeChange,
+  room: RoomRow,
+  dial: number,
+  at: number,
+): Promise<void> {
+  const facts = roomFacts(await loadHomeFacts(change.tx, change.home), room);
+  const targetTemp = Math.round(dial / LIMITS.targetStep) * LIMITS.targetStep;
+  const turn = targetChange(
+    facts,
+    at,
+    { targetTemp, holdHours: null },
+    { source: 'wallDial', authorId: null },
+  );
+  applyTargetChange(change, room, turn);
+}

@@ -1,0 +1,84 @@
+import type { Reason, Room } from '@roomtide/core/contract';
+import { currentAndNext } from '@roomtide/core/schedule';
+import { toIso } from '@roomtide/core/time';
+import type { Context } from '../../context';
+import type { RoomRow } from '../../models/rooms';
+import { notFound } from '../../refusal';
+import { type HomeSnapshot, requireSnapshot } from '../home/snapshot';
+import { watchView } from '../windows/watch';
+import { roomFacts } from './room-facts';
+import { roomName } from './room-name';
+
+function origin(
+  snapshot: HomeSnapshot,
+  room: RoomRow,
+  reason: Reason,
+): Pick<Room['why'], 'author' | 'source'> {
+  const mode = snapshot.modes.find(({ type }) => type === reason);
+  const [userId, source] =
+    reason === 'hold' ? [room.hold?.authorId, room.hold?.source] : [mode?.createdBy, mode?.source];
+  return { author: snapshot.memberNames[userId ?? ''] ?? null, source: source ?? null };
+}
+
+export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Room {
+  const { current, next } = currentAndNext(roomFacts(snapshot, room), now);
+  const { live } = room;
+  const hold = room.hold && room.hold.until > now ? room.hold : null;
+  return {
+    id: room.id,
+    homeId: room.homeId,
+    name: roomName(room),
+    named: room.name !== null,
+    icon: room.icon,
+    currentTemp: live?.temp ?? null,
+    humidity: live?.humidity ?? null,
+    targetTemp: current.target,
+    minTarget: room.minTarget,
+    maxTarget: room.maxTarget,
+    allowHeating: room.allowHeating,
+    allowCooling: room.allowCooling,
+    activeState: live?.state ?? 'idle',
+    windowSensitivity: room.windowSensitivity,
+    scheduleId: room.scheduleId,
+    holdUntil: hold && toIso(hold.until),
+    online: !live?.sensorLost,
+    batteryLow: live?.batteryLow ?? false,
+    lastSeen: toIso(live?.measuredAt ?? null),
+    warmOnTime: room.warmOnTime,
+    hold: hold && {
+      temp: hold.temp,
+      until: toIso(hold.until),
+      kind: hold.kind,
+      source: hold.source,
+      author: origin(snapshot, room, 'hold').author,
+      waiting: current.reason === 'window',
+    },
+    why: {
+      reason: current.reason,
+      limitedFrom: current.limitedFrom ?? null,
+      ...origin(snapshot, room, current.reason),
+    },
+    next: next && { at: toIso(next.at), target: next.target, reason: next.reason },
+    ...watchView(room, now),
+  };
+}
+
+export async function listRooms({ db, clock }: Context, homeId: string): Promise<Room[]> {
+  const snapshot = await requireSnapshot(db, homeId);
+  return snapshot.rooms.map((room) => roomView(snapshot, room, clock.now()));
+}
+
+export function roomIn(snapshot: HomeSnapshot, roomId: string): RoomRow {
+  const room = snapshot.rooms.find(({ id }) => id === roomId);
+  if (!room) throw notFound('This room no longer exists');
+  return room;
+}
+
+export async function loadRoomView(
+  { db, clock }: Context,
+  homeId: string,
+  roomId: string,
+): Promise<Room> {
+  const snapshot = await requireSnapshot(db, homeId);
+  return roomView(snapshot, roomIn(snapshot, roomId), clock.now());
+}

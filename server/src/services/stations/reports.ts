@@ -1,0 +1,92 @@
+import type { Report, RoomSample } from '@roomtide/core/contract';
+import { MINUTE } from '@roomtide/core/time';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { stations } from '../../models/stations';
+import { changeHomeOfStation } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { foldReports, reportedSpan } from '../readings/fold';
+import { ensurePartitions, retentionStart } from '../readings/partitions';
+import { storeReadings } from '../readings/store';
+import { takeDialTurn, updateLiveState } from '../rooms/live-state';
+import { outdoorLookup } from '../weather/hooks';
+import { watchRoom } from '../windows/watch';
+import { heardFromStation } from './heartbeat';
+
+/** Older reports only fill history. */
+const LIVE_AGE = 5 * MINUTE;
+const MAX_AHEAD = 2 * MINUTE;
+
+function within(value: number | null, low: number, high: number): number | null {
+  return value !== null && value >= low && value <= high ? Math.round(value * 100) / 100 : null;
+}
+
+function plausible(sample: RoomSample, now: number): RoomSample {
+  const fromTheFuture = (sample.measuredAt ?? 0) > now + MAX_AHEAD;
+  return {
+    ...sample,
+    temp: fromTheFuture ? null : within(sample.temp, -40, 80),
+    humidity: within(sample.humidity, 0, 100),
+  };
+}
+
+function unseen(reports: Report[], lastSeq: number): Report[] {
+  let highest = lastSeq;
+  return reports.filter(({ seq }) => seq > highest && (highest = seq));
+}
+
+async function applyReports(change: HomeChange, received: Report[]): Promise<void> {
+  const { home, now } = change;
+  const reports = unseen(received, change.station.lastSeq).map((report) => ({
+    ...report,
+    rooms: report.rooms
+      .filter(({ roomId }) => change.rooms.some(({ id }) => id === roomId))
+      .map((sample) => plausible(sample, now)),
+  }));
+  if (reports.length === 0) return;
+  const outdoorAt = await outdoorLookup(change, Math.min(...reports.map(({ at }) => at)));
+  await storeReadings(change.tx, home.timezone, foldReports(reports, outdoorAt));
+
+  for (const { at, rooms, channels, systemMode } of reports) {
+    if (now - at > LIVE_AGE) continue;
+    change.updateStation({ channelStatus: channels });
+    for (const sample of rooms) {
+      const room = change.room(sample.roomId);
+      if (sample.dial !== undefined) {
+        // A turn from before a changeover must not become the other season's target.
+        if (systemMode === home.systemMode) await takeDialTurn(change, room, sample.dial, at);
+        change.renewPlan();
+      }
+      await updateLiveState(change, room, sample);
+      await watchRoom(change, room, { ...sample, at, outdoor: outdoorAt(at) });
+    }
+  }
+}
+
+/** Stores a station's reports once each, and returns the sequence number to acknowledge. */
+export async function takeReports(
+  context: Context,
+  serial: string,
+  received: Report[],
+): Promise<number> {
+  const now = context.clock.now();
+  const seq = Math.max(...received.map((report) => report.seq));
+  const oldest = retentionStart(now);
+  const reports = received.filter(
+    (report) => reportedSpan(report)[0] >= oldest && report.at <= now + MAX_AHEAD,
+  );
+  await ensurePartitions(context.db, reports.flatMap(reportedSpan));
+  const claimed = await changeHomeOfStation(context, serial, async (change) => {
+    heardFromStation(change);
+    await applyReports(change, reports);
+    change.updateStation({ lastSeq: Math.max(seq, change.station.lastSeq) });
+    return true;
+  });
+  if (!claimed) {
+    await context.db
+      .update(stations)
+      .set({ lastSeen: now, lastSeq: sql`greatest(${stations.lastSeq}, ${seq})` })
+      .where(eq(stations.serial, serial));
+  }
+  return seq;
+}

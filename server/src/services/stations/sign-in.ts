@@ -1,0 +1,97 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Hello } from '@roomtide/core/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { only, prepared, transaction } from '../../database/connection';
+import { homes } from '../../models/homes';
+import { type StationRow, stations } from '../../models/stations';
+import { hashToken } from '../auth/secrets';
+import { changeHomeOfStation } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { issueDefaultPlan } from './default-plan';
+import { planInForce } from './delivery';
+import { heardFromStation } from './heartbeat';
+import { adoptWiring } from './wiring';
+
+const stationWithSecret = prepared((queries) =>
+  queries
+    .select({ serial: stations.serial })
+    .from(stations)
+    .where(
+      and(
+        eq(stations.serial, sql.placeholder('serial')),
+        eq(stations.secretHash, sql.placeholder('secretHash')),
+      ),
+    )
+    .prepare('station_with_secret'),
+);
+
+function compare(
+  station: StationRow,
+  hello: Hello,
+): { patch: Partial<StationRow>; needsPlan: boolean } {
+  const newLog = hello.logId !== station.logId;
+  return {
+    patch: {
+      wiring: hello.channels,
+      logId: hello.logId,
+      lastSeq: newLog ? 0 : station.lastSeq,
+      // A station is ahead after the database was restored from a backup. Versions only grow.
+      planVersion: Math.max(station.planVersion, hello.planVersion),
+    },
+    needsPlan:
+      newLog ||
+      hello.planVersion > station.planVersion ||
+      !isDeepStrictEqual(hello.channels, station.wiring),
+  };
+}
+
+async function greetClaimed(change: HomeChange, hello: Hello): Promise<StationRow> {
+  const { patch, needsPlan } = compare(change.station, hello);
+  heardFromStation(change);
+  await planInForce(change, hello.planVersion);
+  if (needsPlan) {
+    change.updateStation(patch);
+    await adoptWiring(change);
+  }
+  return change.station;
+}
+
+/** Returns undefined if the station was claimed in the meantime. */
+function greetUnclaimed({ db, clock }: Context, hello: Hello): Promise<StationRow | undefined> {
+  return transaction(db, async (tx) => {
+    const thisStation = eq(stations.serial, hello.serial);
+    const { patch, needsPlan } = compare(
+      only(await tx.select().from(stations).where(thisStation).for('update')),
+      hello,
+    );
+    if (await tx.$count(homes, eq(homes.stationSerial, hello.serial))) return undefined;
+    const station = only(
+      await tx
+        .update(stations)
+        .set({ ...patch, lastSeen: clock.now() })
+        .where(thisStation)
+        .returning(),
+    );
+    if (needsPlan) await issueDefaultPlan(tx, station, 'UTC', clock.now());
+    return station;
+  });
+}
+
+/** Returns undefined for an unknown serial or a wrong secret. */
+export async function signInStation(
+  context: Context,
+  hello: Hello,
+): Promise<StationRow | undefined> {
+  const { serial, secret } = hello;
+  const [known] = await stationWithSecret(context.db).execute({
+    serial,
+    secretHash: hashToken(secret),
+  });
+  if (!known) return undefined;
+  return (
+    (await changeHomeOfStation(context, serial, (change) => greetClaimed(change, hello))) ??
+    (await greetUnclaimed(context, hello)) ??
+    signInStation(context, hello)
+  );
+}

@@ -1,0 +1,3 @@
+import type { Duty } from '../home/duty';
+
+export const windowsDuty: Duty = { settle: () => null };
