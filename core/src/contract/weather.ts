@@ -5,7 +5,7 @@ import { defineRoutes } from './route';
 const thermalStateSchema = z.object({
   at: instantSchema,
   temp: z.number(),
-  /** Share of its full power that the radiator or floor is giving off, 0 to 1. */
+  /** Share of its rated power that the radiator or floor is giving off. */
   output: z.number(),
   /** The air temperature as the radiator or floor has followed it. */
   emitterTemp: z.number(),

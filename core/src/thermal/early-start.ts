@@ -6,8 +6,8 @@ import { coldLeadMinutes, type Outlook } from './outdoor';
 
 type EarlyStart = RoomFacts['earlyStart'];
 
-/** How often learned starts are checked against the room's real temperature. */
-export const REPLAN_INTERVAL = 15 * MINUTE;
+/** How often a learned start that is near is checked against the room's real temperature. */
+const REPLAN = { every: 15 * MINUTE, within: 90 * MINUTE };
 /** Every change is a new plan for the station, so a distant start is not moved by a little. */
 const STEADY = { beyond: HOUR, within: 15 * MINUTE };
 /** Without a newer reading, nobody knows how cold the room is. */
@@ -97,4 +97,10 @@ export function planEarlyStart(inputs: EarlyStartInputs): EarlyStart {
     coldLeadUntil: outlook && lead > 0 ? outlook.until : 0,
     planned: begun ? [begun] : [],
   });
+}
+
+/** When the room's early starts want planning again, even if nothing that they rest on changes. */
+export function nextReplanAt({ planned }: EarlyStart, now: number): number {
+  const near = planned.some(({ startAt }) => startAt > now && startAt - now <= REPLAN.within);
+  return now + (near ? REPLAN.every : HOUR);
 }

@@ -10,7 +10,7 @@ import { SPAN_STEPS, observe, type Observations } from './observations';
 export const FIT_HISTORY = 14 * DAY;
 
 const EMITTER_HOURS = [0.08, 0.14, 0.22, 0.33, 0.5, 0.75, 1.1, 1.6, 2.3, 3.3, 5];
-const MASS_HOURS = [2, 3.2, 5, 8, 12, 19, 30, 48];
+const MASS_HOURS = [1, 1.5, 2.2, 3.3, 5.5, 10, 24];
 const PARTS_OF_DAY = 12;
 const REWEIGHTINGS = 2;
 /** No span is trusted to be more exact than this, in °C. */

@@ -20,6 +20,18 @@ export function dutyOf(reading: ThermalReading, systemMode: SystemMode): number 
   return Math.min(1, (reading.activeSeconds * SECOND) / THERMAL_STEP);
 }
 
+/**
+ * Output goes with the gap between water and room. A thermostat keeps a room in too narrow a band
+ * to fit that from readings, so these are typical water temperatures, between floors' and radiators'.
+ */
+const RATING = { heating: { water: 45, room: 21 }, cooling: { water: 16, room: 25 } };
+
+/** The share of its rated power that an emitter tends to, with the valve open for `duty` of the time. */
+export function driveOf(duty: number, temp: number, systemMode: SystemMode): number {
+  const { water, room } = RATING[systemMode];
+  return duty * Math.max(0, (water - temp) / (water - room));
+}
+
 /** The share of the way to its input that a lag of `hours` covers in `steps`. */
 export function lagShare(hours: number, steps = 1): number {
   return 1 - Math.exp((-steps * STEP_HOURS) / hours);
@@ -52,7 +64,8 @@ export function stateAfter(
     // A gap is taken to have been like the reading that ends it.
     const steps = 1 + (reading.at - state.at) / THERMAL_STEP;
     const emitterShare = lagShare(model.emitterHours, steps);
-    state.output += emitterShare * (dutyOf(reading, model.systemMode) - state.output);
+    const drive = driveOf(dutyOf(reading, model.systemMode), reading.temp, model.systemMode);
+    state.output += emitterShare * (drive - state.output);
     state.emitterTemp += emitterShare * (reading.temp - state.emitterTemp);
     state.massTemp += lagShare(model.massHours, steps) * (reading.temp - state.massTemp);
     state.temp = reading.temp;
@@ -65,13 +78,13 @@ export function stateAfter(
 export function stepper(
   model: Omit<ThermalModel, 'usableHours' | 'error' | 'good'>,
 ): (state: ThermalState, duty: number, outdoor: number) => void {
-  const { power, loss, massCoupling, emitterCoupling, gains } = model;
+  const { systemMode, power, loss, massCoupling, emitterCoupling, gains } = model;
   const emitterShare = lagShare(model.emitterHours);
   const massShare = lagShare(model.massHours);
   // The trapezoid rule, which stays stable however light the room's air is.
   const stepHours = STEP_HOURS / (1 + ((loss + massCoupling + emitterCoupling) * STEP_HOURS) / 2);
   return (state, duty, outdoor) => {
-    const outputChange = emitterShare * (duty - state.output);
+    const outputChange = emitterShare * (driveOf(duty, state.temp, systemMode) - state.output);
     const change =
       stepHours *
       (power * (state.output + outputChange / 2) +

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel columns of one length */
 import type { SystemMode } from '../contract';
 import { HOUR } from '../time';
-import { STEP_HOURS, THERMAL_STEP, dutyOf, lagShare, type ThermalReading } from './model';
+import { STEP_HOURS, THERMAL_STEP, driveOf, dutyOf, lagShare, type ThermalReading } from './model';
 
 /** Over half an hour a room's real change stands clear of sensor noise; over one step it does not. */
 export const SPAN_STEPS = 6;
@@ -16,7 +16,7 @@ export interface Observations {
   firstMassTemp: number;
   /** The change of temperature over the span. */
   change: Float64Array;
-  /** Hours for which the valve was open. */
+  /** Hours for which the valve was open, at rated power. */
   valveHours: Float64Array;
   /** Degree-hours of `outdoor − temp`. */
   outdoorPull: Float64Array;
@@ -81,16 +81,16 @@ function trail(
 export function observe(readings: readonly ThermalReading[], systemMode: SystemMode): Observations {
   const starts = spanStarts(readings, systemMode);
   const temps = new Float64Array(readings.length);
-  const duties = new Float64Array(readings.length);
+  const drives = new Float64Array(readings.length);
   const scratch = new Float64Array(readings.length);
   readings.forEach((reading, index) => {
     temps[index] = reading.temp;
-    duties[index] = dutyOf(reading, systemMode);
+    drives[index] = driveOf(dutyOf(reading, systemMode), reading.temp, systemMode);
     scratch[index] = (reading.outdoor ?? reading.temp) - reading.temp;
   });
   const firstDay = temps.subarray(0, 24 / STEP_HOURS);
   const firstMassTemp = firstDay.reduce((sum, temp) => sum + temp, 0) / firstDay.length;
-  const valveHours = integrate(duties, starts);
+  const valveHours = integrate(drives, starts);
   return {
     starts,
     firstMassTemp,
@@ -98,7 +98,7 @@ export function observe(readings: readonly ThermalReading[], systemMode: SystemM
     change: new Float64Array(starts.map((start) => temps[start + SPAN_STEPS]! - temps[start]!)),
     outdoorPull: integrate(scratch, starts),
     output: (hours) =>
-      integrate(trail(duties, 0, hours, scratch), starts).map(
+      integrate(trail(drives, 0, hours, scratch), starts).map(
         (behind, span) => valveHours[span]! + behind,
       ),
     storePull: (hours) => integrate(trail(temps, firstMassTemp, hours, scratch), starts),
