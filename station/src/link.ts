@@ -34,7 +34,7 @@ interface Listener {
   closed(): void;
 }
 
-/** A socket to the server that comes back by itself, and starts again when the server falls silent. */
+/** A socket to the server that comes back by itself, also when the server falls silent. */
 export class Link {
   private socket: ReconnectingWebSocket | null = null;
   private watchdog: NodeJS.Timeout | undefined;

@@ -18,6 +18,10 @@ const savedSchema = z.object({
 });
 type Saved = z.infer<typeof savedSchema>;
 
+export function isClockJump(step: number): boolean {
+  return step < -TOLERANCE || step > LONGEST_STEP;
+}
+
 export function shiftInstant(instant: number | null, by: number): number | null {
   return instant === null ? null : Math.max(0, Math.round(instant + by));
 }
@@ -59,7 +63,7 @@ export class StationTime {
   tick(): { now: number; jumped: boolean } {
     const step = this.now() - this.lastTick;
     if (step < 0) this.saved.offset -= step;
-    const jumped = step < -TOLERANCE || step > LONGEST_STEP;
+    const jumped = isClockJump(step);
     if (jumped) this.doubt();
     this.lastTick += Math.max(0, step);
     return { now: this.lastTick, jumped };

@@ -2,6 +2,7 @@ import { LIMITS } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
 import type { ChannelReading, Demand, DeviceEvent } from '../devices';
 import type { ChannelSettings } from '../settings';
+import { shiftInstant } from '../station-time';
 import { Output, type OutputValue } from './output';
 import { setpointSchema, switchSchema, type DeviceState } from './payloads';
 
@@ -30,7 +31,7 @@ export class ZigbeeChannel {
 
   constructor(
     readonly settings: ChannelSettings,
-    private readonly startedAt: number,
+    private startedAt: number,
   ) {}
 
   read(now: number): ChannelReading {
@@ -59,6 +60,12 @@ export class ZigbeeChannel {
 
   resend(): void {
     this.output.resend();
+  }
+
+  clockMoved(by: number): void {
+    this.startedAt += by;
+    this.last.lastSeen = shiftInstant(this.last.lastSeen, by);
+    this.last.measuredAt = shiftInstant(this.last.measuredAt, by);
   }
 
   hearAvailability(available: boolean): void {

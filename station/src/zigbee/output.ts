@@ -9,18 +9,31 @@ const SETTLING = 20 * SECOND;
 
 export type OutputValue = number | string;
 
+interface Echo {
+  value: OutputValue;
+  until: number;
+  heard: boolean;
+}
+
+function settle(echoes: Echo[], now: number): void {
+  for (const echo of echoes) {
+    echo.until = Math.min(echo.until, now + SETTLING);
+    echo.heard = true;
+  }
+}
+
 /** A valve that knows only whole degrees answers 21.5 with 21 or 22. */
 function answers(value: OutputValue, command: OutputValue): boolean {
   if (typeof value !== 'number' || typeof command !== 'number') return value === command;
   return value === command || (Number.isInteger(value) && Math.abs(value - command) < 1);
 }
 
-/** One value that the station sets on a device: repeated until it is taken, and told from a person's change. */
+/** One value that the station sets on a device, and repeats until the device shows it. */
 export class Output {
   private shown: OutputValue | null = null;
   private command: { value: OutputValue; sentAt: number; retryAfter: number } | null = null;
   /** Oldest first: values that the device may report without anyone having touched it. */
-  private echoes: { value: OutputValue; until: number; heard: boolean }[] = [];
+  private echoes: Echo[] = [];
 
   /** Whether the value has to be sent now. */
   set(value: OutputValue, now: number): boolean {
@@ -43,28 +56,25 @@ export class Output {
       (echo) =>
         now < echo.until && (echo.heard ? value === echo.value : answers(value, echo.value)),
     );
-    if (index >= 0) {
-      // Any message repeats the cached value, which does not answer a command for a new one.
-      const isAnswer = value !== before || value === this.echoes[index]?.value;
-      if (isAnswer && !this.echoes[index]?.heard) this.settle(index, before, now);
+    const echo = this.echoes[index];
+    if (echo) {
+      // Any message repeats the cached value, which says nothing of commands for other values.
+      if (value === before && value === echo.value) settle([echo], now);
+      if (value !== before && !echo.heard) {
+        settle(this.echoes.slice(0, index + 1), now);
+        if (before !== null)
+          this.echoes.unshift({ value: before, until: now + SETTLING, heard: true });
+      }
       return false;
     }
-    if (before === null || before === value) return false;
+    if (before === null || value === before || value === this.command?.value) return false;
     this.command = { value, sentAt: now, retryAfter: FIRST_RETRY };
+    this.echoes = this.echoes.filter(({ heard }) => !heard);
     return true;
   }
 
   /** The device may have missed commands or lost its state. */
   resend(): void {
     this.command = null;
-  }
-
-  private settle(lastAnswered: number, before: OutputValue | null, now: number): void {
-    const until = now + SETTLING;
-    for (const echo of this.echoes.slice(0, lastAnswered + 1)) {
-      echo.until = Math.min(echo.until, until);
-      echo.heard = true;
-    }
-    if (before !== null) this.echoes.unshift({ value: before, until, heard: true });
   }
 }

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Demand, DeviceEvent, Devices } from '../devices';
 import { parseJson } from '../json';
 import type { ChannelSettings, Settings } from '../settings';
+import { isClockJump, shiftInstant } from '../station-time';
 import { ZigbeeChannel } from './channel';
 import { availabilitySchema, stateSchema } from './payloads';
 
@@ -38,15 +39,22 @@ export function createZigbeeDevices(
   const availabilityTopic = (channel: ZigbeeChannel): string =>
     `${stateTopic(channel)}/availability`;
   let downSince: number | null = clock.now();
+  let lastNow = clock.now();
   let lastError = '';
 
-  const client = mqtt.connect(url, { username, password, reconnectOnConnackError: true });
-  client.subscribe(
-    [bridgeTopic, ...new Set([...channels.map(availabilityTopic), ...channels.map(stateTopic)])],
-    (err) => err && log.error({ err }, 'Could not subscribe at the MQTT broker'),
-  );
+  const topics = [bridgeTopic, ...channels.map(availabilityTopic), ...channels.map(stateTopic)];
+  // The library would not repeat a subscription that a drop had cut short.
+  const client = mqtt.connect(url, {
+    username,
+    password,
+    reconnectOnConnackError: true,
+    resubscribe: false,
+  });
   client.on('connect', () => {
-    log.info('Connected to the MQTT broker');
+    client.subscribe([...new Set(topics)], (err) => {
+      if (err) log.error({ err }, 'Could not subscribe at the MQTT broker');
+      else log.info('Connected to the MQTT broker');
+    });
     lastError = '';
     setUp(true);
   });
@@ -60,8 +68,19 @@ export function createZigbeeDevices(
     if (!understood) log.warn({ topic, bytes: payload.length }, 'Ignored an MQTT message');
   });
 
+  /** A computer that sets its clock after booting must not take every sensor for long silent. */
+  function now(): number {
+    const step = clock.now() - lastNow;
+    lastNow += step;
+    if (isClockJump(step)) {
+      channels.forEach((channel) => channel.clockMoved(step));
+      downSince = shiftInstant(downSince, step);
+    }
+    return lastNow;
+  }
+
   function setUp(up: boolean): void {
-    downSince = up ? null : (downSince ?? clock.now());
+    downSince = up ? null : (downSince ?? now());
     if (up) channels.forEach((channel) => channel.resend());
   }
 
@@ -70,7 +89,7 @@ export function createZigbeeDevices(
     if (addressed.length > 0) {
       const state = parseJson(stateSchema, text);
       if (!state) return false;
-      for (const event of addressed.flatMap((it) => it.hearState(state, retained, clock.now()))) {
+      for (const event of addressed.flatMap((it) => it.hearState(state, retained, now()))) {
         listeners.forEach((listener) => listener(event));
       }
       return true;
@@ -95,7 +114,7 @@ export function createZigbeeDevices(
     // Nothing is queued: after an outage a device gets the current demand, not the missed ones.
     if (downSince !== null) return;
     const channel = channelAt(number);
-    const command = channel.drive(demand, clock.now());
+    const command = channel.drive(demand, now());
     if (command) client.publish(`${stateTopic(channel)}/set`, JSON.stringify(command));
   }
 
@@ -107,8 +126,8 @@ export function createZigbeeDevices(
     })),
     drive,
     read(number) {
-      const reading = channelAt(number).read(clock.now());
-      const cutOff = downSince !== null && clock.now() - downSince > OUTAGE_GRACE;
+      const reading = channelAt(number).read(now());
+      const cutOff = downSince !== null && now() - downSince > OUTAGE_GRACE;
       return cutOff ? { ...reading, online: false } : reading;
     },
     listen(listener) {
