@@ -31,15 +31,15 @@ const LEAST_FALL = 10;
 const LEAST_OUTDOOR_GAP = 3;
 const LEAST_ENTRIES = 3;
 
-const LIMIT = 20;
+const LIMIT = 16;
 /** Where no humidity backs a fall up, or a room above its target is expected to cool. */
 const DOUBTFUL_LIMIT = 45;
 const TIMES_USUAL_DIP = 1.45;
-const FIRST_USUAL_DIP = 40;
+const FIRST_USUAL_DIP = 35;
 const EASING = { allowance: 40, span: 90 * MINUTE };
 
-/** Losing 1% of the air's moisture weighs as much as losing 0.02 °C, up to 15%. */
-const MOISTURE = { weight: 200, most: 0.15 };
+/** Losing 1% of the air's moisture weighs as much as losing 0.03 °C, up to 15%. */
+const MOISTURE = { weight: 300, most: 0.15 };
 /** A room that the sun or the oven has warmed sheds this share of the excess by itself. */
 const EXCESS_SHED = 0.15;
 

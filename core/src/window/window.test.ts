@@ -1,0 +1,316 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { MINUTE } from '../time';
+import {
+  INITIAL_WINDOW_STATE,
+  dismissWindow,
+  episodeChange,
+  observeWindow,
+  pauseRoom,
+  resumeRoom,
+  runningEpisode,
+  settleWindow,
+  windowOpenUntil,
+} from '.';
+
+const START = Date.UTC(2026, 0, 15, 12);
+const at = (minute) => START + Math.round(minute * MINUTE);
+
+/** A room whose state goes through JSON with every sample, as it does on the server. */
+function aRoom(settings = {}) {
+  const context = {
+    systemMode: 'heating',
+    sensitivity: 'medium',
+    autoPause: false,
+    outdoor: 0,
+    ...settings,
+  };
+  const episodes = new Map();
+  const room = {
+    state: INITIAL_WINDOW_STATE,
+    alerts: [],
+    episodes: () => [...episodes.values()],
+    isOpen: () => windowOpenUntil(room.state) !== null,
+    feed(minute, temp, rest = {}) {
+      const usual = {
+        humidity: null,
+        contactOpen: null,
+        target: 21,
+        reason: 'comfort',
+        state: 'idle',
+      };
+      const sample = { ...usual, at: at(minute), measuredAt: at(minute), temp, ...rest };
+      const step = observeWindow(room.state, sample, context);
+      room.state = JSON.parse(JSON.stringify(step.state));
+      if (step.alert) room.alerts.push([minute, step.alert]);
+      for (const episode of step.episodes) episodes.set(episode.startAt, episode);
+      return room;
+    },
+    live(from, to, tempAt, rest = {}) {
+      for (let minute = from; minute <= to; minute++)
+        room.feed(minute, tempAt(minute - from), rest);
+      return room;
+    },
+    act(action, minute, ...rest) {
+      room.state = action(room.state, at(minute), ...rest);
+      return room;
+    },
+  };
+  return room;
+}
+
+const opened = (settings) => aRoom(settings).feed(0, 21).feed(4, 19.4);
+const steady = (minute) => 21 + (minute % 2) * 0.02;
+/** Four quiet days, after which the second detector is at its keenest. */
+const quietRoom = (settings, rest) => aRoom(settings).live(-5760, 0, steady, rest);
+
+describe('a sudden drop', () => {
+  it('is 16.4 then 14.9 four minutes later, at medium sensitivity', () => {
+    const room = aRoom().feed(0, 16.4).feed(4, 14.9);
+    expect(windowOpenUntil(room.state)).toBe(at(34));
+    expect(room.alerts).toEqual([[4, 'open']]);
+    expect(room.episodes()).toMatchObject([{ cause: 'drop', seen: { change: -150, minutes: 4 } }]);
+  });
+
+  it.each([
+    ['high', 1],
+    ['medium', 1.5],
+    ['low', 2],
+  ])('at %s sensitivity is %d °C and not a hundredth less', (sensitivity, drop) => {
+    const after = (temp) => aRoom({ sensitivity }).feed(0, 21).feed(5, temp).isOpen();
+    expect([after(21 - drop), after(21.01 - drop)]).toEqual([true, false]);
+  });
+
+  it('allows 30 seconds of jitter', () => {
+    expect(aRoom().feed(0, 21).feed(5.5, 19).isOpen()).toBe(true);
+    expect(aRoom().feed(0, 21).feed(5.52, 19).isOpen()).toBe(false);
+  });
+
+  it('goes by the time of measurement, which a sleeping sensor repeats', () => {
+    const room = aRoom().live(0, 40, () => 21, { measuredAt: at(0) });
+    expect(room.feed(41, 19).isOpen()).toBe(false);
+  });
+
+  it('is not the end of a glitch, unless that lands more than 0.3 °C lower', () => {
+    const after = (temp) => aRoom().feed(0, 21.4).feed(5, 23.3).feed(10, temp);
+    expect(after(21.4).episodes()).toEqual([]);
+    expect(after(21.1).episodes()).toEqual([]);
+    expect(after(21.09).isOpen()).toBe(true);
+  });
+
+  it('clears 0.2 °C above its lowest sample, and does not set itself off again', () => {
+    const room = aRoom().feed(0, 21).feed(1, 19).feed(2, 18.5).feed(3, 18.69);
+    expect(room.isOpen()).toBe(true);
+    expect(room.feed(4, 18.7).isOpen()).toBe(false);
+    expect(room.feed(5, 18.7).isOpen()).toBe(false);
+  });
+
+  it('clears after 30 minutes, with or without samples', () => {
+    expect(opened().act(settleWindow, 33.99).isOpen()).toBe(true);
+    expect(opened().act(settleWindow, 90).state.episode).toMatchObject({
+      endAt: at(34),
+      ending: 'timeUp',
+    });
+    const asleep = opened().live(5, 40, () => 19.4, { measuredAt: at(4) });
+    expect(asleep.episodes()).toMatchObject([{ endAt: at(34) }]);
+  });
+
+  it('that goes on for 45 minutes pauses twice and notifies once', () => {
+    const room = quietRoom().live(1, 46, (minute) => 21 - 0.35 * minute);
+    expect(room.episodes().map(({ ending }) => ending)).toEqual(['timeUp', null]);
+    expect(room.isOpen()).toBe(true);
+    expect(room.alerts).toEqual([[6, 'open']]);
+  });
+
+  it('notifies again when the window was seen to close in between', () => {
+    expect(opened().feed(20, 21).feed(24, 19).alerts).toHaveLength(2);
+  });
+
+  it('records the degrees lost and when the room was back', () => {
+    const paused = { target: 7, reason: 'window' };
+    const room = opened().feed(9, 18, paused).feed(12, 18.4, paused).feed(30, 20.6).feed(35, 20.7);
+    const [episode] = room.feed(40, 21).episodes();
+    expect(episode).toMatchObject({ startAt: at(4), endAt: at(12), recoveredAt: at(35) });
+    expect(episodeChange(episode)).toBe(-3);
+  });
+});
+
+describe('a contact', () => {
+  it('that is closed overrules a drop of 2 °C', () => {
+    const closed = { contactOpen: false };
+    expect(
+      quietRoom({}, closed)
+        .live(1, 20, () => 19, closed)
+        .episodes(),
+    ).toEqual([]);
+  });
+
+  it('that is open has no time limit, is seldom renewed, and reminds hourly', () => {
+    const room = aRoom();
+    const ends = new Set();
+    for (let minute = 0; minute <= 130; minute++)
+      ends.add(windowOpenUntil(room.feed(minute, 18 + minute / 50, { contactOpen: true }).state));
+    expect([...ends]).toEqual([30, 45, 60, 75, 90, 105, 120, 135, 150].map(at));
+    expect(room.alerts).toEqual([
+      [0, 'open'],
+      [60, 'stillOpen'],
+      [120, 'stillOpen'],
+    ]);
+    expect(room.feed(131, 18, { contactOpen: false }).episodes()).toMatchObject([
+      { ending: 'closed' },
+    ]);
+  });
+
+  it('that goes offline leaves the decision to temperature', () => {
+    const room = aRoom().feed(0, 21, { contactOpen: true }).feed(5, 20);
+    expect(room.isOpen()).toBe(true);
+    expect(room.feed(10, 20.2).isOpen()).toBe(false);
+  });
+
+  it('works in a room whose sensor is lost', () => {
+    expect(aRoom().feed(0, null, { contactOpen: true }).isOpen()).toBe(true);
+  });
+});
+
+describe('the second detector', () => {
+  const tilt = (room, from = 1) => room.live(from, from + 20, (minute) => 21 - 0.05 * minute);
+  const minutesToSuspect = (room) => (room.episodes().at(-1)?.startAt - START) / MINUTE;
+
+  it('suspects a slow fall without pausing the room', () => {
+    const room = tilt(quietRoom());
+    expect(runningEpisode(room.state)).toMatchObject({ cause: 'drift', pausedAt: null });
+    expect(room.isOpen()).toBe(false);
+    expect(room.alerts.map(([, alert]) => alert)).toEqual(['suspected']);
+  });
+
+  it('pauses it where the room is set to', () => {
+    expect(tilt(quietRoom({ autoPause: true })).isOpen()).toBe(true);
+  });
+
+  it("follows the room's sensitivity", () => {
+    const [high, medium, low] = ['high', 'medium', 'low'].map((sensitivity) =>
+      minutesToSuspect(tilt(quietRoom({ sensitivity }))),
+    );
+    expect(high).toBeLessThan(medium);
+    expect(medium).toBeLessThan(low);
+  });
+
+  it('takes a small fall for a window only if the air dries too', () => {
+    const after = (humidity) =>
+      quietRoom({}, { humidity: 50 }).live(1, 10, () => 20.88, { humidity });
+    expect(after(50.5).episodes()).toEqual([]);
+    expect(after(44).episodes()).toMatchObject([{ seen: { humidity: true } }]);
+  });
+
+  it.each([null, 45])('ignores a dip of 0.6 °C for three minutes (humidity %s)', (humidity) => {
+    const room = quietRoom({}, { humidity }).live(1, 4, () => 20.4, { humidity });
+    expect(room.live(5, 60, steady, { humidity }).episodes()).toEqual([]);
+  });
+
+  it.each([null, 45])('ignores 1 °C an hour after comfort ends (humidity %s)', (humidity) => {
+    const eco = { humidity, target: 17, reason: 'eco' };
+    const room = quietRoom({}, { humidity }).live(1, 258, (minute) => 21 - minute / 60, eco);
+    expect(room.episodes()).toEqual([]);
+  });
+
+  it('ignores the step that a sensor reports after hours of silence', () => {
+    const room = quietRoom().live(1, 240, () => 21);
+    expect(room.live(241, 270, () => 20).episodes()).toEqual([]);
+  });
+
+  it('learns the swing of a thermostat', () => {
+    const room = aRoom().live(0, 4320, (minute) => 21 + 0.5 * Math.sin(minute / 8));
+    expect(room.episodes().filter(({ startAt }) => startAt > at(720))).toEqual([]);
+  });
+
+  it('ignores a fall when it is no colder outside', () => {
+    expect(tilt(quietRoom({ outdoor: 20 })).episodes()).toEqual([]);
+  });
+
+  it.each([
+    [32, 1],
+    [18, 0],
+    [null, 0],
+  ])('in cooling, with %s °C outside, makes %d episodes of a rise', (outdoor, count) => {
+    const room = quietRoom({ systemMode: 'cooling', outdoor });
+    expect(room.live(1, 20, (minute) => 21 + 0.08 * minute).episodes()).toHaveLength(count);
+    expect(runningEpisode(room.feed(21, 22.2).state)).toBeNull();
+  });
+
+  it('asks for more after "Not a window"', () => {
+    const room = opened().act(dismissWindow, 5);
+    expect(room.feed(6, 19.4).isOpen()).toBe(false);
+    const careful = minutesToSuspect(tilt(room.live(7, 5760, steady), 5761)) - 5760;
+    expect(careful).toBeGreaterThan(minutesToSuspect(tilt(quietRoom())));
+  });
+});
+
+describe('a chosen pause', () => {
+  it('outlasts a rise and the 30 minutes', () => {
+    const room = opened().act(pauseRoom, 10, 60, 'heating');
+    expect(room.feed(69, 21).isOpen()).toBe(true);
+    expect(room.feed(70, 21).isOpen()).toBe(false);
+  });
+
+  it('airs a room without a notification, and can be ended early', () => {
+    const room = aRoom().feed(0, 21).act(pauseRoom, 1, 15, 'heating').feed(4, 18);
+    expect(windowOpenUntil(room.state)).toBe(at(16));
+    expect(room.act(resumeRoom, 4.5).feed(5, 18).isOpen()).toBe(false);
+    expect(room.alerts).toEqual([]);
+  });
+
+  it('waits for a contact to open, and ends when it closes', () => {
+    const room = aRoom().act(pauseRoom, 0, 15, 'heating').feed(1, 21, { contactOpen: false });
+    expect(room.isOpen()).toBe(true);
+    room.feed(2, 21, { contactOpen: true }).feed(6, 19, { contactOpen: false });
+    expect(room.isOpen()).toBe(false);
+  });
+});
+
+describe('whatever the samples', () => {
+  const steps = (change, rest = {}) =>
+    fc.array(fc.record({ seconds: fc.integer({ min: 1, max: 400 }), change, ...rest }), {
+      minLength: 2,
+      maxLength: 200,
+      size: 'max',
+    });
+  const check = (property) => fc.assert(property, { seed: 4, numRuns: 100 });
+
+  it('the first pause begins where a search of all earlier samples finds the drop', () => {
+    check(
+      // Rises stay under 1 °C, so none is a glitch.
+      fc.property(steps(fc.integer({ min: -110, max: 99 })), (changes) => {
+        const room = aRoom();
+        const seen = [{ second: 0, temp: 2100 }];
+        room.feed(0, 21);
+        for (const { seconds, change } of changes) {
+          const [second, temp] = [seen.at(-1).second + seconds, seen.at(-1).temp + change];
+          const dropped = seen.some((old) => second - old.second <= 330 && old.temp - temp >= 150);
+          expect(room.feed(second / 60, temp / 100).isOpen()).toBe(dropped);
+          if (dropped) return;
+          seen.push({ second, temp });
+        }
+      }),
+    );
+  });
+
+  it('episodes never overlap, pauses end, contacts win and the state stays small', () => {
+    const contactOpen = fc.constantFrom(null, null, null, true, false);
+    check(
+      fc.property(steps(fc.integer({ min: -150, max: 150 }), { contactOpen }), (changes) => {
+        const room = aRoom({ autoPause: true });
+        let [minute, temp] = [0, 21];
+        for (const step of changes) {
+          minute += step.seconds / 60;
+          temp += step.change / 100;
+          room.feed(minute, temp, { contactOpen: step.contactOpen, humidity: 50 });
+          if (step.contactOpen !== null) expect(room.isOpen()).toBe(step.contactOpen);
+          expect(windowOpenUntil(room.state) ?? 0).toBeLessThanOrEqual(at(minute + 30));
+          expect(JSON.stringify(room.state).length).toBeLessThan(1000);
+        }
+        const times = room.episodes().flatMap(({ startAt, endAt }) => [startAt, endAt ?? Infinity]);
+        expect(times).toEqual([...times].sort((a, b) => a - b));
+      }),
+    );
+  });
+});
