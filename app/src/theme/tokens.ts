@@ -37,6 +37,7 @@ export const typography = {
   hero: { ...face('heavy', 28, 34), letterSpacing: -0.6 },
   title: { ...face('heavy', 22, 28), letterSpacing: -0.4 },
   heading: { ...face('heavy', 17, 22) },
+  button: face('bold', 16, 22),
   strong: face('bold', 15, 20),
   body: face('medium', 15, 22),
   label: face('semibold', 14, 19),

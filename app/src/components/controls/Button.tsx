@@ -70,7 +70,7 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={foreground} />}
       {!loading && icon && <Icon icon={icon} color={foreground} size={large ? 19 : 16} />}
-      <Text variant={large ? 'strong' : 'label'} color={foreground} align="center">
+      <Text variant={large ? 'button' : 'label'} color={foreground} align="center">
         {label}
       </Text>
     </Touchable>

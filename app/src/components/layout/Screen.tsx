@@ -102,7 +102,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottom }}
-          style={[styles.footer, { paddingBottom: bottom }]}
+          style={[styles.footer, Boolean(header) && styles.ruled, { paddingBottom: bottom }]}
         >
           <View
             style={[column, styles.footerContent]}
@@ -124,5 +124,6 @@ const useStyles = makeStyles(({ colors }) => ({
   flush: { paddingHorizontal: 0 },
   centred: { justifyContent: 'center' },
   footer: { backgroundColor: colors.page },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   footerContent: { gap: space.sm, paddingVertical: space.md },
 }));

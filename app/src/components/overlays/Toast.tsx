@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
@@ -25,12 +25,14 @@ interface ToastContent {
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
+/** Clears the tab bar, and a screen's pinned button. */
+const ABOVE_TABS = 80;
 
 const useToast = create<{ content: ToastContent | null }>(() => ({ content: null }));
 const show = (content: ToastContent): void => useToast.setState({ content });
 const hide = (): void => useToast.setState({ content: null });
 
-/** A passing message at the top of the screen. A new one replaces the last. */
+/** A passing message near the foot of the screen. A new one replaces the last. */
 export const toast = {
   show,
   hide,
@@ -43,7 +45,7 @@ export const toast = {
 export function Toast(): ReactNode {
   const styles = useStyles();
   const { tint } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const content = useToast((state) => state.content);
 
   useAnnouncement(content && [content.title, content.message].filter(Boolean).join('. '));
@@ -58,8 +60,10 @@ export function Toast(): ReactNode {
 
   const { message, title, tone = 'primary', icon = Info, action } = content;
   return (
-    <View style={[styles.anchor, styles.passThrough, { top: top + space.xs }]}>
-      <FadeIn key={message} style={[column, { pointerEvents: 'box-none' }]}>
+    <KeyboardStickyView
+      style={[styles.anchor, styles.passThrough, { bottom: bottom + ABOVE_TABS }]}
+    >
+      <FadeIn key={message} style={[column, styles.passThrough]}>
         <Row style={[styles.toast, styles.passThrough, { borderColor: tint(tone, 0.5) }]}>
           <Row role={tone === 'danger' ? 'alert' : 'status'} gap="md" grow style={styles.words}>
             <IconTile icon={icon} tone={tone} size={32} />
@@ -81,13 +85,13 @@ export function Toast(): ReactNode {
           )}
         </Row>
       </FadeIn>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   anchor: { position: 'absolute', left: 0, right: 0 },
-  // The header's buttons stay usable under a toast.
+  // What is under a toast stays usable.
   passThrough: { pointerEvents: 'box-none' },
   words: { pointerEvents: 'none', paddingVertical: 10 },
   toast: {
