@@ -73,13 +73,13 @@ test("signing out closes that phone's socket and leaves the user's other phone s
   expect((await staying.call('getMe')).status).toBe(200);
 });
 
-test('a session lasts while it is used, and ends after 180 days unused', async () => {
+test('a session lasts while it is used, and ends after 400 days unused', async () => {
   const server = await startServer();
   const phone = await server.signIn();
   for (const [days, status] of [
-    [179, 200],
-    [179, 200],
-    [180, 401],
+    [399, 200],
+    [399, 200],
+    [400, 401],
   ]) {
     await server.advance(days * DAY);
     expect((await phone.call('getMe')).status).toBe(status);

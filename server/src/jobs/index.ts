@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { deliverMail } from '../mail/outbox';
 import { refreshWeather } from './refresh-weather';
-import { settleHomes } from './settle-homes';
+import { anyHomeDue, settleHomes } from './settle-homes';
 import { sweep } from './sweep';
 
 interface Job {
@@ -39,7 +39,9 @@ export function startJobs(context: Context): Jobs {
 
   return {
     async runAll() {
-      for (const { runOnce } of running) await runOnce();
+      // A home that a report has locked is skipped, so one round may not reach them all.
+      do for (const { runOnce } of running) await runOnce();
+      while (!stopping.signal.aborted && (await anyHomeDue(context)));
     },
     async stop() {
       stopping.abort();

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND, toIso } from '@roomtide/core/time';
-import { eq, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, transaction } from '../database/connection';
 import { isDatabaseOutage } from '../database/failures';
@@ -44,4 +44,8 @@ async function settleNextHome(context: Context): Promise<boolean> {
 
 export async function settleHomes(context: Context, stopping: AbortSignal): Promise<void> {
   while (!stopping.aborted && (await settleNextHome(context)));
+}
+
+export async function anyHomeDue({ db, clock }: Context): Promise<boolean> {
+  return (await db.$count(homes, lte(homes.nextDeadlineAt, clock.now()))) > 0;
 }

@@ -7,8 +7,8 @@ import { sessions, type UserRow, users } from '../../models/users';
 import { sendSignals } from '../../realtime/signals';
 import { hashToken, randomToken } from './secrets';
 
-/** Counted from the last use. Longer than a summer in which nobody opens a heating app. */
-const SESSION_LIFETIME = 180 * DAY;
+/** Counted from the last use. It outlasts the longest holiday. */
+const SESSION_LIFETIME = 400 * DAY;
 
 export interface Session {
   sessionId: string;
