@@ -9,7 +9,8 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // The CommonJS libraries require Node's own modules.
+  // What the CommonJS libraries expect to find.
+  define: { __filename: 'import.meta.filename', __dirname: 'import.meta.dirname' },
   banner: {
     js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
   },
