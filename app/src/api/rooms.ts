@@ -5,7 +5,7 @@ import {
   type RoomFacts,
   type SetTarget,
 } from '@roomtide/core/contract';
-import { SECOND } from '@roomtide/core/time';
+import { HOUR, SECOND } from '@roomtide/core/time';
 import {
   useMutation,
   useQuery,
@@ -15,6 +15,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { serverNow } from '../store/connection';
 import { updateCached } from './cache';
 import { request, type Body } from './client';
 import { ApiError, hasErrorCode } from './errors';
@@ -31,6 +32,12 @@ export function cacheRoom(client: QueryClient, room: Room): void {
   void client.invalidateQueries({ queryKey: factsKey(room.homeId, room.id) });
 }
 
+/** The server announces a scheduled change only with the station's next report, up to a minute late. */
+function timeToNextChange(rooms: Room[]): number {
+  const waits = rooms.map(({ next }) => (next ? Date.parse(next.at) - serverNow() : HOUR));
+  return Math.max(0, Math.min(HOUR, ...waits)) + 3 * SECOND;
+}
+
 /** With `select`, the caller redraws only when the selected part changes. */
 export function useRooms<Selected = Room[]>(
   homeId: string,
@@ -39,6 +46,7 @@ export function useRooms<Selected = Room[]>(
   return useQuery({
     queryKey: roomsKey(homeId),
     queryFn: () => request('listRooms', { params: { id: homeId } }),
+    refetchInterval: ({ state }) => timeToNextChange(state.data ?? []),
     select,
   });
 }

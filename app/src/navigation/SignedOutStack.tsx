@@ -2,11 +2,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { usePreferences } from '../store/preferences';
 import type { SignedOutParams } from './types';
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
 
 export function SignedOutStack(): ReactNode {
+  const onboarded = usePreferences((state) => state.onboarded);
+  if (!onboarded) return <OnboardingScreen />;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,6 +1,6 @@
 import { accountScreens } from '../screens/account/screens';
 import { geofenceScreens } from '../screens/geofence/screens';
-import { homeScreens } from '../screens/home/screens';
+import { roomScreens } from '../screens/room/screens';
 import { householdScreens } from '../screens/household/screens';
 import { insightScreens } from '../screens/insights/screens';
 import { installerScreens } from '../screens/installer/screens';
@@ -17,7 +17,7 @@ import { windowScreens } from '../screens/windows/screens';
 export const stackScreens = {
   ...accountScreens,
   ...geofenceScreens,
-  ...homeScreens,
+  ...roomScreens,
   ...householdScreens,
   ...insightScreens,
   ...installerScreens,

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AccountParams } from '../screens/account/screens';
 import type { GeofenceParams } from '../screens/geofence/screens';
-import type { HomeParams } from '../screens/home/screens';
+import type { RoomParams } from '../screens/room/screens';
 import type { HouseholdParams } from '../screens/household/screens';
 import type { InsightParams } from '../screens/insights/screens';
 import type { InstallerParams } from '../screens/installer/screens';
@@ -29,7 +29,7 @@ export type TabParams = {
 /** The screens of a signed-in user. Each area declares its own, in its `screens.ts`. */
 export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
   GeofenceParams &
-  HomeParams &
+  RoomParams &
   HouseholdParams &
   InsightParams &
   InstallerParams &

@@ -39,7 +39,7 @@ export async function renderApp(options: Options = {}) {
   options.prepare?.(api);
 
   render(<App services={services} />);
-  await waitFor(() => expect(signedIn ? socket.isOpen() : navigationRef.isReady()).toBe(true));
+  await waitFor(() => expect(navigationRef.current && socket.isOpen()).toBe(signedIn));
 
   return {
     api,

@@ -1,6 +1,33 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { Home } from '@roomtide/core/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { BrandHeader, Screen } from '../../components';
+import { useCurrentHome } from '../../hooks/useCurrentHome';
+import { ModePanel } from '../modes/ModePanel';
+import { NoHomeState } from '../setup/NoHomeScreen';
+import { HomeSwitcher } from './HomeSwitcher';
+import { RoomGrid } from './RoomGrid';
+import { StationNotice } from './StationNotice';
 
-export function HomeScreen(): ReactElement {
-  return <Text>Home</Text>;
+function Overview({ home }: { home: Home }): ReactNode {
+  return (
+    <>
+      <StationNotice home={home} />
+      <ModePanel home={home} />
+      <RoomGrid home={home} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const home = useCurrentHome();
+  const client = useQueryClient();
+  return (
+    <Screen
+      header={<BrandHeader>{home && <HomeSwitcher home={home} />}</BrandHeader>}
+      onRefresh={() => client.invalidateQueries()}
+    >
+      {home ? <Overview key={home.id} home={home} /> : <NoHomeState />}
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home, Room } from '@roomtide/core/contract';
+import Droplet from 'lucide-react-native/icons/droplet';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../../components';
+import { formatPercent, formatTemp, formatWhen, ROOM_ICONS } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { roomBadges } from '../room/room-badges';
+import { targetSummary } from '../room/room-status';
+
+interface RoomCardProps extends Pick<Home, 'timezone' | 'stationOnline'> {
+  room: Room;
+}
+
+/** The cache keeps unchanged rooms as they are, so one room's update redraws one card. */
+export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }: RoomCardProps) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const badges = roomBadges(room, stationOnline);
+  const target = targetSummary(room, timezone, now);
+  const lastSeen = room.online && stationOnline ? null : room.lastSeen;
+  const spoken = [
+    room.name,
+    room.currentTemp === null ? 'no reading' : formatTemp(room.currentTemp),
+    room.humidity !== null && `humidity ${formatPercent(room.humidity)}`,
+    target,
+    ...badges.map(({ label }) => label),
+  ];
+
+  return (
+    <Card
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })}
+      style={styles.card}
+    >
+      <Row>
+        <IconTile icon={ROOM_ICONS[room.icon].icon} size={32} />
+        <Text variant="strong" numberOfLines={2} grow>
+          {room.name}
+        </Text>
+      </Row>
+      <Stack gap="none">
+        <Row justify="space-between" gap="xs" wrap>
+          <Text variant="figure" tone={lastSeen ? 'muted' : 'text'}>
+            {formatTemp(room.currentTemp)}
+          </Text>
+          {room.humidity !== null && (
+            <Row style={styles.humidity}>
+              <Icon icon={Droplet} tone="muted" size={12} />
+              <Text variant="caption" tone="muted">
+                {formatPercent(room.humidity)}
+              </Text>
+            </Row>
+          )}
+        </Row>
+        <Text variant="caption" tone="muted">
+          {target}
+        </Text>
+        {lastSeen ? (
+          <Text variant="caption" tone="muted">
+            Last seen {formatWhen(lastSeen, timezone, now)}
+          </Text>
+        ) : null}
+      </Stack>
+      <Row gap="xs" wrap>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, humidity: { gap: 2 } });

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home, Room } from '@roomtide/core/contract';
+import { HOUR } from '@roomtide/core/time';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRooms } from '../../api/rooms';
+import { Button, FadeIn, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { size, space } from '../../theme';
+import { NoRoomsReported } from '../setup/NoRoomsReported';
+import { RoomCard } from './RoomCard';
+
+const NARROWEST_CARD = 160;
+const GUTTER = 10;
+
+const skeleton = [0, 1].map((row) => (
+  <Row key={row}>
+    <Skeleton grow height={148} />
+    <Skeleton grow height={148} />
+  </Row>
+));
+
+export function RoomGrid({ home }: { home: Home }): ReactNode {
+  const query = useRooms(home.id);
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {(rooms) => (rooms.length === 0 ? <NoRoomsReported /> : <Cards home={home} rooms={rooms} />)}
+    </QueryView>
+  );
+}
+
+function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow(HOUR);
+  const { width, fontScale } = useWindowDimensions();
+  const available = Math.min(width, size.content) - 2 * space.lg;
+  const columns = Math.max(1, Math.floor(available / (NARROWEST_CARD * Math.max(1, fontScale))));
+  const compare = { label: 'Compare', onPress: () => navigation.navigate('Statistics', {}) };
+
+  return (
+    <Section title="Rooms" action={rooms.length > 1 ? compare : undefined}>
+      {home.role === 'owner' && rooms.some(({ named }) => !named) && (
+        <Button
+          label="Name your rooms"
+          icon={Pencil}
+          variant="outline"
+          tone="primary"
+          size="small"
+          onPress={() => navigation.navigate('RoomsSetup')}
+        />
+      )}
+      <View style={styles.grid}>
+        {rooms.map((room, index) => (
+          <FadeIn
+            key={room.id}
+            index={index}
+            style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+          >
+            <RoomCard room={room} timezone={home.timezone} stationOnline={home.stationOnline} />
+          </FadeIn>
+        ))}
+      </View>
+      <ZoneNote zone={home.timezone} at={now} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER / 2 },
+  cell: { padding: GUTTER / 2 },
+});

@@ -1,0 +1,129 @@
+import { LIMITS, MAX_HOLIDAY_DAYS, PROPOSED_SETBACK, type Home } from '@roomtide/core/contract';
+import { addDays, instantOf, localDate, localTime } from '@roomtide/core/time';
+import { useState, type ReactNode } from 'react';
+import {
+  Button,
+  FieldError,
+  ListGroup,
+  RangeCalendar,
+  Row,
+  Stepper,
+  TimeField,
+  ZoneNote,
+  type DateRange,
+} from '../../components';
+import { parseTypedTime } from '../../components/fields/parse-typed-time';
+import { formatLocalDate, formatTemp } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
+import { confirmSetback } from './confirm-setback';
+import { OutrankingHolds, useHeldRooms } from './OutrankingHolds';
+import { useModeStarter } from './useModeStarter';
+
+const USUAL_TIMES = { leave: '08:00', back: '18:00' };
+
+interface Draft extends DateRange {
+  /** Unset until typed: a holiday from today starts now, a later one in the morning. */
+  leaveTime?: string;
+  backTime: string;
+  setbackTemp: number;
+  endHolds: boolean;
+}
+
+export function HolidayForm({ home, onStarted }: { home: Home; onStarted: () => void }): ReactNode {
+  const { timezone: zone, systemMode } = home;
+  const now = useNow();
+  const online = useOnline();
+  const { start, starting, refusal, setRefusal } = useModeStarter(home, onStarted);
+  const [draft, setDraft] = useState<Draft>({
+    from: null,
+    to: null,
+    backTime: USUAL_TIMES.back,
+    setbackTemp: PROPOSED_SETBACK[systemMode],
+    endHolds: false,
+  });
+
+  const today = localDate(now, zone);
+  const { from, to, backTime, setbackTemp, endHolds } = draft;
+  const leaveTime = draft.leaveTime ?? (from === today ? localTime(now, zone) : USUAL_TIMES.leave);
+  const startAt = from && parseTypedTime(leaveTime) ? instantOf(from, leaveTime, zone) : Infinity;
+  const heldRooms = useHeldRooms(home.id, startAt);
+
+  function edit(change: Partial<Draft>): void {
+    setDraft({ ...draft, ...change });
+    setRefusal(undefined);
+  }
+
+  async function submit(): Promise<void> {
+    if (!from || !to || !(await confirmSetback(setbackTemp, systemMode, []))) return;
+    start({
+      type: 'holiday',
+      startAt: { date: from, time: leaveTime },
+      endAt:
+        backTime === '24:00'
+          ? { date: addDays(to, 1), time: '00:00' }
+          : { date: to, time: backTime },
+      setbackTemp,
+      endHolds: endHolds && heldRooms.length > 0,
+    });
+  }
+
+  return (
+    <>
+      <RangeCalendar
+        tone="holiday"
+        today={today}
+        max={from && !to ? addDays(from, MAX_HOLIDAY_DAYS) : undefined}
+        value={{ from, to }}
+        onChange={edit}
+      />
+      <Row align="flex-start">
+        <TimeField
+          grow
+          label={from ? `From ${formatLocalDate(from)}` : 'From'}
+          value={leaveTime}
+          onChange={(time) => edit({ leaveTime: time })}
+        />
+        <TimeField
+          grow
+          label={to ? `Until ${formatLocalDate(to)}` : 'Until'}
+          value={backTime}
+          onChange={(time) => edit({ backTime: time })}
+        />
+      </Row>
+      <ZoneNote zone={zone} at={now} />
+      <ListGroup>
+        <Stepper
+          label="Keep rooms at"
+          spokenLabel="holiday temperature"
+          value={setbackTemp}
+          min={LIMITS.minTarget}
+          max={LIMITS.maxTarget}
+          step={LIMITS.targetStep}
+          format={formatTemp}
+          onChange={(temp) => edit({ setbackTemp: temp })}
+        />
+      </ListGroup>
+      <OutrankingHolds
+        home={home}
+        rooms={heldRooms}
+        ending={endHolds}
+        onChange={(ending) => edit({ endHolds: ending })}
+      />
+      <FieldError message={refusal} />
+      <Button
+        label={actionLabel(draft, startAt <= now)}
+        tone="holiday"
+        loading={starting}
+        disabled={!online || !to}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+function actionLabel({ from, to }: DateRange, startsNow: boolean): string {
+  if (!from) return 'Tap the day you leave';
+  if (!to) return 'Tap the day you’re back';
+  return startsNow ? 'Start holiday' : 'Book holiday';
+}

@@ -1,0 +1,34 @@
+import type { Mode, ModeType } from '@roomtide/core/contract';
+import { localDate } from '@roomtide/core/time';
+import type { LucideIcon } from 'lucide-react-native';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import House from 'lucide-react-native/icons/house';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Plane from 'lucide-react-native/icons/plane';
+import { formatDateRange, formatTemp, formatWhen } from '../../format';
+
+/** A mode's colour is the theme's tone of the same name. */
+export const MODES: Record<ModeType, { label: string; icon: LucideIcon; effect: string }> = {
+  home: { label: 'Home', icon: House, effect: 'Every room follows its schedule.' },
+  away: { label: 'Away', icon: DoorOpen, effect: 'Every room saves energy at eco.' },
+  party: { label: 'Party', icon: PartyPopper, effect: 'Every room stays at comfort.' },
+  holiday: { label: 'Holiday', icon: Plane, effect: 'One temperature until you’re back.' },
+};
+
+/** What a mode does, and until when: "Comfort until 23:45". */
+export function modeSummary(mode: Mode | null, zone: string, now: number): string {
+  const effect = {
+    home: 'Following your schedules',
+    away: 'Eco',
+    party: 'Comfort',
+    holiday: formatTemp(mode?.setbackTemp ?? null),
+  }[mode?.type ?? 'home'];
+  if (mode?.endAt) return `${effect} until ${formatWhen(mode.endAt, zone, now)}`;
+  if (mode?.type !== 'away') return effect;
+  return `${effect} until ${mode.source === 'geofence' ? 'someone comes home' : 'you change it'}`;
+}
+
+export function bookingTitle({ startAt, endAt }: Mode, zone: string): string {
+  const dateOf = (at: string): string => localDate(Date.parse(at), zone);
+  return `Holiday booked, ${formatDateRange(dateOf(startAt), dateOf(endAt ?? startAt))}`;
+}

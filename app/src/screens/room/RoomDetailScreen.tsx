@@ -1,0 +1,46 @@
+import type { Home, Room } from '@roomtide/core/contract';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import type { ReactNode } from 'react';
+import { useRoom } from '../../api/rooms';
+import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { withHome } from '../../navigation/withHome';
+import { StationNotice } from '../home/StationNotice';
+import { RenameRoom } from './RenameRoom';
+import { SensorNotices } from './SensorNotices';
+import { TargetPanel } from './TargetPanel';
+
+function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
+  return (
+    <>
+      <StationNotice home={home} />
+      <SensorNotices home={home} room={room} />
+      <TargetPanel home={home} room={room} />
+    </>
+  );
+}
+
+export const RoomDetailScreen = withHome(function RoomDetailFrame({
+  home,
+  route,
+}: ScreenProps<'RoomDetail'> & { home: Home }) {
+  const query = useRoom(home.id, route.params.roomId);
+  const rename = query.data && home.role === 'owner' && <RenameRoom room={query.data} />;
+  return (
+    <Screen header={<BackHeader title={query.data?.name ?? 'Room'} right={rename} />}>
+      <QueryView query={query}>
+        {(room) =>
+          room ? (
+            <RoomDetail key={room.id} home={home} room={room} />
+          ) : (
+            <EmptyState
+              icon={DoorClosed}
+              title="This room is no longer here"
+              message={`Go back to see the rooms of ${home.name}.`}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+});

@@ -1,0 +1,90 @@
+import type { Home, Room } from '@roomtide/core/contract';
+import { levelTemp } from '@roomtide/core/schedule';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { Button, Row } from '../../components';
+import { Dial } from '../../components/dial/Dial';
+import { formatPercent, formatTemp } from '../../format';
+import { useOnline } from '../../hooks/useOnline';
+import { HoldChoice } from './HoldChoice';
+import { TargetReason } from './TargetReason';
+import { askedTarget, useTargetControl } from './useTargetControl';
+
+function climate({ currentTemp, humidity }: Room, isLive: boolean): string {
+  if (currentTemp === null) return 'No reading';
+  const temp = `${isLive ? 'Now' : 'Last'} ${formatTemp(currentTemp)}`;
+  return humidity === null ? temp : `${temp} · ${formatPercent(humidity)}`;
+}
+
+interface TargetPanelProps {
+  home: Home;
+  room: Room;
+  /** Further buttons, beside Boost. */
+  children?: ReactNode;
+}
+
+export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNode {
+  const { pending, holdHours, setTarget, setHoldHours, send } = useTargetControl(room);
+  const reachable = useOnline() && home.stationOnline;
+  const isOff = room.why.reason === 'off';
+  const isPaused = room.why.reason === 'window';
+  const disabled = !reachable || isOff;
+  const asked = askedTarget(pending);
+  // One tap on + while airing means "a little warmer afterwards", not a hold at 7.5°.
+  const usual = isPaused ? (room.hold?.temp ?? room.next?.target) : room.targetTemp;
+
+  return (
+    <>
+      <Dial
+        value={isOff ? null : (asked ?? room.targetTemp)}
+        stepFrom={asked ?? usual ?? levelTemp(null, home.systemMode, 'comfort')}
+        min={room.minTarget}
+        max={room.maxTarget}
+        measured={room.currentTemp}
+        heading={pending ? 'Confirming…' : 'Target'}
+        caption={climate(room, reachable && room.online)}
+        tone={isPaused ? 'window' : home.systemMode}
+        disabled={disabled}
+        onChange={setTarget}
+      />
+      <TargetReason home={home} room={room} />
+      {!isOff && (
+        <HoldChoice
+          hours={holdHours}
+          hasSchedule={room.scheduleId !== null}
+          holding={room.hold !== null || asked !== undefined}
+          disabled={disabled}
+          onChange={setHoldHours}
+        />
+      )}
+      {room.hold && (
+        <Button
+          label={room.scheduleId ? 'Resume schedule' : 'End hold'}
+          icon={Undo2}
+          variant="outline"
+          tone="primary"
+          size="small"
+          disabled={!reachable}
+          loading={pending?.route === 'resumeSchedule'}
+          onPress={() => send({ route: 'resumeSchedule' })}
+        />
+      )}
+      {!isOff && (
+        <Row align="stretch">
+          <Button
+            grow
+            label="Boost for 1 h"
+            icon={Zap}
+            variant="outline"
+            size="small"
+            disabled={disabled}
+            loading={pending?.route === 'boostRoom'}
+            onPress={() => send({ route: 'boostRoom' })}
+          />
+          {children}
+        </Row>
+      )}
+    </>
+  );
+}

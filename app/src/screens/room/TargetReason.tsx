@@ -1,0 +1,42 @@
+import type { Home, Room } from '@roomtide/core/contract';
+import type { ReactNode } from 'react';
+import { Badge, Row, Stack, Text } from '../../components';
+import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { activityBadge } from './room-badges';
+import { targetReason } from './room-status';
+
+function details(room: Room, zone: string, now: number): string[] {
+  const { why, next, hold, targetTemp } = room;
+  const when = (at: string): string =>
+    [formatWhen(at, zone, now), zoneLabel(zone, at)].filter(Boolean).join(' ');
+  const target = targetTemp !== null && formatTempShort(targetTemp);
+  return [
+    why.reason === 'off' && target && `Frost protection keeps ${target}`,
+    why.reason !== 'off' && why.limitedFrom !== null && target && `Limited to ${target}`,
+    // The window's own card says what ends the pause.
+    why.reason !== 'window' && next && `Until ${when(next.at)}`,
+    hold?.waiting && `A hold of ${formatTemp(hold.temp)} until ${when(hold.until)} is waiting`,
+  ].filter((detail) => typeof detail === 'string');
+}
+
+/** What the room is doing, why its target is what it is, and until when. */
+export function TargetReason({ home, room }: { home: Home; room: Room }): ReactNode {
+  const now = useNow();
+  const small = details(room, home.timezone, now).join(' · ');
+  return (
+    <Stack gap="xs" aria-live="polite">
+      <Row justify="center" wrap>
+        <Badge {...activityBadge(room, home.stationOnline)} />
+        <Text variant="small" align="center">
+          {targetReason(room, home.systemMode)}
+        </Text>
+      </Row>
+      {small ? (
+        <Text variant="caption" tone="muted" align="center">
+          {small}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Room, SystemMode } from '@roomtide/core/contract';
+import { DAY } from '@roomtide/core/time';
+import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
+
+/** A card's line about the target: "21.0° until 22:00". */
+export function targetSummary(room: Room, zone: string, now: number): string {
+  const { why, next } = room;
+  const target = formatTarget(room.targetTemp);
+  if (why.reason === 'off') return 'Off';
+  if (why.reason === 'window') return `${target} while airing`;
+  if (!next) return `Target ${target}`;
+  const soon = Date.parse(next.at) - now < DAY;
+  return `${target} until ${soon ? formatTime(next.at, zone) : formatDate(next.at, zone, 'd MMM')}`;
+}
+
+function withOrigin(what: string, { source, author }: Room['why']): string {
+  if (source === 'wallDial') return `${what}, set on the wall dial`;
+  if (source === 'voice') return `${what}, set by voice`;
+  if (source === 'geofence') return `${what}, because everyone left`;
+  return author ? `${what}, set by ${author}` : what;
+}
+
+/** Why the target is what it is. */
+export function targetReason({ why, hold }: Room, season: SystemMode): string {
+  return {
+    off: `${SEASONS[season].label} is switched off for this room`,
+    window: 'Paused while the window is open',
+    hold: withOrigin(hold?.kind === 'boost' ? 'Boost' : 'Hold', why),
+    holiday: withOrigin('Holiday', why),
+    away: withOrigin('Away', why),
+    party: withOrigin('Party', why),
+    earlyStart: 'Starting early for the cold weather',
+    warmOnTime: 'Starting early to be warm on time',
+    comfort: 'Comfort, from your schedule',
+    eco: 'Eco, from your schedule',
+    manual: 'Set by hand, with no schedule',
+  }[why.reason];
+}

@@ -1,0 +1,92 @@
+import { LIMITS, type Room } from '@roomtide/core/contract';
+import { HOUR } from '@roomtide/core/time';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useRoomCommand, type RoomCommand } from '../../api/rooms';
+import { toast } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../services';
+
+/** Several taps on − or + become one command. */
+const SETTLE_MS = 500;
+
+export interface TargetControl {
+  /** What was asked for and is not confirmed yet. */
+  pending: RoomCommand | null;
+  /** How long a change lasts. Null is until the next schedule change. */
+  holdHours: number | null;
+  setTarget: (temp: number) => void;
+  setHoldHours: (hours: number | null) => void;
+  send: (command: RoomCommand) => void;
+}
+
+function hoursLeft({ hold }: Room, now: number): number | null {
+  if (!hold || hold.kind === 'nextSchedule') return null;
+  const hours = Math.round((Date.parse(hold.until) - now) / HOUR);
+  return Math.min(LIMITS.maxHoldHours, Math.max(1, hours));
+}
+
+export function askedTarget(pending: RoomCommand | null): number | undefined {
+  return pending?.route === 'setTarget' ? pending.body.targetTemp : undefined;
+}
+
+export function useTargetControl(room: Room): TargetControl {
+  const { haptics } = useServices();
+  const { mutateAsync } = useRoomCommand(room);
+  const now = useNow();
+  const [pending, setPending] = useState<RoomCommand | null>(null);
+  const [preferredHours, setPreferredHours] = useState<number | null>(null);
+  const latest = useRef<{ drop: () => void; flush: () => void }>(null);
+
+  // A phone that is locked straight after a tap runs no more timers.
+  useEffect(() => {
+    const flush = (): void => latest.current?.flush();
+    const appState = AppState.addEventListener('change', flush);
+    return () => {
+      appState.remove();
+      flush();
+    };
+  }, []);
+
+  function send(command: RoomCommand): void {
+    let waiting = true;
+    const timer = setTimeout(flush, command.route === 'setTarget' ? SETTLE_MS : 0);
+    const entry = { drop, flush };
+
+    function drop(): void {
+      waiting = false;
+      clearTimeout(timer);
+    }
+    function flush(): void {
+      if (waiting) mutateAsync(command).then(() => finish(), finish);
+      drop();
+    }
+    function finish(error?: Error): void {
+      // A newer command has taken over the dial, and its outcome is the one that counts.
+      if (latest.current !== entry) return;
+      setPending(null);
+      if (error) toast.error(error.message);
+      else haptics.success();
+    }
+
+    latest.current?.drop();
+    latest.current = entry;
+    setPending(command);
+  }
+
+  const settledHours = room.hold ? hoursLeft(room, now) : preferredHours;
+  const holdHours = pending?.route === 'setTarget' ? pending.body.holdHours : settledHours;
+
+  return {
+    pending,
+    holdHours,
+    send,
+    setTarget: (targetTemp) => send({ route: 'setTarget', body: { targetTemp, holdHours } }),
+    setHoldHours(hours) {
+      setPreferredHours(hours);
+      const targetTemp = askedTarget(pending) ?? room.hold?.temp;
+      if (targetTemp === undefined || hours === holdHours) return;
+      send({ route: 'setTarget', body: { targetTemp, holdHours: hours } });
+    },
+  };
+}
