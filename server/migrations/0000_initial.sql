@@ -202,6 +202,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "thermal_models" (
+	"room_id" uuid NOT NULL,
+	"system_mode" text NOT NULL,
+	"model" json NOT NULL,
+	CONSTRAINT "thermal_models_room_id_system_mode_pk" PRIMARY KEY("room_id","system_mode")
+);
+--> statement-breakpoint
+CREATE TABLE "weather_cache" (
+	"home_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"fetched_at" timestamp with time zone,
+	"hourly" json DEFAULT '[]'::json NOT NULL,
+	"past" json DEFAULT '[]'::json NOT NULL,
+	"failed" boolean DEFAULT false NOT NULL,
+	"refresh_at" timestamp with time zone NOT NULL,
+	"refit_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "homes" ADD CONSTRAINT "homes_station_serial_stations_serial_fk" FOREIGN KEY ("station_serial") REFERENCES "public"."stations"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -220,6 +239,8 @@ ALTER TABLE "rooms" ADD CONSTRAINT "rooms_schedule_id_schedules_id_fk" FOREIGN K
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "station_plans" ADD CONSTRAINT "station_plans_serial_stations_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."stations"("serial") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thermal_models" ADD CONSTRAINT "thermal_models_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weather_cache" ADD CONSTRAINT "weather_cache_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "modes_home_id_state_index" ON "modes" USING btree ("home_id","state");--> statement-breakpoint
@@ -231,4 +252,5 @@ CREATE INDEX "commands_home_id_index" ON "commands" USING btree ("home_id");--> 
 CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "rooms_schedule_id_index" ON "rooms" USING btree ("schedule_id");--> statement-breakpoint
 CREATE INDEX "schedules_home_id_index" ON "schedules" USING btree ("home_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "weather_cache_refresh_at_index" ON "weather_cache" USING btree ("refresh_at");

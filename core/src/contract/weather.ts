@@ -67,7 +67,8 @@ export type RoomPrediction = z.infer<typeof roomPredictionSchema>;
 
 const predictionSchema = z.object({
   enabled: z.boolean(),
-  /** Null is "Weather unavailable". */
+  /** Whether there is a forecast, or why not. */
+  status: z.enum(['ready', 'noLocation', 'noFeed', 'fetching', 'feedDown']),
   forecast: z
     .object({
       fetchedAt: dateTimeSchema,

@@ -29,7 +29,7 @@ export const COLD_LOOKAHEAD = 12 * HOUR;
 export function outlookAt(forecast: Forecast | null, now: number): Outlook | null {
   if (!forecast || now - forecast.fetchedAt > FORECAST_MAX_AGE) return null;
   const hours = forecast.hourly.filter(({ at }) => at + HOUR > now && at + HOUR <= now + DAY);
-  const counted = hours.filter(({ at }) => at < now + COLD_LOOKAHEAD);
+  const counted = hours.filter(({ at }) => at <= now + COLD_LOOKAHEAD);
   if (counted.length < COLD_LOOKAHEAD / HOUR) return null;
   return {
     hours,
@@ -43,6 +43,14 @@ export function outlookAt(forecast: Forecast | null, now: number): Outlook | nul
 export function coldLeadMinutes(lowC: number): number {
   if (lowC < -10) return 60;
   return lowC < 0 ? 30 : 0;
+}
+
+/** When this forecast next gives another cold-weather lead, or at the latest when it goes stale. */
+export function nextColdLeadChange(forecast: Forecast, now: number): number {
+  const leadAt = (at: number): number => coldLeadMinutes(outlookAt(forecast, at)?.low.tempC ?? 0);
+  const lead = leadAt(now);
+  const change = forecast.hourly.find(({ at }) => at > now && leadAt(at) !== lead);
+  return Math.min(change?.at ?? Infinity, forecast.fetchedAt + FORECAST_MAX_AGE + 1);
 }
 
 /** Reads a series at instants that only grow: straight between its points, level past its ends. */

@@ -1,4 +1,26 @@
 import type { weatherRoutes } from '@roomtide/core/contract';
+import { changeHome } from '../services/home/change-home';
+import { loadForecastView, loadPrediction } from '../services/weather/prediction-view';
 import type { Handlers } from './handler';
 
-export const weatherHandlers: Partial<Handlers<typeof weatherRoutes>> = {};
+export const weatherHandlers: Handlers<typeof weatherRoutes> = {
+  getWeather: (context, { homeId }) => loadForecastView(context, homeId),
+  getPrediction: (context, { homeId }) => loadPrediction(context, homeId),
+  async setPrediction(context, { homeId, body }) {
+    await changeHome(context, homeId, (change) => {
+      change.updateHome({ predictionEnabled: body.enabled });
+      change.renewPlan();
+      change.announce('home');
+    });
+    return loadPrediction(context, homeId);
+  },
+  async setWarmOnTime(context, { homeId, params, body }) {
+    await changeHome(context, homeId, (change) => {
+      const room = change.room(params.id);
+      change.updateRoom(room, { warmOnTime: body.enabled });
+      change.replan([room]);
+      change.announce('weather');
+    });
+    return loadPrediction(context, homeId);
+  },
+};

@@ -1,3 +1,28 @@
-import type { Duty } from '../home/duty';
+import { DAY } from '@roomtide/core/time';
+import { eq } from 'drizzle-orm';
+import { weatherCache } from '../../models/weather';
+import { nextStaggered, type Duty } from '../home/duty';
+import type { HomeChange } from '../home/home-change';
+import { loadWeather } from './cache';
+import { keepEarlyStartsCurrent } from './early-starts';
+import { fitRoomModels } from './room-models';
 
-export const weatherDuty: Duty = { background: true, settle: () => null };
+/** Returns when the next fit is due. */
+async function refitIfDue(change: HomeChange): Promise<number | null> {
+  const { tx, home, now } = change;
+  const dueAt = (await loadWeather(tx, home.id))?.refitAt ?? null;
+  if (dueAt === null || dueAt > now) return dueAt;
+  await fitRoomModels(change);
+  const refitAt = nextStaggered(home.id, DAY, now);
+  await tx.update(weatherCache).set({ refitAt }).where(eq(weatherCache.homeId, home.id));
+  return refitAt;
+}
+
+export const weatherDuty: Duty = {
+  background: true,
+  async settle(change) {
+    const refitAt = await refitIfDue(change);
+    await keepEarlyStartsCurrent(change);
+    return refitAt;
+  },
+};

@@ -1,0 +1,52 @@
+import type { SystemMode, ThermalModel } from '@roomtide/core/contract';
+import type { OutdoorPoint } from '@roomtide/core/thermal';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { homes } from './homes';
+import { rooms } from './rooms';
+
+/** One row for each home that has a location. */
+export const weatherCache = pgTable(
+  'weather_cache',
+  {
+    homeId: uuid()
+      .primaryKey()
+      .references(() => homes.id, { onDelete: 'cascade' }),
+    /** The home's location as the feed is told it. */
+    lat: doublePrecision().notNull(),
+    lon: doublePrecision().notNull(),
+    fetchedAt: instant(),
+    hourly: json().$type<OutdoorPoint[]>().notNull().default([]),
+    /** The hours before `hourly`, for reports that a station has buffered. */
+    past: json().$type<OutdoorPoint[]>().notNull().default([]),
+    /** The last try brought no forecast. */
+    failed: boolean().notNull().default(false),
+    refreshAt: instant().notNull(),
+    /** When the rooms' models are next fitted, which needs outdoor temperatures. */
+    refitAt: instant().notNull(),
+  },
+  (table) => [index().on(table.refreshAt)],
+);
+export type WeatherRow = typeof weatherCache.$inferSelect;
+
+/** The last good fit of each season, so that autumn starts with what last winter taught. */
+export const thermalModels = pgTable(
+  'thermal_models',
+  {
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    systemMode: text().$type<SystemMode>().notNull(),
+    model: json().$type<ThermalModel>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.roomId, table.systemMode] })],
+);

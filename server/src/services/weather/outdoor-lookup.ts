@@ -1,0 +1,24 @@
+import { outdoorReader } from '@roomtide/core/thermal';
+import { HOUR } from '@roomtide/core/time';
+import { eq } from 'drizzle-orm';
+import { weatherCache } from '../../models/weather';
+import type { HomeChange } from '../home/home-change';
+
+/** The outdoor temperature for reports made from `since` on, or null where no forecast was fresh. */
+export async function outdoorLookup(
+  { tx, home }: HomeChange,
+  since: number,
+): Promise<(instant: number) => number | null> {
+  const isBacklog = since < (home.outdoor[0]?.at ?? -Infinity);
+  const [cached] = isBacklog
+    ? await tx
+        .select({ past: weatherCache.past })
+        .from(weatherCache)
+        .where(eq(weatherCache.homeId, home.id))
+    : [];
+  const hours = [...(cached?.past ?? []), ...home.outdoor];
+  return (instant) => {
+    const around = hours.filter(({ at }) => Math.abs(at - instant) < HOUR);
+    return around.length === 0 ? null : Math.round(outdoorReader(around)(instant) * 10) / 10;
+  };
+}
