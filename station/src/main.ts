@@ -39,7 +39,8 @@ async function run(settings: Settings): Promise<void> {
     // partysocket cannot cancel a pause between attempts.
     process.exit(0);
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+  // Not `once`: write-file-atomic ends the process on a signal that has no other listener left.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
 }
 
 const { values, positionals } = await orExit(USAGE, () =>
