@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween } from '../time';
-import { idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
+import { doneSchema, idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
 import type { ScheduleBlock } from './timeline';
@@ -8,8 +8,10 @@ import type { ScheduleBlock } from './timeline';
 export const SCHEDULE_STEP_MINUTES = 15;
 /** Keeps the plan of a full home within one message to its station. */
 export const MAX_BLOCKS_PER_DAY = 10;
-export const MAX_EXCEPTIONS = 50;
+const MAX_EXCEPTIONS = 50;
 const MAX_EXCEPTION_DAYS = 366;
+
+export const TOO_MANY_SCHEDULES = `A home can have at most ${LIMITS.schedulesPerHome} schedules`;
 
 const WEEKDAY_NAMES = [
   'Sunday',
@@ -29,7 +31,7 @@ const WEEKDAY = 'Choose a day of the week';
 const weekdaySchema = z.int(WEEKDAY).min(0, WEEKDAY).max(6, WEEKDAY);
 
 const TIME = 'Enter a time like 06:30';
-export const blockTimeSchema = z
+const blockTimeSchema = z
   .string(TIME)
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: TIME, abort: true })
   .regex(/(00|15|30|45)$/, `Use steps of ${SCHEDULE_STEP_MINUTES} minutes`);
@@ -77,7 +79,7 @@ const blocksSchema = z
   });
 
 /** On the local dates `from` to `to`, both included, follow the times of another day. */
-export const scheduleExceptionSchema = z
+const scheduleExceptionSchema = z
   .object({
     name: nameSchema.optional(),
     from: localDateSchema,
@@ -147,4 +149,43 @@ export const scheduleSchema = contentSchema.extend({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-export const scheduleRoutes = defineRoutes({});
+export const scheduleRoutes = defineRoutes({
+  listSchedules: {
+    method: 'get',
+    path: '/homes/:id/schedules',
+    access: 'household',
+    summary: 'The schedules, each with the rooms that follow it',
+    response: z.array(scheduleSchema),
+  },
+  createSchedule: {
+    method: 'post',
+    path: '/homes/:id/schedules',
+    access: 'owner',
+    summary: 'Add a schedule and move the listed rooms onto it',
+    body: scheduleDraftSchema,
+    response: scheduleSchema,
+  },
+  saveSchedule: {
+    method: 'put',
+    path: '/schedules/:id',
+    access: 'owner',
+    summary: 'Replace a schedule and its rooms. 409 if it has changed since `revision`',
+    body: saveScheduleSchema,
+    response: scheduleSchema,
+  },
+  deleteSchedule: {
+    method: 'delete',
+    path: '/schedules/:id',
+    access: 'owner',
+    summary: "Delete a schedule. 409 while a room or another schedule's exception follows it",
+    response: doneSchema,
+  },
+  assignSchedule: {
+    method: 'put',
+    path: '/rooms/:id/schedule',
+    access: 'owner',
+    summary: 'Put a room on a schedule, or with null on a manual target',
+    body: z.object({ scheduleId: idSchema.nullable() }),
+    response: doneSchema,
+  },
+});

@@ -1,5 +1,5 @@
 import { LIMITS, type ScheduleBlock } from '../contract';
-import { MINUTES_PER_DAY, minutesOf, timeOf } from '../time';
+import { minutesOf, timeOf } from '../time';
 
 const PROPOSED_MINUTES = 120;
 const PROPOSED_START = minutesOf('07:00');
@@ -36,10 +36,11 @@ export function copyDay(
   ]);
 }
 
-/** Times to propose for a new block: the day's first free two hours from 07:00, or else any gap. */
+/** Times to propose for a new block: the first free two hours from `from` minutes, or else any gap. */
 export function freeSlot(
   blocks: readonly ScheduleBlock[],
   weekday: number,
+  from = PROPOSED_START,
 ): { start: string; end: string } | null {
   const day = blocksOn(blocks, weekday);
   const gaps = [0, ...day.map(({ end }) => minutesOf(end))]
@@ -47,21 +48,10 @@ export function freeSlot(
     .filter(({ start, end }) => start < end);
   const gap =
     gaps
-      .map(({ start, end }) => ({ start: Math.max(start, PROPOSED_START), end }))
+      .map(({ start, end }) => ({ start: Math.max(start, from), end }))
       .find(({ start, end }) => end - start >= PROPOSED_MINUTES) ?? gaps[0];
   if (!gap) return null;
   return { start: timeOf(gap.start), end: timeOf(Math.min(gap.end, gap.start + PROPOSED_MINUTES)) };
-}
-
-/** Reads "7", "730", "7.30" or "7:30 pm" as "HH:mm". Other text comes back for a schema to refuse. */
-export function parseTypedTime(text: string): string {
-  const match = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d\d))?\s*(am|pm)?$/.exec(text.trim().toLowerCase());
-  if (!match) return text;
-  const [, hourText, minuteText = '0', half] = match;
-  const [hour, minute] = [Number(hourText), Number(minuteText)];
-  if (minute > 59 || (half && (hour < 1 || hour > 12))) return text;
-  const minutes = (half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour) * 60 + minute;
-  return minutes > MINUTES_PER_DAY ? text : timeOf(minutes);
 }
 
 /** The name itself, or "Name 2" and so on where it is taken, within the length limit. */

@@ -1,8 +1,11 @@
 export { comfortStarts, nextLevelChange } from './comfort-periods';
+export * from './coming-days';
 export * from './defaults';
+export * from './dragging';
 export * from './editing';
 export * from './room-program';
 export * from './schedule-facts';
 export * from './temperatures';
 export * from './templates';
 export { currentAndNext, timeline } from './timeline';
+export * from './usage';

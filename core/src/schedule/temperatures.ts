@@ -26,3 +26,20 @@ export function boostTarget(facts: RoomFacts): number {
   const past = facts.systemMode === 'heating' ? BOOST_DEGREES : -BOOST_DEGREES;
   return clampTarget(comfort + past, facts);
 }
+
+/** Sets one temperature of a season, and takes the other along so that eco never uses more energy. */
+export function withLevelTemp(
+  { comfortHeat, ecoHeat, comfortCool, ecoCool }: ScheduleTemps,
+  systemMode: SystemMode,
+  level: Level,
+  temp: number,
+): Partial<ScheduleTemps> {
+  if (systemMode === 'heating') {
+    return level === 'comfort'
+      ? { comfortHeat: temp, ecoHeat: Math.min(ecoHeat, temp) }
+      : { comfortHeat: Math.max(comfortHeat, temp), ecoHeat: temp };
+  }
+  return level === 'comfort'
+    ? { comfortCool: temp, ecoCool: Math.max(ecoCool, temp) }
+    : { comfortCool: Math.min(comfortCool, temp), ecoCool: temp };
+}

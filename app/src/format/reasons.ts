@@ -1,0 +1,29 @@
+import type { Reason } from '@roomtide/core/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Hand from 'lucide-react-native/icons/hand';
+import Leaf from 'lucide-react-native/icons/leaf';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Plane from 'lucide-react-native/icons/plane';
+import Power from 'lucide-react-native/icons/power';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sun from 'lucide-react-native/icons/sun';
+import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import type { Tone } from '../theme';
+
+/** How each reason for a target is shown. Each can be spread into a `Badge`. */
+export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: Tone }> = {
+  off: { label: 'Off for this season', icon: Power, tone: 'muted' },
+  window: { label: 'Window open', icon: Grid2x2, tone: 'window' },
+  hold: { label: 'Hold', icon: Hand, tone: 'warning' },
+  holiday: { label: 'Holiday', icon: Plane, tone: 'holiday' },
+  away: { label: 'Away', icon: DoorOpen, tone: 'away' },
+  party: { label: 'Party', icon: PartyPopper, tone: 'party' },
+  earlyStart: { label: 'Early start for the cold', icon: ThermometerSnowflake, tone: 'heating' },
+  warmOnTime: { label: 'Warming up on time', icon: AlarmClockCheck, tone: 'heating' },
+  comfort: { label: 'Comfort', icon: Sun, tone: 'primary' },
+  eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
+  manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },
+};

@@ -1,0 +1,105 @@
+import type { Home, ScheduleFacts } from '@roomtide/core/contract';
+import { comingDays, type ComingDay } from '@roomtide/core/schedule';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRoomFacts } from '../../api/rooms';
+import { Badge, Card, IconTile, QueryView, Row, Stack, Text, ZoneNote } from '../../components';
+import { formatLocalDate, formatTarget, formatTempShort } from '../../format';
+import { REASONS } from '../../format/reasons';
+import { useNow } from '../../hooks/useNow';
+import { makeStyles, useTheme } from '../../theme';
+import { placeOnDay } from './week/day-geometry';
+import { HourAxis } from './week/HourAxis';
+import { formatSpan } from './wording';
+
+const DAYS_AHEAD = 7;
+const NEAR_DAYS = ['Today', 'Tomorrow'];
+
+interface ComingDaysProps {
+  home: Home;
+  roomId: string;
+  /** Tried in place of the room's own. */
+  schedule?: ScheduleFacts;
+}
+
+/** A room's next 7 days as they will really run, each stretch with its reason. */
+export function ComingDays({ home, roomId, schedule }: ComingDaysProps): ReactNode {
+  const now = useNow();
+  return (
+    <QueryView query={useRoomFacts(home.id, roomId)}>
+      {(facts) => (
+        <>
+          <ZoneNote zone={facts.timezone} at={now} />
+          {comingDays(schedule ? { ...facts, schedule } : facts, now, DAYS_AHEAD).map(
+            (day, ahead) => (
+              <DayCard key={day.date} day={day} name={NEAR_DAYS[ahead]} now={now} />
+            ),
+          )}
+          {home.predictionEnabled && facts.systemMode === 'heating' && (
+            <Text variant="caption" tone="muted" align="center">
+              Early starts appear here once the forecast reaches them.
+            </Text>
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: number }): ReactNode {
+  const styles = useStyles();
+  const { fill } = useTheme();
+  const { date, isException, stretches } = day;
+  return (
+    <Card>
+      <Row wrap>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {name ?? formatLocalDate(date, 'EEEE')}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.date}>
+          {formatLocalDate(date, 'd MMM')}
+        </Text>
+        {isException && <Badge label="Exception" icon={CalendarCheck} tone="primary" />}
+      </Row>
+      <Stack gap="xs">
+        <View style={styles.track}>
+          {stretches
+            .filter(({ reason }) => REASONS[reason].tone !== 'muted')
+            .map((stretch) => (
+              <View
+                key={stretch.at}
+                style={[
+                  placeOnDay(stretch),
+                  { backgroundColor: fill(REASONS[stretch.reason].tone).background },
+                ]}
+              />
+            ))}
+        </View>
+        <HourAxis />
+      </Stack>
+      {stretches.map(({ at, start, end, target, reason, limitedFrom }) => {
+        const { icon, tone, label } = REASONS[reason];
+        return (
+          <Row key={at} accessible gap="md">
+            <IconTile icon={icon} tone={tone} size={32} />
+            <Stack gap="none" grow>
+              <Text variant="label">{formatSpan({ start: at === now ? 'Now' : start, end })}</Text>
+              <Text variant="caption" tone="muted">
+                {limitedFrom === undefined || target === null
+                  ? label
+                  : `${label} · Limited to ${formatTempShort(target)}`}
+              </Text>
+            </Stack>
+            <Text variant="value">{formatTarget(target)}</Text>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ tint }) => ({
+  date: { flexGrow: 1 },
+  track: { height: 12, borderRadius: 6, overflow: 'hidden', backgroundColor: tint('primary', 0.11) },
+}));

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home, Room } from '@roomtide/core/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useSchedules } from '../../api/schedules';
+import { ListGroup, ListRow, Section } from '../../components';
+import { formatDayAt, formatTemp } from '../../format';
+import { REASONS } from '../../format/reasons';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
+import { ChooseScheduleSheet } from './ChooseScheduleSheet';
+
+function describeNext(next: Room['next'], zone: string, now: number): string {
+  if (!next) return 'No change is planned';
+  const what = REASONS[next.reason].label.toLowerCase();
+  const target = next.target === null ? '' : ` ${formatTemp(next.target)}`;
+  return `Next: ${what}${target} ${formatDayAt(next.at, zone, now).replace('today ', '')}`;
+}
+
+/** Room Detail's part on the schedule: which one, the next change, and the ways to change it. */
+export function RoomSchedule({ home, room }: { home: Home; room: Room }): ReactNode {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const now = useNow();
+  const [choosing, setChoosing] = useState(false);
+  const { scheduleId } = room;
+  const schedule = useSchedules(home.id).data?.find(({ id }) => id === scheduleId);
+  const choose = { label: 'Choose', disabled: !online, onPress: () => setChoosing(true) };
+
+  return (
+    <Section title="Schedule" action={home.role === 'owner' ? choose : undefined}>
+      <ListGroup>
+        <ListRow
+          icon={CalendarDays}
+          title={scheduleId ? (schedule?.name ?? 'Schedule') : 'No schedule'}
+          subtitle={describeNext(room.next, home.timezone, now)}
+          onPress={
+            scheduleId ? () => navigation.navigate('ScheduleEditor', { scheduleId }) : undefined
+          }
+        />
+        <ListRow
+          icon={CalendarClock}
+          title="Coming up"
+          subtitle="The next 7 days, as they will run"
+          onPress={() => navigation.navigate('ComingUp', { roomId: room.id })}
+        />
+      </ListGroup>
+      {choosing && (
+        <ChooseScheduleSheet home={home} room={room} onClose={() => setChoosing(false)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Room, Schedule, SystemMode } from '@roomtide/core/contract';
+import { comingExceptions, levelTemp } from '@roomtide/core/schedule';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Badge, Card, Icon, Row, Stack, Text } from '../../components';
+import { formatDateRange, formatTemp } from '../../format';
+import { REASONS } from '../../format/reasons';
+import { WeekThumbnail } from './week/WeekThumbnail';
+import { describeUse } from './wording';
+
+interface ScheduleCardProps {
+  schedule: Schedule;
+  rooms: Room[];
+  season: SystemMode;
+  today: string;
+  onPress: () => void;
+}
+
+export function ScheduleCard({ schedule, rooms, season, today, onPress }: ScheduleCardProps): ReactNode {
+  const [exception] = comingExceptions(schedule.exceptions, today);
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="heading">{schedule.name}</Text>
+          <Text variant="caption" tone="muted">
+            {describeUse(schedule.roomIds, rooms)}
+          </Text>
+        </Stack>
+        <Icon icon={ChevronRight} tone="muted" size={18} />
+      </Row>
+      <WeekThumbnail blocks={schedule.blocks} />
+      <Row wrap>
+        {(['comfort', 'eco'] as const).map((level) => (
+          <Badge
+            key={level}
+            {...REASONS[level]}
+            label={`${REASONS[level].label} ${formatTemp(levelTemp(schedule, season, level))}`}
+          />
+        ))}
+        {exception && (
+          <Badge
+            icon={CalendarCheck}
+            label={`${exception.name ?? 'Exception'}, ${formatDateRange(exception.from, exception.to)}`}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,128 @@
+import type { ScheduleBlock } from '@roomtide/core/contract';
+import { dragBlock, gripAt, nearestStep } from '@roomtide/core/schedule';
+import { MINUTES_PER_DAY } from '@roomtide/core/time';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Text } from '../../../components';
+import { useServices } from '../../../services';
+import { makeStyles, radius, size, space } from '../../../theme';
+import { formatSpan } from '../wording';
+import { DayBar, type DayBarProps } from './DayBar';
+
+export interface DayEditing {
+  onMove: (block: ScheduleBlock, moved: ScheduleBlock) => void;
+  onOpen: (block: ScheduleBlock) => void;
+  onAddAt: (minutes: number) => void;
+}
+
+interface Drag {
+  block: ScheduleBlock;
+  moved: ScheduleBlock;
+}
+
+/** Kept outside the gesture, which is built anew if the screen redraws during a drag. */
+interface Touch {
+  /** An event's own translation leaves out the way that the finger went before the drag began. */
+  downAt: number;
+  shown: string;
+}
+
+/** Runs in JavaScript: a drag moves in steps, and each step redraws only one block and its label. */
+function dayGesture(
+  blocks: readonly ScheduleBlock[],
+  width: number,
+  editing: DayEditing,
+  touch: Touch,
+  show: (drag: Drag | null) => void,
+): ReturnType<typeof Gesture.Race> {
+  const toMinutes = (points: number): number => (points / width) * MINUTES_PER_DAY;
+
+  function dragTo(x: number): Drag | null {
+    const grip = gripAt(blocks, toMinutes(touch.downAt), toMinutes(size.touch / 2));
+    return grip && { block: grip.block, moved: dragBlock(blocks, grip, toMinutes(x - touch.downAt)) };
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId('drag-block')
+    .runOnJS(true)
+    .maxPointers(1)
+    // Sideways drags a block; up and down is left to the page.
+    .activeOffsetX([-3, 3])
+    .failOffsetY([-6, 6])
+    .onBegin(({ x }) => {
+      touch.downAt = x;
+      touch.shown = '';
+    })
+    .onUpdate(({ x }) => {
+      const drag = dragTo(x);
+      if (!drag || formatSpan(drag.moved) === touch.shown) return;
+      touch.shown = formatSpan(drag.moved);
+      show(drag);
+    })
+    .onEnd(({ x }, completed) => {
+      const drag = completed && dragTo(x);
+      if (drag) editing.onMove(drag.block, drag.moved);
+    })
+    .onFinalize(() => show(null));
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(6)
+    .onEnd(({ x }, completed) => {
+      if (!completed) return;
+      const grip = gripAt(blocks, toMinutes(x), toMinutes(space.md));
+      if (grip) editing.onOpen(grip.block);
+      else editing.onAddAt(nearestStep(toMinutes(x)));
+    });
+
+  return Gesture.Race(pan, tap);
+}
+
+export function DraggableDay({ editing, ...bar }: DayBarProps & { editing: DayEditing }): ReactNode {
+  const { blocks, width } = bar;
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const [touch] = useState<Touch>({ downAt: 0, shown: '' });
+  const gesture = useMemo(
+    () => dayGesture(blocks, width, editing, touch, setDrag),
+    [blocks, width, editing, touch],
+  );
+
+  useEffect(() => {
+    if (drag) haptics.step();
+  }, [drag, haptics]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} testID="draggable-day" style={styles.day}>
+        <DayBar
+          {...bar}
+          blocks={blocks.map((block) => (block === drag?.block ? drag.moved : block))}
+          handles
+        />
+        {drag && (
+          <View style={styles.bubble}>
+            <Text variant="value" tone="card" allowFontScaling={false}>
+              {formatSpan(drag.moved)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  day: { flex: 1 },
+  bubble: {
+    position: 'absolute',
+    top: -38,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
+}));

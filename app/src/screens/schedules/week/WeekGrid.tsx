@@ -1,0 +1,77 @@
+import { weekdayName } from '@roomtide/core/contract';
+import { blocksOn } from '@roomtide/core/schedule';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Row, Text, Touchable } from '../../../components';
+import { size, space } from '../../../theme';
+import { MONDAY_FIRST, describeDay } from '../wording';
+import { DayBar, type DayBarProps } from './DayBar';
+import { DraggableDay, type DayEditing } from './DraggableDay';
+import { HourAxis } from './HourAxis';
+
+const LABEL_WIDTH = 42;
+
+interface WeekGridProps extends Omit<DayBarProps, 'width'> {
+  chosenDay: number;
+  onChooseDay: (weekday: number) => void;
+  /** Left out where the week is only shown. */
+  editing?: DayEditing;
+}
+
+/** The week at a glance. The chosen day grows, and its blocks can be dragged. */
+export function WeekGrid({
+  blocks,
+  refused,
+  chosenDay,
+  onChooseDay,
+  editing,
+}: WeekGridProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  return (
+    <Card gap="none" style={styles.card}>
+      <HourAxis inset={LABEL_WIDTH} />
+      <View
+        role="radiogroup"
+        aria-label="Day of the week"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - LABEL_WIDTH)}
+      >
+        {MONDAY_FIRST.map((weekday) => {
+          const bar = { blocks: blocksOn(blocks, weekday), refused, width };
+          const chosen = weekday === chosenDay;
+          return (
+            <Row key={weekday} style={chosen ? styles.chosenRow : styles.row}>
+              <Touchable
+                role="radio"
+                aria-label={`${weekdayName(weekday)}, ${describeDay(bar.blocks)}`}
+                aria-checked={chosen}
+                feedback="dim"
+                onPress={() => onChooseDay(weekday)}
+                style={styles.choice}
+              >
+                <Text variant="badge" tone={chosen ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
+                  {weekdayName(weekday).slice(0, 3)}
+                </Text>
+              </Touchable>
+              <View aria-hidden style={[styles.bar, !(chosen && editing) && styles.passive]}>
+                {chosen && editing ? <DraggableDay {...bar} editing={editing} /> : <DayBar {...bar} />}
+              </View>
+            </Row>
+          );
+        })}
+      </View>
+      <Text variant="caption" tone="muted" align="center" style={styles.hint}>
+        {editing ? 'Drag a block or its edges. The rest is eco.' : 'Time outside the blocks is eco.'}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10, userSelect: 'none' },
+  row: { height: size.touch },
+  chosenRow: { height: 58, zIndex: 1 },
+  choice: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  bar: { position: 'absolute', left: LABEL_WIDTH, right: 0, top: 5, bottom: 5 },
+  passive: { pointerEvents: 'none' },
+  hint: { marginTop: space.xs },
+});
