@@ -1,4 +1,4 @@
-import type { DayBlock, RoomFacts } from '../contract';
+import type { DayBlock, Level, RoomFacts } from '../contract';
 import {
   DAY,
   MINUTES_PER_DAY,
@@ -96,4 +96,10 @@ export function nextLevelChange(facts: ScheduledRoom, now: number): number {
     if (change > now && change <= horizon) return change;
   }
   return now + DAY;
+}
+
+/** The level that the schedule asks for, whatever may outrank it. */
+export function scheduledLevel(facts: ScheduledRoom, at: number): Level {
+  const periods = Array.from(comfortPeriods(facts, at, at));
+  return periods.some(({ start, end }) => start <= at && at < end) ? 'comfort' : 'eco';
 }

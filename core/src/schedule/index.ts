@@ -1,4 +1,4 @@
-export { comfortStarts, nextLevelChange } from './comfort-periods';
+export { comfortStarts, nextLevelChange, scheduledLevel } from './comfort-periods';
 export * from './coming-days';
 export * from './defaults';
 export * from './dragging';

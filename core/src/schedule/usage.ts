@@ -8,13 +8,16 @@ export function comingExceptions(
   return exceptions.filter(({ to }) => to >= today).sort((a, b) => (a.from < b.from ? -1 : 1));
 }
 
-/** The schedules with a coming exception that follows a day of this one. They block deleting it. */
-export function borrowersOf<Other extends Pick<Schedule, 'exceptions'>>(
-  id: string,
-  schedules: readonly Other[],
+/** Why the schedule cannot be deleted, in words for its owner; null where it can. */
+export function deletionObstacle(
+  { id, roomIds }: Pick<Schedule, 'id' | 'roomIds'>,
+  homeSchedules: readonly Pick<Schedule, 'name' | 'exceptions'>[],
   today: string,
-): Other[] {
-  return schedules.filter(({ exceptions }) =>
+): string | null {
+  if (roomIds.length > 0) return 'This schedule can be deleted once no room uses it';
+  const borrower = homeSchedules.find(({ exceptions }) =>
     comingExceptions(exceptions, today).some(({ scheduleId }) => scheduleId === id),
   );
+  if (!borrower) return null;
+  return `This schedule can be deleted once no exception in ${borrower.name} follows it`;
 }

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { replaySavings } from './savings';
 import { replaySchedule } from './schedule';
+import { replayWindows } from './windows';
 
 /** Turns one file's text into answers, each printed as a line of JSON. Throws on bad input. */
 type Replay = (text: string) => unknown[];
@@ -9,6 +11,8 @@ type Replay = (text: string) => unknown[];
 const REPLAYS = new Map<string, Replay>([
   // Each kind feeds its files through the functions of core that the server uses.
   ['schedule', replaySchedule],
+  ['windows', replayWindows],
+  ['savings', replaySavings],
 ]);
 
 function readText(file: string): string {

@@ -101,5 +101,10 @@ function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: numbe
 
 const useStyles = makeStyles(({ tint }) => ({
   date: { flexGrow: 1 },
-  track: { height: 12, borderRadius: 6, overflow: 'hidden', backgroundColor: tint('primary', 0.11) },
+  track: {
+    height: 12,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: tint('primary', 0.11),
+  },
 }));

@@ -17,7 +17,13 @@ interface ScheduleCardProps {
   onPress: () => void;
 }
 
-export function ScheduleCard({ schedule, rooms, season, today, onPress }: ScheduleCardProps): ReactNode {
+export function ScheduleCard({
+  schedule,
+  rooms,
+  season,
+  today,
+  onPress,
+}: ScheduleCardProps): ReactNode {
   const [exception] = comingExceptions(schedule.exceptions, today);
   return (
     <Card onPress={onPress}>

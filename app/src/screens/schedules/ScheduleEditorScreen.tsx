@@ -25,7 +25,9 @@ export const ScheduleEditorScreen = withHome(function ScheduleEditor({
   const saved = lists.data?.schedules.find(({ id }) => id === params.scheduleId);
   if (lists.data && start && (saved || home.role === 'owner')) {
     const gone = params.scheduleId !== undefined && !saved;
-    return <Editor home={home} lists={lists.data} base={saved ?? start} saved={saved} gone={gone} />;
+    return (
+      <Editor home={home} lists={lists.data} base={saved ?? start} saved={saved} gone={gone} />
+    );
   }
   return (
     <Screen header={<BackHeader title="Schedule" />}>

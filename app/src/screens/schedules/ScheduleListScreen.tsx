@@ -50,12 +50,21 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
   return (
     <Screen
       header={
-        <TabHeader eyebrow={home.name} title="Schedules" right={isOwner && <IconButton {...add} />} />
+        <TabHeader
+          eyebrow={home.name}
+          title="Schedules"
+          right={isOwner && <IconButton {...add} />}
+        />
       }
       onRefresh={online ? lists.refetch : undefined}
     >
       <WaitingNotice home={home} />
-      <QueryView query={lists} skeleton={[0, 1].map((place) => <Skeleton key={place} height={215} />)}>
+      <QueryView
+        query={lists}
+        skeleton={[0, 1].map((place) => (
+          <Skeleton key={place} height={215} />
+        ))}
+      >
         {({ schedules, rooms }) =>
           schedules.length === 0 ? (
             <EmptyState

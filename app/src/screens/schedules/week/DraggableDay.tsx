@@ -40,7 +40,9 @@ function dayGesture(
 
   function dragTo(x: number): Drag | null {
     const grip = gripAt(blocks, toMinutes(touch.downAt), toMinutes(size.touch / 2));
-    return grip && { block: grip.block, moved: dragBlock(blocks, grip, toMinutes(x - touch.downAt)) };
+    return (
+      grip && { block: grip.block, moved: dragBlock(blocks, grip, toMinutes(x - touch.downAt)) }
+    );
   }
 
   const pan = Gesture.Pan()
@@ -79,7 +81,10 @@ function dayGesture(
   return Gesture.Race(pan, tap);
 }
 
-export function DraggableDay({ editing, ...bar }: DayBarProps & { editing: DayEditing }): ReactNode {
+export function DraggableDay({
+  editing,
+  ...bar
+}: DayBarProps & { editing: DayEditing }): ReactNode {
   const { blocks, width } = bar;
   const styles = useStyles();
   const { haptics } = useServices();

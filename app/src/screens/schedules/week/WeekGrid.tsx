@@ -48,19 +48,29 @@ export function WeekGrid({
                 onPress={() => onChooseDay(weekday)}
                 style={styles.choice}
               >
-                <Text variant="badge" tone={chosen ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant="badge"
+                  tone={chosen ? 'primary' : 'muted'}
+                  maxFontSizeMultiplier={1.3}
+                >
                   {weekdayName(weekday).slice(0, 3)}
                 </Text>
               </Touchable>
               <View aria-hidden style={[styles.bar, !(chosen && editing) && styles.passive]}>
-                {chosen && editing ? <DraggableDay {...bar} editing={editing} /> : <DayBar {...bar} />}
+                {chosen && editing ? (
+                  <DraggableDay {...bar} editing={editing} />
+                ) : (
+                  <DayBar {...bar} />
+                )}
               </View>
             </Row>
           );
         })}
       </View>
       <Text variant="caption" tone="muted" align="center" style={styles.hint}>
-        {editing ? 'Drag a block or its edges. The rest is eco.' : 'Time outside the blocks is eco.'}
+        {editing
+          ? 'Drag a block or its edges. The rest is eco.'
+          : 'Time outside the blocks is eco.'}
       </Text>
     </Card>
   );

@@ -1,0 +1,151 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  scheduleDraftSchema,
+  type Home,
+  type Schedule,
+  type ScheduleDraft,
+} from '@roomtide/core/contract';
+import { localDate, weekdayOf } from '@roomtide/core/time';
+import Copy from 'lucide-react-native/icons/copy';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useDeleteSchedule, useSaveSchedule } from '../../../api/schedules';
+import {
+  BackHeader,
+  IconButton,
+  ListGroup,
+  Notice,
+  Screen,
+  TextField,
+  ZoneNote,
+  toast,
+} from '../../../components';
+import { useNow } from '../../../hooks/useNow';
+import { useOnline } from '../../../hooks/useOnline';
+import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
+import { withStationNote } from '../wording';
+import { DeleteSchedule } from './DeleteSchedule';
+import { ExceptionsSection } from './ExceptionsSection';
+import { PreviewRow } from './PreviewRow';
+import { RoomsRow } from './RoomsRow';
+import { SaveBar } from './SaveBar';
+import { Temperatures } from './Temperatures';
+import { useDiscardPrompt } from './useDiscardPrompt';
+import { useDraft } from './useDraft';
+import { WeekSection } from './WeekSection';
+
+interface EditorProps {
+  home: Home;
+  lists: SchedulesAndRooms;
+  base: ScheduleDraft;
+  /** Undefined where saving makes a new schedule. */
+  saved: Schedule | undefined;
+  /** The schedule was deleted after the editor opened. */
+  gone: boolean;
+}
+
+export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNode {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const now = useNow();
+  const save = useSaveSchedule(home.id);
+  const remove = useDeleteSchedule(home.id);
+  const history = useDraft(base, saved?.revision);
+  const { draft, edit } = history;
+  const { data: valid, error } = useMemo(() => scheduleDraftSchema.safeParse(draft), [draft]);
+
+  const today = localDate(now, home.timezone);
+  const isOwner = home.role === 'owner';
+  const editable = isOwner && online;
+  const unsaved = history.changed || !saved;
+  const finished = save.isSuccess || remove.isSuccess;
+  // Once a newer version has arrived, the choice between the two takes the refusal's place.
+  const refusal = save.variables?.replaces?.revision === saved?.revision ? save.error : null;
+
+  useDiscardPrompt(history.changed && !finished);
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  function submit(): void {
+    if (!valid) return;
+    const onSuccess = (): void => toast.success(withStationNote('Schedule saved', home));
+    save.mutate({ draft: valid, replaces: saved }, { onSuccess });
+  }
+
+  const duplicate = isOwner && saved && (
+    <IconButton
+      icon={Copy}
+      label="Duplicate schedule"
+      disabled={!online}
+      onPress={() =>
+        navigation.dispatch(StackActions.replace('ScheduleEditor', { copyOf: saved.id }))
+      }
+    />
+  );
+  const saveBar = isOwner && (
+    <SaveBar
+      history={history}
+      problem={(error?.issues[0] ?? refusal)?.message}
+      canSave={online && unsaved && valid !== undefined}
+      saving={save.isPending || save.isSuccess}
+      onSave={submit}
+    />
+  );
+  const nameField = isOwner && (
+    <TextField
+      label="Name"
+      value={draft.name}
+      onChangeText={(name) => edit({ name }, 'name')}
+      error={error?.issues.find(({ path }) => path[0] === 'name')?.message}
+      disabled={!online}
+      returnKeyType="done"
+    />
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title={saved?.name ?? 'New schedule'} right={duplicate} />}
+      footer={saveBar}
+    >
+      {gone && remove.isIdle && (
+        <Notice tone="warning" message="This schedule has been deleted. Saving brings it back." />
+      )}
+      {!saved && nameField}
+      <WeekSection
+        blocks={draft.blocks}
+        firstDay={weekdayOf(today)}
+        editable={editable}
+        onChange={(blocks) => edit({ blocks })}
+      />
+      <ZoneNote zone={home.timezone} at={now} />
+      <Temperatures temps={draft} editable={editable} onChange={edit} />
+      <ListGroup>
+        <RoomsRow
+          {...lists}
+          scheduleId={saved?.id}
+          roomIds={draft.roomIds}
+          editable={editable}
+          onChange={(roomIds) => edit({ roomIds })}
+        />
+        <PreviewRow {...lists} home={home} draft={valid} unsaved={unsaved} />
+      </ListGroup>
+      <ExceptionsSection
+        exceptions={draft.exceptions}
+        otherSchedules={lists.schedules.filter(({ id }) => id !== saved?.id)}
+        today={today}
+        editable={editable}
+        onChange={(exceptions) => edit({ exceptions })}
+      />
+      {saved && nameField}
+      {isOwner && saved && (
+        <DeleteSchedule
+          schedule={saved}
+          schedules={lists.schedules}
+          today={today}
+          remove={remove}
+        />
+      )}
+      {!isOwner && <Notice tone="muted" message="Only the home’s owner can change schedules." />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { weekdayName, type Schedule, type ScheduleException } from '@roomtide/core/contract';
+import { comingExceptions } from '@roomtide/core/schedule';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactNode } from 'react';
+import { ListGroup, ListRow, Section, Sheet } from '../../../components';
+import { formatDateRange } from '../../../format';
+import { AddRow } from './AddRow';
+import { ExceptionForm } from './ExceptionForm';
+
+interface ExceptionsSectionProps {
+  exceptions: ScheduleException[];
+  otherSchedules: Schedule[];
+  today: string;
+  editable: boolean;
+  onChange: (exceptions: ScheduleException[]) => void;
+}
+
+export function ExceptionsSection({
+  exceptions,
+  otherSchedules,
+  today,
+  editable,
+  onChange,
+}: ExceptionsSectionProps): ReactNode {
+  const [open, setOpen] = useState<ScheduleException | 'new' | null>(null);
+  const coming = comingExceptions(exceptions, today);
+  if (!editable && coming.length === 0) return null;
+
+  function describe({ name, from, to, weekday, scheduleId }: ScheduleException): string {
+    const other = otherSchedules.find(({ id }) => id === scheduleId);
+    const follows = `Follows ${weekdayName(weekday)}${other ? ` of ${other.name}` : ''}`;
+    return name ? `${formatDateRange(from, to)} · ${follows}` : follows;
+  }
+
+  return (
+    <Section title="Exceptions">
+      <ListGroup>
+        {coming.map((exception) => (
+          <ListRow
+            key={exception.from}
+            icon={CalendarCheck}
+            title={exception.name ?? formatDateRange(exception.from, exception.to)}
+            subtitle={describe(exception)}
+            value={exception.from <= today ? 'Today' : undefined}
+            onPress={editable ? () => setOpen(exception) : undefined}
+          />
+        ))}
+        {editable && <AddRow label="Add days off or shifts" onPress={() => setOpen('new')} />}
+      </ListGroup>
+      {open && (
+        <Sheet
+          title={open === 'new' ? 'New exception' : 'Change exception'}
+          subtitle="Tap one day, or the first and the last."
+          onClose={() => setOpen(null)}
+        >
+          <ExceptionForm
+            exception={open === 'new' ? undefined : open}
+            otherExceptions={coming.filter((exception) => exception !== open)}
+            otherSchedules={otherSchedules}
+            today={today}
+            onDone={(changed) => {
+              onChange(comingExceptions(changed, today));
+              setOpen(null);
+            }}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

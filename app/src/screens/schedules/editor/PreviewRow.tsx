@@ -1,0 +1,50 @@
+import type { Home, ScheduleDraft } from '@roomtide/core/contract';
+import { scheduleFacts } from '@roomtide/core/schedule';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState, type ReactNode } from 'react';
+import { Chips, ListRow, Sheet } from '../../../components';
+import { ComingDays } from '../ComingDays';
+import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
+
+interface PreviewRowProps extends SchedulesAndRooms {
+  home: Home;
+  /** Undefined while the draft is not valid. */
+  draft: ScheduleDraft | undefined;
+  unsaved: boolean;
+}
+
+/** A room's next 7 days as they would run on the draft, with its modes, holds and limits. */
+export function PreviewRow({ home, draft, unsaved, rooms, schedules }: PreviewRowProps): ReactNode {
+  const [roomId, setRoomId] = useState<string>();
+  const followers = rooms.filter(({ id }) => draft?.roomIds.includes(id));
+  const choices = followers.length > 0 ? followers : rooms;
+  const subtitle = `The next 7 days${unsaved ? ', with your changes' : ''}`;
+
+  return (
+    <>
+      <ListRow
+        icon={CalendarClock}
+        title="Preview"
+        subtitle={subtitle}
+        disabled={!draft || rooms.length === 0}
+        onPress={() => setRoomId(choices[0]?.id)}
+      />
+      {draft && roomId && (
+        <Sheet
+          title="Preview"
+          subtitle={followers.length > 0 ? subtitle : 'If a room followed this schedule'}
+          onClose={() => setRoomId(undefined)}
+        >
+          <Chips
+            label="Room"
+            options={choices.map(({ id, name }) => ({ value: id, label: name }))}
+            value={roomId}
+            onChange={setRoomId}
+            wrap
+          />
+          <ComingDays home={home} roomId={roomId} schedule={scheduleFacts(draft, schedules)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

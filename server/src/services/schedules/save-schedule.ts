@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import {
+  LIMITS,
+  TOO_MANY_SCHEDULES,
+  type SaveSchedule,
+  type Schedule,
+  type ScheduleDraft,
+  type ScheduleException,
+} from '@roomtide/core/contract';
+import { comingExceptions } from '@roomtide/core/schedule';
+import { localDate } from '@roomtide/core/time';
+import { type ScheduleRow, schedules } from '../../models/schedules';
+import { conflict, invalid } from '../../refusal';
+import type { HomeChange } from '../home/home-change';
+import { type HomeFacts, loadHomeFacts } from '../home/snapshot';
+import { markRoomsChanged, takeOffSchedule } from './assign-rooms';
+import { scheduleIn, scheduleView } from './schedule-view';
+
+function exceptionsToKeep(
+  { home, schedules }: HomeFacts,
+  { id, exceptions }: Pick<ScheduleRow, 'id' | 'exceptions'>,
+  now: number,
+): ScheduleException[] {
+  return comingExceptions(exceptions, localDate(now, home.timezone)).map((exception) => {
+    const { scheduleId } = exception;
+    if (scheduleId === null || scheduleId === id) return { ...exception, scheduleId: null };
+    if (schedules.some((other) => other.id === scheduleId)) return exception;
+    const field = `exceptions.${exceptions.indexOf(exception)}.scheduleId`;
+    throw invalid({ [field]: 'An exception follows a schedule that no longer exists' });
+  });
+}
+
+async function store(
+  change: HomeChange,
+  home: HomeFacts,
+  { roomIds, ...schedule }: Omit<Schedule, 'homeId'>,
+): Promise<Schedule> {
+  const { id } = schedule;
+  const exceptions = exceptionsToKeep(home, schedule, change.now);
+  const row: ScheduleRow = { ...schedule, homeId: change.home.id, exceptions };
+  await change.tx
+    .insert(schedules)
+    .values(row)
+    .onConflictDoUpdate({ target: schedules.id, set: row });
+
+  const leaving = change.rooms.filter(
+    (room) => room.scheduleId === id && !roomIds.includes(room.id),
+  );
+  const joining = roomIds
+    .map((roomId) => change.room(roomId))
+    .filter((room) => room.scheduleId !== id);
+  await markRoomsChanged(
+    change,
+    joining.map(({ scheduleId }) => scheduleId),
+  );
+  for (const room of leaving) takeOffSchedule(change, home, room);
+  for (const room of joining) change.updateRoom(room, { scheduleId: id });
+
+  // Every room, since another schedule's exception may follow a day of this one.
+  change.replan();
+  change.announce('schedules');
+  return scheduleView(row, change.rooms);
+}
+
+export async function createSchedule(change: HomeChange, draft: ScheduleDraft): Promise<Schedule> {
+  const home = await loadHomeFacts(change.tx, change.home);
+  if (home.schedules.length >= LIMITS.schedulesPerHome) {
+    throw conflict('too_many_schedules', TOO_MANY_SCHEDULES);
+  }
+  return store(change, home, { ...draft, id: randomUUID(), revision: 1 });
+}
+
+/** Replaces a schedule and its rooms, unless it has changed since the revision that was edited. */
+export async function saveSchedule(
+  change: HomeChange,
+  id: string,
+  edited: SaveSchedule,
+): Promise<Schedule> {
+  const home = await loadHomeFacts(change.tx, change.home);
+  if (scheduleIn(home, id).revision !== edited.revision) {
+    throw conflict('schedule_changed', 'This schedule was changed while you were editing it');
+  }
+  return store(change, home, { ...edited, id, revision: edited.revision + 1 });
+}
