@@ -14,6 +14,8 @@ export interface Habit extends Partial<Activity> {
   minutes: number;
   /** Sunday is 0. Every day if left out. */
   days?: number[];
+  /** January is 1. All year if left out. */
+  months?: number[];
   /** The share of those days on which it happens. */
   chance?: number;
   /** Standard deviation of the start, in minutes. With 0 the length is exact too. */
@@ -29,11 +31,13 @@ const DEFAULT_JITTER = 20;
 const OPENNESS: Record<WindowPosition, number> = { closed: 0, tilted: 1, wide: 2 };
 
 function happeningsOn(habits: Habit[], seed: number, day: number): Happening[] {
+  const month = new Date(day * DAY).getUTCMonth() + 1;
   return habits.flatMap((habit, index) => {
-    const { hour, minutes, days, chance = 1, jitter = DEFAULT_JITTER, ...activity } = habit;
+    const { hour, minutes, days, months, chance = 1, jitter = DEFAULT_JITTER, ...activity } = habit;
     const luck = deriveSeed(deriveSeed(seed, index), day);
-    if (days?.includes(weekdayOfDayNumber(day)) === false || randomAt(luck, -1) >= chance)
-      return [];
+    const due =
+      (days?.includes(weekdayOfDayNumber(day)) ?? true) && (months?.includes(month) ?? true);
+    if (!due || randomAt(luck, -1) >= chance) return [];
     const start = Math.round(hour * 60 + jitter * noiseAt(luck, 0));
     const from = instantOnDay(day, start, HOUSE_TIMEZONE);
     const stretch = jitter === 0 ? 1 : 0.8 + 0.4 * randomAt(luck, -2);

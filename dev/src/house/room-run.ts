@@ -17,7 +17,7 @@ import {
 import type { SimulatedRoom } from './rooms';
 import type { Weather } from './weather';
 
-const READING_STEP = 5 * MINUTE;
+export const READING_STEP = 5 * MINUTE;
 
 /** What the sensor says each minute, beside the truth about the window. */
 export interface SimulatedSample {

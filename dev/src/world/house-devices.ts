@@ -1,33 +1,37 @@
 import type { WiredChannel } from '@roomtide/core/contract';
 import type { ChannelReading, Demand, DeviceEvent, Devices } from '@roomtide/station';
-import type { LiveRoom } from './live-room';
+import type { FittedRoom, LiveRoom } from './live-room';
 
-/** Each room has two channels: its wall unit on an odd number, then its valve. */
+export function wallChannel(roomIndex: number): number {
+  return 2 * roomIndex + 1;
+}
+
+const isWallUnit = (channel: number): boolean => channel % 2 === 1;
+
+/** Each room has two channels: its wall unit, then its valve. */
+export function wiringOf(rooms: FittedRoom[]): WiredChannel[] {
+  return rooms.flatMap(({ wallUnit }, index): WiredChannel[] => [
+    { number: wallChannel(index), type: wallUnit, room: index + 1 },
+    { number: wallChannel(index) + 1, type: 'actuator', room: index + 1 },
+  ]);
+}
+
 export class HouseDevices implements Devices {
   readonly channels: WiredChannel[];
   private readonly listeners = new Set<(event: DeviceEvent) => void>();
 
   constructor(private readonly rooms: LiveRoom[]) {
-    this.channels = rooms.flatMap((room, index): WiredChannel[] => [
-      { number: this.wallChannel(room), type: room.saved.fitted.wallUnit, room: index + 1 },
-      { number: this.wallChannel(room) + 1, type: 'actuator', room: index + 1 },
-    ]);
-  }
-
-  wallChannel(room: LiveRoom): number {
-    return 2 * this.rooms.indexOf(room) + 1;
+    this.channels = wiringOf(rooms.map(({ saved }) => saved.fitted));
   }
 
   read(channel: number): ChannelReading {
     const room = this.roomOn(channel);
-    return channel === this.wallChannel(room)
-      ? room.readWallUnit(channel)
-      : room.readValve(channel);
+    return isWallUnit(channel) ? room.readWallUnit(channel) : room.readValve(channel);
   }
 
   drive(channel: number, { state, target }: Demand): void {
     const room = this.roomOn(channel);
-    if (channel === this.wallChannel(room)) room.shownTarget = target;
+    if (isWallUnit(channel)) room.shownTarget = target;
     else room.setValve(state);
   }
 

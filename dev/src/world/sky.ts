@@ -10,7 +10,7 @@ export interface SkySettings {
   feedDown: boolean;
 }
 
-const CLIMATE_SEED = 12;
+const CLIMATE_SEED = 9;
 
 /** The weather over every house of a world. */
 export class Sky implements Weather {

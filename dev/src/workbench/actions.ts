@@ -1,0 +1,45 @@
+import { emailSchema, serialSchema, targetTempSchema } from '@roomtide/core/contract';
+import { MINUTE, MINUTES_PER_DAY } from '@roomtide/core/time';
+import { openSession } from '@roomtide/server/services/auth/sessions';
+import { z } from 'zod';
+import { defineAction } from './define-action';
+
+const inRoom = z.object({ serial: serialSchema, room: z.string() });
+const roomControls = z.object({
+  window: z.enum(['closed', 'tilted', 'wide']).nullable(),
+  sensorUnplugged: z.boolean(),
+  batteryLow: z.boolean(),
+  valveStuck: z.boolean(),
+});
+
+export const actions = {
+  signIn: defineAction(z.object({ email: emailSchema }), (world, { email }) =>
+    openSession(world, email),
+  ),
+  advance: defineAction(
+    z.object({ minutes: z.int().min(1).max(MINUTES_PER_DAY) }),
+    (world, { minutes }) => world.advance(minutes * MINUTE),
+  ),
+  setWeather: defineAction(
+    z
+      .object({ fixedTemp: z.number().min(-40).max(50).nullable(), feedDown: z.boolean() })
+      .partial(),
+    (world, settings) => world.setWeather(settings),
+  ),
+  unplugStation: defineAction(
+    z.object({ serial: serialSchema, unplugged: z.boolean() }),
+    (world, { serial, unplugged }) => world.house(serial).setUnplugged(unplugged),
+  ),
+  setRoom: defineAction(
+    inRoom.extend({ controls: roomControls.partial() }),
+    (world, { serial, room, controls }) => world.house(serial).setRoom(room, controls),
+  ),
+  turnDial: defineAction(
+    inRoom.extend({ target: targetTempSchema }),
+    (world, { serial, room, target }) => world.house(serial).turnDial(room, target),
+  ),
+};
+
+export type ActionName = keyof typeof actions;
+export type ActionInput<Name extends ActionName> = Parameters<(typeof actions)[Name]>[1];
+export type ActionResult<Name extends ActionName> = Awaited<ReturnType<(typeof actions)[Name]>>;

@@ -1,0 +1,59 @@
+import { useRef, type ReactNode } from 'react';
+import { ClockPanel } from './panels/ClockPanel';
+import { HousePanel } from './panels/HousePanel';
+import { LoginsPanel } from './panels/LoginsPanel';
+import { MailboxPanel } from './panels/MailboxPanel';
+import { PhonePanel } from './panels/PhonePanel';
+import { WeatherPanel } from './panels/WeatherPanel';
+import { WorkbenchContext, useConnection } from './useWorkbench';
+
+export function Workbench(): ReactNode {
+  const { state, act, busy, problem } = useConnection();
+  const phone = useRef<HTMLIFrameElement>(null);
+
+  function tellPhone(message: object): void {
+    const frame = phone.current;
+    frame?.contentWindow?.postMessage({ type: 'roomtide.phone', ...message }, frame.src);
+  }
+
+  return (
+    <>
+      <header>
+        <span className="wordmark">Roomtide</span>
+        <h1>Workbench</h1>
+        <p role="alert">{problem}</p>
+        {state && (
+          <a href={state.appUrl} target="_blank" rel="noreferrer">
+            Open the app in its own tab
+          </a>
+        )}
+      </header>
+      {state && (
+        <WorkbenchContext value={{ state, act, busy, tellPhone }}>
+          <main>
+            <iframe
+              ref={phone}
+              title="Roomtide on a phone"
+              src={state.appUrl}
+              allow="clipboard-read; clipboard-write"
+            />
+            <div className="panels">
+              <div className="column">
+                <LoginsPanel />
+                <MailboxPanel />
+                <ClockPanel />
+                <WeatherPanel />
+                <PhonePanel />
+              </div>
+              <div className="column wide">
+                {state.houses.map((house) => (
+                  <HousePanel key={house.serial} house={house} />
+                ))}
+              </div>
+            </div>
+          </main>
+        </WorkbenchContext>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+button,
+input {
+  min-height: 32px;
+  padding: 0 10px;
+  border: 1.5px solid var(--border);
+  border-radius: 10px;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+
+button {
+  font-weight: 600;
+  white-space: nowrap;
+  cursor: pointer;
+  &:hover:enabled {
+    border-color: var(--primary);
+  }
+  &:active:enabled {
+    scale: 0.97;
+  }
+  &:disabled {
+    opacity: 0.5;
+    cursor: default;
+  }
+  &.primary {
+    border-color: var(--primary);
+    background: var(--primary);
+    color: var(--on-primary);
+  }
+}
+
+.choice {
+  display: flex;
+  padding: 2px;
+  border-radius: 11px;
+  background: color-mix(in srgb, var(--muted) 12%, transparent);
+  button {
+    flex: auto;
+    min-height: 28px;
+    padding: 0 4px;
+    border-color: transparent;
+  }
+  [aria-pressed='true'] {
+    background: var(--chosen);
+    color: var(--on-primary);
+  }
+}
+
+.fault {
+  min-height: 28px;
+  padding: 0 7px;
+  border-radius: 14px;
+  color: var(--muted);
+  font-size: 12px;
+  &[aria-pressed='true'] {
+    border-color: var(--heating);
+    background: var(--heating);
+    color: var(--on-primary);
+  }
+}
+
+.copyable {
+  padding: 4px 10px;
+  border-style: dashed;
+  text-align: left;
+  strong {
+    font-size: 14px;
+    font-variant-numeric: tabular-nums slashed-zero;
+    letter-spacing: 0.06em;
+  }
+}
+
+.badge {
+  padding: 2px 8px;
+  border-radius: 10px;
+  background: color-mix(in srgb, currentColor 10%, transparent);
+  color: var(--muted);
+  font-size: 11px;
+  font-weight: 600;
+  white-space: nowrap;
+  &.heating {
+    color: var(--heating);
+  }
+  &.cooling {
+    color: var(--cooling);
+  }
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+
+export function degrees(temp: number, digits = 1): string {
+  return `${temp.toFixed(digits).replace('-', '−')}°`;
+}
+
+export function Panel(props: { title: string; aside?: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <section aria-label={props.title}>
+      <div className="row spread">
+        <h2>{props.title}</h2>
+        {props.aside}
+      </div>
+      {props.children}
+    </section>
+  );
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: [value: Value, label: string][];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  return (
+    <div className="choice" role="group" aria-label={label}>
+      {options.map(([option, text]) => (
+        <button key={text} aria-pressed={option === value} onClick={() => onChange(option)}>
+          {text}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+/** A switch for something that is normally not the case. */
+export function Fault(props: {
+  label: string;
+  on: boolean;
+  onChange(on: boolean): void;
+}): ReactNode {
+  return (
+    <button className="fault" aria-pressed={props.on} onClick={() => props.onChange(!props.on)}>
+      {props.label}
+    </button>
+  );
+}
+
+export function Copyable({ label, value }: { label: string; value: string }): ReactNode {
+  const [copied, setCopied] = useState(false);
+  return (
+    <button
+      className="copyable"
+      title="Copy"
+      onClick={() => navigator.clipboard.writeText(value).then(() => setCopied(true))}
+      onBlur={() => setCopied(false)}
+    >
+      <small>{copied ? 'Copied' : label}</small>
+      <strong>{value}</strong>
+    </button>
+  );
+}

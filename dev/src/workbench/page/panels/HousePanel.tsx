@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { HouseView } from '../../state';
+import { Copyable, Fault, Panel } from '../controls';
+import { useWorkbench } from '../useWorkbench';
+import { RoomTile } from './RoomTile';
+
+export function HousePanel({ house }: { house: HouseView }): ReactNode {
+  const { act } = useWorkbench();
+  const { serial, homeName } = house;
+  return (
+    <Panel
+      title={homeName ?? 'Unclaimed station'}
+      aside={
+        <Fault
+          label="Station unplugged"
+          on={house.unplugged}
+          onChange={(unplugged) => act('unplugStation', { serial, unplugged })}
+        />
+      }
+    >
+      {homeName === null && <small>Enter its serial and pairing code under Add Home.</small>}
+      <div className="row fill">
+        <Copyable label="Serial" value={serial} />
+        <Copyable label="Pairing code" value={house.pairingCode} />
+        <Copyable label="Installer PIN" value={house.installerPin} />
+      </div>
+      {homeName !== null && (
+        <div className="rooms">
+          {house.rooms.map((room) => (
+            <RoomTile key={room.key} serial={serial} room={room} />
+          ))}
+        </div>
+      )}
+    </Panel>
+  );
+}

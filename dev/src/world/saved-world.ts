@@ -1,0 +1,35 @@
+import type { Database } from '@roomtide/server';
+import type { SavedHouse } from './house';
+import type { SkySettings } from './sky';
+
+/** All that is outside the server. It lives in the server's database, so the two never part. */
+export interface SavedWorld {
+  /** How far the clock is ahead of real time. */
+  offset: number;
+  sky: SkySettings;
+  houses: SavedHouse[];
+}
+
+/** Returns nothing for a database that has yet to be seeded, and leaves that one empty. */
+export async function loadWorld({ $client: pool }: Database): Promise<SavedWorld | undefined> {
+  const foreign = await pool.query(`
+    select where to_regclass('dev.world') is null
+      and (exists (select from users) or exists (select from stations))`);
+  if (foreign.rowCount) {
+    throw new Error('This database is in real use. Set DATABASE_URL to one for development.');
+  }
+  await pool.query(`
+    create schema if not exists dev;
+    create table if not exists dev.world (single boolean primary key default true, saved json not null)`);
+  const { rows } = await pool.query<{ saved: SavedWorld }>('select saved from dev.world');
+  // What is there without a saved world is the rest of an interrupted first start.
+  if (!rows[0]) await pool.query('delete from homes; delete from users; delete from stations');
+  return rows[0]?.saved;
+}
+
+export async function saveWorld(db: Database, saved: SavedWorld): Promise<void> {
+  await db.$client.query(
+    'insert into dev.world (saved) values ($1) on conflict (single) do update set saved = $1',
+    [JSON.stringify(saved)],
+  );
+}
