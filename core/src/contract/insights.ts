@@ -123,7 +123,7 @@ const CURRENCY_SIGNS = new Map([
   ['£', 'GBP'],
   ['$', 'USD'],
 ]);
-const YEARLY_KWH = 'Enter between 50 and 200000 kWh, without separators';
+const YEARLY_KWH = 'Enter between 50 and 200,000 kWh';
 const PRICE = 'Enter the price of one kWh, like 0.12';
 
 export const energyUseSchema = z.object({

@@ -1,6 +1,20 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { Home } from '@roomtide/core/contract';
+import { useState } from 'react';
+import { Chips, Screen, TabHeader } from '../../components';
+import { withHome } from '../../navigation/withHome';
+import { SavingsPanel } from './SavingsPanel';
 
-export function InsightsScreen(): ReactElement {
-  return <Text>Insights</Text>;
-}
+const PANELS = [
+  { value: 'savings', label: 'Savings' },
+  { value: 'statistics', label: 'Statistics' },
+] as const;
+
+export const InsightsScreen = withHome(function Insights({ home }: { home: Home }) {
+  const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('savings');
+  return (
+    <Screen header={<TabHeader eyebrow={home.name} title="Insights" />}>
+      <Chips label="Insights" options={PANELS} value={panel} onChange={setPanel} />
+      {panel === 'savings' ? <SavingsPanel home={home} /> : null}
+    </Screen>
+  );
+});

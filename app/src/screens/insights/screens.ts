@@ -1,5 +1,12 @@
+import type { InsightsView } from '@roomtide/core/contract';
 import type { ScreenList } from '../../navigation/types';
+import { EnergyUseScreen } from './EnergyUseScreen';
+import { SuggestionsScreen } from './SuggestionsScreen';
 
-export type InsightParams = Record<never, never>;
+/** Both take the view that the tab shows, so they open on the answer that it already has. */
+export type InsightParams = { Suggestions: InsightsView; EnergyUse: InsightsView };
 
-export const insightScreens: ScreenList<InsightParams> = {};
+export const insightScreens: ScreenList<InsightParams> = {
+  Suggestions: SuggestionsScreen,
+  EnergyUse: EnergyUseScreen,
+};

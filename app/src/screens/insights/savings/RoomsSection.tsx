@@ -1,0 +1,115 @@
+import { DAMP_HUMIDITY, type Insights, type RoomInsight } from '@roomtide/core/contract';
+import { isTooSmallToTell } from '@roomtide/core/insights';
+import Droplets from 'lucide-react-native/icons/droplets';
+import { useState, type ReactNode } from 'react';
+import { Card, Chips, ListGroup, ListRow, Notice, Section, Text } from '../../../components';
+import { RankingBars } from '../../../components/charts';
+import { formatHours, formatPercent, formatTemp } from '../../../format';
+import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../estimate-words';
+import { useRoomNames } from '../useRoomNames';
+
+const WORDS = {
+  heating: {
+    title: 'Where the heat goes',
+    drift: 'Heat loss',
+    driftNote: 'What each room loses in an hour without heating, when it is 15° colder outside.',
+    dampAdvice: 'Air it briefly a few times a day, and do not let it get cold.',
+  },
+  cooling: {
+    title: 'Where the cooling goes',
+    drift: 'Heat gain',
+    driftNote: 'What each room gains in an hour without cooling, when it is 15° warmer outside.',
+    dampAdvice: 'Air it early in the morning, while the air outside is cool.',
+  },
+};
+
+const NO_FIGURE = {
+  fewDays: 'Not enough days yet',
+  noOutdoor: 'No outdoor temperature',
+  poorFit: 'Did not follow the weather closely enough',
+};
+
+export function RoomsSection({
+  homeId,
+  insights,
+}: {
+  homeId: string;
+  insights: Insights;
+}): ReactNode {
+  const nameOf = useRoomNames(homeId);
+  const [ranking, setRanking] = useState<'share' | 'drift' | 'savings'>('share');
+  const { rooms, season } = insights;
+  const words = WORDS[season];
+  const dampRooms = rooms.filter(({ dampPercent }) => dampPercent !== null);
+  if (dampRooms.length === 0 && rooms.every(({ hours }) => hours === 0)) return null;
+
+  const byShare = rooms.map(({ roomId, sharePercent, hours }) => ({
+    key: roomId,
+    label: nameOf(roomId),
+    value: sharePercent,
+    text: formatPercent(sharePercent),
+    note: formatHours(hours * 60),
+  }));
+  const byDrift = rooms
+    .flatMap(({ roomId, driftPerHour: value }) =>
+      value === null ? [] : { key: roomId, label: nameOf(roomId), value, text: formatTemp(value) },
+    )
+    .sort((a, b) => b.value - a.value);
+  const driftNote = byDrift.length > 0 ? words.driftNote : 'Your rooms are still being learned.';
+
+  return (
+    <Section title={words.title}>
+      <Chips
+        label="Rank rooms by"
+        options={[
+          { value: 'share', label: 'Share' },
+          { value: 'drift', label: words.drift },
+          { value: 'savings', label: 'Saved' },
+        ]}
+        value={ranking}
+        onChange={setRanking}
+      />
+      {ranking === 'savings' ? (
+        <ListGroup>
+          {rooms.map((room) => (
+            <RoomSavingsRow key={room.roomId} name={nameOf(room.roomId)} room={room} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Card>
+          <Text variant="caption" tone="muted">
+            {ranking === 'share' ? `Each room’s share of the ${season} time.` : driftNote}
+          </Text>
+          <RankingBars rows={ranking === 'share' ? byShare : byDrift} />
+        </Card>
+      )}
+      {dampRooms.length > 0 && (
+        <Notice
+          icon={Droplets}
+          title={`${nameOf(...dampRooms.map(({ roomId }) => roomId))} ${dampRooms.length > 1 ? 'stay' : 'stays'} damp`}
+          message={`Humidity was over ${DAMP_HUMIDITY}% for ${dampRooms.length > 1 ? 'up to ' : ''}${Math.max(...dampRooms.map(({ dampPercent }) => dampPercent ?? 0))}% of the time, which invites mould. ${words.dampAdvice}`}
+        />
+      )}
+    </Section>
+  );
+}
+
+function RoomSavingsRow({ name, room }: { name: string; room: RoomInsight }): ReactNode {
+  const { savings, baselineTemp } = room;
+  if (savings.status !== 'ready')
+    return <ListRow title={name} subtitle={NO_FIGURE[savings.status]} />;
+  const baseline = `against ${formatTemp(baselineTemp)} all day`;
+  if (isTooSmallToTell(savings))
+    return <ListRow title={name} subtitle={`${TOO_SMALL}, ${baseline}`} />;
+  return (
+    <ListRow
+      title={name}
+      subtitle={`Likely ${rangeOf(savings)}, ${baseline}`}
+      right={
+        <Text variant="value">
+          {sizeOf(savings)} {directionOf(savings)}
+        </Text>
+      }
+    />
+  );
+}

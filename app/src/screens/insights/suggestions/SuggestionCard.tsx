@@ -1,0 +1,79 @@
+import type { Home, Suggestion } from '@roomtide/core/contract';
+import { useState, type ReactNode } from 'react';
+import { useDismissSuggestion } from '../../../api/insights';
+import { Button, Card, Row, Text, toast } from '../../../components';
+import { useOnline } from '../../../hooks/useOnline';
+import { describeEstimate } from '../estimate-words';
+import { useRoomNames } from '../useRoomNames';
+import { describeAdvice } from './advice-words';
+import { AdviceHeading } from './AdviceHeading';
+import { PreviewSheet } from './PreviewSheet';
+
+export function SuggestionCard({
+  home,
+  suggestion,
+}: {
+  home: Home;
+  suggestion: Suggestion;
+}): ReactNode {
+  const [previewing, setPreviewing] = useState(false);
+  const online = useOnline();
+  const namesOf = useRoomNames(home.id);
+  const dismiss = useDismissSuggestion(home.id);
+  const { advice, season, estimate, schedule, roomIds } = suggestion;
+  const { icon, title, evidence } = describeAdvice(advice, season);
+  const rooms = 'roomId' in advice ? namesOf(advice.roomId) : namesOf(...roomIds);
+  const canDismiss = home.role === 'owner' && !suggestion.dismissed;
+
+  // Success takes this card away, and with it any callback given to `mutate`.
+  const putAside = (): void =>
+    void dismiss.mutateAsync(suggestion).then(
+      () => toast.success('Put aside. You can still find it under all suggestions.'),
+      (error: Error) => toast.error(error.message),
+    );
+
+  return (
+    <Card gap="md">
+      <AdviceHeading icon={icon} title={title} subtitle={rooms} />
+      <Text variant="small" tone="muted">
+        <Text variant="label" tone="primary">
+          {describeEstimate(estimate, season)}.
+        </Text>{' '}
+        {evidence}
+      </Text>
+      {(canDismiss || schedule) && (
+        <Row>
+          {canDismiss && (
+            <Button
+              grow
+              size="small"
+              variant="outline"
+              label="Not now"
+              aria-label={`Not now: ${title}, ${rooms}`}
+              disabled={!online}
+              loading={dismiss.isPending}
+              onPress={putAside}
+            />
+          )}
+          {schedule && (
+            <Button
+              grow
+              size="small"
+              label="Preview"
+              aria-label={`Preview: ${title}, ${rooms}`}
+              onPress={() => setPreviewing(true)}
+            />
+          )}
+        </Row>
+      )}
+      {previewing && schedule && (
+        <PreviewSheet
+          home={home}
+          suggestion={suggestion}
+          change={schedule}
+          onClose={() => setPreviewing(false)}
+        />
+      )}
+    </Card>
+  );
+}

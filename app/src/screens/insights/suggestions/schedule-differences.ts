@@ -1,0 +1,44 @@
+import { weekdayName, type Schedule, type SystemMode } from '@roomtide/core/contract';
+import { blocksOn, levelTemp } from '@roomtide/core/schedule';
+import { capitalise, formatList, formatTemp } from '../../../format';
+
+export interface ScheduleChange {
+  before: Schedule;
+  after: Schedule;
+}
+
+interface Difference {
+  what: string;
+  from: string;
+  to: string;
+}
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+function comfortTimes({ blocks }: Schedule, weekday: number): string {
+  const comfort = blocksOn(blocks, weekday).filter(({ level }) => level === 'comfort');
+  return comfort.map(({ start, end }) => `${start}–${end}`).join(', ') || 'Eco all day';
+}
+
+function nameDays(weekdays: number[]): string {
+  if (weekdays.length === 7) return 'Every day';
+  return weekdays.join('') === '12345' ? 'Monday to Friday' : formatList(weekdays.map(weekdayName));
+}
+
+/** Everything that a change alters, with days that change alike on one line. */
+export function differencesOf({ before, after }: ScheduleChange, season: SystemMode): Difference[] {
+  const temperatures = (['comfort', 'eco'] as const).map((level) => ({
+    what: capitalise(level),
+    from: formatTemp(levelTemp(before, season, level)),
+    to: formatTemp(levelTemp(after, season, level)),
+  }));
+  const days: (Omit<Difference, 'what'> & { weekdays: number[] })[] = [];
+  for (const weekday of MONDAY_FIRST) {
+    const [from, to] = [comfortTimes(before, weekday), comfortTimes(after, weekday)];
+    const alike = days.find((other) => other.from === from && other.to === to);
+    if (alike) alike.weekdays.push(weekday);
+    else days.push({ from, to, weekdays: [weekday] });
+  }
+  const times = days.map(({ weekdays, ...change }) => ({ ...change, what: nameDays(weekdays) }));
+  return [...temperatures, ...times].filter(({ from, to }) => from !== to);
+}
