@@ -1,6 +1,12 @@
-import type { PlannedStart, RoomFacts, ThermalModel, ThermalState } from '../contract';
+import type {
+  PlannedStart,
+  RoomFacts,
+  RoomPrediction,
+  ThermalModel,
+  ThermalState,
+} from '../contract';
 import { NO_EARLY_START, comfortStarts, timeline } from '../schedule';
-import { DAY, HOUR, MINUTE } from '../time';
+import { DAY, HOUR, MINUTE, toIso } from '../time';
 import { warmUpLead } from './lead';
 import { coldLeadMinutes, type Outlook } from './outdoor';
 
@@ -13,7 +19,7 @@ const STEADY = { beyond: HOUR, within: 15 * MINUTE };
 /** Without a newer reading, nobody knows how cold the room is. */
 const STATE_MAX_AGE = 6 * HOUR;
 
-export interface EarlyStartInputs {
+interface EarlyStartInputs {
   /** With the early starts that have applied until now. */
   facts: RoomFacts;
   now: number;
@@ -24,12 +30,12 @@ export interface EarlyStartInputs {
 }
 
 /** A coming change from eco to comfort. Without an early start, `startAt` is `comfortAt`. */
-export interface WarmUpTime extends Omit<PlannedStart, 'reason'> {
+interface WarmUpTime extends Omit<PlannedStart, 'reason'> {
   reason: PlannedStart['reason'] | null;
 }
 
 /** The room's next or running warm-up within a day, as it will really happen. */
-export function nextWarmUp(facts: RoomFacts, now: number): WarmUpTime | null {
+function nextWarmUp(facts: RoomFacts, now: number): WarmUpTime | null {
   // Looking back as well finds the start of one that is running.
   const stretches = timeline(facts, now - DAY, now + DAY);
   for (const [index, { at, reason }] of stretches.entries()) {
@@ -41,6 +47,11 @@ export function nextWarmUp(facts: RoomFacts, now: number): WarmUpTime | null {
     }
   }
   return null;
+}
+
+export function describeWarmUp(facts: RoomFacts, now: number): RoomPrediction['next'] {
+  const next = nextWarmUp(facts, now);
+  return next && { ...next, startAt: toIso(next.startAt), comfortAt: toIso(next.comfortAt) };
 }
 
 function begunStart({ facts, now, warmOnTime }: EarlyStartInputs): PlannedStart | null {

@@ -3,7 +3,7 @@ import {
   type ForecastHour,
   type Prediction,
 } from '@roomtide/core/contract';
-import { nextWarmUp, outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
+import { describeWarmUp, outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
 import { toIso } from '@roomtide/core/time';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
@@ -54,14 +54,11 @@ export async function loadPrediction(context: Context, homeId: string): Promise<
         high: hourView(outlook.high),
       },
     leadMinutes: snapshot.home.coldLeadMinutes,
-    rooms: snapshot.rooms.map((room) => {
-      const next = nextWarmUp(roomFacts(snapshot, room), now);
-      return {
-        roomId: room.id,
-        warmOnTime: room.warmOnTime,
-        learned: models.has(room.id),
-        next: next && { ...next, startAt: toIso(next.startAt), comfortAt: toIso(next.comfortAt) },
-      };
-    }),
+    rooms: snapshot.rooms.map((room) => ({
+      roomId: room.id,
+      warmOnTime: room.warmOnTime,
+      learned: models.has(room.id),
+      next: describeWarmUp(roomFacts(snapshot, room), now),
+    })),
   };
 }

@@ -1,0 +1,53 @@
+import type { Home, Prediction } from '@roomtide/core/contract';
+import { coldLeadMinutes } from '@roomtide/core/thermal';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { Card, IconTile, Row, Stack, Text } from '../../components';
+import { SEASONS } from '../../format';
+import { leadSentence, type Forecast } from './weather-words';
+
+const RULE =
+  'Comfort starts 30 min sooner when the next 12 hours fall below 0°, and 60 min sooner below −10°.';
+
+interface ColdLeadCardProps {
+  home: Home;
+  prediction: Prediction;
+  forecast: Forecast;
+}
+
+function verdict({
+  home,
+  prediction,
+  forecast,
+}: ColdLeadCardProps): [title: string, detail: string] {
+  if (home.systemMode === 'cooling') {
+    return ['No early start while cooling', 'Prediction acts only in the heating season.'];
+  }
+  if (prediction.leadMinutes > 0) return [leadSentence(prediction), RULE];
+  const wouldBe = prediction.enabled ? 0 : coldLeadMinutes(forecast.low.tempC);
+  return [
+    wouldBe > 0
+      ? `Prediction would start heating ${wouldBe} min early`
+      : 'No frost, so no early start for the cold',
+    RULE,
+  ];
+}
+
+export function ColdLeadCard(props: ColdLeadCardProps): ReactNode {
+  const [title, detail] = verdict(props);
+  const { icon, tone } =
+    props.prediction.leadMinutes > 0 ? SEASONS.heating : ({ icon: Clock, tone: 'muted' } as const);
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={icon} tone={tone} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Home } from '@roomtide/core/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { useSwitchPrediction } from '../../api/weather';
+import { ListRow, SwitchRow, toast } from '../../components';
+import { useOnline } from '../../hooks/useOnline';
+
+interface PredictionSwitchProps extends Omit<ComponentProps<typeof SwitchRow>, 'onChange'> {
+  home: Home;
+  /** Makes it this room's "Warm on time" switch. */
+  roomId?: string;
+}
+
+/** A switch for the owner, and its state in words for everyone else. */
+export function PredictionSwitch({
+  home,
+  roomId,
+  value,
+  ...row
+}: PredictionSwitchProps): ReactNode {
+  const online = useOnline();
+  const { mutate, isPending, variables } = useSwitchPrediction(home.id, roomId);
+  if (home.role !== 'owner') return <ListRow {...row} value={value ? 'On' : 'Off'} />;
+  return (
+    <SwitchRow
+      {...row}
+      value={isPending ? variables : value}
+      disabled={!online}
+      onChange={(enabled) => mutate(enabled, { onError: ({ message }) => toast.error(message) })}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { Home, Mode, Prediction, RoomPrediction } from '@roomtide/core/contract';
+import { FORECAST_MAX_AGE, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
+import { HOUR, MINUTE, localMinutes } from '@roomtide/core/time';
+import type { LucideIcon } from 'lucide-react-native';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import { formatDay, formatDuration, formatTempShort, formatTime, plural } from '../../format';
+import type { Tone } from '../../theme';
+
+export type Forecast = NonNullable<Prediction['forecast']>;
+
+/** The phone's cache can be days old, and old weather is no weather. */
+export function freshForecast({ forecast }: Prediction, now: number): Forecast | null {
+  return forecast && now - Date.parse(forecast.fetchedAt) <= FORECAST_MAX_AGE ? forecast : null;
+}
+
+export function outsideNow(
+  { hours }: Forecast,
+  now: number,
+): { temp: number; icon: LucideIcon; tone: Tone } {
+  const temp = outdoorReader(hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC })))(
+    now,
+  );
+  if (temp < 3) return { temp, icon: ThermometerSnowflake, tone: 'cooling' };
+  return temp < 22
+    ? { temp, icon: Thermometer, tone: 'primary' }
+    : { temp, icon: ThermometerSun, tone: 'warning' };
+}
+
+/** "Low of −6° tonight", or in cooling "High of 31° today". */
+export function headline(home: Home, forecast: Forecast, now: number): string {
+  const heating = home.systemMode === 'heating';
+  const { time, tempC } = heating ? forecast.low : forecast.high;
+  const at = Date.parse(time);
+  const extreme = `${heating ? 'Low' : 'High'} of ${formatTempShort(tempC)}`;
+  if (at <= now + HOUR) return `${extreme} about now`;
+  const hour = localMinutes(at, home.timezone) / 60;
+  return `${extreme} ${hour >= 20 || hour < 7 ? 'tonight' : formatDay(at, home.timezone, now)}`;
+}
+
+export function leadSentence({ leadMinutes }: Prediction): string {
+  return `Heating starts ${leadMinutes} min early`;
+}
+
+/** What the weather means for the home just now. */
+export function advice(
+  home: Home,
+  prediction: Prediction,
+  forecast: Forecast,
+  mode: Mode | null,
+): string {
+  if (mode?.type === 'holiday' && mode.setbackTemp !== null) {
+    return `Rooms stay at ${formatTempShort(mode.setbackTemp)}.`;
+  }
+  if (mode?.type === 'away') return 'Rooms stay at eco while you’re away.';
+  if (mode?.type === 'party') return 'Rooms stay at comfort for the party.';
+  if (home.systemMode === 'cooling') return 'Cooling follows your schedules.';
+
+  const sooner = prediction.rooms.filter(({ next }) => next?.reason === 'warmOnTime').length;
+  if (prediction.leadMinutes > 0) {
+    return `${leadSentence(prediction)}${sooner > 0 ? `, sooner in ${plural(sooner, 'room')}` : ''}.`;
+  }
+  if (sooner > 0) return `Heating starts early in ${plural(sooner, 'room')}, to be warm on time.`;
+  return !prediction.enabled && coldLeadMinutes(forecast.low.tempC) > 0
+    ? 'With prediction on, heating would start early.'
+    : 'Heating follows your schedules.';
+}
+
+/** Which lead applies to a room's next comfort period, or why none does. */
+export function roomLead(
+  home: Home,
+  prediction: Prediction,
+  { warmOnTime, learned, next }: RoomPrediction,
+): string {
+  if (home.systemMode === 'cooling') return 'Rests until the heating season';
+  if (!prediction.enabled) return 'Needs prediction to be on';
+  const learning = warmOnTime && !learned;
+  if (!next?.reason && prediction.status !== 'ready') return 'Needs a forecast';
+  if (!next) return learning ? 'Still learning' : 'No warm-up in the next 24 hours';
+
+  const start = `Starts ${formatTime(next.startAt, home.timezone)}`;
+  const minutes = Math.round((Date.parse(next.comfortAt) - Date.parse(next.startAt)) / MINUTE);
+  const sentence = {
+    warmOnTime: `${start}, ${formatDuration(minutes)} early, to be warm by ${formatTime(next.comfortAt, home.timezone)}`,
+    earlyStart: `${start}, ${minutes} min early for the cold`,
+    none: `${start}, as scheduled`,
+  }[next.reason ?? 'none'];
+  return learning ? `Still learning. ${sentence}` : sentence;
+}
