@@ -221,6 +221,23 @@ CREATE TABLE "weather_cache" (
 	"refit_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "window_episodes" (
+	"room_id" uuid NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"cause" text NOT NULL,
+	"direction" smallint NOT NULL,
+	"seen" json,
+	"start_temp" smallint,
+	"worst_temp" smallint,
+	"paused_at" timestamp with time zone,
+	"timed" boolean NOT NULL,
+	"until" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone,
+	"ending" text,
+	"recovered_at" timestamp with time zone,
+	CONSTRAINT "window_episodes_room_id_start_at_pk" PRIMARY KEY("room_id","start_at")
+);
+--> statement-breakpoint
 ALTER TABLE "homes" ADD CONSTRAINT "homes_station_serial_stations_serial_fk" FOREIGN KEY ("station_serial") REFERENCES "public"."stations"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -241,6 +258,7 @@ ALTER TABLE "station_plans" ADD CONSTRAINT "station_plans_serial_stations_serial
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thermal_models" ADD CONSTRAINT "thermal_models_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_cache" ADD CONSTRAINT "weather_cache_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "window_episodes" ADD CONSTRAINT "window_episodes_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "modes_home_id_state_index" ON "modes" USING btree ("home_id","state");--> statement-breakpoint

@@ -56,6 +56,7 @@ const windowSettingsSchema = z.object({
 });
 export type WindowSettings = z.infer<typeof windowSettingsSchema>;
 
+const instantParam = z.coerce.number<number>().pipe(instantSchema);
 const PAUSE_RANGE = 'A pause lasts 5 minutes to 4 hours';
 
 export const windowRoutes = defineRoutes({
@@ -102,21 +103,26 @@ export const windowRoutes = defineRoutes({
     access: 'household',
     summary: 'A page of the episodes that began before a time, newest first',
     query: z.object({
-      before: dateTimeSchema.optional(),
+      before: instantParam.optional(),
       limit: z.coerce.number<number>().int().min(1).max(200).default(30),
     }),
     response: z.object({
       items: z.array(windowEpisodeSchema),
       /** Pass as `before` for the next page. */
-      nextCursor: dateTimeSchema.nullable(),
+      nextCursor: instantSchema.nullable(),
     }),
   },
   getWindowCurve: {
     method: 'get',
     path: '/rooms/:id/window/curve',
     access: 'household',
-    summary: 'The temperature around the episode that began at a time, as [instant, °C]',
-    query: z.object({ startAt: dateTimeSchema }),
-    response: z.array(z.tuple([instantSchema, z.number()])),
+    summary: 'The temperature around the episode that began at a time',
+    query: z.object({ startAt: instantParam }),
+    response: z.object({
+      from: instantSchema,
+      to: instantSchema,
+      /** A null value marks a gap. */
+      points: z.array(z.object({ at: instantSchema, value: z.number().nullable() })),
+    }),
   },
 });

@@ -10,7 +10,7 @@ export interface Episode {
   /** −1 where outside air cools the room, 1 where it warms it. */
   direction: -1 | 1;
   /** What raised it, where temperature did. */
-  seen: { at: number; change: number; minutes: number; humidity: boolean } | null;
+  seen: { at: number; temp: number; change: number; minutes: number; humidity: boolean } | null;
   startTemp: number | null;
   /** The furthest that the room moved in `direction`. */
   worstTemp: number | null;

@@ -48,3 +48,9 @@ it('raises one frost alert below 5 °C, however the room hovers', () => {
     [7, 'frost'],
   ]);
 });
+
+it('does not count an outage as time spent heating', () => {
+  const { state } = heat(10, () => 17, RADIATOR);
+  const afterOutage = { at: 300 * MINUTE, temp: 15, target: 21, state: 'heating' };
+  expect(observeHeating(state, afterOutage, RADIATOR).alerts).toEqual([]);
+});

@@ -5,7 +5,7 @@ import { toHundredths, type WatchSample } from './sample';
 /** Neither alert changes a target. Temperatures are hundredths of a degree. */
 export interface HeatingState {
   /** The room has heated, well short of its target, without a rise above `lowest`. */
-  stall: { since: number; lowest: number } | null;
+  stall: { since: number; seenAt: number; lowest: number } | null;
   notWarming: boolean;
   toldNotWarmingAt: number | null;
   frost: boolean;
@@ -25,6 +25,8 @@ const FROST_BELOW = 500;
 const THAWED_AT = 600;
 const SHORTFALL = 100;
 const RISE = 30;
+/** A longer silence may have been a power cut, in which nothing heated. */
+const LONGEST_GAP = HOUR / 2;
 const TELL_AGAIN_AFTER = 12 * HOUR;
 
 type Response = Pick<ThermalModel, 'systemMode' | 'good' | 'emitterHours'>;
@@ -40,9 +42,12 @@ function followStall(
   { at, state, target }: WatchSample,
   temp: number,
 ): HeatingState['stall'] {
-  if (state !== 'heating' || target === null || toHundredths(target) - temp < SHORTFALL) return null;
-  if (!stall || temp - stall.lowest >= RISE) return { since: at, lowest: temp };
-  return temp < stall.lowest ? { ...stall, lowest: temp } : stall;
+  if (state !== 'heating' || target === null || toHundredths(target) - temp < SHORTFALL)
+    return null;
+  const goesOn = stall && temp - stall.lowest < RISE && at - stall.seenAt <= LONGEST_GAP;
+  return goesOn
+    ? { since: stall.since, seenAt: at, lowest: Math.min(temp, stall.lowest) }
+    : { since: at, seenAt: at, lowest: temp };
 }
 
 export function observeHeating(

@@ -70,7 +70,7 @@ function withEvidence(episode: Episode, evidence: Evidence, at: number, temp: nu
     ...episode,
     startTemp: episode.startAt === at ? from : episode.startTemp,
     worstTemp: temp,
-    seen: { at, change: temp - from, minutes, humidity },
+    seen: { at, temp, change: temp - from, minutes, humidity },
   };
 }
 
@@ -79,7 +79,7 @@ function followTemperature(state: WindowState, at: number, context: WindowContex
   const running = runningEpisode(state);
   if (temp === null || running?.timed) return state;
 
-  const drop = findSuddenDrop(state.recent, context.sensitivity);
+  const drop = findSuddenDrop(state.recent, context.sensitivity, at);
   if (drop && (!running || running.cause === 'drift')) {
     const episode: Episode = {
       ...withEvidence(running ?? newEpisode(at, 'drop', -1, temp), drop, at, temp),

@@ -41,9 +41,10 @@ export interface Evidence {
 export function findSuddenDrop(
   recent: Measurement[],
   sensitivity: WindowSensitivity,
+  now: number,
 ): Evidence | null {
   const latest = recent[recent.length - 1];
-  if (!latest) return null;
+  if (!latest || now - latest[0] > SPAN) return null;
   // All but the latest are in falling order, so the first within the span is the highest.
   const highest = recent.find(([at]) => latest[0] - at <= SPAN) ?? latest;
   if (highest[1] - latest[1] < THRESHOLDS[sensitivity]) return null;

@@ -1,19 +1,93 @@
-import type { Room, RoomSample } from '@roomtide/core/contract';
+import type { Room, RoomSample, RunningEpisode } from '@roomtide/core/contract';
+import { toIso } from '@roomtide/core/time';
+import {
+  observeHeating,
+  observeWindow,
+  runningEpisode,
+  settleWindow,
+  type Episode,
+} from '@roomtide/core/window';
 import type { RoomRow } from '../../models/rooms';
 import type { HomeChange } from '../home/home-change';
+import { notify } from '../notifications/notify';
+import { roomName } from '../rooms/room-name';
+import { heatingNotice, windowNotice } from './notices';
+import { applyWindowState, updateWatch, watchOf } from './stored-watch';
 
-export type StoredWatch = Record<string, never>;
+export type { StoredWatch } from './stored-watch';
+
+type LiveSample = RoomSample & { at: number; outdoor: number | null };
+
+async function watchWindow(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {
+  const { window, autoPause } = watchOf(room);
+  const { systemMode } = change.home;
+  const { state, episodes, alert } = observeWindow(window, sample, {
+    systemMode,
+    autoPause,
+    sensitivity: room.windowSensitivity,
+    outdoor: sample.outdoor,
+  });
+  updateWatch(change, room, { contactOpen: sample.contactOpen === true });
+  await applyWindowState(change, room, state, episodes);
+  if (alert && state.episode) {
+    const notice = windowNotice(alert, roomName(room), state.episode, systemMode);
+    await notify(change, { ...notice, roomId: room.id });
+  }
+}
+
+async function watchHeating(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {
+  const before = watchOf(room).heating;
+  const { state, alerts } = observeHeating(before, sample, room.thermalModel);
+  updateWatch(change, room, { heating: state });
+  if (state.frost !== before.frost || state.notWarming !== before.notWarming) {
+    change.announceRoom(room);
+  }
+  for (const alert of alerts) {
+    const notice = heatingNotice(alert, roomName(room), change.home.systemMode);
+    await notify(change, { ...notice, roomId: room.id });
+  }
+}
 
 /** Sees each live sample of a room, in order. */
 export async function watchRoom(
-  _change: HomeChange,
-  _room: RoomRow,
-  _sample: RoomSample & { at: number; outdoor: number | null },
-): Promise<void> {}
+  change: HomeChange,
+  room: RoomRow,
+  sample: LiveSample,
+): Promise<void> {
+  await watchWindow(change, room, sample);
+  await watchHeating(change, room, sample);
+}
+
+function endsBy(episode: Episode, contactOpen: boolean): RunningEpisode['endsBy'] {
+  if (contactOpen && episode.cause === 'contact') return 'contact';
+  if (episode.timed) return 'time';
+  return episode.direction < 0 ? 'warming' : 'cooling';
+}
 
 export function watchView(room: RoomRow, now: number): Pick<Room, 'windowOpen' | 'watch'> {
+  const { window, heating, contactOpen } = watchOf(room);
+  const episode = runningEpisode(settleWindow(window, now)) ?? undefined;
+  const seen = episode?.seen;
   return {
     windowOpen: (room.windowOpenUntil ?? 0) > now,
-    watch: { windowSuspected: false, notWarming: false, frost: false },
+    watch: {
+      windowSuspected: episode?.pausedAt === null,
+      notWarming: heating.notWarming,
+      frost: heating.frost,
+      episode: episode && {
+        startAt: toIso(episode.startAt),
+        cause: episode.cause,
+        seen: seen
+          ? {
+              at: toIso(seen.at),
+              change: seen.change / 100,
+              minutes: seen.minutes,
+              humidity: seen.humidity,
+            }
+          : null,
+        until: toIso(episode.until),
+        endsBy: endsBy(episode, contactOpen),
+      },
+    },
   };
 }

@@ -1,0 +1,27 @@
+import type { Episode } from '@roomtide/core/window';
+import { boolean, json, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { rooms } from './rooms';
+
+/** Each row is an `Episode`, so temperatures are hundredths of a degree. */
+export const windowEpisodes = pgTable(
+  'window_episodes',
+  {
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    startAt: instant().notNull(),
+    cause: text().$type<Episode['cause']>().notNull(),
+    direction: smallint().$type<Episode['direction']>().notNull(),
+    seen: json().$type<Episode['seen']>(),
+    startTemp: smallint(),
+    worstTemp: smallint(),
+    pausedAt: instant(),
+    timed: boolean().notNull(),
+    until: instant().notNull(),
+    endAt: instant(),
+    ending: text().$type<Episode['ending']>(),
+    recoveredAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.roomId, table.startAt] })],
+);

@@ -1,0 +1,45 @@
+import type { Notification, SystemMode } from '@roomtide/core/contract';
+import type { Episode, HeatingAlert, WindowAlert } from '@roomtide/core/window';
+
+type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
+
+function whatWasSeen({ cause, seen }: Episode): string {
+  if (cause === 'contact' || !seen) return 'The window contact is open.';
+  const degrees = (Math.abs(seen.change) / 100).toFixed(1);
+  return `The room ${seen.change < 0 ? 'fell' : 'rose'} ${degrees}° in ${seen.minutes} min.`;
+}
+
+export function windowNotice(
+  alert: WindowAlert,
+  room: string,
+  episode: Episode,
+  systemMode: SystemMode,
+): Notice {
+  const state = { open: 'open', stillOpen: 'still open', suspected: 'may be open' }[alert];
+  const system = systemMode === 'heating' ? 'Heating' : 'Cooling';
+  const effect = episode.pausedAt === null ? 'is still on; you can pause it' : 'is paused';
+  return {
+    type: 'windowOpen',
+    title: `Window ${state} in ${room}`,
+    body: `${whatWasSeen(episode)} ${system} ${effect}.`,
+  };
+}
+
+export function heatingNotice(alert: HeatingAlert, room: string, systemMode: SystemMode): Notice {
+  if (alert === 'notWarming') {
+    return {
+      type: alert,
+      title: `${room} is not warming up`,
+      body: 'Window still open, or a heating fault? The heating stays on.',
+    };
+  }
+  const advice =
+    systemMode === 'heating'
+      ? 'Check its windows and the heating'
+      : 'The system is set to cooling and will not heat it';
+  return {
+    type: alert,
+    title: `Risk of frost in ${room}`,
+    body: `The room is below 5°, so its pipes could freeze. ${advice}.`,
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  INITIAL_HEATING_STATE,
+  INITIAL_WINDOW_STATE,
+  runningEpisode,
+  windowOpenUntil,
+  type Episode,
+  type HeatingState,
+  type WindowState,
+} from '@roomtide/core/window';
+import type { RoomRow } from '../../models/rooms';
+import type { HomeChange } from '../home/home-change';
+import { saveEpisode } from './episodes';
+
+export interface StoredWatch {
+  window: WindowState;
+  heating: HeatingState;
+  autoPause: boolean;
+  contactOpen: boolean;
+}
+
+const UNWATCHED: StoredWatch = {
+  window: INITIAL_WINDOW_STATE,
+  heating: INITIAL_HEATING_STATE,
+  autoPause: false,
+  contactOpen: false,
+};
+
+export function watchOf(room: RoomRow): StoredWatch {
+  return room.watch ?? UNWATCHED;
+}
+
+export function updateWatch(change: HomeChange, room: RoomRow, patch: Partial<StoredWatch>): void {
+  change.updateRoom(room, { watch: { ...watchOf(room), ...patch } });
+}
+
+/** Stores the new state, and brings the plan, the deadline and the history in line with it. */
+export async function applyWindowState(
+  change: HomeChange,
+  room: RoomRow,
+  window: WindowState,
+  changed: Episode[],
+): Promise<void> {
+  updateWatch(change, room, { window });
+  if (changed.length === 0) return;
+
+  for (const episode of changed) await saveEpisode(change.tx, room.id, episode);
+  change.announceRoom(room);
+  change.announce('windows');
+
+  const running = runningEpisode(window);
+  if (running) change.wake('windows', running.until);
+  if (windowOpenUntil(window) !== room.windowOpenUntil) {
+    change.updateRoom(room, { windowOpenUntil: windowOpenUntil(window) });
+    change.replan([room]);
+  }
+}
+
+/** Applies a step that no sample caused: a tap, or a deadline. */
+export function stepWindow(
+  change: HomeChange,
+  room: RoomRow,
+  step: (window: WindowState, now: number) => WindowState,
+): Promise<void> {
+  const before = watchOf(room).window;
+  const after = step(before, change.now);
+  const changed = after.episode && after.episode !== before.episode ? [after.episode] : [];
+  return applyWindowState(change, room, after, changed);
+}
