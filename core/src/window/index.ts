@@ -15,3 +15,4 @@ export {
   type HeatingAlert,
   type HeatingState,
 } from './heating-alerts';
+export { suddenDropSize } from './sudden-drop';

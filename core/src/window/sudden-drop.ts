@@ -9,6 +9,11 @@ const THRESHOLDS: Record<WindowSensitivity, number> = { high: 100, medium: 150, 
 const GLITCH_JUMP = 100;
 const GLITCH_UNDERSHOOT = 30;
 
+/** In degrees. */
+export function suddenDropSize(sensitivity: WindowSensitivity): number {
+  return THRESHOLDS[sensitivity] / 100;
+}
+
 function endsInGlitch(recent: Measurement[], next: number): boolean {
   const before = recent[recent.length - 2]?.[1];
   const spike = recent[recent.length - 1]?.[1];

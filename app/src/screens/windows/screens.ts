@@ -1,5 +1,6 @@
 import type { ScreenList } from '../../navigation/types';
+import { WindowHistoryScreen } from './WindowHistoryScreen';
 
 export type WindowParams = { WindowHistory: { roomId: string } };
 
-export const windowScreens: ScreenList<WindowParams> = {};
+export const windowScreens: ScreenList<WindowParams> = { WindowHistory: WindowHistoryScreen };

@@ -61,5 +61,10 @@ export async function loadCurve(
   const averages = rows
     .map(({ at, value }) => ({ at: at + READING_SPAN / 2, value }))
     .filter(({ at }) => exact.every((point) => Math.abs(point.at - at) > READING_SPAN / 2));
-  return { from, to, points: withGaps([...averages, ...exact].sort((a, b) => a.at - b.at)) };
+  // An episode that has only just begun still gets room on the chart.
+  return {
+    from,
+    to: Math.max(to, startAt + READING_SPAN),
+    points: withGaps([...averages, ...exact].sort((a, b) => a.at - b.at)),
+  };
 }

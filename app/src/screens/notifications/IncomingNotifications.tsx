@@ -1,0 +1,41 @@
+import type { Notification } from '@roomtide/core/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useHomes } from '../../api/homes';
+import { cacheNotification } from '../../api/notifications';
+import { toast } from '../../components';
+import { useAppEvent } from '../../hooks/useAppEvent';
+import { useCurrentHome } from '../../hooks/useCurrentHome';
+import { navigationRef } from '../../navigation/navigation-ref';
+import { useServices } from '../../services';
+import { NOTIFICATION_SIGNS } from './signs';
+import { leadsSomewhere, useOpenNotification } from './useOpenNotification';
+
+/** Keeps the inbox and the bell current, and shows what the push gateway delivers as a banner. */
+export function IncomingNotifications(): null {
+  const { push } = useServices();
+  const client = useQueryClient();
+  const { data: homes } = useHomes();
+  const currentId = useCurrentHome()?.id;
+  const open = useOpenNotification();
+
+  useAppEvent('notification.new', ({ notification }) => cacheNotification(client, notification));
+
+  const showBanner = useEffectEvent((notification: Notification) => {
+    if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name === 'Notifications')
+      return;
+    const { type, title, body, homeId } = notification;
+    const otherHome = homes?.find(({ id }) => id === homeId && id !== currentId);
+    const onPress = (): void =>
+      leadsSomewhere(notification) ? open(notification) : navigationRef.navigate('Notifications');
+    toast.show({
+      ...NOTIFICATION_SIGNS[type],
+      title,
+      message: otherHome ? `${otherHome.name}: ${body}` : body,
+      action: { label: 'View', onPress },
+    });
+  });
+  useEffect(() => push.onMessage((notification) => showBanner(notification)), [push]);
+
+  return null;
+}

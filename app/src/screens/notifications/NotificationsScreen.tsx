@@ -1,0 +1,133 @@
+import type { Notification } from '@roomtide/core/contract';
+import { FlashList } from '@shopify/flash-list';
+import Bell from 'lucide-react-native/icons/bell';
+import Settings from 'lucide-react-native/icons/settings-2';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHomes } from '../../api/homes';
+import {
+  useDeleteNotification,
+  useDeletingIds,
+  useInbox,
+  useMarkRead,
+  useUnreadCount,
+} from '../../api/notifications';
+import {
+  BackHeader,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+  Section,
+  toast,
+} from '../../components';
+import { loadMore, PageFooter } from '../../components/states/PageFooter';
+import { formatAge, formatNumber } from '../../format';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
+import type { ScreenProps } from '../../navigation/types';
+import { space } from '../../theme';
+import { NotificationCard } from './NotificationCard';
+import { useOpenNotification } from './useOpenNotification';
+
+const showError = ({ message }: Error): void => toast.error(message);
+
+/** At the top, a new notification comes into view; further down, the list holds still. */
+const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40 };
+
+function UnreadLine(): ReactNode {
+  const unread = useUnreadCount();
+  const online = useOnline();
+  const markRead = useMarkRead();
+  const action = {
+    label: 'Mark all read',
+    disabled: !online || markRead.isPending,
+    onPress: () => markRead.mutate({}, { onError: showError }),
+  };
+  if (unread === 0) return <Section title="All read" />;
+  return <Section title={`${formatNumber(unread)} unread`} action={action} />;
+}
+
+function Inbox(): ReactNode {
+  const inbox = useInbox();
+  const deletingIds = useDeletingIds();
+  const { data: homes = [] } = useHomes();
+  const now = useNow();
+  const online = useOnline();
+  const open = useOpenNotification();
+  const { mutateAsync } = useDeleteNotification();
+  const remove = useCallback((id: string) => void mutateAsync(id).catch(showError), [mutateAsync]);
+
+  const pages = inbox.data?.pages;
+  const notifications = useMemo(
+    () => pages?.flatMap((page) => page.items).filter(({ id }) => !deletingIds.includes(id)) ?? [],
+    [pages, deletingIds],
+  );
+
+  function footnoteOf({ createdAt, homeId }: Notification): string {
+    const home = homes.length > 1 && homes.find(({ id }) => id === homeId);
+    return home ? `${formatAge(createdAt, now)} · ${home.name}` : formatAge(createdAt, now);
+  }
+
+  return (
+    <QueryView query={inbox}>
+      {() =>
+        notifications.length === 0 && !inbox.hasNextPage ? (
+          <EmptyState
+            icon={Bell}
+            title="No notifications"
+            message="Open windows, low batteries and anything else that needs you will show here."
+          />
+        ) : (
+          <>
+            <UnreadLine />
+            <FlashList
+              testID="inbox"
+              data={notifications}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <NotificationCard
+                  notification={item}
+                  footnote={footnoteOf(item)}
+                  canDelete={online}
+                  onOpen={open}
+                  onDelete={remove}
+                />
+              )}
+              maintainVisibleContentPosition={FOLLOW_THE_TOP}
+              showsVerticalScrollIndicator={false}
+              onEndReached={() => loadMore(inbox)}
+              onEndReachedThreshold={3}
+              ListFooterComponent={<PageFooter query={inbox} />}
+            />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
+  const settings = (
+    <IconButton
+      icon={Settings}
+      label="Notification settings"
+      onPress={() => navigation.navigate('NotificationSettings')}
+    />
+  );
+  return (
+    <Screen
+      header={<BackHeader title="Notifications" right={settings} />}
+      scroll={false}
+      padded={false}
+    >
+      <View style={styles.page}>
+        <Inbox />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.md, paddingTop: space.md, paddingHorizontal: space.lg },
+});

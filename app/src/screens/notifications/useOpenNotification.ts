@@ -1,0 +1,52 @@
+import { StackActions } from '@react-navigation/native';
+import type { Notification, NotificationType } from '@roomtide/core/contract';
+import { useCallback } from 'react';
+import { useHomes } from '../../api/homes';
+import { useMarkRead } from '../../api/notifications';
+import { toast } from '../../components';
+import { useCurrentHome } from '../../hooks/useCurrentHome';
+import { useOnline } from '../../hooks/useOnline';
+import { navigationRef } from '../../navigation/navigation-ref';
+import { selectHome } from '../../store/preferences';
+
+/** Home's banners say more about these. */
+const SHOWN_ON_HOME: NotificationType[] = ['stationOffline', 'modeEnded', 'earlyArrival'];
+
+export function leadsSomewhere({ roomId, type }: Notification): boolean {
+  return roomId !== null || SHOWN_ON_HOME.includes(type);
+}
+
+const goHome = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+
+function showsScreenOfHome(): boolean {
+  const names = navigationRef.getRootState()?.routes.map(({ name }) => name) ?? [];
+  return names.some((name) => name !== 'Tabs' && name !== 'Notifications');
+}
+
+/** Marks a notification as read and shows its room or its home, switching homes if need be. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const { data: homes } = useHomes();
+  const currentId = useCurrentHome()?.id;
+  const online = useOnline();
+  const { mutate: markRead } = useMarkRead();
+
+  return useCallback(
+    (notification) => {
+      const { id, read, homeId, roomId } = notification;
+      if (!read && online) markRead({ id }, { onError: ({ message }) => toast.error(message) });
+      if (!leadsSomewhere(notification)) return;
+      if (!homes?.some((home) => home.id === homeId)) {
+        return toast.error('You no longer belong to that home');
+      }
+      if (homeId !== currentId) {
+        if (showsScreenOfHome()) goHome();
+        // A screen with unsaved edits stays, and asks; switching homes under it would lose them.
+        if (showsScreenOfHome()) return;
+        selectHome(homeId);
+      }
+      if (roomId) navigationRef.navigate('RoomDetail', { roomId });
+      else goHome();
+    },
+    [currentId, homes, markRead, online],
+  );
+}

@@ -1,0 +1,72 @@
+import { suddenDropSize } from '@roomtide/core/window';
+import type { ReactNode } from 'react';
+import { useSetWindowSettings, useWindowSettings } from '../../api/windows';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Section,
+  Skeleton,
+  SwitchRow,
+  Text,
+  toast,
+} from '../../components';
+import { formatTempShort } from '../../format';
+import { useOnline } from '../../hooks/useOnline';
+import type { RoomInHome } from './useWindowControl';
+
+const AUTO_PAUSE = {
+  title: 'Pause automatically',
+  subtitle: 'Also when a window only may be open, such as a tilted one',
+};
+
+export function WindowSettings({ home, room }: RoomInHome): ReactNode {
+  const settings = useWindowSettings(room);
+  const { mutate, isPending, variables } = useSetWindowSettings(room);
+  const online = useOnline();
+  const isOwner = home.role === 'owner';
+  const save: typeof mutate = (body) =>
+    mutate(body, { onError: ({ message }) => toast.error(message) });
+  const reset = (
+    <Button
+      label="Reset"
+      variant="ghost"
+      size="small"
+      disabled={!online}
+      onPress={() => save({ careful: false })}
+    />
+  );
+
+  return (
+    <Section title="Detection">
+      <QueryView query={settings} skeleton={<Skeleton height={80} />}>
+        {({ autoPause, careful }) => (
+          <ListGroup>
+            {isOwner ? (
+              <SwitchRow
+                {...AUTO_PAUSE}
+                value={isPending ? (variables.autoPause ?? autoPause) : autoPause}
+                disabled={!online}
+                onChange={(value) => save({ autoPause: value })}
+              />
+            ) : (
+              <ListRow {...AUTO_PAUSE} value={autoPause ? 'On' : 'Off'} />
+            )}
+            {careful && (
+              <ListRow
+                title="More careful here"
+                subtitle="After “Not a window”, this room is slower to suspect one"
+                right={isOwner ? reset : undefined}
+              />
+            )}
+          </ListGroup>
+        )}
+      </QueryView>
+      <Text variant="caption" tone="muted">
+        A drop of {formatTempShort(suddenDropSize(room.windowSensitivity))} within 5 minutes always
+        pauses {home.systemMode}. Where a window has a contact, the contact decides.
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import type { EpisodeCause, Home, RunningEpisode, WindowEpisode } from '@roomtide/core/contract';
+import { MINUTE } from '@roomtide/core/time';
+import { formatDuration, formatTemp, formatTime, formatWhen, SEASONS } from '../../format';
+
+function whatWasSeen({ cause, seen, startAt }: RunningEpisode, zone: string, now: number): string {
+  if (cause === 'contact') return `Open since ${formatWhen(startAt, zone, now)}, says its contact.`;
+  if (!seen) return `Started at ${formatTime(startAt, zone)}.`;
+  const moved = `${seen.change < 0 ? 'Fell' : 'Rose'} ${formatTemp(Math.abs(seen.change))}`;
+  const drier = seen.humidity ? ', and the air got drier' : '';
+  return `${moved} in ${seen.minutes} min at ${formatTime(seen.at, zone)}${drier}.`;
+}
+
+/** What was seen, and when the room resumes. */
+export function explainEpisode(
+  episode: RunningEpisode,
+  paused: boolean,
+  home: Home,
+  now: number,
+): string {
+  const until = formatTime(episode.until, home.timezone);
+  const resumes = {
+    contact: 'when it closes',
+    warming: `when the room warms, or at ${until}`,
+    cooling: `when the room cools, or at ${until}`,
+    time: `at ${until}`,
+  }[episode.endsBy];
+  const outlook = paused ? `resumes ${resumes}` : 'is still on';
+  return `${whatWasSeen(episode, home.timezone, now)} ${SEASONS[home.systemMode].label} ${outlook}.`;
+}
+
+const CAUSES: Record<EpisodeCause, string> = {
+  drop: 'Sudden drop',
+  drift: 'Gradual change',
+  contact: 'Window contact',
+  airing: 'Aired from the app',
+};
+
+export function episodeKind({ cause, ending, paused }: WindowEpisode): string {
+  if (ending === 'dismissed') return 'Not a window';
+  return paused ? CAUSES[cause] : 'Suspected, not paused';
+}
+
+export function episodeLength({ startAt, endAt }: WindowEpisode, now: number): string {
+  const length = (endAt ? Date.parse(endAt) : now) - Date.parse(startAt);
+  return formatDuration(Math.max(1, length / MINUTE));
+}
+
+/** "Lost 2.5°, back in 25 min". */
+export function episodeCost({ change, recoveryMinutes }: WindowEpisode): string {
+  if (change === null) return 'No readings';
+  if (Math.abs(change) < 0.1) return 'Temperature held';
+  const moved = `${change < 0 ? 'Lost' : 'Gained'} ${formatTemp(Math.abs(change))}`;
+  return recoveryMinutes ? `${moved}, back in ${formatDuration(recoveryMinutes)}` : moved;
+}

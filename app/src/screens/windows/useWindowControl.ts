@@ -1,0 +1,36 @@
+import type { Home, Room } from '@roomtide/core/contract';
+import { useWindowAction, type WindowAction } from '../../api/windows';
+import { toast } from '../../components';
+import { useOnline } from '../../hooks/useOnline';
+
+export interface RoomInHome {
+  home: Home;
+  room: Room;
+}
+
+interface WindowControl {
+  disabled: boolean;
+  pending: WindowAction['route'] | null;
+  /** Shows `success` or the refusal, also if the answer takes the caller off the screen. */
+  run: (action: WindowAction, success: string) => Promise<boolean>;
+}
+
+export function useWindowControl({ home, room }: RoomInHome): WindowControl {
+  const online = useOnline();
+  const { mutateAsync, isPending, variables } = useWindowAction(room);
+  return {
+    disabled: !online || !home.stationOnline || isPending,
+    pending: isPending ? variables.route : null,
+    run: (action, success) =>
+      mutateAsync(action).then(
+        () => {
+          toast.success(success);
+          return true;
+        },
+        (error: Error) => {
+          toast.error(error.message);
+          return false;
+        },
+      ),
+  };
+}
