@@ -5,6 +5,7 @@ import { BrandHeader, Screen } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { ModePanel } from '../modes/ModePanel';
 import { NoHomeState } from '../setup/NoHomeScreen';
+import { WeatherCard } from '../weather/WeatherCard';
 import { HomeSwitcher } from './HomeSwitcher';
 import { RoomGrid } from './RoomGrid';
 import { StationNotice } from './StationNotice';
@@ -14,6 +15,7 @@ function Overview({ home }: { home: Home }): ReactNode {
     <>
       <StationNotice home={home} />
       <ModePanel home={home} />
+      <WeatherCard home={home} />
       <RoomGrid home={home} />
     </>
   );

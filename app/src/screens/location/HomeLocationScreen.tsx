@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Coordinates, Home } from '@roomtide/core/contract';
-import type { ReactNode } from 'react';
+import type { Home } from '@roomtide/core/contract';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useUpdateHome } from '../../api/homes';
@@ -18,6 +18,7 @@ import {
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
+import { useDiscardPrompt } from '../schedules/editor/useDiscardPrompt';
 import {
   splitPastedPair,
   toTypedDegrees,
@@ -45,26 +46,23 @@ export const HomeLocationScreen = withHome(function HomeLocation({
     defaultValues: { lat: toTypedDegrees(home.lat), lon: toTypedDegrees(home.lon) },
   });
 
+  const saved = update.data;
+  useDiscardPrompt(form.formState.isDirty && !saved);
+  // Only after the render that lifts the prompt.
+  useEffect(() => {
+    if (!saved) return;
+    toast.success(saved.lat === null ? 'Location removed' : 'Location saved');
+    navigation.goBack();
+  }, [saved, navigation]);
+
   function fill(typed: TypedLocation | null): void {
     if (typed) form.reset(typed, { keepDefaultValues: true });
   }
   const splitPair = (): void => fill(splitPastedPair(form.getValues('lat')));
 
-  function save(location: Coordinates | null): void {
-    update.mutate(
-      { location },
-      {
-        onSuccess() {
-          toast.success(location ? 'Location saved' : 'Location removed');
-          navigation.goBack();
-        },
-      },
-    );
-  }
-
   function submit(): void {
     splitPair();
-    if (!update.isPending) void form.handleSubmit(save)();
+    if (!update.isPending) void form.handleSubmit((location) => update.mutate({ location }))();
   }
 
   async function remove(): Promise<void> {
@@ -73,8 +71,9 @@ export const HomeLocationScreen = withHome(function HomeLocation({
       message:
         'The forecast, early starts and geofencing stop, and new days won’t count towards savings.',
       confirmLabel: 'Remove',
+      destructive: true,
     });
-    if (confirmed) save(null);
+    if (confirmed) update.mutate({ location: null });
   }
 
   return (
