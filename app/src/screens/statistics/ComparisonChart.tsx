@@ -1,0 +1,81 @@
+import { spanOf, type Period } from '@roomtide/core/statistics';
+import type { ReactNode } from 'react';
+import { BarChart, TimeChart, type TimeSeries } from '../../components/charts';
+import { formatDate, formatHours, formatPercent } from '../../format';
+import {
+  activeBars,
+  bandsOf,
+  hasLine,
+  pointsOf,
+  targetSeries,
+  type ChartedRoom,
+} from './chart-data';
+import type { Metric } from './metrics';
+
+export const CHART_HEIGHT = 216;
+
+interface ComparisonChartProps {
+  rooms: ChartedRoom[];
+  metric: Metric;
+  period: Period;
+  zone: string;
+  withOutside: boolean;
+}
+
+const HUMIDITY_SCALE = { formatValue: formatPercent, formatAxis: formatPercent, minSpan: 10 };
+
+export function ComparisonChart(props: ComparisonChartProps): ReactNode {
+  const { rooms, metric, period, zone, withOutside } = props;
+  const { measure, title } = metric;
+  if (measure === 'activeMinutes') return <ActiveChart {...props} />;
+
+  const series = rooms.map(({ label, color, history }): TimeSeries => ({
+    label,
+    color,
+    points: pointsOf(history, measure),
+    step: measure === 'target' && history.step !== 'day',
+  }));
+  // A room on its own leaves space for why its temperature moved.
+  const alone = rooms.length === 1 && measure === 'temp' ? rooms[0]?.history : undefined;
+  if (alone) series.push(targetSeries(alone));
+  const outside = withOutside && rooms.find(({ history }) => hasLine(history, 'outdoorTemp'));
+  if (outside) {
+    series.push({
+      label: 'Outside',
+      tone: 'away',
+      points: pointsOf(outside.history, 'outdoorTemp'),
+    });
+  }
+
+  return (
+    <TimeChart
+      label={title}
+      zone={zone}
+      series={series}
+      bands={alone && bandsOf(alone)}
+      height={CHART_HEIGHT}
+      formatInstant={period.range === 'year' ? (at) => formatDate(at, zone) : undefined}
+      {...spanOf(period, zone)}
+      {...(measure === 'humidity' && HUMIDITY_SCALE)}
+    />
+  );
+}
+
+function ActiveChart({ rooms, metric, period, zone }: ComparisonChartProps): ReactNode {
+  // The axis has round numbers only in the unit that the values are in.
+  const [unit, minutesInUnit] = period.range === 'day' ? ['min', 1] : ['h', 60];
+  const histories = rooms.map(({ history }) => history);
+  return (
+    <BarChart
+      label={metric.title}
+      series={rooms}
+      bars={activeBars(histories, period, zone).map((bar) => ({
+        ...bar,
+        values: bar.values.map((minutes) => minutes && minutes / minutesInUnit),
+      }))}
+      height={CHART_HEIGHT}
+      formatValue={(value) => formatHours(value * minutesInUnit)}
+      formatAxis={(value) => `${value} ${unit}`}
+    />
+  );
+}

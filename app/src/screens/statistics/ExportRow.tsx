@@ -1,0 +1,27 @@
+import type { Home } from '@roomtide/core/contract';
+import type { Period } from '@roomtide/core/statistics';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useShareReadings } from '../../api/readings';
+import { ListRow, toast } from '../../components';
+import { useOnline } from '../../hooks/useOnline';
+
+interface ExportRowProps {
+  home: Home;
+  roomIds: string[];
+  period: Period;
+}
+
+export function ExportRow({ home, roomIds, period }: ExportRowProps): ReactNode {
+  const online = useOnline();
+  const share = useShareReadings(home, roomIds, period);
+  return (
+    <ListRow
+      icon={Share}
+      title={`Export this ${period.range}`}
+      subtitle={share.isPending ? 'Preparing the file…' : 'A CSV file for spreadsheets'}
+      disabled={!online || share.isPending}
+      onPress={() => share.mutate(undefined, { onError: ({ message }) => toast.error(message) })}
+    />
+  );
+}

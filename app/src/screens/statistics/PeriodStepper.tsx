@@ -1,0 +1,58 @@
+import type { Period } from '@roomtide/core/statistics';
+import { addDays, daysBetween } from '@roomtide/core/time';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Text } from '../../components';
+import { formatDateRange, formatLocalDate } from '../../format';
+import { space } from '../../theme';
+
+const DAYS_KEPT = 2 * 365;
+
+function periodName({ range, first, last }: Period, today: string): string {
+  const year = last.slice(0, 4);
+  if (range === 'year') return year;
+  if (range === 'month') return formatLocalDate(first, 'MMM yyyy');
+  if (range === 'day' && first === today) return 'Today';
+  const dates = formatDateRange(first, last);
+  return daysBetween(last, today) > 300 ? `${dates} ${year}` : dates;
+}
+
+interface PeriodStepperProps {
+  period: Period;
+  today: string;
+  /** Gets a date in the period to show. */
+  onChange: (date: string) => void;
+}
+
+export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): ReactNode {
+  const { range, first, last } = period;
+  return (
+    <Row gap="none" style={styles.stepper}>
+      <IconButton
+        icon={ChevronLeft}
+        label={`Previous ${range}`}
+        variant="ghost"
+        disabled={daysBetween(first, today) >= DAYS_KEPT}
+        onPress={() => onChange(addDays(first, -1))}
+      />
+      <Text variant="caption" tone="muted" align="center" aria-live="polite" style={styles.name}>
+        {periodName(period, today)}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label={`Next ${range}`}
+        variant="ghost"
+        disabled={last >= today}
+        onPress={() => onChange(addDays(last, 1))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { marginHorizontal: -14 },
+  // A steady width keeps the back arrow under a thumb that taps it again and again.
+  name: { minWidth: 92, marginHorizontal: -space.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,16 @@
+import type { Home } from '@roomtide/core/contract';
+import { BackHeader, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { withHome } from '../../navigation/withHome';
+import { StatisticsPanel } from './StatisticsPanel';
+
+export const StatisticsScreen = withHome(function Statistics({
+  home,
+  route,
+}: ScreenProps<'Statistics'> & { home: Home }) {
+  return (
+    <Screen header={<BackHeader title="Statistics" />}>
+      <StatisticsPanel home={home} roomId={route.params?.roomId} />
+    </Screen>
+  );
+});

@@ -1,0 +1,100 @@
+import type { RoomHistory } from '@roomtide/core/contract';
+import { spanOf, STEP_LENGTH, type Period } from '@roomtide/core/statistics';
+import { addDays, daysBetween, HOUR, instantOf } from '@roomtide/core/time';
+import type { Bar, TimeBand, TimePoint, TimeSeries } from '../../components/charts';
+import { formatLocalDate, formatTime } from '../../format/time';
+
+type Measure = 'temp' | 'target' | 'humidity' | 'outdoorTemp';
+
+/** A room as the charts show it. */
+export interface ChartedRoom {
+  label: string;
+  color: string;
+  history: RoomHistory;
+}
+
+/** A line takes two readings. */
+export function hasLine({ readings }: RoomHistory, measure: Measure | 'activeMinutes'): boolean {
+  return readings.filter((reading) => reading[measure] !== null).length > 1;
+}
+
+/** One measure over time, broken wherever a reading is missing. */
+export function pointsOf({ readings, step }: RoomHistory, measure: Measure): TimePoint[] {
+  const length = STEP_LENGTH[step];
+  const points: TimePoint[] = [];
+  for (const reading of readings) {
+    const at = Date.parse(reading.at);
+    const last = points.at(-1);
+    if (last && at - last.at > 1.5 * length) points.push({ at: last.at + length, value: null });
+    points.push({ at, value: reading[measure] });
+  }
+  return points;
+}
+
+export function targetSeries(history: RoomHistory): TimeSeries {
+  return {
+    label: 'Target',
+    points: pointsOf(history, 'target'),
+    tone: 'muted',
+    dashed: true,
+    step: history.step !== 'day',
+  };
+}
+
+const BAND_LABELS = { window: 'Window open', heating: 'Heating', cooling: 'Cooling' };
+
+/** When a window was open and, where the readings are fine enough to tell, when the room ran. */
+export function bandsOf({ readings, step }: RoomHistory): TimeBand[] {
+  const bands: TimeBand[] = [];
+  for (const { at, windowOpen, activeMinutes, systemMode } of step === 'day' ? [] : readings) {
+    if (!windowOpen && (step !== '5min' || activeMinutes === 0)) continue;
+    const tone = windowOpen ? 'window' : systemMode;
+    const from = Date.parse(at);
+    const to = from + STEP_LENGTH[step];
+    const last = bands.at(-1);
+    if (last?.tone === tone && last.to === from) last.to = to;
+    else bands.push({ from, to, tone, label: BAND_LABELS[tone] });
+  }
+  return bands;
+}
+
+type Slot = Pick<Bar, 'label' | 'axisLabel'> & { from: number };
+
+function slotsOf(period: Period, zone: string): Slot[] {
+  const { range, first, last } = period;
+  if (range === 'day') {
+    const { from, to } = spanOf(period, zone);
+    return Array.from({ length: Math.ceil((to - from) / HOUR) }, (_, hour) => {
+      const start = from + hour * HOUR;
+      const axisLabel = formatTime(start, zone);
+      return { from: start, axisLabel, label: `${axisLabel} – ${formatTime(start + HOUR, zone)}` };
+    });
+  }
+  const axisPattern = { week: 'EEE', month: 'd MMM', year: 'MMM' }[range];
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, day) => addDays(first, day))
+    .filter((date) => range !== 'year' || date.endsWith('-01'))
+    .map((date) => ({
+      from: instantOf(date, '00:00', zone),
+      label: formatLocalDate(date, range === 'year' ? 'MMMM' : undefined),
+      axisLabel: formatLocalDate(date, axisPattern),
+    }));
+}
+
+/** Each room's active minutes per hour of a day, day of a week or month, or month of a year. */
+export function activeBars(histories: RoomHistory[], period: Period, zone: string): Bar[] {
+  const slots = slotsOf(period, zone);
+  const sums = histories.map(({ readings }) => {
+    const minutes: (number | undefined)[] = [];
+    let place = 0;
+    for (const { at, activeMinutes } of readings) {
+      while (Date.parse(at) >= (slots[place + 1]?.from ?? Infinity)) place++;
+      minutes[place] = (minutes[place] ?? 0) + activeMinutes;
+    }
+    return minutes;
+  });
+  return slots.map(({ label, axisLabel }, place) => ({
+    label,
+    axisLabel,
+    values: sums.map((minutes) => minutes[place] ?? null),
+  }));
+}

@@ -1,0 +1,66 @@
+import type { ExportQuery } from '@roomtide/core/contract';
+import { periodAround, spanOf } from '@roomtide/core/statistics';
+import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
+import { stringify, type Options } from 'csv-stringify/sync';
+import type { Context } from '../../context';
+import { notFound } from '../../refusal';
+import { loadRooms } from '../home/snapshot';
+import { roomName } from '../rooms/room-name';
+import { hundredths, stepFor, zoneOfHome } from './history';
+import { readSteps, type StepRow } from './queries';
+
+const HEADINGS = [
+  'Room',
+  'Time',
+  'Clock',
+  'Temperature (°C)',
+  'Target (°C)',
+  'Humidity (%)',
+  'Outside (°C)',
+  'Heating (min)',
+  'Cooling (min)',
+  'Window open',
+];
+
+// A room's name must not run as a formula. It is quoted and comes first, so it stays one cell
+// also where a spreadsheet splits lines at semicolons.
+const SAFE_TEXT: Options = {
+  escape_formulas: true,
+  quoted_string: true,
+  record_delimiter: 'windows',
+};
+
+function cellsOf(row: StepRow, zone: string): (string | number | null)[] {
+  const { at, temp, target, humidity, outdoor, heatingSeconds, coolingSeconds } = row;
+  const offset = zoneOffset(at, zone) / MINUTE;
+  return [
+    `${localDate(at, zone)} ${localTime(at, zone)}`,
+    // Tells the two passes of a repeated hour apart.
+    `UTC${offset < 0 ? '-' : '+'}${timeOf(Math.abs(offset))}`,
+    ...[temp, target, humidity, outdoor, heatingSeconds / 60, coolingSeconds / 60].map(hundredths),
+    row.windowOpen ? 'yes' : 'no',
+  ];
+}
+
+export async function exportReadings(
+  { db, clock }: Context,
+  homeId: string,
+  query: ExportQuery,
+): Promise<{ name: string; contents: string }> {
+  const zone = await zoneOfHome(db, homeId);
+  const period = periodAround(query.range, query.date ?? localDate(clock.now(), zone));
+  const known = await loadRooms(db, homeId);
+
+  // Without the byte order mark, Excel misreads "°" and accented names.
+  let contents = stringify([HEADINGS], { ...SAFE_TEXT, bom: true });
+  for (const roomId of new Set(query.rooms)) {
+    const room = known.find(({ id }) => id === roomId);
+    if (!room) throw notFound();
+    const rows = await readSteps(db, { roomId, zone, ...spanOf(period, zone) }, stepFor(query));
+    contents += stringify(
+      rows.map((row) => [roomName(room), ...cellsOf(row, zone)]),
+      SAFE_TEXT,
+    );
+  }
+  return { name: `roomtide-${period.range}-${period.first}.csv`, contents };
+}

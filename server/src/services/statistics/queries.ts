@@ -1,0 +1,101 @@
+import type { ReadingStep } from '@roomtide/core/contract';
+import type { Span } from '@roomtide/core/statistics';
+import { HOUR, instantOnDay, localDayNumber, toIso, zoneOffset } from '@roomtide/core/time';
+import { type Queries, runNamed } from '../../database/connection';
+
+export interface RoomSpan extends Span {
+  roomId: string;
+  zone: string;
+}
+
+export interface Activity {
+  heatingSeconds: number;
+  coolingSeconds: number;
+  /** How many 5-minute readings this stands for. */
+  count: number;
+}
+
+export interface StepRow extends Activity {
+  at: number;
+  temp: number | null;
+  target: number | null;
+  humidity: number | null;
+  outdoor: number | null;
+  cooling: boolean;
+  windowOpen: boolean;
+}
+
+const IN_SPAN = 'room_id = $1 and at >= $2 and at < $3';
+
+const STEP_QUERIES: Record<ReadingStep, string> = {
+  '5min': `
+    select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor, 1 as count,
+      case system_mode when 'heating' then active_seconds else 0 end as "heatingSeconds",
+      case system_mode when 'cooling' then active_seconds else 0 end as "coolingSeconds",
+      system_mode = 'cooling' as cooling, reason = 'window' as "windowOpen"
+    from readings where ${IN_SPAN} order by readings.at`,
+  hour: `
+    select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor,
+      reading_count as count,
+      heating_seconds as "heatingSeconds", cooling_seconds as "coolingSeconds",
+      cooling_mode_count * 2 > reading_count as cooling, window_count > 0 as "windowOpen"
+    from hourly_readings where ${IN_SPAN} order by hourly_readings.at`,
+  // Searching a list of midnights is cheaper than converting every hour to the home's zone.
+  day: `
+    select ($4::float8[])[day] * 1000 as at,
+      avg(temp) as temp, avg(target) as target, avg(humidity) as humidity, avg(outdoor) as outdoor,
+      sum(reading_count)::int as count,
+      sum(heating_seconds)::int as "heatingSeconds", sum(cooling_seconds)::int as "coolingSeconds",
+      sum(cooling_mode_count) * 2 > sum(reading_count) as cooling,
+      max(window_count) > 0 as "windowOpen"
+    from (
+      select *, width_bucket(date_part('epoch', at), $4::float8[]) as day
+      from hourly_readings where ${IN_SPAN}
+    ) as hours
+    group by day order by day`,
+};
+
+function midnightsInSeconds({ from, to, zone }: RoomSpan): number[] {
+  const firstDay = localDayNumber(from, zone);
+  return Array.from(
+    { length: localDayNumber(to - 1, zone) - firstDay + 1 },
+    (_, index) => instantOnDay(firstDay + index, 0, zone) / 1000,
+  );
+}
+
+export async function readSteps(
+  db: Queries,
+  span: RoomSpan,
+  step: ReadingStep,
+): Promise<StepRow[]> {
+  const values = [span.roomId, toIso(span.from), toIso(span.to)];
+  const { rows } = await runNamed<StepRow>(db, {
+    name: `readings_by_${step}`,
+    text: STEP_QUERIES[step],
+    values: step === 'day' ? [...values, midnightsInSeconds(span)] : values,
+  });
+  return rows;
+}
+
+const SUM_ACTIVITY = `
+  select coalesce(sum(heating_seconds), 0)::float8 as "heatingSeconds",
+    coalesce(sum(cooling_seconds), 0)::float8 as "coolingSeconds",
+    coalesce(sum(reading_count), 0)::float8 as count
+  from hourly_readings where ${IN_SPAN}
+  union all
+  select case system_mode when 'heating' then active_seconds * share else 0 end,
+    case system_mode when 'cooling' then active_seconds * share else 0 end, share
+  from readings, least(1, date_part('epoch', $4::timestamptz - at) / 300) as share
+  where room_id = $1 and at >= $3 and at < $4`;
+
+/** The parts of a span that may end at any instant: its whole hours, then the readings after them. */
+export async function readActivity(db: Queries, span: RoomSpan): Promise<Activity[]> {
+  const { roomId, from, to, zone } = span;
+  const wholeHoursEnd = to - ((to + zoneOffset(to, zone)) % HOUR);
+  const { rows } = await runNamed<Activity>(db, {
+    name: 'sum_activity',
+    text: SUM_ACTIVITY,
+    values: [roomId, toIso(from), toIso(wholeHoursEnd), toIso(to)],
+  });
+  return rows;
+}
