@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const { API_URL, APP_VARIANT, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.roomtide';
+
+/** Plain http would send session tokens in the clear, so only a development build takes it. */
+function serverAddress(): string {
+  const protocols = APP_VARIANT === 'development' ? ['https:', 'http:'] : ['https:'];
+  if (!API_URL || !URL.canParse(API_URL) || !protocols.includes(new URL(API_URL).protocol)) {
+    throw new Error(
+      "Set API_URL to the server's https:// address. With APP_VARIANT=development, http:// works too.",
+    );
+  }
+  return new URL(API_URL).href.replace(/\/+$/, '');
+}
+
+function firebasePlugins(): string[] {
+  if (!GOOGLE_SERVICES_JSON && !GOOGLE_SERVICES_PLIST) return [];
+  return ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+}
+
+const config: ExpoConfig = {
+  name: 'Roomtide',
+  slug: 'roomtide',
+  scheme: 'roomtide',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    // The offline cache tells when a home stands empty, and stays out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0F766E',
+    },
+  },
+  plugins: [
+    ...firebasePlugins(),
+    // Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Roomtide uses your location to place your home, for its weather forecast and for geofencing.',
+        locationAlwaysAndWhenInUsePermission:
+          'Roomtide switches your home to Away when everyone has left, and back when someone returns. It only learns whether you are at home, never where you go.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#FAF9F6',
+        dark: { backgroundColor: '#0B0F19' },
+      },
+    ],
+    'expo-web-browser',
+  ],
+  extra: { apiUrl: serverAddress() },
+};
+
+export default config;

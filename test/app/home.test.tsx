@@ -1,0 +1,217 @@
+import { pointAt, RING_RADIUS } from '@roomtide/app/src/components/dial/geometry';
+import * as badges from '@roomtide/app/src/screens/room/room-badges';
+import { NOT_CONFIRMED_MESSAGE, type Hold, type Room } from '@roomtide/core/contract';
+import { HOUR, toIso } from '@roomtide/core/time';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { aHome, aMode, aRoom, NOW } from './support/fixtures';
+import { renderApp } from './support/render-app';
+import { press, type } from './support/user';
+
+const homeId = aHome().id;
+const hold: Hold = {
+  temp: 23,
+  until: toIso(NOW + 3 * HOUR),
+  kind: 'hours',
+  source: 'app',
+  author: 'Ben',
+  waiting: false,
+};
+const dial = () => screen.getByLabelText('Target temperature');
+const dialShows = (text: string) =>
+  waitFor(() => expect(dial()).toHaveAccessibilityValue({ text }));
+
+async function openRoom(overrides: Partial<Room> = {}, home = aHome()) {
+  let room = aRoom(overrides);
+  const app = await renderApp({
+    answers: {
+      listHomes: [home],
+      listRooms: () => [room],
+      setTarget: ({ body }) => (room = { ...room, targetTemp: body.targetTemp }),
+      resumeSchedule: () => (room = aRoom()),
+      nameRooms: ({ body }) => [(room = aRoom(body.rooms[0]))],
+    },
+  });
+  await press(/^Living room,/);
+  await screen.findByLabelText('Target temperature');
+  const sends = (...bodies: object[]) =>
+    waitFor(() => expect(app.api.calls('setTarget').map(({ body }) => body)).toEqual(bodies));
+  return { ...app, sends };
+}
+
+function dragThrough(...temps: number[]) {
+  const touches = [temps[0], ...temps, temps.at(-1)].map((temp) => {
+    const { x, y } = pointAt(temp, RING_RADIUS);
+    return { absoluteX: x + 60, absoluteY: y + 90 };
+  });
+  return act(async () => fireGestureHandler(getByGestureTestId('dial-drag'), touches));
+}
+
+describe('Home', () => {
+  it('redraws only the card of the room that changed', async () => {
+    const { emit } = await renderApp();
+    await screen.findByRole('button', {
+      name: 'Living room, 19.6°, humidity 46%, 21.0° until 22:00, Heating',
+    });
+    const drawn = jest.spyOn(badges, 'roomBadges');
+    await emit({ type: 'room.update', homeId, room: aRoom({ currentTemp: 19.9 }) });
+    await screen.findByText('19.9°');
+    expect(drawn.mock.calls.map(([room]) => room.name)).toEqual(['Living room']);
+  });
+
+  it('keeps the rooms but disables the controls while the phone is offline', async () => {
+    const { setOnline } = await renderApp();
+    await screen.findByText('Living room');
+    await setOnline(false);
+    expect(screen.getByText(/Last updated \d\d:\d\d/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Party' })).toBeDisabled();
+    await press(/^Living room,/);
+    expect(await screen.findByRole('button', { name: 'Warmer' })).toBeDisabled();
+  });
+
+  it('says when the station is offline and changes are waiting for it', async () => {
+    const { emit } = await openRoom();
+    const status = {
+      stationOnline: false,
+      stationLastSeen: toIso(NOW - HOUR),
+      waitingForStation: true,
+    };
+    await emit({ type: 'station.status', homeId, status });
+    await screen.findByText(/Last heard from today at 16:45/);
+    expect(screen.getByText('Waiting for the base station')).toBeOnTheScreen();
+    expect(dial()).toBeDisabled();
+  });
+});
+
+describe('Room Detail', () => {
+  it('stops a drag at the room’s limit, also one that runs on through the gap', async () => {
+    const { sends, services } = await openRoom({ maxTarget: 24 });
+    await dragThrough(21, 22, 26, 30, 5);
+    await sends({ targetTemp: 24, holdHours: null });
+    await dialShows('24.0°');
+    expect(services.haptics.step).toHaveBeenCalledTimes(1);
+    expect(services.haptics.limit).toHaveBeenCalledTimes(1);
+  });
+
+  it('lets a screen reader adjust the dial, for the chosen hours', async () => {
+    const { sends } = await openRoom();
+    await press('For 2 hours', 'radio');
+    await press('Increase hours to hold');
+    fireEvent(dial(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    await sends({ targetTemp: 20.5, holdHours: 3 });
+  });
+
+  it('reverts a target that gets no answer', async () => {
+    const { api } = await openRoom();
+    const timeOut = api.delay('setTarget');
+    api.drop('setTarget', 'ETIMEDOUT');
+    await press('Warmer');
+    await dialShows('21.5°');
+    timeOut();
+    await screen.findByText(NOT_CONFIRMED_MESSAGE);
+    await dialShows('21.0°');
+  });
+
+  it('steps from the usual target, not from the frost floor, while a window is open', async () => {
+    const { sends } = await openRoom({
+      targetTemp: 7,
+      windowOpen: true,
+      why: { ...aRoom().why, reason: 'window' },
+      next: { at: toIso(NOW + HOUR / 2), target: 21, reason: 'comfort' },
+    });
+    await press('Warmer');
+    await sends({ targetTemp: 21.5, holdHours: null });
+  });
+
+  it('names who set a hold, and resumes the schedule', async () => {
+    await openRoom({
+      targetTemp: 23,
+      hold,
+      why: { reason: 'hold', author: 'Ben', source: 'app', limitedFrom: 26 },
+    });
+    expect(screen.getByText('Hold, set by Ben')).toBeOnTheScreen();
+    expect(screen.getByText(/Limited to 23°/)).toBeOnTheScreen();
+    await press('Resume schedule');
+    await screen.findByText('Comfort, from your schedule');
+  });
+
+  it('lets the owner rename the room', async () => {
+    await openRoom();
+    await press('Rename room');
+    await press('Office', 'radio');
+    await press('Save');
+    expect(await screen.findByRole('heading', { name: 'Office' })).toBeOnTheScreen();
+  });
+
+  it('shows a member no rename, and "Off" for a room that may not cool', async () => {
+    await openRoom(
+      { targetTemp: null, activeState: 'idle', why: { ...aRoom().why, reason: 'off' }, next: null },
+      aHome({ role: 'member', systemMode: 'cooling' }),
+    );
+    await dialShows('Off');
+    expect(screen.getByText('Cooling is switched off for this room')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rename room' })).toBeNull();
+  });
+});
+
+describe('modes', () => {
+  it('checks a typed duration, and asks before replacing a running holiday', async () => {
+    const { api } = await renderApp();
+    await press('Party');
+    await press('Custom', 'radio');
+    await type('Hours', '25');
+    await press('Start party');
+    await screen.findByText('A party lasts at most 24 hours');
+
+    api.refuse('startMode', 409, { code: 'holiday_running', message: 'A holiday is running' });
+    await type('Hours', '1,5');
+    await press('Start party');
+    await screen.findByText('End the holiday?');
+    api.restore('startMode');
+    await press('End holiday');
+    await screen.findByText('Party is on');
+    expect(api.calls('startMode').map(({ body }) => body)).toEqual([
+      { type: 'party', durationMinutes: 90 },
+      { type: 'party', durationMinutes: 90, replaceHoliday: true },
+    ]);
+  });
+
+  it('offers to end the holds that would outrank Away', async () => {
+    const { api } = await renderApp({ answers: { listRooms: [aRoom({ hold })] } });
+    await press('Away');
+    await screen.findByText('23.0° until 20:45');
+    await press('End this hold', 'switch');
+    await press('Switch to Away');
+    expect(api.calls('startMode')[0].body).toEqual({
+      type: 'away',
+      durationMinutes: null,
+      endHolds: true,
+    });
+  });
+
+  it('proposes 28° for a holiday in cooling, and asks before going below eco', async () => {
+    const { api } = await renderApp({ answers: { listHomes: [aHome({ systemMode: 'cooling' })] } });
+    await press('Holiday');
+    await press('Friday 8 January 2027');
+    await press('Thursday 14 January 2027');
+    for (let step = 0; step < 3; step++) await press('Decrease holiday temperature');
+    await press('Book holiday');
+    await screen.findByText(/cooler than your eco temperature of 27°/);
+    await press('Use 26.5°');
+    expect(api.calls('startMode')[0].body).toMatchObject({
+      startAt: { date: '2027-01-08', time: '08:00' },
+      endAt: { date: '2027-01-14', time: '18:00' },
+      setbackTemp: 26.5,
+    });
+  });
+
+  it('follows a mode that someone else starts, and cancels it', async () => {
+    const { api, emit } = await renderApp();
+    await screen.findByText('Following your schedules');
+    await emit({ type: 'mode.changed', homeId, modes: { active: aMode(), booked: [] } });
+    await press('Party mode. Comfort until 21:45');
+    await press('Cancel: Party is on');
+    await screen.findByText('Following your schedules');
+    expect(api.calls('cancelMode')[0].params).toEqual({ id: homeId, modeId: aMode().id });
+  });
+});
