@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const { API_URL, APP_VARIANT, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const API_URL = process.env.API_URL;
+const APP_VARIANT = process.env.APP_VARIANT;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 const APP_ID = process.env.APP_ID ?? 'app.roomtide';
 
 /** Plain http would send session tokens in the clear, so only a development build takes it. */

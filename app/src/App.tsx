@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CacheProvider } from './api/CacheProvider';
+import { clearStoredCache } from './api/stored-cache';
 import { ErrorBoundary } from './ErrorBoundary';
 import { useStartUp } from './hooks/useStartUp';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -14,13 +15,19 @@ export function App({ services }: { services: Services }): ReactNode {
   const ready = useStartUp(services);
   const userId = useSession((state) => state.session?.user.id);
 
+  function onCrash(error: Error): void {
+    services.crashReporter.record(error);
+    // Were a cached answer the cause, every start would crash again.
+    if (userId) clearStoredCache(userId).catch(services.crashReporter.record);
+  }
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <ErrorBoundary crashReporter={services.crashReporter}>
+              <ErrorBoundary onCrash={onCrash}>
                 {ready && (
                   <CacheProvider key={userId} userId={userId}>
                     <RootNavigator />

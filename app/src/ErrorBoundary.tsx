@@ -1,9 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { ErrorState, Screen } from './components';
-import type { CrashReporter } from './services/crash-reporter';
 
 interface Props {
-  crashReporter: CrashReporter;
+  onCrash: (error: Error) => void;
   children: ReactNode;
 }
 
@@ -19,7 +18,7 @@ export class ErrorBoundary extends Component<Props, State> {
   }
 
   override componentDidCatch(error: Error): void {
-    this.props.crashReporter.record(error);
+    this.props.onCrash(error);
   }
 
   override render(): ReactNode {

@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { createQueryClient, persistenceFor } from './cache';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createQueryClient } from './cache';
+import { openStoredCache } from './stored-cache';
 
 interface Props {
   userId: string | undefined;
@@ -11,13 +12,18 @@ interface Props {
 /** One user's server state. Key it by the user, so that the next one starts with none of it. */
 export function CacheProvider({ userId, children }: Props): ReactElement {
   const [client] = useState(createQueryClient);
-  const [persistence] = useState(() => (userId ? persistenceFor(userId) : null));
+  const [stored] = useState(() => (userId ? openStoredCache(userId) : null));
 
-  if (!persistence) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  useEffect(() => {
+    stored?.setSaving(true);
+    return () => stored?.setSaving(false);
+  }, [stored]);
+
+  if (!stored) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
     <PersistQueryClientProvider
       client={client}
-      persistOptions={persistence}
+      persistOptions={stored.options}
       onSuccess={() => void client.invalidateQueries({ refetchType: 'none' })}
     >
       {children}

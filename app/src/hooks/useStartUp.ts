@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { clearStoredCache } from '../api/cache';
 import { http } from '../api/client';
+import { clearStoredCache } from '../api/stored-cache';
 import type { Services } from '../services';
 import { useConnection } from '../store/connection';
 import { usePreferences } from '../store/preferences';

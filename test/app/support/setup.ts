@@ -13,6 +13,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// A sheet looks up its scroll view's native handle, which the test renderer does not have.
+const { warn } = console;
+console.warn = (...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts);
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

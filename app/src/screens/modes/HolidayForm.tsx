@@ -1,6 +1,7 @@
 import { LIMITS, MAX_HOLIDAY_DAYS, PROPOSED_SETBACK, type Home } from '@roomtide/core/contract';
 import { addDays, instantOf, localDate, localTime } from '@roomtide/core/time';
 import { useState, type ReactNode } from 'react';
+import { useSchedules } from '../../api/schedules';
 import {
   Button,
   FieldError,
@@ -34,6 +35,7 @@ export function HolidayForm({ home, onStarted }: { home: Home; onStarted: () => 
   const { timezone: zone, systemMode } = home;
   const now = useNow();
   const online = useOnline();
+  const { data: schedules = [] } = useSchedules(home.id);
   const { start, starting, refusal, setRefusal } = useModeStarter(home, onStarted);
   const [draft, setDraft] = useState<Draft>({
     from: null,
@@ -55,7 +57,7 @@ export function HolidayForm({ home, onStarted }: { home: Home; onStarted: () => 
   }
 
   async function submit(): Promise<void> {
-    if (!from || !to || !(await confirmSetback(setbackTemp, systemMode, []))) return;
+    if (!from || !to || !(await confirmSetback(setbackTemp, systemMode, schedules))) return;
     start({
       type: 'holiday',
       startAt: { date: from, time: leaveTime },
