@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { RoomIcon } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { schedules } from '@roomtide/server/models/schedules';
 import { changeHome } from '@roomtide/server/services/home/change-home';
@@ -16,6 +17,7 @@ import { DEMO_SCHEDULES } from './schedules';
 
 /** Thirteen months, so that a month can be set beside the same one a year before. */
 const DEMO_DAYS = 397;
+const WARM_ON_TIME: RoomIcon[] = ['living', 'bathroom'];
 
 export interface SeededHome {
   id: string;
@@ -65,6 +67,9 @@ export function seedDemoHome(world: World, historyDays: number = DEMO_DAYS): Pro
     diary: elmStreetDiary,
     async setUp(change) {
       await giveDemoSchedules(change);
+      for (const room of change.rooms) {
+        change.updateRoom(room, { warmOnTime: WARM_ON_TIME.includes(room.icon) });
+      }
       change.updateHome({ systemMode: seasonAt(change.now), predictionEnabled: true });
     },
   });

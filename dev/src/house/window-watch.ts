@@ -5,18 +5,20 @@ import {
   type Episode,
   type WindowAlert,
   type WindowContext,
+  type WindowState,
 } from '@roomtide/core/window';
 import type { RoomRun, SimulatedSample } from './room-run';
 
 export interface WindowWatch {
   /** Hand this to a `RoomRun`. */
   onSample(sample: SimulatedSample, run: RoomRun): void;
+  state(): WindowState;
   /** By `startAt`. */
   episodes: Map<number, Episode>;
   alerts: { at: number; alert: WindowAlert; episode: Episode }[];
 }
 
-type WatchOptions = { hasContact: boolean } & Partial<
+export type WatchOptions = { hasContact: boolean; initial?: WindowState } & Partial<
   Pick<WindowContext, 'sensitivity' | 'autoPause'>
 >;
 
@@ -25,7 +27,7 @@ export function watchWindow(options: WatchOptions): WindowWatch {
   const { hasContact, sensitivity = 'medium', autoPause = false } = options;
   const episodes: WindowWatch['episodes'] = new Map();
   const alerts: WindowWatch['alerts'] = [];
-  let state = INITIAL_WINDOW_STATE;
+  let state = options.initial ?? INITIAL_WINDOW_STATE;
 
   function onSample(sample: SimulatedSample, run: RoomRun): void {
     const { at, temp, humidity, target, reason, outdoor } = sample;
@@ -45,5 +47,5 @@ export function watchWindow(options: WatchOptions): WindowWatch {
     if (until !== run.facts.windowOpenUntil) run.change({ windowOpenUntil: until });
   }
 
-  return { onSample, episodes, alerts };
+  return { onSample, state: () => state, episodes, alerts };
 }

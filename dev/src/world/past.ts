@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { RoomFacts } from '@roomtide/core/contract';
 import { COLD_LOOKAHEAD, coldLeadMinutes } from '@roomtide/core/thermal';
 import { HOUR } from '@roomtide/core/time';
-import { RoomRun, watchWindow, type Weather, type WindowWatch } from '../house';
+import { RoomRun, watchWindow, type WatchOptions, type Weather, type WindowWatch } from '../house';
 import type { FittedRoom, SavedRoom } from './live-room';
 
 /** Asked on every hour what the household changes in a room. */
@@ -27,10 +27,11 @@ function coldStart(weather: Weather, at: number): RoomFacts['earlyStart'] {
 export async function relive(
   saved: SavedRoom,
   facts: RoomFacts,
+  watch: Omit<WatchOptions, 'hasContact'>,
   { from, to, weather, predictionEnabled, diary }: Past,
 ): Promise<RoomPast> {
   const room = saved.fitted;
-  const { onSample, episodes, alerts } = watchWindow({ hasContact: room.hasContact });
+  const { onSample, ...watched } = watchWindow({ ...watch, hasContact: room.hasContact });
   const run = new RoomRun({ room, weather, from, facts, onSample });
   Object.assign(run.state, saved.state);
 
@@ -44,5 +45,5 @@ export async function relive(
   }
 
   Object.assign(saved, { state: run.state, at: run.now });
-  return { readings: run.readings, episodes, alerts };
+  return { readings: run.readings, ...watched };
 }

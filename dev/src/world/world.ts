@@ -14,7 +14,9 @@ import {
 import type { ServerOptions } from '@roomtide/server/config/options';
 import { homes } from '@roomtide/server/models/homes';
 import { stations } from '@roomtide/server/models/stations';
+import { weatherCache } from '@roomtide/server/models/weather';
 import { signInStation } from '@roomtide/server/services/stations/sign-in';
+import { createHttpWeatherFeed } from '@roomtide/server/services/weather/feed';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { createFrontDoor } from './front-door';
@@ -113,8 +115,10 @@ export class World {
     return house;
   }
 
+  /** The server forgets its forecast and asks again, so the change shows at once. */
   async setWeather(settings: Partial<SkySettings>): Promise<void> {
     Object.assign(this.saved.sky, settings);
+    await this.db.update(weatherCache).set({ fetchedAt: null, failed: false, refreshAt: 0 });
     await this.settle();
   }
 
@@ -154,7 +158,7 @@ export class World {
       db,
       clock,
       mailer: createSmtpMailer(this.mailbox.url, 'Roomtide <roomtide@example.com>'),
-      weather: null,
+      weather: createHttpWeatherFeed(this.feedUrl),
       log: options.log,
       options: options.serverOptions,
     });
