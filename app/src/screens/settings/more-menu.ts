@@ -1,6 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { StackParams } from '../../navigation/types';
@@ -24,6 +25,13 @@ interface MenuRow {
 }
 
 const ROWS: MenuRow[] = [
+  {
+    group: 'Comfort',
+    title: 'Weather & Prediction',
+    icon: CloudSun,
+    screen: 'Weather',
+    needs: 'home',
+  },
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
