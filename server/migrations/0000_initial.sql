@@ -135,8 +135,7 @@ CREATE TABLE "rooms" (
 	"window_open_until" timestamp with time zone,
 	"watch" json,
 	"warm_on_time" boolean DEFAULT false NOT NULL,
-	"planned_starts" json DEFAULT '[]'::json NOT NULL,
-	"thermal_model" json
+	"planned_starts" json DEFAULT '[]'::json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "schedules" (

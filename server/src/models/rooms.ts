@@ -6,7 +6,6 @@ import type {
   RoomSample,
   WindowSensitivity,
 } from '@roomtide/core/contract';
-import type { ThermalModel } from '@roomtide/core/thermal';
 import {
   bigint,
   boolean,
@@ -62,7 +61,6 @@ export const rooms = pgTable(
     watch: json().$type<StoredWatch>(),
     warmOnTime: boolean().notNull().default(false),
     plannedStarts: json().$type<PlannedStart[]>().notNull().default([]),
-    thermalModel: json().$type<ThermalModel>(),
   },
   (table) => [index().on(table.homeId), index().on(table.scheduleId)],
 );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 import { createLog, createServer, registerStation } from '@roomtide/server';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { changeHome } from '@roomtide/server/services/home/change-home';
@@ -17,6 +18,8 @@ beforeAll(async () => {
   database = await createTestDatabase();
 });
 afterAll(() => database.drop());
+
+export const testDatabaseUrl = () => database.url;
 
 /**
  * A real server for one test, on an empty database and a clock that stands still until moved.
@@ -52,6 +55,7 @@ export async function startServer({ at = DEFAULT_START, ...parts } = {}) {
     url,
     guest: apiClient(url),
     takeErrors: () => errors.splice(0),
+    connectionCount: () => promisify(running.http.getConnections).call(running.http),
     get context() {
       return running.context;
     },
