@@ -21,7 +21,6 @@ const readingSchema = z.object({
   /** A sum, not an average. */
   activeMinutes: z.int(),
   systemMode: systemModeSchema,
-  windowOpen: z.boolean(),
 });
 export type Reading = z.infer<typeof readingSchema>;
 

@@ -8,7 +8,7 @@ import {
   MINUTES_PER_DAY,
   timeOf,
 } from '@roomtide/core/time';
-import { formatLocalDate } from '../../format/time';
+import { formatLocalDate } from '../../format';
 
 interface TimeTick {
   at: number;

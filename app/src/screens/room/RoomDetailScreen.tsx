@@ -6,6 +6,7 @@ import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
 import { StationNotice } from '../home/StationNotice';
+import { RoomDayChart } from '../statistics/RoomDayChart';
 import { WarmOnTimeRow } from '../weather/WarmOnTimeRow';
 import { RenameRoom } from './RenameRoom';
 import { SensorNotices } from './SensorNotices';
@@ -17,6 +18,7 @@ function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
       <StationNotice home={home} />
       <SensorNotices home={home} room={room} />
       <TargetPanel home={home} room={room} />
+      <RoomDayChart home={home} room={room} />
       <WarmOnTimeRow home={home} room={room} />
     </>
   );

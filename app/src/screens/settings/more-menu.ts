@@ -1,5 +1,6 @@
 import type { Home } from '@roomtide/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import HousePlus from 'lucide-react-native/icons/house-plus';
@@ -36,6 +37,7 @@ const ROWS: MenuRow[] = [
 
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
 
+  { group: 'You', title: 'Notifications', icon: Bell, screen: 'NotificationSettings' },
   { group: 'You', title: 'Appearance', icon: SunMoon, screen: 'Appearance' },
 ];
 

@@ -1,10 +1,12 @@
+import type { Home } from '@roomtide/core/contract';
 import { spanOf, type Period } from '@roomtide/core/statistics';
 import type { ReactNode } from 'react';
 import { BarChart, TimeChart, type TimeSeries } from '../../components/charts';
 import { formatDate, formatHours, formatPercent } from '../../format';
+import { useWindowBands } from '../windows/useWindowBands';
 import {
   activeBars,
-  bandsOf,
+  activeBands,
   hasLine,
   pointsOf,
   targetSeries,
@@ -18,15 +20,19 @@ interface ComparisonChartProps {
   rooms: ChartedRoom[];
   metric: Metric;
   period: Period;
-  zone: string;
+  home: Home;
   withOutside: boolean;
 }
 
 const HUMIDITY_SCALE = { formatValue: formatPercent, formatAxis: formatPercent, minSpan: 10 };
 
 export function ComparisonChart(props: ComparisonChartProps): ReactNode {
-  const { rooms, metric, period, zone, withOutside } = props;
+  const { rooms, metric, period, home, withOutside } = props;
   const { measure, title } = metric;
+  const zone = home.timezone;
+  // A room on its own leaves space for why its temperature moved.
+  const alone = rooms.length === 1 && measure === 'temp' ? rooms[0]?.history : undefined;
+  const windowBands = useWindowBands(home.id, period.range === 'year' ? undefined : alone?.roomId);
   if (measure === 'activeMinutes') return <ActiveChart {...props} />;
 
   const series = rooms.map(({ label, color, history }): TimeSeries => ({
@@ -35,8 +41,6 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
     points: pointsOf(history, measure),
     step: measure === 'target' && history.step !== 'day',
   }));
-  // A room on its own leaves space for why its temperature moved.
-  const alone = rooms.length === 1 && measure === 'temp' ? rooms[0]?.history : undefined;
   if (alone) series.push(targetSeries(alone));
   const outside = withOutside && rooms.find(({ history }) => hasLine(history, 'outdoorTemp'));
   if (outside) {
@@ -52,7 +56,7 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
       label={title}
       zone={zone}
       series={series}
-      bands={alone && bandsOf(alone)}
+      bands={alone && [...activeBands(alone), ...windowBands]}
       height={CHART_HEIGHT}
       formatInstant={period.range === 'year' ? (at) => formatDate(at, zone) : undefined}
       {...spanOf(period, zone)}
@@ -61,7 +65,7 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
   );
 }
 
-function ActiveChart({ rooms, metric, period, zone }: ComparisonChartProps): ReactNode {
+function ActiveChart({ rooms, metric, period, home }: ComparisonChartProps): ReactNode {
   // The axis has round numbers only in the unit that the values are in.
   const [unit, minutesInUnit] = period.range === 'day' ? ['min', 1] : ['h', 60];
   const histories = rooms.map(({ history }) => history);
@@ -69,7 +73,7 @@ function ActiveChart({ rooms, metric, period, zone }: ComparisonChartProps): Rea
     <BarChart
       label={metric.title}
       series={rooms}
-      bars={activeBars(histories, period, zone).map((bar) => ({
+      bars={activeBars(histories, period, home.timezone).map((bar) => ({
         ...bar,
         values: bar.values.map((minutes) => minutes && minutes / minutesInUnit),
       }))}

@@ -4,7 +4,8 @@ import { memo, type ReactNode } from 'react';
 import { useLastDay } from '../../api/readings';
 import { Card, QueryView, Section, Skeleton } from '../../components';
 import { TimeChart } from '../../components/charts';
-import { bandsOf, hasLine, pointsOf, targetSeries } from './chart-data';
+import { useWindowBands } from '../windows/useWindowBands';
+import { activeBands, hasLine, pointsOf, targetSeries } from './chart-data';
 import { NotEnoughData } from './NotEnoughData';
 
 export function RoomDayChart({ home, room }: { home: Home; room: Room }): ReactNode {
@@ -15,7 +16,7 @@ export function RoomDayChart({ home, room }: { home: Home; room: Room }): ReactN
     <Section title="Last 24 hours" action={{ label: 'Statistics', onPress: openStatistics }}>
       <Card>
         <QueryView query={lastDay} skeleton={<Skeleton height={175} />}>
-          {(history) => <Chart history={history} zone={home.timezone} />}
+          {(history) => <Chart history={history} home={home} />}
         </QueryView>
       </Card>
     </Section>
@@ -23,16 +24,17 @@ export function RoomDayChart({ home, room }: { home: Home; room: Room }): ReactN
 }
 
 /** Not redrawn while the dial above it turns. */
-const Chart = memo(function Chart({ history, zone }: { history: RoomHistory; zone: string }) {
+const Chart = memo(function Chart({ history, home }: { history: RoomHistory; home: Home }) {
+  const windowBands = useWindowBands(home.id, history.roomId);
   if (!hasLine(history, 'temp')) return <NotEnoughData />;
   return (
     <TimeChart
       label="The last 24 hours"
-      zone={zone}
+      zone={home.timezone}
       from={Date.parse(history.from)}
       to={Date.parse(history.to)}
       series={[{ label: 'Room', points: pointsOf(history, 'temp') }, targetSeries(history)]}
-      bands={bandsOf(history)}
+      bands={[...activeBands(history), ...windowBands]}
     />
   );
 });

@@ -94,7 +94,7 @@ function Statistics({ home, roomId, rooms }: StatisticsPanelProps & { rooms: Roo
         rooms={charted}
         metric={metric}
         period={period}
-        zone={home.timezone}
+        home={home}
         withOutside={withOutside && offersOutside}
       />
     );

@@ -2,7 +2,7 @@ import type { RoomHistory } from '@roomtide/core/contract';
 import { spanOf, STEP_LENGTH, type Period } from '@roomtide/core/statistics';
 import { addDays, daysBetween, HOUR, instantOf } from '@roomtide/core/time';
 import type { Bar, TimeBand, TimePoint, TimeSeries } from '../../components/charts';
-import { formatLocalDate, formatTime } from '../../format/time';
+import { formatLocalDate, formatTime, SEASONS } from '../../format';
 
 type Measure = 'temp' | 'target' | 'humidity' | 'outdoorTemp';
 
@@ -41,19 +41,17 @@ export function targetSeries(history: RoomHistory): TimeSeries {
   };
 }
 
-const BAND_LABELS = { window: 'Window open', heating: 'Heating', cooling: 'Cooling' };
-
-/** When a window was open and, where the readings are fine enough to tell, when the room ran. */
-export function bandsOf({ readings, step }: RoomHistory): TimeBand[] {
+/** When the room heated or cooled. Hourly readings are too coarse to tell. */
+export function activeBands({ readings, step }: RoomHistory): TimeBand[] {
+  if (step !== '5min') return [];
   const bands: TimeBand[] = [];
-  for (const { at, windowOpen, activeMinutes, systemMode } of step === 'day' ? [] : readings) {
-    if (!windowOpen && (step !== '5min' || activeMinutes === 0)) continue;
-    const tone = windowOpen ? 'window' : systemMode;
+  for (const { at, activeMinutes, systemMode: tone } of readings) {
+    if (activeMinutes === 0) continue;
     const from = Date.parse(at);
     const to = from + STEP_LENGTH[step];
     const last = bands.at(-1);
     if (last?.tone === tone && last.to === from) last.to = to;
-    else bands.push({ from, to, tone, label: BAND_LABELS[tone] });
+    else bands.push({ from, to, tone, label: SEASONS[tone].label });
   }
   return bands;
 }

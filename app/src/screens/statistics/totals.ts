@@ -1,6 +1,6 @@
 import { LEAST_COVERAGE } from '@roomtide/core/contract';
 import type { ActiveTotal, ReadingRange, RoomHistory, SystemMode } from '@roomtide/core/contract';
-import { formatHours, formatPercentChange } from '../../format/numbers';
+import { formatHours, formatPercentChange } from '../../format';
 
 export const activeMinutes = (total: ActiveTotal): number =>
   total.heatingMinutes + total.coolingMinutes;

@@ -19,7 +19,6 @@ const HEADINGS = [
   'Outside (°C)',
   'Heating (min)',
   'Cooling (min)',
-  'Window open',
 ];
 
 // A room's name must not run as a formula. It is quoted and comes first, so it stays one cell
@@ -38,7 +37,6 @@ function cellsOf(row: StepRow, zone: string): (string | number | null)[] {
     // Tells the two passes of a repeated hour apart.
     `UTC${offset < 0 ? '-' : '+'}${timeOf(Math.abs(offset))}`,
     ...[temp, target, humidity, outdoor, heatingSeconds / 60, coolingSeconds / 60].map(hundredths),
-    row.windowOpen ? 'yes' : 'no',
   ];
 }
 

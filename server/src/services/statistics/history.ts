@@ -51,7 +51,6 @@ function toReading(row: StepRow): Reading {
     outdoorTemp: hundredths(row.outdoor),
     activeMinutes: Math.round((row.heatingSeconds + row.coolingSeconds) / 60),
     systemMode: row.cooling ? 'cooling' : 'heating',
-    windowOpen: row.windowOpen,
   };
 }
 

@@ -22,7 +22,6 @@ export interface StepRow extends Activity {
   humidity: number | null;
   outdoor: number | null;
   cooling: boolean;
-  windowOpen: boolean;
 }
 
 const IN_SPAN = 'room_id = $1 and at >= $2 and at < $3';
@@ -32,13 +31,13 @@ const STEP_QUERIES: Record<ReadingStep, string> = {
     select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor, 1 as count,
       case system_mode when 'heating' then active_seconds else 0 end as "heatingSeconds",
       case system_mode when 'cooling' then active_seconds else 0 end as "coolingSeconds",
-      system_mode = 'cooling' as cooling, reason = 'window' as "windowOpen"
+      system_mode = 'cooling' as cooling
     from readings where ${IN_SPAN} order by readings.at`,
   hour: `
     select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor,
       reading_count as count,
       heating_seconds as "heatingSeconds", cooling_seconds as "coolingSeconds",
-      cooling_mode_count * 2 > reading_count as cooling, window_count > 0 as "windowOpen"
+      cooling_mode_count * 2 > reading_count as cooling
     from hourly_readings where ${IN_SPAN} order by hourly_readings.at`,
   // Searching a list of midnights is cheaper than converting every hour to the home's zone.
   day: `
@@ -46,8 +45,7 @@ const STEP_QUERIES: Record<ReadingStep, string> = {
       avg(temp) as temp, avg(target) as target, avg(humidity) as humidity, avg(outdoor) as outdoor,
       sum(reading_count)::int as count,
       sum(heating_seconds)::int as "heatingSeconds", sum(cooling_seconds)::int as "coolingSeconds",
-      sum(cooling_mode_count) * 2 > sum(reading_count) as cooling,
-      max(window_count) > 0 as "windowOpen"
+      sum(cooling_mode_count) * 2 > sum(reading_count) as cooling
     from (
       select *, width_bucket(date_part('epoch', at), $4::float8[]) as day
       from hourly_readings where ${IN_SPAN}
