@@ -5,6 +5,7 @@ import { useHomes } from '../api/homes';
 import { BrandHeader, QueryView, Screen, ScreenBannerContext } from '../components';
 import { OfflineBar } from '../realtime/OfflineBar';
 import { useLiveConnection } from '../realtime/useLiveConnection';
+import { IncomingNotifications } from '../screens/notifications/IncomingNotifications';
 import { stackScreens } from './stack-screens';
 import { Tabs } from './Tabs';
 import type { StackParams } from './types';
@@ -37,6 +38,7 @@ export function SignedInStack({ token }: { token: string }): ReactNode {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <IncomingNotifications />
     </ScreenBannerContext>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { BrandHeader, Screen } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { ModePanel } from '../modes/ModePanel';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { NoHomeState } from '../setup/NoHomeScreen';
 import { WeatherCard } from '../weather/WeatherCard';
 import { HomeSwitcher } from './HomeSwitcher';
@@ -26,7 +27,11 @@ export function HomeScreen(): ReactNode {
   const client = useQueryClient();
   return (
     <Screen
-      header={<BrandHeader>{home && <HomeSwitcher home={home} />}</BrandHeader>}
+      header={
+        <BrandHeader right={<NotificationBell />}>
+          {home && <HomeSwitcher home={home} />}
+        </BrandHeader>
+      }
       onRefresh={() => client.invalidateQueries()}
     >
       {home ? <Overview key={home.id} home={home} /> : <NoHomeState />}

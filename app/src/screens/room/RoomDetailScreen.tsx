@@ -8,6 +8,10 @@ import { withHome } from '../../navigation/withHome';
 import { StationNotice } from '../home/StationNotice';
 import { RoomDayChart } from '../statistics/RoomDayChart';
 import { WarmOnTimeRow } from '../weather/WarmOnTimeRow';
+import { AirRoomButton } from '../windows/AirRoomButton';
+import { RoomWatchNotices } from '../windows/RoomWatchNotices';
+import { ThisAiring } from '../windows/ThisAiring';
+import { WindowHistoryLink } from '../windows/WindowHistoryLink';
 import { RenameRoom } from './RenameRoom';
 import { SensorNotices } from './SensorNotices';
 import { TargetPanel } from './TargetPanel';
@@ -17,9 +21,14 @@ function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
     <>
       <StationNotice home={home} />
       <SensorNotices home={home} room={room} />
-      <TargetPanel home={home} room={room} />
+      <RoomWatchNotices home={home} room={room} />
+      <TargetPanel home={home} room={room}>
+        <AirRoomButton home={home} room={room} />
+      </TargetPanel>
+      <ThisAiring home={home} room={room} />
       <RoomDayChart home={home} room={room} />
       <WarmOnTimeRow home={home} room={room} />
+      <WindowHistoryLink roomId={room.id} />
     </>
   );
 }
