@@ -5,9 +5,12 @@ import {
   DEFAULT_SCHEDULE,
   SCHEDULE_TEMPLATES,
   copyDay,
+  dragBlock,
   freeSlot,
+  gripAt,
   splitOverMidnight,
   unusedName,
+  withLevelTemp,
 } from '.';
 
 const block = (weekday: number, start: string, end: string): ScheduleBlock => ({
@@ -52,6 +55,31 @@ it('finds a name that is free and short enough', () => {
   expect(unusedName('Bedroom', ['Everyday'])).toBe('Bedroom');
   expect(unusedName('Bedroom', ['bedroom', 'Bedroom 2'])).toBe('Bedroom 3');
   expect(unusedName('🛁'.repeat(60), ['🛁'.repeat(60)])).toBe(`${'🛁'.repeat(58)} 2`);
+});
+
+it.each([
+  ['the middle moves the block', 7, 50, '06:45–08:45'],
+  ['just outside an edge moves that edge', 5, -60, '05:00–08:00'],
+  ['an edge stops at the next block', 8, 600, '06:00–12:00'],
+  ['a block stops at midnight', 7, -900, '00:00–02:00'],
+  ['an edge leaves one step', 8, -600, '06:00–06:15'],
+  ['of two touching blocks, the one under the finger gives way', 14.1, 60, '15:00–18:00'],
+  ['an end reaches 24:00', 18, 900, '14:00–24:00'],
+  ['empty time moves nothing', 2, 60, null],
+])('dragging: %s', (_, hour, minutes, expected) => {
+  const day = [block(1, '06:00', '08:00'), block(1, '12:00', '14:00'), block(1, '14:00', '18:00')];
+  const grip = gripAt(day, hour * 60, 90);
+  const moved = grip && dragBlock(day, grip, minutes);
+  expect(moved && `${moved.start}–${moved.end}`).toBe(expected);
+});
+
+it.each([
+  ['heating', 'comfort', 16, { comfortHeat: 16, ecoHeat: 16 }],
+  ['heating', 'eco', 18, { comfortHeat: 21, ecoHeat: 18 }],
+  ['cooling', 'comfort', 28, { comfortCool: 28, ecoCool: 28 }],
+  ['cooling', 'eco', 23, { comfortCool: 23, ecoCool: 23 }],
+] as const)('keeps eco the thriftier when %s %s becomes %d', (season, level, temp, expected) => {
+  expect(withLevelTemp(DEFAULT_SCHEDULE, season, level, temp)).toEqual(expected);
 });
 
 describe('a draft', () => {
