@@ -1,6 +1,7 @@
 import type { DayBlock, Level, RoomFacts } from '../contract';
 import {
   DAY,
+  MINUTE,
   MINUTES_PER_DAY,
   WEEK,
   dayNumber,
@@ -25,6 +26,15 @@ function comfortMinutes(blocks: DayBlock[]): Period[] {
     .sort((a, b) => a.start - b.start);
 }
 
+function onDay(day: number, minutes: Period[], zone: string): Period[] {
+  const midnight = instantOnDay(day, 0, zone);
+  // Asking the zone about every edge is the slow part, and only a clock change needs it.
+  const clocksChange = instantOnDay(day + 1, 0, zone) - midnight !== DAY;
+  const at = (minute: number): number =>
+    clocksChange ? instantOnDay(day, minute, zone) : midnight + minute * MINUTE;
+  return minutes.map(({ start, end }) => ({ start: at(start), end: at(end) }));
+}
+
 /**
  * Scheduled comfort in order, with touching blocks joined, for the local days from just before
  * `from` through `to`. Its edges are exact within that span. `to` may be Infinity.
@@ -43,7 +53,7 @@ export function* comfortPeriods(
   const exceptions = schedule.exceptions.map((exception) => ({
     first: dayNumber(exception.from),
     last: dayNumber(exception.to),
-    comfort: comfortMinutes(exception.blocks),
+    blocks: exception.blocks,
   }));
   const lastDay = to === Infinity ? to : localDayNumber(to, timezone);
 
@@ -52,9 +62,8 @@ export function* comfortPeriods(
   while (day <= lastDay && day !== Infinity) {
     const today = day;
     const exception = exceptions.find(({ first, last }) => first <= today && today <= last);
-    for (const minutes of exception?.comfort ?? week[weekdayOfDayNumber(today)] ?? []) {
-      const start = instantOnDay(today, minutes.start, timezone);
-      const end = instantOnDay(today, minutes.end, timezone);
+    const minutes = exception ? comfortMinutes(exception.blocks) : week[weekdayOfDayNumber(today)];
+    for (const { start, end } of onDay(today, minutes ?? [], timezone)) {
       if (open && start <= open.end) {
         open.end = Math.max(open.end, end);
       } else if (start < end) {
