@@ -6,6 +6,7 @@ import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
 import { StationNotice } from '../home/StationNotice';
+import { RoomSchedule } from '../schedules/RoomSchedule';
 import { RoomDayChart } from '../statistics/RoomDayChart';
 import { WarmOnTimeRow } from '../weather/WarmOnTimeRow';
 import { AirRoomButton } from '../windows/AirRoomButton';
@@ -26,6 +27,7 @@ function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
         <AirRoomButton home={home} room={room} />
       </TargetPanel>
       <ThisAiring home={home} room={room} />
+      <RoomSchedule home={home} room={room} />
       <RoomDayChart home={home} room={room} />
       <WarmOnTimeRow home={home} room={room} />
       <WindowHistoryLink roomId={room.id} />

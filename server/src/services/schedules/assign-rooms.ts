@@ -5,6 +5,7 @@ import { schedules } from '../../models/schedules';
 import type { HomeChange } from '../home/home-change';
 import { type HomeFacts, loadHomeFacts } from '../home/snapshot';
 import { roomFacts } from '../rooms/room-facts';
+import { announceSchedules } from './announce';
 import { scheduleIn } from './schedule-view';
 
 /** The room stays at its schedule's present temperature, not at a passing hold's or window's. */
@@ -44,5 +45,5 @@ export async function assignSchedule(
   else change.updateRoom(room, { scheduleId: scheduleIn(home, scheduleId).id });
   await markRoomsChanged(change, [previousId, scheduleId]);
   change.replan([room]);
-  change.announce('schedules');
+  announceSchedules(change);
 }

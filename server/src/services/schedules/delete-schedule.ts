@@ -5,6 +5,7 @@ import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
 import { loadHomeFacts } from '../home/snapshot';
+import { announceSchedules } from './announce';
 import { scheduleIn, scheduleView } from './schedule-view';
 
 export async function deleteSchedule(change: HomeChange, id: string): Promise<void> {
@@ -14,5 +15,5 @@ export async function deleteSchedule(change: HomeChange, id: string): Promise<vo
   const obstacle = deletionObstacle(schedule, home.schedules, today);
   if (obstacle) throw conflict('schedule_in_use', obstacle);
   await change.tx.delete(schedules).where(eq(schedules.id, id));
-  change.announce('schedules');
+  announceSchedules(change);
 }

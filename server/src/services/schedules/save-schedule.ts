@@ -13,6 +13,7 @@ import { type ScheduleRow, schedules } from '../../models/schedules';
 import { conflict, invalid } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
 import { type HomeFacts, loadHomeFacts } from '../home/snapshot';
+import { announceSchedules } from './announce';
 import { markRoomsChanged, takeOffSchedule } from './assign-rooms';
 import { scheduleIn, scheduleView } from './schedule-view';
 
@@ -58,7 +59,7 @@ async function store(
 
   // Every room, since another schedule's exception may follow a day of this one.
   change.replan();
-  change.announce('schedules');
+  announceSchedules(change);
   return scheduleView(row, change.rooms);
 }
 

@@ -21,6 +21,7 @@ import {
 } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { useOnline } from '../../../hooks/useOnline';
+import { DraftEstimate } from '../../insights/DraftEstimate';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 import { withStationNote } from '../wording';
 import { DeleteSchedule } from './DeleteSchedule';
@@ -83,13 +84,16 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
     />
   );
   const saveBar = isOwner && (
-    <SaveBar
-      history={history}
-      problem={(error?.issues[0] ?? refusal)?.message}
-      canSave={online && unsaved && valid !== undefined}
-      saving={save.isPending || save.isSuccess}
-      onSave={submit}
-    />
+    <>
+      {saved && valid && history.changed && <DraftEstimate saved={saved} draft={valid} />}{' '}
+      <SaveBar
+        history={history}
+        problem={(error?.issues[0] ?? refusal)?.message}
+        canSave={online && unsaved && valid !== undefined}
+        saving={save.isPending || save.isSuccess}
+        onSave={submit}
+      />
+    </>
   );
   const nameField = isOwner && (
     <TextField

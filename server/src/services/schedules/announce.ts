@@ -1,0 +1,7 @@
+import type { HomeChange } from '../home/home-change';
+
+export function announceSchedules(change: HomeChange): void {
+  change.announce('schedules');
+  // A suggestion holds for one revision of a schedule.
+  change.announce('insights');
+}
