@@ -3,8 +3,8 @@ import { useRoom } from '../../api/rooms';
 import { BackHeader, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
+import { StationNotice } from '../home/StationNotice';
 import { ComingDays } from './ComingDays';
-import { WaitingNotice } from './WaitingNotice';
 
 export const ComingUpScreen = withHome(function ComingUp({
   home,
@@ -14,7 +14,7 @@ export const ComingUpScreen = withHome(function ComingUp({
   const room = useRoom(home.id, roomId).data;
   return (
     <Screen header={<BackHeader eyebrow={room?.name} title="Coming up" />}>
-      <WaitingNotice home={home} />
+      <StationNotice home={home} />
       <ComingDays home={home} roomId={roomId} />
     </Screen>
   );

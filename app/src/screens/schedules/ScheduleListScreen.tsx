@@ -21,11 +21,11 @@ import { ROOM_ICONS } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { withHome } from '../../navigation/withHome';
+import { StationNotice } from '../home/StationNotice';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 import { ScheduleCard } from './ScheduleCard';
 import { TemplateSheet } from './TemplateSheet';
 import { useSchedulesAndRooms } from './useSchedulesAndRooms';
-import { WaitingNotice } from './WaitingNotice';
 
 export const ScheduleListScreen = withHome(function ScheduleList({ home }: { home: Home }) {
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
       }
       onRefresh={online ? lists.refetch : undefined}
     >
-      <WaitingNotice home={home} />
+      <StationNotice home={home} />
       <QueryView
         query={lists}
         skeleton={[0, 1].map((place) => (
