@@ -31,6 +31,28 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_home_id_user_id_pk" PRIMARY KEY("home_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "energy_uses" (
+	"home_id" uuid NOT NULL,
+	"season" text NOT NULL,
+	"energy_use" json NOT NULL,
+	CONSTRAINT "energy_uses_home_id_season_pk" PRIMARY KEY("home_id","season")
+);
+--> statement-breakpoint
+CREATE TABLE "room_days" (
+	"room_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"summary" json NOT NULL,
+	CONSTRAINT "room_days_room_id_date_pk" PRIMARY KEY("room_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"suggestion" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "modes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"home_id" uuid NOT NULL,
@@ -240,6 +262,9 @@ CREATE TABLE "window_episodes" (
 ALTER TABLE "homes" ADD CONSTRAINT "homes_station_serial_stations_serial_fk" FOREIGN KEY ("station_serial") REFERENCES "public"."stations"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "energy_uses" ADD CONSTRAINT "energy_uses_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_days" ADD CONSTRAINT "room_days_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_answers" ADD CONSTRAINT "suggestion_answers_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modes" ADD CONSTRAINT "modes_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modes" ADD CONSTRAINT "modes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +285,7 @@ ALTER TABLE "weather_cache" ADD CONSTRAINT "weather_cache_home_id_homes_id_fk" F
 ALTER TABLE "window_episodes" ADD CONSTRAINT "window_episodes_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "suggestion_answers_home_id_index" ON "suggestion_answers" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "modes_home_id_state_index" ON "modes" USING btree ("home_id","state");--> statement-breakpoint
 CREATE INDEX "mail_outbox_next_attempt_at_index" ON "mail_outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint

@@ -7,3 +7,4 @@ export { periodReport } from './period-report';
 export { summariseDays, type InsightReading, type RoomDay } from './room-day';
 export { studySeason, type SeasonStudy } from './study';
 export { estimateDraft, suggest, topicOf, type OpenSuggestion } from './suggestions';
+export { undoneSchedule } from './undo';

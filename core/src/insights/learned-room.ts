@@ -1,7 +1,9 @@
 import type { SystemMode, ThermalModel } from '../contract';
+import { driveOf } from '../thermal/model';
 import { MINUTES_PER_DAY } from '../time';
 import type { DemandFit } from './demand';
 import type { RoomHistory } from './history';
+import { meanOfKnown } from './numbers';
 import type { RoomDay } from './room-day';
 import type { RoomSavings } from './savings';
 import { typicalWeather, type TypicalWeather } from './what-if';
@@ -20,8 +22,10 @@ export interface LearnedRoom {
  * A fortnight shows well how fast a room answers, but poorly how its needs follow the weather.
  * So the model keeps its dynamics and takes its energy balance from the whole season's fit.
  */
-function balancedForSeason(model: ThermalModel, fit: DemandFit): ThermalModel {
-  const loss = (Math.abs(model.power) * fit.minutesPerDegree) / MINUTES_PER_DAY;
+function balancedForSeason(model: ThermalModel, fit: DemandFit, days: RoomDay[]): ThermalModel {
+  const usualTemp = meanOfKnown(days.map(({ indoor }) => meanOfKnown(indoor))) ?? model.state.temp;
+  const dutyPerDegree = fit.minutesPerDegree / MINUTES_PER_DAY;
+  const loss = Math.abs(model.power) * driveOf(dutyPerDegree, usualTemp, model.systemMode);
   return { ...model, loss, gains: [loss * fit.offset] };
 }
 
@@ -34,5 +38,5 @@ export function learnRoom(
   if (!model || !result) return null;
   const { fit, days } = result;
   const weather = typicalWeather(days);
-  return { room, model: balancedForSeason(model, fit), fit, seasonDays: days, weather };
+  return { room, model: balancedForSeason(model, fit, days), fit, seasonDays: days, weather };
 }

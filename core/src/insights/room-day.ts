@@ -10,16 +10,16 @@ export const READING_MINUTES = THERMAL_STEP / MINUTE;
 const UNCHOSEN: Reason[] = ['window', 'earlyStart', 'warmOnTime'];
 const COMFORT: Reason[] = ['comfort', 'party', 'manual'];
 
-export interface InsightReading extends ThermalReading {
+export interface InsightReading extends Omit<ThermalReading, 'temp'> {
+  temp: number | null;
   target: number | null;
   humidity: number | null;
 }
 
 export interface Airing {
   minutes: number;
-  startTemp: number;
-  endTemp: number;
-  outdoor: number | null;
+  /** How far the temperature fell, in °C. Negative where it rose. */
+  fall: number;
 }
 
 /** `start` and `end` are minutes after midnight. */
@@ -68,13 +68,12 @@ function runsOf(readings: InsightReading[], keyOf: (reading: InsightReading) => 
 function airingsIn(readings: InsightReading[]): Airing[] {
   return runsOf(readings, ({ reason }) => reason === 'window')
     .filter(({ first }) => first.reason === 'window')
-    .map(({ first, last, from, length }) => ({
-      minutes: length * READING_MINUTES,
+    .map(({ first, last, from, length }) => {
       // A window is noticed some minutes after it was opened.
-      startTemp: roundTo((readings[from - 2] ?? first).temp, 1),
-      endTemp: roundTo(last.temp, 1),
-      outdoor: first.outdoor === null ? null : roundTo(first.outdoor, 1),
-    }));
+      const before = (readings[from - 2] ?? first).temp;
+      const fall = before === null || last.temp === null ? 0 : roundTo(before - last.temp, 1);
+      return { minutes: length * READING_MINUTES, fall };
+    });
 }
 
 function holdsIn(readings: InsightReading[], timezone: string): HeldSpan[] {
@@ -107,11 +106,12 @@ function summariseDay(
     });
   const activeMinutes = (season: SystemMode): number =>
     Math.round(sumBy(readings, (one) => (one.systemMode === season ? one.activeSeconds : 0)) / 60);
-  const comfort = readings.filter(({ reason }) => COMFORT.includes(reason));
-  const onTarget = comfort.filter(
-    ({ temp, target, systemMode }) =>
-      energySign(systemMode) * ((target ?? temp) - temp) <= ON_TARGET_DEGREES,
+  const shortfalls = readings.flatMap(({ temp, target, reason, systemMode }) =>
+    COMFORT.includes(reason) && temp !== null && target !== null
+      ? energySign(systemMode) * (target - temp)
+      : [],
   );
+  const onTarget = shortfalls.filter((degrees) => degrees <= ON_TARGET_DEGREES);
   const damp = readings.filter(({ humidity }) => (humidity ?? 0) > DAMP_HUMIDITY);
 
   return {
@@ -121,7 +121,7 @@ function summariseDay(
     outdoor: hourly('outdoor', 1),
     target: hourly('target', 1),
     recordedMinutes: readings.length * READING_MINUTES,
-    comfortMinutes: comfort.length * READING_MINUTES,
+    comfortMinutes: shortfalls.length * READING_MINUTES,
     onTargetMinutes: onTarget.length * READING_MINUTES,
     dampMinutes: damp.length * READING_MINUTES,
     airings: airingsIn(readings),

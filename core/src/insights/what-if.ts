@@ -2,6 +2,7 @@ import type { ScheduleFacts, SystemMode, ThermalModel } from '../contract';
 import { SCHEDULE_STEP_MINUTES } from '../contract';
 import { NO_EARLY_START, WEEKDAYS, timeline } from '../schedule';
 import { THERMAL_STEP, simulateRoom } from '../thermal';
+import { driveOf } from '../thermal/model';
 import { DAY, HOUR, MINUTE, MINUTES_PER_DAY, WEEK, minutesOf, weekdayOf } from '../time';
 import type { RoomHistory } from './history';
 import { meanOfKnown, sumBy } from './numbers';
@@ -97,7 +98,8 @@ export function dailyMinutes(
     const meanTemp = counted.reduce((total, temp) => total + temp) / counted.length;
     // From the heat lost, since the valve's own hours would also count what the walls end up with.
     const lost = model.loss * (meanTemp - sumBy(day, Number) / day.length);
-    const duty = (lost - (meanOfKnown(model.gains) ?? 0)) / model.power;
-    return (Math.max(0, duty) * MINUTES_PER_DAY) / weather.length;
+    const output = (lost - (meanOfKnown(model.gains) ?? 0)) / model.power;
+    const duty = output > 0 ? Math.min(1, output / driveOf(1, meanTemp, model.systemMode)) : 0;
+    return (duty * MINUTES_PER_DAY) / weather.length;
   });
 }

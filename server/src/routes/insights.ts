@@ -1,4 +1,28 @@
 import type { insightRoutes } from '@roomtide/core/contract';
-import type { Handlers } from './handler';
+import { estimateDraft, studySeason } from '@roomtide/core/insights';
+import { changeHome } from '../services/home/change-home';
+import {
+  applySuggestion,
+  dismissSuggestion,
+  undoSuggestion,
+} from '../services/insights/answer-suggestion';
+import { setEnergyUse } from '../services/insights/energy-use';
+import { loadHistory } from '../services/insights/home-history';
+import { insightsView } from '../services/insights/insights-view';
+import { done, type Handlers } from './handler';
 
-export const insightHandlers: Partial<Handlers<typeof insightRoutes>> = {};
+export const insightHandlers: Handlers<typeof insightRoutes> = {
+  getInsights: (context, { homeId, query }) => insightsView(context, homeId, query),
+  setEnergyUse: (context, { homeId, body }) =>
+    done(changeHome(context, homeId, (change) => setEnergyUse(change, body))),
+  applySuggestion: (context, { homeId, body }) => applySuggestion(context, homeId, body),
+  undoSuggestion: (context, { homeId, params }) =>
+    done(changeHome(context, homeId, (change) => undoSuggestion(change, params.appliedId))),
+  dismissSuggestion: (context, { homeId, body }) => done(dismissSuggestion(context, homeId, body)),
+  async estimateSchedule(context, { homeId, body }) {
+    const { home, rooms, today, schedules } = await loadHistory(context, homeId);
+    const affected = rooms.filter(({ id }) => body.roomIds.includes(id));
+    const study = studySeason(affected, home.systemMode, today);
+    return { season: study.season, estimate: estimateDraft(study, schedules, body) };
+  },
+};

@@ -1,8 +1,8 @@
 import { ON_TARGET_DEGREES, SCHEDULE_STEP_MINUTES, type ScheduleBlock } from '../../contract';
 import { levelTemp } from '../../schedule';
-import { minutesOf, timeOf } from '../../time';
+import { simulateRoom, settledState } from '../../thermal';
+import { MINUTE, minutesOf, timeOf } from '../../time';
 import { energySign } from '../demand';
-import { driftOf } from '../drift';
 import type { LearnedRoom } from '../learned-room';
 import { meanOfKnown } from '../numbers';
 import { READING_MINUTES } from '../room-day';
@@ -15,9 +15,14 @@ const LONGEST_COAST_MINUTES = 180;
 function coastMinutesOf({ model, weather }: LearnedRoom, temp: number): number {
   const outdoor = meanOfKnown(weather.flat()) ?? temp;
   const sign = energySign(model.systemMode);
-  const steps = driftOf(model, { temp, outdoor, minutes: LONGEST_COAST_MINUTES }).findIndex(
-    (later) => sign * (temp - later) > ON_TARGET_DEGREES,
-  );
+  const { temps } = simulateRoom(model, {
+    from: 0,
+    to: LONGEST_COAST_MINUTES * MINUTE,
+    timeline: [{ at: 0, target: null }],
+    outdoor: [{ at: 0, tempC: outdoor }],
+    start: settledState(model, { at: 0, temp, outdoor }),
+  });
+  const steps = temps.findIndex((later) => sign * (temp - later) > ON_TARGET_DEGREES);
   return steps < 0 ? LONGEST_COAST_MINUTES : (steps - 1) * READING_MINUTES;
 }
 
@@ -35,7 +40,7 @@ export function endEarlier({ schedule, rooms, season }: ScheduleInUse): Idea | n
 
   const blocks = schedule.blocks.map((block) => {
     // A short block has not warmed the walls enough to coast on them.
-    const isLong = minutesOf(block.end) - minutesOf(block.start) >= 4 * minutes;
+    const isLong = minutesOf(block.end) - minutesOf(block.start) >= 3 * minutes;
     return isLong && endsComfort(block, schedule.blocks)
       ? { ...block, end: timeOf(minutesOf(block.end) - minutes) }
       : block;
