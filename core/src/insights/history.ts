@@ -8,9 +8,11 @@ const DAMP = { share: 0.25, minRecordedMinutes: 3 * 24 * 60 };
 
 export interface RoomHistory extends Pick<
   RoomFacts,
-  'minTarget' | 'maxTarget' | 'allowHeating' | 'allowCooling' | 'manualTarget'
+  'minTarget' | 'maxTarget' | 'allowHeating' | 'allowCooling'
 > {
   id: string;
+  manualHeat: number;
+  manualCool: number;
   /** Oldest first. */
   days: RoomDay[];
   thermal: Partial<Record<SystemMode, ThermalModel>>;

@@ -55,6 +55,7 @@ export function scheduledWeek(
     ...room,
     systemMode,
     timezone: 'UTC',
+    manualTarget: systemMode === 'heating' ? room.manualHeat : room.manualCool,
     schedule: schedule ? { ...schedule, exceptions: [] } : null,
     modes: [],
     hold: null,

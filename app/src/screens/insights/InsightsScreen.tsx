@@ -2,6 +2,7 @@ import type { Home } from '@roomtide/core/contract';
 import { useState } from 'react';
 import { Chips, Screen, TabHeader } from '../../components';
 import { withHome } from '../../navigation/withHome';
+import { StatisticsPanel } from '../statistics/StatisticsPanel';
 import { SavingsPanel } from './SavingsPanel';
 
 const PANELS = [
@@ -14,7 +15,7 @@ export const InsightsScreen = withHome(function Insights({ home }: { home: Home 
   return (
     <Screen header={<TabHeader eyebrow={home.name} title="Insights" />}>
       <Chips label="Insights" options={PANELS} value={panel} onChange={setPanel} />
-      {panel === 'savings' ? <SavingsPanel home={home} /> : null}
+      {panel === 'savings' ? <SavingsPanel home={home} /> : <StatisticsPanel home={home} />}
     </Screen>
   );
 });

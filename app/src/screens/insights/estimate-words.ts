@@ -25,9 +25,9 @@ export function rangeOf(estimate: Estimate): string {
   return low > 0 ? `${amount(low)}–${amount(high)}%` : `${amount(high)}–${amount(low)}%`;
 }
 
-/** "About 2% less heating". */
+/** "About 2% less heating time". */
 export function describeEstimate(estimate: Estimate, season: SystemMode): string {
   return isTooSmallToTell(estimate)
-    ? `About the same ${season}`
-    : `About ${sizeOf(estimate)} ${directionOf(estimate)} ${season}`;
+    ? `About the same ${season} time`
+    : `About ${sizeOf(estimate)} ${directionOf(estimate)} ${season} time`;
 }

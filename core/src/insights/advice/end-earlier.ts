@@ -11,9 +11,9 @@ import type { Idea, ScheduleInUse } from './idea';
 const CUT_MINUTES = { least: 30, most: 90 };
 const LONGEST_COAST_MINUTES = 180;
 
-/** How long the room stays on target after it is switched off, in the season's usual weather. */
+/** How long the room stays on target after it is switched off, on the season's harsher days. */
 function coastMinutesOf({ model, weather }: LearnedRoom, temp: number): number {
-  const outdoor = meanOfKnown(weather.flat()) ?? temp;
+  const outdoor = meanOfKnown(weather.at(model.systemMode === 'heating' ? 0 : -1) ?? []) ?? temp;
   const sign = energySign(model.systemMode);
   const { temps } = simulateRoom(model, {
     from: 0,

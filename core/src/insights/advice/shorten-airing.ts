@@ -13,7 +13,7 @@ const HABIT = { days: 28, times: 4 };
  * Once the air is swapped, what leaves by the window comes out of the walls. Per degree that the
  * air has fallen, they give up about this many times what the closed room loses per degree.
  */
-const WALL_FLOW_RATIO = 6;
+const WALL_FLOW_RATIO = 8;
 
 export function shortenAiring(known: LearnedRoom): { advice: Advice; savedMinutes: number } | null {
   const { room, model, fit, seasonDays } = known;
