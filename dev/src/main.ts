@@ -2,6 +2,7 @@ import { SECOND } from '@roomtide/core/time';
 import { createLog } from '@roomtide/server';
 import { OWNER } from './demo/people';
 import { addUnclaimedHouse, seedDemoHome } from './demo/seed';
+import { Obstacle } from './obstacle';
 import { requireDatabase, requireFreePort } from './preflight';
 import { readSettings } from './settings';
 import { WEB_EXPORT, exportWebApp } from './web/export';
@@ -65,8 +66,8 @@ Roomtide is running. Ctrl-C stops it.
 `);
 }
 
-function fail(error: Error): never {
-  console.error(error.message);
+function fail(error: unknown): never {
+  console.error(error instanceof Obstacle ? error.message : error);
   process.exit(1);
 }
 
@@ -80,4 +81,4 @@ let stopping: Promise<never> | undefined;
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => (stopping ??= stop().catch(fail)));
 }
-start().catch((error: Error) => stopping ?? fail(error));
+start().catch((error: unknown) => stopping ?? fail(error));

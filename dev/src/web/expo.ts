@@ -1,15 +1,20 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
 export const DEV_ROOT = join(import.meta.dirname, '../..');
 
 /** Runs Expo's command line on the browser entry. With no `apiUrl` the app calls its own origin. */
-export function runExpo(args: string[], apiUrl = ''): ChildProcess {
+export function runExpo(
+  args: string[],
+  apiUrl = '',
+): ChildProcessByStdio<null, Readable, Readable> {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  return spawn(process.execPath, [cli, ...args], {
+  const expo = spawn(process.execPath, [cli, ...args], {
     cwd: DEV_ROOT,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
@@ -20,4 +25,9 @@ export function runExpo(args: string[], apiUrl = ''): ChildProcess {
       BROWSER: 'none',
     },
   });
+  createInterface(expo.stderr).on('line', (line) => {
+    // It warns of each set-up step that the settings above turn off.
+    if (!/Skipping \w+ setup/.test(line)) console.error(line);
+  });
+  return expo;
 }

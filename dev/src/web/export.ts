@@ -29,7 +29,7 @@ export async function exportWebApp(): Promise<void> {
   if (existsSync(stamp)) return;
 
   const expo = runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT]);
-  expo.stdout?.resume();
+  expo.stdout.resume();
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error('The app could not be built for the browser');
   writeFileSync(stamp, '');

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
 import { runExpo } from './expo';
 
 /** Serves the app with live reloading until this process ends. Resolves once it is bundled. */
@@ -9,7 +8,7 @@ export async function startMetro(appUrl: string, apiUrl: string): Promise<void> 
   process.once('exit', () => expo.kill());
 
   const listening = new Promise<void>((resolve) => {
-    createInterface(expo.stdout as Readable).on('line', (line) => {
+    createInterface(expo.stdout).on('line', (line) => {
       if (line.includes('Waiting on')) resolve();
     });
   });

@@ -1,4 +1,4 @@
-import { emailSchema, serialSchema, targetTempSchema } from '@roomtide/core/contract';
+import { emailSchema, serialSchema } from '@roomtide/core/contract';
 import { MINUTE, MINUTES_PER_DAY } from '@roomtide/core/time';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { z } from 'zod';
@@ -34,10 +34,11 @@ export const actions = {
     inRoom.extend({ controls: roomControls.partial() }),
     (world, { serial, room, controls }) => world.house(serial).setRoom(room, controls),
   ),
-  turnDial: defineAction(
-    inRoom.extend({ target: targetTempSchema }),
-    (world, { serial, room, target }) => world.house(serial).turnDial(room, target),
-  ),
+  turnDial: defineAction(inRoom.extend({ by: z.number() }), (world, { serial, room, by }) => {
+    const house = world.house(serial);
+    const { shownTarget, saved } = house.room(room);
+    return house.turnDial(room, (shownTarget ?? Math.round(saved.state.air)) + by);
+  }),
 };
 
 export type ActionName = keyof typeof actions;

@@ -9,6 +9,7 @@ import { thermalModels } from '@roomtide/server/models/weather';
 import { windowEpisodes } from '@roomtide/server/models/windows';
 import { loadMembers } from '@roomtide/server/services/home/members';
 import { loadHomeFacts } from '@roomtide/server/services/home/snapshot';
+import { closeFinishedDays } from '@roomtide/server/services/insights/room-days';
 import { retentionStart } from '@roomtide/server/services/readings/partitions';
 import { importReadings } from '@roomtide/server/services/readings/store';
 import { roomFacts } from '@roomtide/server/services/rooms/room-facts';
@@ -111,5 +112,6 @@ export async function fillHistory(
     alerts.push(...past.alerts.map((alert) => ({ ...alert, room })));
   }
   await storing;
+  await closeFinishedDays(db, home);
   await storeInbox(world, home, alerts);
 }

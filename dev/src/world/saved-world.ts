@@ -1,4 +1,5 @@
 import type { Database } from '@roomtide/server';
+import { Obstacle } from '../obstacle';
 import type { SavedHouse } from './house';
 import type { SkySettings } from './sky';
 
@@ -16,7 +17,7 @@ export async function loadWorld({ $client: pool }: Database): Promise<SavedWorld
     select where to_regclass('dev.world') is null
       and (exists (select from users) or exists (select from stations))`);
   if (foreign.rowCount) {
-    throw new Error('This database is in real use. Set DATABASE_URL to one for development.');
+    throw new Obstacle('This database is in real use. Set DATABASE_URL to one for development.');
   }
   await pool.query(`
     create schema if not exists dev;

@@ -1,20 +1,16 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ClockPanel } from './panels/ClockPanel';
 import { HousePanel } from './panels/HousePanel';
 import { LoginsPanel } from './panels/LoginsPanel';
 import { MailboxPanel } from './panels/MailboxPanel';
 import { PhonePanel } from './panels/PhonePanel';
 import { WeatherPanel } from './panels/WeatherPanel';
+import { usePhone } from './usePhone';
 import { WorkbenchContext, useConnection } from './useWorkbench';
 
 export function Workbench(): ReactNode {
   const { state, act, busy, problem } = useConnection();
-  const phone = useRef<HTMLIFrameElement>(null);
-
-  function tellPhone(message: object): void {
-    const frame = phone.current;
-    frame?.contentWindow?.postMessage({ type: 'roomtide.phone', ...message }, frame.src);
-  }
+  const phone = usePhone();
 
   return (
     <>
@@ -29,10 +25,10 @@ export function Workbench(): ReactNode {
         )}
       </header>
       {state && (
-        <WorkbenchContext value={{ state, act, busy, tellPhone }}>
+        <WorkbenchContext value={{ state, act, busy, phone }}>
           <main>
             <iframe
-              ref={phone}
+              onLoad={(event) => phone.loaded(event.currentTarget)}
               title="Roomtide on a phone"
               src={state.appUrl}
               allow="clipboard-read; clipboard-write"

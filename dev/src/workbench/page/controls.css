@@ -31,6 +31,7 @@ button {
 }
 
 .choice {
+  margin-top: 2px;
   display: flex;
   padding: 2px;
   border-radius: 11px;
@@ -48,15 +49,20 @@ button {
 }
 
 .fault {
-  min-height: 28px;
-  padding: 0 7px;
-  border-radius: 14px;
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  min-height: 24px;
   color: var(--muted);
   font-size: 12px;
-  &[aria-pressed='true'] {
-    border-color: var(--heating);
-    background: var(--heating);
-    color: var(--on-primary);
+  white-space: nowrap;
+  cursor: pointer;
+  input {
+    min-height: 0;
+    accent-color: var(--heating);
+  }
+  &:has(:checked) {
+    color: var(--heating);
   }
 }
 

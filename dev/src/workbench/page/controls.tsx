@@ -42,9 +42,10 @@ export function Fault(props: {
   onChange(on: boolean): void;
 }): ReactNode {
   return (
-    <button className="fault" aria-pressed={props.on} onClick={() => props.onChange(!props.on)}>
+    <label className="fault">
+      <input type="checkbox" checked={props.on} onChange={() => props.onChange(!props.on)} />
       {props.label}
-    </button>
+    </label>
   );
 }
 

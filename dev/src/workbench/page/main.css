@@ -78,7 +78,7 @@ iframe {
 
 .column {
   display: flex;
-  flex: 1 1 300px;
+  flex: 1 1 290px;
   flex-direction: column;
   gap: 12px;
   min-width: 0;
@@ -100,7 +100,7 @@ article {
 
 .rooms {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(280px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
   gap: 10px;
 }
 
@@ -120,14 +120,19 @@ article {
   &.spread {
     justify-content: space-between;
   }
-  &.fill,
-  &.faults {
+  &.fill {
     flex-wrap: wrap;
     gap: 6px;
     > * {
       flex: auto;
     }
   }
+}
+
+.faults {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 10px;
 }
 
 .dial {

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import type { ActionInput, ActionName, ActionResult } from '../actions';
 import type { WorkbenchState } from '../state';
+import type { Phone } from './usePhone';
 
 const REFRESH_MS = 1000;
 
@@ -17,10 +18,9 @@ interface Connection {
   problem: string | null;
 }
 
-export interface WorkbenchTools extends Omit<Connection, 'state' | 'problem'> {
+interface WorkbenchTools extends Omit<Connection, 'state' | 'problem'> {
   state: WorkbenchState;
-  /** Steers the pretend phone that the app runs on. */
-  tellPhone(message: object): void;
+  phone: Phone;
 }
 
 export const WorkbenchContext = createContext<WorkbenchTools | null>(null);

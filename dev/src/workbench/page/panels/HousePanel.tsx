@@ -12,13 +12,17 @@ export function HousePanel({ house }: { house: HouseView }): ReactNode {
       title={homeName ?? 'Unclaimed station'}
       aside={
         <Fault
-          label="Station unplugged"
+          label="Unplug its internet"
           on={house.unplugged}
           onChange={(unplugged) => act('unplugStation', { serial, unplugged })}
         />
       }
     >
-      {homeName === null && <small>Enter its serial and pairing code under Add Home.</small>}
+      <small>
+        {homeName === null
+          ? 'Enter its serial and pairing code under Add Home.'
+          : 'The station reports dials and contacts at once, the rest every minute.'}
+      </small>
       <div className="row fill">
         <Copyable label="Serial" value={serial} />
         <Copyable label="Pairing code" value={house.pairingCode} />

@@ -3,11 +3,11 @@ import { Panel } from '../controls';
 import { useWorkbench } from '../useWorkbench';
 
 export function LoginsPanel(): ReactNode {
-  const { state, act, tellPhone } = useWorkbench();
+  const { state, act, phone } = useWorkbench();
 
   async function signIn(email: string): Promise<void> {
     const session = await act('signIn', { email });
-    if (session) tellPhone({ session });
+    if (session) phone.signIn(session);
   }
 
   return (
@@ -21,6 +21,7 @@ export function LoginsPanel(): ReactNode {
           <button
             className={index === 0 ? 'primary' : undefined}
             aria-label={`Sign in as ${name}`}
+            disabled={!phone.ready}
             onClick={() => signIn(email)}
           >
             Sign in

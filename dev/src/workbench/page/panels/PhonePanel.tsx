@@ -1,15 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Choice, Fault, Panel } from '../controls';
 import { useWorkbench } from '../useWorkbench';
 
 export function PhonePanel(): ReactNode {
-  const { tellPhone } = useWorkbench();
-  const [phone, setPhone] = useState({ locationPermission: 'granted', online: true });
-
-  function change(changes: Partial<typeof phone>): void {
-    setPhone({ ...phone, ...changes });
-    tellPhone(changes);
-  }
+  const { phone } = useWorkbench();
 
   return (
     <Panel title="Phone">
@@ -21,14 +15,14 @@ export function PhonePanel(): ReactNode {
           ['foregroundOnly', 'While using'],
           ['denied', 'Denied'],
         ]}
-        value={phone.locationPermission}
-        onChange={(locationPermission) => change({ locationPermission })}
+        value={phone.settings.locationPermission}
+        onChange={(locationPermission) => phone.steer({ locationPermission })}
       />
       <div className="row">
         <Fault
-          label="Phone offline"
-          on={!phone.online}
-          onChange={(on) => change({ online: !on })}
+          label="Take the phone offline"
+          on={!phone.settings.online}
+          onChange={(on) => phone.steer({ online: !on })}
         />
       </div>
     </Panel>

@@ -9,9 +9,9 @@ import { useWorkbench } from '../useWorkbench';
 const VALVE = { idle: 'Valve shut', heating: 'Heating', cooling: 'Cooling' };
 const EMITTER = { radiator: 'Radiator', floor: 'Floor' };
 const FAULTS = [
-  ['sensorUnplugged', 'Sensor lost'],
-  ['batteryLow', 'Low battery'],
-  ['valveStuck', 'Stuck valve'],
+  ['sensorUnplugged', 'Unplug sensor'],
+  ['batteryLow', 'Drain battery'],
+  ['valveStuck', 'Jam valve'],
 ] as const;
 
 interface Props {
@@ -23,12 +23,10 @@ function WallDial({ serial, room }: Props): ReactNode {
   const { act } = useWorkbench();
   if (!room.hasDial) return <small className="dial">A plain sensor, with no dial</small>;
 
-  const shown = room.shownTarget ?? Math.round(room.airTemp);
   const turn = (step: number, label: string, sign: string): ReactNode => (
     <button
       aria-label={label}
-      disabled={shown + step < LIMITS.minTarget || shown + step > LIMITS.maxTarget}
-      onClick={() => act('turnDial', { serial, room: room.key, target: shown + step })}
+      onClick={() => act('turnDial', { serial, room: room.key, by: step })}
     >
       {sign}
     </button>
@@ -78,7 +76,7 @@ export function RoomTile({ serial, room }: Props): ReactNode {
           onChange={(window) => set({ window })}
         />
       </div>
-      <div className="row faults">
+      <div className="faults">
         {FAULTS.map(([fault, label]) => (
           <Fault
             key={fault}

@@ -20,7 +20,7 @@ export function WeatherPanel(): ReactNode {
       />
       <div className="row">
         <Fault
-          label="Forecast feed down"
+          label="Take the forecast feed down"
           on={feedDown}
           onChange={(on) => act('setWeather', { feedDown: on })}
         />

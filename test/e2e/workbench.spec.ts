@@ -1,0 +1,29 @@
+import { createWorkbench } from '@roomtide/dev/workbench/server';
+import { closeNow, listenOnLoopback } from '@roomtide/dev/world/listen';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 1440, height: 900 } });
+
+test('the workbench signs in, shows mail as text, and opens a window that the app notices', async ({
+  page,
+  world,
+  home: _home,
+}) => {
+  const workbench = await createWorkbench(world, world.url);
+  await page.goto(`http://127.0.0.1:${await listenOnLoopback(workbench)}`);
+  const app = page.frameLocator('iframe');
+
+  await page.getByLabel('Sign in as Anna').click();
+  await expect(app.getByText('Kitchen')).toBeVisible();
+
+  const markup = '<b>Elm & Oak</b>';
+  await world.context.mailer.send({ to: 'a@example.com', subject: markup, text: '', html: markup });
+  await expect(page.getByText(markup)).toBeVisible();
+
+  await page.getByRole('article', { name: 'Kitchen' }).getByText('Wide').click();
+  await page.getByText('+5 min').click();
+  await expect(app.getByText('Window open', { exact: true })).toBeVisible();
+
+  await page.close();
+  await closeNow(workbench);
+});
