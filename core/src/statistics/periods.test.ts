@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { periodAround, periodBefore } from './periods';
+
+test.each([
+  ['day', '2028-03-01', '2028-03-01', '2028-03-01', '2028-02-29'],
+  ['week', '2027-01-03', '2026-12-28', '2027-01-03', '2026-12-21'],
+  ['week', '2027-01-04', '2027-01-04', '2027-01-10', '2026-12-28'],
+  ['month', '2028-02-10', '2028-02-01', '2028-02-29', '2028-01-01'],
+  ['month', '2027-03-31', '2027-03-01', '2027-03-31', '2027-02-01'],
+  ['month', '2026-12-31', '2026-12-01', '2026-12-31', '2026-11-01'],
+  ['year', '2027-07-04', '2027-01-01', '2027-12-31', '2026-01-01'],
+] as const)('the %s around %s is %s to %s', (range, date, first, last, firstBefore) => {
+  const period = periodAround(range, date);
+  expect(period).toEqual({ range, first, last });
+  expect(periodBefore(period).first).toBe(firstBefore);
+});
