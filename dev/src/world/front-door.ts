@@ -6,11 +6,7 @@ import express from 'express';
  * While there is no server, connections break as they would in an outage.
  */
 export function createFrontDoor(behind: () => Server | undefined, webRoot?: string): Server {
-  const files = webRoot
-    ? express()
-        .use(express.static(webRoot))
-        .get('/favicon.ico', (_, response) => response.sendStatus(204))
-    : undefined;
+  const files = webRoot ? express().use(express.static(webRoot)) : undefined;
   const isFile = (url = ''): boolean => /^\/($|\?|_expo\/|assets\/|favicon\.ico)/.test(url);
 
   return createServer((request, response) => {

@@ -23,7 +23,12 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function Choice<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   return (
     <div className="choice" role="group" aria-label={label}>
       {options.map(([option, text]) => (
