@@ -40,9 +40,11 @@ describe('weather and prediction', () => {
 
     await screen.findByText('Heating starts 60 min early');
     expect(screen.getByLabelText(/Forecast for the next 24 hours.*lowest −12\.0°/)).toBeTruthy();
-    expect(screen.getByText('Starts 03:45, 2 h 15 min early, to be warm by 06:00')).toBeTruthy();
     expect(
-      screen.getByText('Still learning. Starts 05:00, 60 min early for the cold'),
+      screen.getByText('Starts at 03:45, warm by 06:00 2 h 15 min early, as learned'),
+    ).toBeTruthy();
+    expect(
+      screen.getByText('Still learning. Starts at 05:00 60 min early for the cold'),
     ).toBeTruthy();
   });
 
@@ -100,7 +102,7 @@ describe('weather and prediction', () => {
       },
     });
     await navigate('RoomDetail', { roomId: id(100) });
-    await screen.findByText('Starts 04:30, 1 h 30 min early, to be warm by 06:00');
+    await screen.findByText('Starts at 04:30, warm by 06:00 1 h 30 min early, as learned');
     await press('Warm on time', 'switch');
     await screen.findByRole('switch', { name: 'Warm on time', checked: false });
     expect(api.calls('setWarmOnTime')).toMatchObject([

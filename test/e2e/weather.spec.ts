@@ -14,7 +14,7 @@ test('with prediction on and a low of −12 °C, heating starts 60 min early', a
   await phone.getByRole('switch', { name: 'Prediction' }).click();
 
   await expect(phone.getByText('Heating starts 60 min early', { exact: true })).toBeVisible();
-  await expect(phone.getByText('Starts 05:00, 60 min early for the cold').first()).toBeVisible();
+  await expect(phone.getByText('Starts at 05:00 60 min early for the cold').first()).toBeVisible();
   expect((await home.room('Living room')).targetTemp).toBe(17);
 
   await home.feedTemp('Living room', 19.5);

@@ -23,22 +23,30 @@ interface WarmUp {
 /** The shortest lead in milliseconds that has the room warm when comfort starts, or else the longest. */
 export function warmUpLead(model: ThermalModel, warmUp: WarmUp): number {
   const { state, timeline, outdoor, earliest, comfortAt, comfortTemp } = warmUp;
+  const longest = Math.ceil(Math.min(MAX_LEAD, comfortAt - earliest) / THERMAL_STEP);
+  const { end: cooled } = simulateRoom(model, {
+    from: state.at,
+    to: comfortAt - longest * THERMAL_STEP,
+    timeline,
+    outdoor,
+    start: state,
+  });
 
   function isEnough(lead: number): boolean {
     // Flat out: the thermostat's swing after arriving is no reason to start sooner still.
     const heating = { at: comfortAt - lead, target: Infinity };
     const { end } = simulateRoom(model, {
-      from: state.at,
+      from: cooled.at,
       to: comfortAt - AIM.ahead,
       timeline: [...timeline.filter(({ at }) => at < heating.at), heating],
       outdoor,
-      start: state,
+      start: cooled,
     });
     return end.temp >= comfortTemp - AIM.short;
   }
 
   let tooShort = -1;
-  let enough = Math.ceil(Math.min(MAX_LEAD, comfortAt - earliest) / THERMAL_STEP);
+  let enough = longest;
   while (enough - tooShort > 1) {
     const middle = Math.floor((tooShort + enough) / 2);
     if (isEnough(middle * THERMAL_STEP)) enough = middle;

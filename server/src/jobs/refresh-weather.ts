@@ -2,6 +2,7 @@ import { outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
 import { MINUTE } from '@roomtide/core/time';
 import { eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
+import { isDatabaseOutage } from '../database/failures';
 import { weatherCache } from '../models/weather';
 import { Refusal } from '../refusal';
 import { changeHome } from '../services/home/change-home';
@@ -68,9 +69,10 @@ async function record(
       // In the same transaction, so that nobody sees a forecast without the starts that follow from it.
       await keepEarlyStartsCurrent(change);
     });
-  } catch (error) {
-    const deletedMeanwhile = error instanceof Refusal && error.status === 404;
-    if (!deletedMeanwhile) throw error;
+  } catch (err) {
+    if (isDatabaseOutage(err)) throw err;
+    const deletedMeanwhile = err instanceof Refusal && err.status === 404;
+    if (!deletedMeanwhile) context.log.error({ err, homeId: home.homeId }, 'forecast not stored');
   }
 }
 

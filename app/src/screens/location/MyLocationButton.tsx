@@ -13,7 +13,7 @@ const STORY: PermissionStory = {
   icon: MapPin,
   eyebrow: 'Location',
   title: 'Find your home',
-  message: 'Roomtide can take your home’s location from this phone. Your phone will ask you next.',
+  message: 'For the right forecast, Roomtide needs to know where your home is.',
   points: [
     {
       icon: House,

@@ -80,9 +80,9 @@ export function PermissionScreen({
 }
 
 const useStyles = makeStyles(({ colors, tint }) => ({
-  story: { marginBottom: space.md },
-  ring: { padding: space.lg, borderRadius: radius.pill, backgroundColor: tint('primary', 0.09) },
-  outerRing: { marginBottom: space.md },
+  story: { marginBottom: space.md, paddingHorizontal: space.lg },
+  ring: { padding: space.lg, borderRadius: radius.pill, backgroundColor: tint('primary', 0.2) },
+  outerRing: { marginBottom: space.md, backgroundColor: tint('primary', 0.08) },
   disc: { padding: 20, borderRadius: radius.pill, backgroundColor: colors.primary },
   rule: { width: 40, height: 3, borderRadius: 2, backgroundColor: tint('primary', 0.35) },
 }));

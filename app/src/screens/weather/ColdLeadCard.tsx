@@ -6,8 +6,7 @@ import { Card, IconTile, Row, Stack, Text } from '../../components';
 import { SEASONS } from '../../format';
 import { leadSentence, type Forecast } from './weather-words';
 
-const RULE =
-  'Comfort starts 30 min sooner when the next 12 hours fall below 0°, and 60 min sooner below −10°.';
+const RULE = 'The low of the next 12 hours decides: 30 min below 0°, 60 min below −10°.';
 
 interface ColdLeadCardProps {
   home: Home;
@@ -22,6 +21,9 @@ function verdict({
 }: ColdLeadCardProps): [title: string, detail: string] {
   if (home.systemMode === 'cooling') {
     return ['No early start while cooling', 'Prediction acts only in the heating season.'];
+  }
+  if (prediction.rooms.every(({ next }) => !next)) {
+    return ['Nothing to start early', 'No room goes from eco to comfort in the next 24 hours.'];
   }
   if (prediction.leadMinutes > 0) return [leadSentence(prediction), RULE];
   const wouldBe = prediction.enabled ? 0 : coldLeadMinutes(forecast.low.tempC);

@@ -3,7 +3,7 @@ import { COLD_LOOKAHEAD } from '@roomtide/core/thermal';
 import type { ReactNode } from 'react';
 import { Card, IconTile, Row, Stack, Text, ZoneNote } from '../../components';
 import { TimeChart } from '../../components/charts';
-import { formatAge, formatTemp } from '../../format';
+import { formatTemp, formatTime } from '../../format';
 import { headline, outsideNow, type Forecast } from './weather-words';
 
 interface ForecastCardProps {
@@ -27,7 +27,12 @@ export function ForecastCard({ home, forecast, now }: ForecastCardProps): ReactN
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={48} />
         <Stack gap="none" grow>
-          <Text variant="figure">{formatTemp(temp)}</Text>
+          <Row justify="space-between" gap="none" wrap>
+            <Text variant="figure">{formatTemp(temp)}</Text>
+            <Text variant="caption" tone="muted">
+              Updated {formatTime(forecast.fetchedAt, home.timezone)}
+            </Text>
+          </Row>
           <Text variant="small" tone="muted">
             {headline(home, forecast, now)}
           </Text>
@@ -42,12 +47,7 @@ export function ForecastCard({ home, forecast, now }: ForecastCardProps): ReactN
         series={[{ label: 'Outside', tone: 'primary', points }]}
         bands={home.systemMode === 'heating' ? [counted] : []}
       />
-      <Row justify="space-between" wrap>
-        <Text variant="caption" tone="muted">
-          Updated {formatAge(forecast.fetchedAt, now)}
-        </Text>
-        <ZoneNote zone={home.timezone} at={now} />
-      </Row>
+      <ZoneNote zone={home.timezone} at={now} />
     </Card>
   );
 }

@@ -18,8 +18,8 @@ export function WarmOnTimeList({
   return (
     <Section title="Warm on time">
       <Text variant="small" tone="muted">
-        In a few days of heating, a room learns how fast it warms. It then starts just early enough,
-        up to 4 hours. The longer of this and the cold-weather start applies.
+        A room learns how fast it warms, then starts just early enough, up to 4 hours. That takes a
+        little more heating. If the start for the cold is earlier, it applies instead.
       </Text>
       <QueryView query={query}>
         {(rooms) => (

@@ -79,11 +79,11 @@ export function roomLead(
   if (!next?.reason && prediction.status !== 'ready') return 'Needs a forecast';
   if (!next) return learning ? 'Still learning' : 'No warm-up in the next 24 hours';
 
-  const start = `Starts ${formatTime(next.startAt, home.timezone)}`;
+  const start = `Starts at ${formatTime(next.startAt, home.timezone)}`;
   const minutes = Math.round((Date.parse(next.comfortAt) - Date.parse(next.startAt)) / MINUTE);
   const sentence = {
-    warmOnTime: `${start}, ${formatDuration(minutes)} early, to be warm by ${formatTime(next.comfortAt, home.timezone)}`,
-    earlyStart: `${start}, ${minutes} min early for the cold`,
+    warmOnTime: `${start}, warm by ${formatTime(next.comfortAt, home.timezone)}\n${formatDuration(minutes)} early, as learned`,
+    earlyStart: `${start}\n${minutes} min early for the cold`,
     none: `${start}, as scheduled`,
   }[next.reason ?? 'none'];
   return learning ? `Still learning. ${sentence}` : sentence;
