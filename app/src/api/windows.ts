@@ -72,11 +72,12 @@ export function useEpisodeHistory({
 export function useLatestEpisodes(
   homeId: string,
   id: string | undefined,
+  before?: number,
 ): UseQueryResult<Answer<'listWindowEpisodes'>> {
   return useQuery({
-    queryKey: homeKey(homeId, 'windows', id, 'latest'),
+    queryKey: homeKey(homeId, 'windows', id, 'latest', before),
     queryFn: id
-      ? () => request('listWindowEpisodes', { params: { id }, query: { limit: 200 } })
+      ? () => request('listWindowEpisodes', { params: { id }, query: { before, limit: 200 } })
       : skipToken,
     meta: { persist: false },
   });

@@ -57,8 +57,12 @@ export function withWorstTemp(episode: Episode, temp: number): Episode {
   return { ...episode, startTemp: startTemp ?? temp, worstTemp: temp };
 }
 
-export function hasTurnedBack({ worstTemp, direction }: Episode, temp: number): boolean {
-  return worstTemp !== null && (worstTemp - temp) * direction >= TURNED_BACK;
+export function hasTurnedBack(episode: Episode, temp: number): boolean {
+  const { startTemp, worstTemp, direction, pausedAt } = episode;
+  if (startTemp === null || worstTemp === null) return false;
+  // A room that is not paused gains a little against a tilted window too.
+  const half = pausedAt === null ? Math.abs(worstTemp - startTemp) / 2 : 0;
+  return (worstTemp - temp) * direction >= Math.max(TURNED_BACK, half);
 }
 
 /** Back where it was, or at its target if that now asks for less. */

@@ -23,7 +23,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
 import { space } from '../../theme';
 import { NOTIFICATION_SIGNS } from '../notifications/signs';
-import { episodeCost, episodeKind, episodeLength } from './episode-words';
+import { episodeCost, episodeKind, episodeLength, episodeSummary } from './episode-words';
 import { EpisodeCurve } from './EpisodeCurve';
 import { wasAired } from './useWindowBands';
 import type { RoomInHome } from './useWindowControl';
@@ -71,7 +71,7 @@ function History({ home, room }: RoomInHome): ReactNode {
                 icon={WINDOW.icon}
                 tone={wasAired(item) ? WINDOW.tone : 'muted'}
                 title={startOf(item)}
-                subtitle={wasAired(item) ? episodeCost(item) : episodeKind(item)}
+                subtitle={episodeSummary(item)}
                 value={item.endAt ? episodeLength(item, now) : 'Now'}
                 onPress={() => setChosenStart(item.startAt)}
               />

@@ -18,7 +18,7 @@ import type { RoomInHome } from './useWindowControl';
 
 const AUTO_PAUSE = {
   title: 'Pause automatically',
-  subtitle: 'Also when a window only may be open, such as a tilted one',
+  subtitle: 'Even if a window is only suspected, such as a tilted one',
 };
 
 export function WindowSettings({ home, room }: RoomInHome): ReactNode {

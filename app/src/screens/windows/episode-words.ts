@@ -45,6 +45,13 @@ export function episodeLength({ startAt, endAt }: WindowEpisode, now: number): s
   return formatDuration(Math.max(1, length / MINUTE));
 }
 
+/** A line for the history's list. */
+export function episodeSummary(episode: WindowEpisode): string {
+  if (episode.ending === 'dismissed') return episodeKind(episode);
+  if (episode.paused) return episodeCost(episode);
+  return `Suspected · ${episodeCost({ ...episode, recoveryMinutes: null }).toLowerCase()}`;
+}
+
 /** "Lost 2.5°, back in 25 min". */
 export function episodeCost({ change, recoveryMinutes }: WindowEpisode): string {
   if (change === null) return 'No readings';

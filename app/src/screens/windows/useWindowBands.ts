@@ -17,8 +17,15 @@ export function episodeBand({ startAt, endAt, paused }: EpisodeSpan): TimeBand {
   };
 }
 
-/** The times that a room was paused for a window, to shade a chart. None without a room. */
-export function useWindowBands(homeId: string, roomId: string | undefined): TimeBand[] {
-  const episodes = useLatestEpisodes(homeId, roomId).data?.items ?? [];
+/**
+ * The times that a room was paused for a window, to shade a chart that ends now or at `until`.
+ * None without a room.
+ */
+export function useWindowBands(
+  homeId: string,
+  roomId: string | undefined,
+  until?: number,
+): TimeBand[] {
+  const episodes = useLatestEpisodes(homeId, roomId, until).data?.items ?? [];
   return episodes.filter(wasAired).map(episodeBand);
 }
