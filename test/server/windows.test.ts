@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
+import { thermalModels } from '@roomtide/server/models/weather';
 import { expect, test } from 'vitest';
 import { startServer } from './support/test-server';
 
@@ -46,7 +47,7 @@ test('a sudden drop pauses the room, says what was seen, and ends up in the hist
   expect((await phone.next('notification.new')).notification).toMatchObject({
     roomId: room.id,
     title: 'Window open in Room 1',
-    body: 'The room fell 1.6° in 4 min. Heating is paused.',
+    body: 'The room fell 1.6° in 4 min. Heating was paused.',
   });
   await planned().toBe(7);
 
@@ -202,4 +203,12 @@ test('frost is notified and mailed once, and a stalled room keeps its target', a
     targetTemp: 21,
     watch: { frost: true, notWarming: true },
   });
+});
+
+test('a radiator whose response has been learned is reported sooner', async () => {
+  const { server, room, report, titles } = await furnished();
+  const model = { systemMode: 'heating', good: true, emitterHours: 0.1 };
+  await server.db.insert(thermalModels).values({ roomId: room.id, systemMode: 'heating', model });
+  for (let step = 0; step < 9; step++) await report(9, { temp: 17, state: 'heating' });
+  expect(await titles('notWarming')).toHaveLength(1);
 });

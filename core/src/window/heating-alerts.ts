@@ -27,6 +27,7 @@ const SHORTFALL = 100;
 const RISE = 30;
 /** A longer silence may have been a power cut, in which nothing heated. */
 const LONGEST_GAP = HOUR / 2;
+const LEAST_PATIENCE = HOUR;
 const TELL_AGAIN_AFTER = 12 * HOUR;
 
 type Response = Pick<ThermalModel, 'systemMode' | 'good' | 'emitterHours'>;
@@ -34,7 +35,12 @@ type Response = Pick<ThermalModel, 'systemMode' | 'good' | 'emitterHours'>;
 /** A room that has not been learned yet may have a slow floor. */
 function patienceFor(model: Response | null): number {
   if (!model?.good || model.systemMode !== 'heating') return 4 * HOUR;
-  return Math.min(6, 1 + 2 * model.emitterHours) * HOUR;
+  return Math.min(6 * HOUR, LEAST_PATIENCE + 2 * model.emitterHours * HOUR);
+}
+
+/** Until this holds, the room's model makes no difference and need not be loaded. */
+export function hasStalledLong({ stall }: HeatingState, now: number): boolean {
+  return stall !== null && now - stall.since >= LEAST_PATIENCE;
 }
 
 function followStall(

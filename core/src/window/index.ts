@@ -11,6 +11,7 @@ export {
 } from './state';
 export {
   INITIAL_HEATING_STATE,
+  hasStalledLong,
   observeHeating,
   type HeatingAlert,
   type HeatingState,

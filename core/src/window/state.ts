@@ -42,6 +42,19 @@ export function latestTemp({ recent }: WindowState): number | null {
   return recent[recent.length - 1]?.[1] ?? null;
 }
 
+/** The drop that an episode has answered for must not raise the next. */
+function unspentMeasurements(
+  state: WindowState,
+  episode: Episode,
+  ending: EpisodeEnding,
+): Measurement[] {
+  if (episode.cause === 'drift' && !episode.timed) return state.recent;
+  const latest = latestTemp(state) ?? 0;
+  return state.recent.filter(
+    ([measuredAt, temp]) => temp <= latest || (ending === 'timeUp' && measuredAt > episode.startAt),
+  );
+}
+
 export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding): WindowState {
   const episode = runningEpisode(state);
   if (!episode) return state;
@@ -49,11 +62,7 @@ export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding
   return {
     ...state,
     episode: { ...episode, endAt: Math.max(at, episode.pausedAt ?? episode.startAt), ending },
-    // The drop that raised this episode must not raise the next.
-    recent: state.recent.filter(
-      ([measuredAt], index) =>
-        index === state.recent.length - 1 || (ending === 'timeUp' && measuredAt > episode.startAt),
-    ),
+    recent: unspentMeasurements(state, episode, ending),
     calmUntil: at + EPISODE_SPAN,
     toldOpenAt: seenToClose ? null : state.toldOpenAt,
   };

@@ -62,7 +62,11 @@ function aRoom(settings = {}) {
 const opened = (settings) => aRoom(settings).feed(0, 21).feed(4, 19.4);
 const steady = (minute) => 21 + (minute % 2) * 0.02;
 /** Four quiet days, after which the second detector is at its keenest. */
-const quietRoom = (settings, rest) => aRoom(settings).live(-5760, 0, steady, rest);
+const quietRoom = (settings, rest) => {
+  const room = aRoom(settings);
+  for (let minute = -5760; minute <= 0; minute += 5) room.feed(minute, steady(-minute), rest);
+  return room;
+};
 
 describe('a sudden drop', () => {
   it('is 16.4 then 14.9 four minutes later, at medium sensitivity', () => {
@@ -103,6 +107,15 @@ describe('a sudden drop', () => {
     expect(room.isOpen()).toBe(true);
     expect(room.feed(4, 18.7).isOpen()).toBe(false);
     expect(room.feed(5, 18.7).isOpen()).toBe(false);
+  });
+
+  it('is not the end of a glitch that cleared an episode', () => {
+    expect(opened().feed(10, 21.4).feed(15, 19.4).episodes()).toHaveLength(1);
+  });
+
+  it('is still measured from before a suspicion that came and went', () => {
+    const room = quietRoom().feed(1, 20.1).feed(2, 20.1).feed(3, 20.7).feed(4, 19.5);
+    expect(room.episodes().map(({ cause }) => cause)).toEqual(['drift', 'drop']);
   });
 
   it('clears after 30 minutes, with or without samples', () => {

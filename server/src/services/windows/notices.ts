@@ -4,7 +4,7 @@ import type { Episode, HeatingAlert, WindowAlert } from '@roomtide/core/window';
 type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
 
 function whatWasSeen({ cause, seen }: Episode): string {
-  if (cause === 'contact' || !seen) return 'The window contact is open.';
+  if (cause === 'contact' || !seen) return 'Its contact reported it.';
   const degrees = (Math.abs(seen.change) / 100).toFixed(1);
   return `The room ${seen.change < 0 ? 'fell' : 'rose'} ${degrees}° in ${seen.minutes} min.`;
 }
@@ -17,7 +17,7 @@ export function windowNotice(
 ): Notice {
   const state = { open: 'open', stillOpen: 'still open', suspected: 'may be open' }[alert];
   const system = systemMode === 'heating' ? 'Heating' : 'Cooling';
-  const effect = episode.pausedAt === null ? 'is still on; you can pause it' : 'is paused';
+  const effect = episode.pausedAt === null ? 'was left on' : 'was paused';
   return {
     type: 'windowOpen',
     title: `Window ${state} in ${room}`,
@@ -30,7 +30,7 @@ export function heatingNotice(alert: HeatingAlert, room: string, systemMode: Sys
     return {
       type: alert,
       title: `${room} is not warming up`,
-      body: 'Window still open, or a heating fault? The heating stays on.',
+      body: 'Window still open, or a heating fault? Heating was left on.',
     };
   }
   const advice =
@@ -40,6 +40,6 @@ export function heatingNotice(alert: HeatingAlert, room: string, systemMode: Sys
   return {
     type: alert,
     title: `Risk of frost in ${room}`,
-    body: `The room is below 5°, so its pipes could freeze. ${advice}.`,
+    body: `The room fell below 5°, so its pipes could freeze. ${advice}.`,
   };
 }

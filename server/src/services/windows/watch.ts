@@ -1,6 +1,7 @@
 import type { Room, RoomSample, RunningEpisode } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import {
+  hasStalledLong,
   observeHeating,
   observeWindow,
   runningEpisode,
@@ -11,6 +12,7 @@ import type { RoomRow } from '../../models/rooms';
 import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
 import { roomName } from '../rooms/room-name';
+import { loadRoomModels } from '../weather/room-models';
 import { heatingNotice, windowNotice } from './notices';
 import { applyWindowState, updateWatch, watchOf } from './stored-watch';
 
@@ -37,7 +39,10 @@ async function watchWindow(change: HomeChange, room: RoomRow, sample: LiveSample
 
 async function watchHeating(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {
   const before = watchOf(room).heating;
-  const { state, alerts } = observeHeating(before, sample, room.thermalModel);
+  const models = hasStalledLong(before, sample.at)
+    ? await loadRoomModels(change.tx, [room], 'heating')
+    : null;
+  const { state, alerts } = observeHeating(before, sample, models?.get(room.id) ?? null);
   updateWatch(change, room, { heating: state });
   if (state.frost !== before.frost || state.notWarming !== before.notWarming) {
     change.announceRoom(room);
