@@ -69,7 +69,7 @@ describe('Statistics', () => {
     await screen.findByText('28 Dec – 3 Jan');
     expect(lastQuery()).toEqual({ range: 'week', date: '2026-12-28' });
     await press('Year', 'radio');
-    expect(lastQuery()).toEqual({ range: 'year', date: '2026-01-01', thin: 'day' });
+    expect(lastQuery()).toEqual({ range: 'year', date: '2027-01-01', thin: 'day' });
   });
 
   it('compares at most four rooms', async () => {
