@@ -15,8 +15,8 @@ export interface EnergyStarResult<Day extends RuntimeDay> {
   savingsPercent: number;
 }
 
-export function fitCounts({ offset, scatter }: DemandFit): boolean {
-  return offset > 0 && offset < MAX_OFFSET && scatter < MAX_SCATTER;
+export function fitCounts({ offset, scatter }: DemandFit, minOffset = 0): boolean {
+  return offset > minOffset && offset < MAX_OFFSET && scatter < MAX_SCATTER;
 }
 
 /** Runtime and baseline share the factor α, so their ratio is that of the two demands. */

@@ -1,11 +1,11 @@
 import type { Estimate } from '../contract';
 import { roundTo } from './numbers';
 
-export function withRange(percent: number, halfWidth: number): Estimate {
+export function withRange(percent: number, below: number, above = below): Estimate {
   return {
     percent: roundTo(percent, 1),
-    low: roundTo(percent - halfWidth, 1),
-    high: roundTo(Math.min(100, percent + halfWidth), 1),
+    low: roundTo(percent - below, 1),
+    high: roundTo(Math.min(100, percent + above), 1),
   };
 }
 

@@ -2,11 +2,15 @@ import type { SystemMode, ThermalModel } from '../contract';
 import { driveOf } from '../thermal/model';
 import { MINUTES_PER_DAY } from '../time';
 import type { DemandFit } from './demand';
+import { fitCounts } from './energy-star';
 import type { RoomHistory } from './history';
 import { meanOfKnown } from './numbers';
 import type { RoomDay } from './room-day';
 import type { RoomSavings } from './savings';
 import { typicalWeather, type TypicalWeather } from './what-if';
+
+/** A warm room that also heats its neighbours fits below zero, and still follows the weather. */
+const MIN_OFFSET = -5;
 
 /** A room that is known well enough to try other settings on it. */
 export interface LearnedRoom {
@@ -31,12 +35,12 @@ function balancedForSeason(model: ThermalModel, fit: DemandFit, days: RoomDay[])
 
 export function learnRoom(
   room: RoomHistory,
-  { result }: RoomSavings,
+  { attempt }: RoomSavings,
   season: SystemMode,
 ): LearnedRoom | null {
   const model = room.thermal[season];
-  if (!model || !result) return null;
-  const { fit, days } = result;
+  if (!model || !attempt || !fitCounts(attempt.fit, MIN_OFFSET)) return null;
+  const { fit, days } = attempt;
   const weather = typicalWeather(days);
   return { room, model: balancedForSeason(model, fit, days), fit, seasonDays: days, weather };
 }

@@ -16,6 +16,11 @@ import type { RoomDay } from './room-day';
  * offset; and a room that the sun or its thermostat carries past the target looks like a saving.
  */
 const METHOD_ERROR = { offset: 1, points: 2.5, shareOfSavings: 0.1 };
+/**
+ * The method sees only days that were cooled, but a room kept at its coolest would need cooling on
+ * many others. So the range reaches further up, by this share of the way to 100%.
+ */
+const UNSEEN_SHARE = { heating: 0, cooling: 0.25 };
 /** Weather comes in spells, so only about every third day is news. */
 const DAYS_PER_SPELL = 3;
 /** The home has a figure once the rooms that have one make up this much of its runtime. */
@@ -27,6 +32,8 @@ export interface RoomSavings {
   minutes: number;
   /** Null where `savings` has no figure. */
   result: EnergyStarResult<RoomDay> | null;
+  /** Made from enough days, whether or not its fit counts. */
+  attempt?: EnergyStarResult<RoomDay>;
 }
 
 function halfWidthOf(result: EnergyStarResult<RoomDay>, season: SystemMode): number {
@@ -47,6 +54,11 @@ function halfWidthOf(result: EnergyStarResult<RoomDay>, season: SystemMode): num
   );
 }
 
+function figureOf(percent: number, halfWidth: number, season: SystemMode): Savings {
+  const above = halfWidth + UNSEEN_SHARE[season] * (100 - percent);
+  return { status: 'ready', ...withRange(percent, halfWidth, above) };
+}
+
 export function roomSavings(days: RoomDay[], season: SystemMode): RoomSavings {
   const minutes = sumBy(days, (day) => runtimeOf(day, season));
   const without = (savings: Savings): RoomSavings => ({ savings, minutes, result: null });
@@ -56,9 +68,9 @@ export function roomSavings(days: RoomDay[], season: SystemMode): RoomSavings {
       ? without({ status: 'noOutdoor' })
       : without({ status: 'fewDays', usableDays: result?.days.length ?? 0 });
   }
-  if (!fitCounts(result.fit)) return without({ status: 'poorFit' });
-  const estimate = withRange(result.savingsPercent, halfWidthOf(result, season));
-  return { savings: { status: 'ready', ...estimate }, minutes, result };
+  if (!fitCounts(result.fit)) return { ...without({ status: 'poorFit' }), attempt: result };
+  const savings = figureOf(result.savingsPercent, halfWidthOf(result, season), season);
+  return { savings, minutes, result, attempt: result };
 }
 
 /** The minutes saved on each usable day. They add up to the room's figure. */
@@ -90,5 +102,5 @@ export function homeSavings(rooms: RoomSavings[], season: SystemMode): Savings {
   const percent = sumBy(counted, (room) => room.baseline * room.savingsPercent) / baseline;
   // Rooms share their weather and the method's faults, so their errors add instead of cancelling.
   const halfWidth = sumBy(counted, (room) => room.baseline * room.halfWidth) / baseline;
-  return { status: 'ready', ...withRange(percent, halfWidth) };
+  return figureOf(percent, halfWidth, season);
 }

@@ -1,9 +1,16 @@
-import type { Advice, Estimate, Schedule, Suggestion, SystemMode } from '../contract';
+import {
+  MIN_USABLE_DAYS,
+  type Advice,
+  type Estimate,
+  type Schedule,
+  type Suggestion,
+  type SystemMode,
+} from '../contract';
 import { adoptHold } from './advice/adopt-hold';
 import { endEarlier } from './advice/end-earlier';
 import { shortenAiring } from './advice/shorten-airing';
 import { deepenEco, lowerComfort } from './advice/temperatures';
-import { withRange } from './estimate';
+import { isTooSmallToTell, withRange } from './estimate';
 import { PERIOD_DAYS, dampPercent, daysBefore, within } from './history';
 import type { LearnedRoom } from './learned-room';
 import { sumBy } from './numbers';
@@ -22,13 +29,27 @@ const MODEL_ERROR: Record<Advice['kind'] | 'draft', number> = {
   shortenAiring: 0.5,
   draft: 0.35,
 };
-const MIN_HALF_WIDTH = 0.2;
+/** Cooling follows the sun, which no reading shows, so its estimates are rougher. */
+const SEASON_ERROR = { heating: { points: 0.2, factor: 1 }, cooling: { points: 3, factor: 1.3 } };
 
 export type OpenSuggestion = Omit<Suggestion, 'dismissed'>;
 
-function estimateOf(saved: number, total: number, kind: keyof typeof MODEL_ERROR): Estimate {
-  const percent = (100 * saved) / total;
-  return withRange(percent, Math.hypot(MIN_HALF_WIDTH, MODEL_ERROR[kind] * percent));
+function estimateOf(share: number, kind: keyof typeof MODEL_ERROR, season: SystemMode): Estimate {
+  const { points, factor } = SEASON_ERROR[season];
+  const percent = 100 * share;
+  return withRange(percent, Math.hypot(points, factor * MODEL_ERROR[kind] * percent));
+}
+
+/** Judged on heated days only: in late summer every room is humid. */
+function staysDamp({ seasonDays }: LearnedRoom, today: string): boolean {
+  const lately = within(seasonDays, daysBefore(today, PERIOD_DAYS.month));
+  return dampPercent(lately.length >= MIN_USABLE_DAYS ? lately : seasonDays) !== null;
+}
+
+function isWorthTrying({ advice, estimate }: OpenSuggestion): boolean {
+  return advice.kind === 'adoptHold'
+    ? estimate.percent >= -MAX_CONVENIENCE_COST_PERCENT
+    : estimate.percent >= MIN_SAVING_PERCENT && !isTooSmallToTell(estimate);
 }
 
 function minutesOn({ room, model, weather }: LearnedRoom, schedule?: WeekSchedule): number {
@@ -61,11 +82,13 @@ function keyOf(advice: Advice, season: SystemMode, schedule: Suggestion['schedul
 export function suggest(study: SeasonStudy, schedules: Schedule[]): OpenSuggestion[] {
   const { learned, season, today } = study;
   const current = new Map(learned.map((room) => [room, minutesAsSet(room, schedules)]));
-  const total = sumBy([...current.values()], Number);
-  if (total === 0) return [];
-  const dampRoomIds = study.rooms
-    .filter(({ days }) => dampPercent(within(days, daysBefore(today, PERIOD_DAYS.month))) !== null)
-    .map(({ id }) => id);
+  // Rooms that are not learned save nothing here, but still count towards the home.
+  const learnedShare =
+    sumBy(study.year, ({ room, minutes }) =>
+      learned.some((one) => one.room === room) ? minutes : 0,
+    ) / sumBy(study.year, ({ minutes }) => minutes);
+  const total = sumBy([...current.values()], Number) / learnedShare;
+  if (!(total > 0)) return [];
 
   const forSchedules = schedules.flatMap((schedule) => {
     const { roomIds } = schedule;
@@ -73,7 +96,7 @@ export function suggest(study: SeasonStudy, schedules: Schedule[]): OpenSuggesti
     if (rooms.length === 0) return [];
     const inUse = { schedule, rooms, season, today };
     // Cooler air is damper still.
-    const mustStayWarm = season === 'heating' && roomIds.some((id) => dampRoomIds.includes(id));
+    const mustStayWarm = season === 'heating' && rooms.some((room) => staysDamp(room, today));
     return [
       ...(mustStayWarm ? [] : [lowerComfort(inUse), deepenEco(inUse)]),
       endEarlier(inUse),
@@ -99,24 +122,20 @@ export function suggest(study: SeasonStudy, schedules: Schedule[]): OpenSuggesti
       ...found,
       season,
       key: keyOf(found.advice, season, found.schedule),
-      estimate: estimateOf(savedMinutes, total, found.advice.kind),
+      estimate: estimateOf(savedMinutes / total, found.advice.kind, season),
     }))
-    .filter(
-      ({ advice, estimate }) =>
-        estimate.percent >=
-        (advice.kind === 'adoptHold' ? -MAX_CONVENIENCE_COST_PERCENT : MIN_SAVING_PERCENT),
-    )
+    .filter(isWorthTrying)
     .sort((a, b) => b.estimate.percent - a.estimate.percent);
 }
 
 /** What a draft would save in its rooms, against whatever each of them follows now. */
 export function estimateDraft(
-  { learned }: SeasonStudy,
+  { learned, season }: SeasonStudy,
   schedules: Schedule[],
   draft: WeekSchedule & { roomIds: string[] },
 ): Estimate | null {
   const rooms = learned.filter(({ room }) => draft.roomIds.includes(room.id));
   const before = sumBy(rooms, (room) => minutesAsSet(room, schedules));
   const after = sumBy(rooms, (room) => minutesOn(room, draft));
-  return before > 0 ? estimateOf(before - after, before, 'draft') : null;
+  return before > 0 ? estimateOf(1 - after / before, 'draft', season) : null;
 }

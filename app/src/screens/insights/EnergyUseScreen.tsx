@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { EnergyUse, Home, Insights } from '@roomtide/core/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useInsights, useSetEnergyUse } from '../../api/insights';
 import {
@@ -18,6 +18,7 @@ import { SEASONS } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
+import { useDiscardPrompt } from '../schedules/editor/useDiscardPrompt';
 import { energyUseFormSchema } from './energy-use-form';
 
 export const EnergyUseScreen = withHome(function EnergyUseAndPrice({
@@ -38,7 +39,7 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
   const navigation = useNavigation();
   const online = useOnline();
   const saving = useSetEnergyUse(homeId);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(energyUseFormSchema),
     defaultValues: {
       yearlyKwh: String(stored?.yearlyKwh ?? ''),
@@ -47,16 +48,15 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
     },
   });
 
+  useDiscardPrompt(formState.isDirty && !saving.isSuccess);
+  // Only after the render that lifts the prompt.
+  useEffect(() => {
+    if (saving.isSuccess) navigation.goBack();
+  }, [saving.isSuccess, navigation]);
+
   function save(energyUse: EnergyUse | null): void {
-    saving.mutate(
-      { season, energyUse },
-      {
-        onSuccess() {
-          toast.success(energyUse ? 'Energy use saved' : 'Energy use removed');
-          navigation.goBack();
-        },
-      },
-    );
+    const onSuccess = (): void => toast.success(`Energy use ${energyUse ? 'saved' : 'removed'}`);
+    saving.mutate({ season, energyUse }, { onSuccess });
   }
 
   return (

@@ -1,0 +1,145 @@
+import type { AppliedSuggestion, Insights, Suggestion } from '@roomtide/core/contract';
+import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
+import { screen } from '@testing-library/react-native';
+import { aHome, id } from './support/fixtures';
+import { renderApp } from './support/render-app';
+import { press, type } from './support/user';
+
+const roomIds = [id(100), id(101)];
+const schedule = { ...DEFAULT_SCHEDULE, id: id(200), homeId: id(10), revision: 1, exceptions: [], roomIds };
+
+const suggestion: Suggestion = {
+  key: 'lower-comfort',
+  season: 'heating',
+  advice: { kind: 'lowerComfort', from: 21, to: 20, hoursPerWeek: 112 },
+  estimate: { percent: 6, low: 4.6, high: 7.4 },
+  roomIds,
+  schedule: { before: schedule, after: { ...schedule, comfortHeat: 20 } },
+  dismissed: false,
+};
+
+const applied: AppliedSuggestion = {
+  ...suggestion,
+  id: id(500),
+  appliedAt: '2026-12-10T09:00:00.000Z',
+  canUndo: true,
+  result: { status: 'ready', percent: 1, low: -3, high: 5 },
+};
+
+const someInsights = (overrides: Partial<Insights> = {}): Insights => ({
+  period: 'month',
+  season: 'heating',
+  seasons: ['heating', 'cooling'],
+  periodDays: 30,
+  recordedDays: 30,
+  savings: { status: 'ready', percent: 14, low: 11, high: 17 },
+  bars: [{ date: '2027-01-06', hours: 30, savedHours: 5 }],
+  energyUse: null,
+  savedEnergy: null,
+  change: { totalHours: -38, weatherHours: -36, settingsHours: 0, otherHours: -2, outdoorChange: 3 },
+  onTargetPercent: 94,
+  windowPauseMinutes: 190,
+  rooms: [
+    {
+      roomId: id(101),
+      hours: 120,
+      sharePercent: 100,
+      savings: { status: 'ready', percent: -6, low: -9, high: -3 },
+      baselineTemp: 21.2,
+      driftPerHour: 0.6,
+      dampPercent: 40,
+    },
+  ],
+  suggestions: [suggestion],
+  applied: [],
+  ...overrides,
+});
+
+async function openInsights(answers = {}) {
+  const app = await renderApp({ answers: { getInsights: someInsights(), ...answers } });
+  await app.navigate('Tabs', { screen: 'Insights' });
+  return app;
+}
+
+it('says what was saved, where the heat goes and why, and how that is known', async () => {
+  await openInsights();
+  await screen.findByText(/^Likely 11–17%, against keeping each room at its comfort temperature/);
+  expect(screen.getByText('38 h less heating')).toBeOnTheScreen();
+  expect(screen.getByText('Bedroom stays damp')).toBeOnTheScreen();
+  await press('Saved', 'radio');
+  expect(screen.getByText('6% more')).toBeOnTheScreen();
+  expect(screen.getByText('Likely 3–9%, against 21.2° all day')).toBeOnTheScreen();
+  await press('How this is worked out');
+  await screen.findByText(/ENERGY STAR/);
+});
+
+it('gives no number where the range includes zero or days are missing', async () => {
+  await openInsights({
+    getInsights: ({ query }) =>
+      query.season === 'cooling'
+        ? someInsights({ season: 'cooling', savings: { status: 'fewDays', usableDays: 6 } })
+        : someInsights({ savings: { status: 'ready', percent: 2, low: -1, high: 5 } }),
+  });
+  await screen.findByText('Too small to tell');
+  expect(screen.queryByText('2%')).toBeNull();
+  await press(/Change the period/);
+  await press('Cooling, last 30 days', 'radio');
+  await screen.findByText(/half an hour of cooling\. This period has 6\./);
+});
+
+it('previews a suggestion with the rooms that share it, applies it and undoes it', async () => {
+  const { api } = await openInsights({
+    applySuggestion: { id: applied.id },
+    undoSuggestion: { ok: true },
+  });
+  await press(/^Preview: Lower comfort to 20°/);
+  await screen.findByText(/^Living room and Bedroom share this schedule/);
+  api.answer('getInsights', someInsights({ suggestions: [], applied: [applied] }));
+  await press('Apply to schedule');
+  await screen.findByText(/^Likely between 3% more and 5% less in the two weeks after/);
+  expect(api.calls('applySuggestion')[0].body).toEqual({ key: suggestion.key, season: 'heating' });
+
+  await press(/^Undo$/);
+  await screen.findByText('Change undone');
+  expect(api.calls('undoSuggestion')[0].params.appliedId).toBe(applied.id);
+});
+
+it('keeps a suggestion that was put aside within reach, and shows a refusal', async () => {
+  const { api } = await openInsights({ dismissSuggestion: { ok: true } });
+  await press('See all');
+  api.answer('getInsights', someInsights({ suggestions: [{ ...suggestion, dismissed: true }] }));
+  await press(/^Not now/);
+  await screen.findByText('Put aside');
+
+  api.refuse('applySuggestion', 409, { code: 'suggestion_changed', message: 'It has changed' });
+  await press(/^Preview/);
+  await press('Apply to schedule');
+  await screen.findByText('It has changed');
+});
+
+it('takes energy use as a bill prints it, and shows kWh and money as estimates', async () => {
+  const { api } = await openInsights({ setEnergyUse: { ok: true } });
+  await press(/Energy use and price/);
+  await type('Heating energy in a year', '12.500 kWh');
+  await press('Save');
+  await screen.findByText('Enter the price of one kWh, like 0.12');
+
+  const energyUse = { yearlyKwh: 12_500, pricePerKwh: 0.125, currency: 'EUR' };
+  api.answer('getInsights', someInsights({ energyUse, savedEnergy: { kwh: 322, over: 'period' } }));
+  await type('Price of one kWh', '0,125');
+  await press('Save');
+  await screen.findByText('An estimated 320 kWh and €40 saved');
+  expect(api.calls('setEnergyUse').map(({ body }) => body)).toEqual([{ season: 'heating', energyUse }]);
+});
+
+it('shows a member no control that would be refused', async () => {
+  await openInsights({
+    listHomes: [aHome({ role: 'member' })],
+    getInsights: someInsights({ applied: [applied] }),
+  });
+  await screen.findByText('Lowered comfort to 20°');
+  expect(screen.queryByRole('button', { name: /Not now|Undo|Energy use/ })).toBeNull();
+  await press(/^Preview/);
+  await screen.findByText('Only the home’s owner can change schedules.');
+  expect(screen.queryByText('Apply to schedule')).toBeNull();
+});
