@@ -6,7 +6,14 @@ import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
 
 const roomIds = [id(100), id(101)];
-const schedule = { ...DEFAULT_SCHEDULE, id: id(200), homeId: id(10), revision: 1, exceptions: [], roomIds };
+const schedule = {
+  ...DEFAULT_SCHEDULE,
+  id: id(200),
+  homeId: id(10),
+  revision: 1,
+  exceptions: [],
+  roomIds,
+};
 
 const suggestion: Suggestion = {
   key: 'lower-comfort',
@@ -36,7 +43,13 @@ const someInsights = (overrides: Partial<Insights> = {}): Insights => ({
   bars: [{ date: '2027-01-06', hours: 30, savedHours: 5 }],
   energyUse: null,
   savedEnergy: null,
-  change: { totalHours: -38, weatherHours: -36, settingsHours: 0, otherHours: -2, outdoorChange: 3 },
+  change: {
+    totalHours: -38,
+    weatherHours: -36,
+    settingsHours: 0,
+    otherHours: -2,
+    outdoorChange: 3,
+  },
   onTargetPercent: 94,
   windowPauseMinutes: 190,
   rooms: [
@@ -129,7 +142,9 @@ it('takes energy use as a bill prints it, and shows kWh and money as estimates',
   await type('Price of one kWh', '0,125');
   await press('Save');
   await screen.findByText('An estimated 320 kWh and €40 saved');
-  expect(api.calls('setEnergyUse').map(({ body }) => body)).toEqual([{ season: 'heating', energyUse }]);
+  expect(api.calls('setEnergyUse').map(({ body }) => body)).toEqual([
+    { season: 'heating', energyUse },
+  ]);
 });
 
 it('shows a member no control that would be refused', async () => {

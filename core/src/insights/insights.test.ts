@@ -18,7 +18,8 @@ const TODAY = '2027-02-01';
 const ROOM = '00000000-0000-4000-8000-000000000001';
 const SCHEDULE = { ...DEFAULT_SCHEDULE, id: 's', revision: 1, exceptions: [], roomIds: [ROOM] };
 const RADIATOR = {
-  systemMode: 'heating', power: 20,
+  systemMode: 'heating',
+  power: 20,
   massCoupling: 4,
   massHours: 3,
   emitterCoupling: 0,
