@@ -109,7 +109,7 @@ test("dragging a block's edge moves it in steps", async () => {
   await act(async () => {});
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('drag-block'), [
+    fireGestureHandler(getByGestureTestId('chosen-day'), [
       { state: State.BEGAN, x: 222 },
       { state: State.ACTIVE, x: 215 },
       { x: 206 },

@@ -23,10 +23,14 @@ test('overlapping blocks cannot be saved, and the editor says why', async ({ pho
   expect(await home.owner.ok('listSchedules', { params: home.params })).toHaveLength(1);
 });
 
-test('a dragged block, once saved, changes the rooms at its new time', async ({ phone, home, world }) => {
+test('a dragged block, once saved, changes the rooms at its new time', async ({
+  phone,
+  home,
+  world,
+}) => {
   await phone.getByRole('tab', { name: 'Schedules' }).click();
   await button(phone, 'Everyday').click();
-  const day = phone.getByTestId('draggable-day');
+  const day = phone.getByTestId('chosen-day');
   await day.hover();
   const { x, y, width, height } = await day.boundingBox();
   const moveTo = (hour) => phone.mouse.move(x + (width * hour) / 24, y + height / 2, { steps: 5 });

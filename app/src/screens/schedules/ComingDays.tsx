@@ -75,6 +75,12 @@ function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: numbe
                 ]}
               />
             ))}
+          <View
+            style={[
+              styles.past,
+              placeOnDay({ start: '00:00', end: stretches[0]?.start ?? '00:00' }),
+            ]}
+          />
         </View>
         <HourAxis />
       </Stack>
@@ -99,7 +105,8 @@ function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: numbe
   );
 }
 
-const useStyles = makeStyles(({ tint }) => ({
+const useStyles = makeStyles(({ colors, tint }) => ({
+  past: { backgroundColor: colors.card, opacity: 0.65 },
   date: { flexGrow: 1 },
   track: {
     height: 12,

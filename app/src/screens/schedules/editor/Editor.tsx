@@ -15,6 +15,7 @@ import {
   ListGroup,
   Notice,
   Screen,
+  Stack,
   TextField,
   ZoneNote,
   toast,
@@ -58,6 +59,7 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
   const isOwner = home.role === 'owner';
   const editable = isOwner && online;
   const unsaved = history.changed || !saved;
+  const saving = save.isPending || save.isSuccess;
   const finished = save.isSuccess || remove.isSuccess;
   // Once a newer version has arrived, the choice between the two takes the refusal's place.
   const refusal = save.variables?.replaces?.revision === saved?.revision ? save.error : null;
@@ -90,7 +92,7 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
         history={history}
         problem={(error?.issues[0] ?? refusal)?.message}
         canSave={online && unsaved && valid !== undefined}
-        saving={save.isPending || save.isSuccess}
+        saving={saving}
         onSave={submit}
       />
     </>
@@ -101,7 +103,7 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
       value={draft.name}
       onChangeText={(name) => edit({ name }, 'name')}
       error={error?.issues.find(({ path }) => path[0] === 'name')?.message}
-      disabled={!online}
+      disabled={!online || saving}
       returnKeyType="done"
     />
   );
@@ -111,45 +113,48 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
       header={<BackHeader title={saved?.name ?? 'New schedule'} right={duplicate} />}
       footer={saveBar}
     >
-      {gone && remove.isIdle && (
-        <Notice tone="warning" message="This schedule has been deleted. Saving brings it back." />
-      )}
-      {!saved && nameField}
-      <WeekSection
-        blocks={draft.blocks}
-        firstDay={weekdayOf(today)}
-        editable={editable}
-        onChange={(blocks) => edit({ blocks })}
-      />
-      <ZoneNote zone={home.timezone} at={now} />
-      <Temperatures temps={draft} editable={editable} onChange={edit} />
-      <ListGroup>
-        <RoomsRow
-          {...lists}
-          scheduleId={saved?.id}
-          roomIds={draft.roomIds}
+      {/* An edit made while the save is under way would be lost when the editor closes. */}
+      <Stack style={{ pointerEvents: saving ? 'none' : 'auto' }}>
+        {gone && !finished && (
+          <Notice tone="warning" message="This schedule has been deleted. Saving brings it back." />
+        )}
+        {!saved && nameField}
+        <WeekSection
+          blocks={draft.blocks}
+          firstDay={weekdayOf(today)}
           editable={editable}
-          onChange={(roomIds) => edit({ roomIds })}
+          onChange={(blocks) => edit({ blocks })}
         />
-        <PreviewRow {...lists} home={home} draft={valid} unsaved={unsaved} />
-      </ListGroup>
-      <ExceptionsSection
-        exceptions={draft.exceptions}
-        otherSchedules={lists.schedules.filter(({ id }) => id !== saved?.id)}
-        today={today}
-        editable={editable}
-        onChange={(exceptions) => edit({ exceptions })}
-      />
-      {saved && nameField}
-      {isOwner && saved && (
-        <DeleteSchedule
-          schedule={saved}
-          schedules={lists.schedules}
+        <ZoneNote zone={home.timezone} at={now} />
+        <Temperatures temps={draft} editable={editable} onChange={edit} />
+        <ListGroup>
+          <RoomsRow
+            {...lists}
+            scheduleId={saved?.id}
+            roomIds={draft.roomIds}
+            editable={editable}
+            onChange={(roomIds) => edit({ roomIds })}
+          />
+          <PreviewRow {...lists} home={home} draft={valid} unsaved={unsaved} />
+        </ListGroup>
+        <ExceptionsSection
+          exceptions={draft.exceptions}
+          otherSchedules={lists.schedules.filter(({ id }) => id !== saved?.id)}
           today={today}
-          remove={remove}
+          editable={editable}
+          onChange={(exceptions) => edit({ exceptions })}
         />
-      )}
-      {!isOwner && <Notice tone="muted" message="Only the home’s owner can change schedules." />}
+        {saved && nameField}
+        {isOwner && saved && (
+          <DeleteSchedule
+            schedule={saved}
+            schedules={lists.schedules}
+            today={today}
+            remove={remove}
+          />
+        )}
+        {!isOwner && <Notice tone="muted" message="Only the home’s owner can change schedules." />}
+      </Stack>
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ export function ExceptionForm({
       </Field>
       {otherSchedules.length > 0 && (
         <Field
-          label="As they are in"
+          label="Taken from"
           hint={scheduleId ? 'The temperatures stay this schedule’s.' : undefined}
         >
           <Chips<string | null>

@@ -38,7 +38,10 @@ export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectio
     if (slot) setSheet({ weekday, ...slot, level: 'comfort' });
   }
   const editing: DayEditing = {
-    onMove: (block, moved) => replace(block, [moved]),
+    onMove(block, moved) {
+      setWeekday(block.weekday);
+      replace(block, [moved]);
+    },
     onOpen: setSheet,
     onAddAt: add,
   };

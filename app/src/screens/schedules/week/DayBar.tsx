@@ -64,7 +64,7 @@ const Block = memo(function Block({ block, refused, showsIcon, handles }: BlockP
 });
 
 const useStyles = makeStyles(({ colors, tint }) => ({
-  track: { flex: 1, borderRadius: 7, backgroundColor: tint('primary', 0.11) },
+  track: { flex: 1, marginVertical: 5, borderRadius: 7, backgroundColor: tint('primary', 0.11) },
   block: { alignItems: 'center', justifyContent: 'center', borderRadius: 7 },
   handle: {
     position: 'absolute',

@@ -16,6 +16,11 @@ export interface DayEditing {
   onAddAt: (minutes: number) => void;
 }
 
+interface DraggableDayProps extends DayBarProps {
+  chosen: boolean;
+  editing: DayEditing;
+}
+
 interface Drag {
   block: ScheduleBlock;
   moved: ScheduleBlock;
@@ -30,9 +35,7 @@ interface Touch {
 
 /** Runs in JavaScript: a drag moves in steps, and each step redraws only one block and its label. */
 function dayGesture(
-  blocks: readonly ScheduleBlock[],
-  width: number,
-  editing: DayEditing,
+  { blocks, width, chosen, editing }: DraggableDayProps,
   touch: Touch,
   show: (drag: Drag | null) => void,
 ): ReturnType<typeof Gesture.Race> {
@@ -46,7 +49,7 @@ function dayGesture(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('drag-block')
+    .withTestId(chosen ? 'chosen-day' : 'day')
     .runOnJS(true)
     .maxPointers(1)
     // Sideways drags a block; up and down is left to the page.
@@ -69,6 +72,8 @@ function dayGesture(
     .onFinalize(() => show(null));
 
   const tap = Gesture.Tap()
+    // A tap on another day only chooses it.
+    .enabled(chosen)
     .runOnJS(true)
     .maxDistance(6)
     .onEnd(({ x }, completed) => {
@@ -81,19 +86,13 @@ function dayGesture(
   return Gesture.Race(pan, tap);
 }
 
-export function DraggableDay({
-  editing,
-  ...bar
-}: DayBarProps & { editing: DayEditing }): ReactNode {
-  const { blocks, width } = bar;
+export function DraggableDay(props: DraggableDayProps): ReactNode {
+  const { blocks, refused, width, chosen } = props;
   const styles = useStyles();
   const { haptics } = useServices();
   const [drag, setDrag] = useState<Drag | null>(null);
   const [touch] = useState<Touch>({ downAt: 0, shown: '' });
-  const gesture = useMemo(
-    () => dayGesture(blocks, width, editing, touch, setDrag),
-    [blocks, width, editing, touch],
-  );
+  const gesture = useMemo(() => dayGesture(props, touch, setDrag), [props, touch]);
 
   useEffect(() => {
     if (drag) haptics.step();
@@ -101,11 +100,12 @@ export function DraggableDay({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} testID="draggable-day" style={styles.day}>
+      <View collapsable={false} testID={chosen ? 'chosen-day' : undefined} style={styles.day}>
         <DayBar
-          {...bar}
+          refused={refused}
+          width={width}
           blocks={blocks.map((block) => (block === drag?.block ? drag.moved : block))}
-          handles
+          handles={chosen || drag !== null}
         />
         {drag && (
           <View style={styles.bubble}>
@@ -123,7 +123,7 @@ const useStyles = makeStyles(({ colors }) => ({
   day: { flex: 1 },
   bubble: {
     position: 'absolute',
-    top: -38,
+    top: -32,
     alignSelf: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 6,

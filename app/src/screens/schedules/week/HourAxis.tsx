@@ -1,27 +1,24 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Row, Text } from '../../../components';
 
-const HOURS = ['00', '06', '12', '18', '24'];
-const LABEL_WIDTH = 20;
+/** The outer labels get half a slot, so that the inner ones are centred on their hours. */
+const HOURS = [
+  { label: '00', flex: 1, textAlign: 'left' },
+  { label: '06', flex: 2, textAlign: 'center' },
+  { label: '12', flex: 2, textAlign: 'center' },
+  { label: '18', flex: 2, textAlign: 'center' },
+  { label: '24', flex: 1, textAlign: 'right' },
+] as const;
 
 /** The hours of a day's bar, which starts `inset` from the left. */
 export function HourAxis({ inset = 0 }: { inset?: number }): ReactNode {
   return (
-    <Row
-      aria-hidden
-      justify="space-between"
-      style={{ marginLeft: inset - LABEL_WIDTH / 2, marginRight: -LABEL_WIDTH / 2 }}
-    >
-      {HOURS.map((hour) => (
-        <Text key={hour} variant="badge" tone="muted" allowFontScaling={false} style={styles.label}>
-          {hour}
+    <Row aria-hidden gap="none" style={{ marginLeft: inset }}>
+      {HOURS.map(({ label, ...slot }) => (
+        <Text key={label} variant="badge" tone="muted" allowFontScaling={false} style={slot}>
+          {label}
         </Text>
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { width: LABEL_WIDTH, fontSize: 11, textAlign: 'center' },
-});

@@ -1,8 +1,8 @@
 import { weekdayName } from '@roomtide/core/contract';
 import { blocksOn } from '@roomtide/core/schedule';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Row, Text, Touchable } from '../../../components';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Card, Text } from '../../../components';
 import { size, space } from '../../../theme';
 import { MONDAY_FIRST, describeDay } from '../wording';
 import { DayBar, type DayBarProps } from './DayBar';
@@ -18,7 +18,7 @@ interface WeekGridProps extends Omit<DayBarProps, 'width'> {
   editing?: DayEditing;
 }
 
-/** The week at a glance. The chosen day grows, and its blocks can be dragged. */
+/** The week at a glance. The chosen day grows and shows its blocks' handles. */
 export function WeekGrid({
   blocks,
   refused,
@@ -39,31 +39,25 @@ export function WeekGrid({
           const bar = { blocks: blocksOn(blocks, weekday), refused, width };
           const chosen = weekday === chosenDay;
           return (
-            <Row key={weekday} style={chosen ? styles.chosenRow : styles.row}>
-              <Touchable
-                role="radio"
-                aria-label={`${weekdayName(weekday)}, ${describeDay(bar.blocks)}`}
-                aria-checked={chosen}
-                feedback="dim"
-                onPress={() => onChooseDay(weekday)}
-                style={styles.choice}
-              >
-                <Text
-                  variant="badge"
-                  tone={chosen ? 'primary' : 'muted'}
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {weekdayName(weekday).slice(0, 3)}
-                </Text>
-              </Touchable>
-              <View aria-hidden style={[styles.bar, !(chosen && editing) && styles.passive]}>
-                {chosen && editing ? (
-                  <DraggableDay {...bar} editing={editing} />
+            <Pressable
+              key={weekday}
+              role="radio"
+              aria-label={`${weekdayName(weekday)}, ${describeDay(bar.blocks)}`}
+              aria-checked={chosen}
+              onPress={() => onChooseDay(weekday)}
+              style={[styles.row, chosen && styles.chosenRow]}
+            >
+              <Text variant="badge" tone={chosen ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
+                {weekdayName(weekday).slice(0, 3)}
+              </Text>
+              <View aria-hidden style={styles.bar}>
+                {editing ? (
+                  <DraggableDay {...bar} chosen={chosen} editing={editing} />
                 ) : (
                   <DayBar {...bar} />
                 )}
               </View>
-            </Row>
+            </Pressable>
           );
         })}
       </View>
@@ -78,10 +72,8 @@ export function WeekGrid({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, userSelect: 'none' },
-  row: { height: size.touch },
-  chosenRow: { height: 58, zIndex: 1 },
-  choice: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  bar: { position: 'absolute', left: LABEL_WIDTH, right: 0, top: 5, bottom: 5 },
-  passive: { pointerEvents: 'none' },
+  row: { height: size.touch, justifyContent: 'center' },
+  chosenRow: { height: 58 },
+  bar: { position: 'absolute', left: LABEL_WIDTH, right: 0, top: 0, bottom: 0 },
   hint: { marginTop: space.xs },
 });
