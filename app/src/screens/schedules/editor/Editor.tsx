@@ -20,6 +20,7 @@ import {
   ZoneNote,
   toast,
 } from '../../../components';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useNow } from '../../../hooks/useNow';
 import { useOnline } from '../../../hooks/useOnline';
 import { DraftEstimate } from '../../insights/DraftEstimate';
@@ -31,7 +32,6 @@ import { PreviewRow } from './PreviewRow';
 import { RoomsRow } from './RoomsRow';
 import { SaveBar } from './SaveBar';
 import { Temperatures } from './Temperatures';
-import { useDiscardPrompt } from './useDiscardPrompt';
 import { useDraft } from './useDraft';
 import { WeekSection } from './WeekSection';
 
