@@ -18,8 +18,8 @@ function LastUpdated(): ReactNode {
   const lastHeardAt = useConnection((state) => state.lastHeardAt);
   return (
     <Row role="status" aria-live="polite" justify="center" style={styles.bar}>
-      <Icon icon={WifiOff} tone="page" size={15} />
-      <Text variant="badge" tone="page">
+      <Icon icon={WifiOff} tone="warning" size={15} />
+      <Text variant="badge">
         {/* On the phone's clock, to be compared with the one in the status bar. */}
         Offline
         {lastHeardAt !== null && ` · Last updated ${formatWhen(lastHeardAt, phoneZone(), now)}`}
@@ -28,6 +28,10 @@ function LastUpdated(): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  bar: { paddingVertical: space.sm, paddingHorizontal: space.lg, backgroundColor: colors.text },
+const useStyles = makeStyles(({ tint }) => ({
+  bar: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: tint('warning', 0.18),
+  },
 }));

@@ -96,7 +96,7 @@ export function HolidayForm({ home, onStarted }: { home: Home; onStarted: () => 
       <ZoneNote zone={zone} at={now} />
       <ListGroup>
         <Stepper
-          label="Keep rooms at"
+          label="Every room"
           spokenLabel="holiday temperature"
           value={setbackTemp}
           min={LIMITS.minTarget}

@@ -12,7 +12,7 @@ import { useModeStarter } from './useModeStarter';
 
 const PARTY: DurationChoices = { presets: [120, 240, 360], customUnits: ['Hours', 'Minutes'] };
 const OPEN_ENDED: DurationChoices = {
-  presets: [null, 120, 480],
+  presets: [null, 240],
   customUnits: ['Days', 'Hours', 'Minutes'],
 };
 const USUAL_PARTY_MINUTES = 240;

@@ -1,5 +1,6 @@
 import { LIMITS, type Room } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
+import { notifyManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useRoomCommand, type RoomCommand } from '../../api/rooms';
@@ -58,7 +59,9 @@ export function useTargetControl(room: Room): TargetControl {
       clearTimeout(timer);
     }
     function flush(): void {
-      if (waiting) mutateAsync(command).then(() => finish(), finish);
+      // Queued behind the cache's own update, so that the old target never flashes up.
+      const finishInTurn = notifyManager.batchCalls(finish);
+      if (waiting) mutateAsync(command).then(() => finishInTurn(), finishInTurn);
       drop();
     }
     function finish(error?: Error): void {
