@@ -4,6 +4,7 @@ import { modes } from '../../models/modes';
 import { notifications } from '../../models/notifications';
 import { hourlyReadings } from '../../models/readings';
 import { retentionStart } from '../readings/partitions';
+import { forgetEpisodes } from '../windows/episodes';
 import { type Duty, nextStaggered } from './duty';
 
 /** Once a day: extend the station's plan, and forget what is too old to keep. */
@@ -19,6 +20,7 @@ export const upkeepDuty: Duty = {
     await tx
       .delete(notifications)
       .where(and(eq(notifications.homeId, home.id), lt(notifications.createdAt, cutoff)));
+    await forgetEpisodes(tx, roomIds, cutoff);
     // Past modes would add up to a record of when the house stands empty.
     await tx
       .delete(modes)
