@@ -9,18 +9,19 @@ const PLANNED_SPAN = 14 * DAY;
 /** A program reaches on to a later holiday only within this size, so a plan fits one message. */
 const MAX_REACHING_SEGMENTS = 200;
 
-/** Day 14, or the end of the last timed mode that has started by then or is within reach. */
-function programEnd(facts: RoomFacts, now: number): number {
+/** The timeline to day 14, and on to the end of each timed mode that is under way or within reach. */
+function plannedSpan(facts: RoomFacts, now: number): { stretches: Stretch[]; end: number } {
   let end = now + PLANNED_SPAN;
+  const stretches = timeline(facts, now, end);
   for (const run of modeRuns(facts.modes)) {
     if (run.mode.endAt === null || run.end <= end) continue;
-    const outOfReach =
-      run.start > end &&
-      firstStretches(facts, now, run.start, MAX_REACHING_SEGMENTS).length === MAX_REACHING_SEGMENTS;
-    if (outOfReach) break;
+    const spare = run.start <= end ? Infinity : MAX_REACHING_SEGMENTS - stretches.length;
+    const [, ...further] = firstStretches(facts, end - 1, run.end, spare + 1);
+    if (further.length >= spare) break;
+    stretches.push(...further);
     end = run.end;
   }
-  return end;
+  return { stretches, end };
 }
 
 function toSegments(stretches: Stretch[], origin: number): Segment[] {
@@ -47,10 +48,10 @@ function fallbackWeek(facts: RoomFacts, start: number): Segment[] {
 
 /** What a base station needs to run the room alone, knowing no rules and no time zones. */
 export function roomProgram(facts: RoomFacts, now: number): RoomProgram {
-  const fallbackFrom = programEnd(facts, now);
+  const { stretches, end } = plannedSpan(facts, now);
   return {
-    segments: toSegments(timeline(facts, now, fallbackFrom), 0),
-    fallbackFrom,
-    fallbackWeek: fallbackWeek(facts, fallbackFrom),
+    segments: toSegments(stretches, 0),
+    fallbackFrom: end,
+    fallbackWeek: fallbackWeek(facts, end),
   };
 }

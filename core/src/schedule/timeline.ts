@@ -17,9 +17,10 @@ function* byPriority(facts: RoomFacts, from: number, to: number): Generator<Stre
 }
 
 function withinLimits(stretch: Stretch, facts: RoomFacts): Stretch {
-  if (stretch.target === null) return stretch;
-  const target = clampTarget(stretch.target, facts);
-  return target === stretch.target ? stretch : { ...stretch, target, limitedFrom: stretch.target };
+  const { at, target: asked, reason } = stretch;
+  if (asked === null) return stretch;
+  const target = clampTarget(asked, facts);
+  return target === asked ? stretch : { at, target, reason, limitedFrom: asked };
 }
 
 /** The start of a timeline. Only what is returned is worked out, so `to` may be Infinity. */

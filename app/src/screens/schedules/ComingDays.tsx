@@ -29,7 +29,8 @@ export function ComingDays({ home, roomId, schedule }: ComingDaysProps): ReactNo
   return (
     <QueryView query={useRoomFacts(home.id, roomId)}>
       {(facts) => (
-        <>
+        // It holds no control, so it takes the focus itself for scrolling by keyboard.
+        <Stack role="group" aria-label="The next 7 days" tabIndex={0}>
           <ZoneNote zone={facts.timezone} at={now} />
           {comingDays(schedule ? { ...facts, schedule } : facts, now, DAYS_AHEAD).map(
             (day, ahead) => (
@@ -41,7 +42,7 @@ export function ComingDays({ home, roomId, schedule }: ComingDaysProps): ReactNo
               Early starts appear here once the forecast reaches them.
             </Text>
           )}
-        </>
+        </Stack>
       )}
     </QueryView>
   );

@@ -87,7 +87,9 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
   );
   const saveBar = isOwner && (
     <>
-      {saved && valid && history.changed && <DraftEstimate saved={saved} draft={valid} />}
+      {saved && valid && history.changed && !history.outdated && (
+        <DraftEstimate saved={saved} draft={valid} />
+      )}
       <SaveBar
         history={history}
         problem={(error?.issues[0] ?? refusal)?.message}
