@@ -37,9 +37,10 @@ export function simulateRoom(model: ThermalModel, scenario: Scenario): Simulatio
 
   let target = timeline[0]?.target ?? null;
   const outdoor = outdoorAt(from);
-  const start =
+  const { temp, output, emitterTemp, massTemp } =
     scenario.start ?? settledState(model, { at: from, temp: target ?? outdoor, outdoor });
-  const state = { ...start, at: from };
+  // Spelled out, because V8 updates a spread copy several times more slowly.
+  const state = { at: from, temp, output, emitterTemp, massTemp };
   let upcoming = 1;
   let active = state.output > 0.5;
   let progress = 0;

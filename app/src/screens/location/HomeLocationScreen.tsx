@@ -18,7 +18,7 @@ import {
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
-import { useDiscardPrompt } from '../schedules/editor/useDiscardPrompt';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import {
   splitPastedPair,
   toTypedDegrees,
