@@ -53,6 +53,33 @@ CREATE TABLE "suggestion_answers" (
 	"suggestion" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installer_pins" (
+	"home_id" uuid PRIMARY KEY NOT NULL,
+	"pin_hash" text,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "installer_sessions" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"grant_id" uuid,
+	"last_active_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_grants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
+	"installer_user_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "modes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"home_id" uuid NOT NULL,
@@ -265,6 +292,12 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "energy_uses" ADD CONSTRAINT "energy_uses_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_days" ADD CONSTRAINT "room_days_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestion_answers" ADD CONSTRAINT "suggestion_answers_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installer_pins" ADD CONSTRAINT "installer_pins_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installer_sessions" ADD CONSTRAINT "installer_sessions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installer_sessions" ADD CONSTRAINT "installer_sessions_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "installer_sessions" ADD CONSTRAINT "installer_sessions_grant_id_support_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."support_grants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_grants" ADD CONSTRAINT "support_grants_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_grants" ADD CONSTRAINT "support_grants_installer_user_id_users_id_fk" FOREIGN KEY ("installer_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modes" ADD CONSTRAINT "modes_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modes" ADD CONSTRAINT "modes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +319,10 @@ ALTER TABLE "window_episodes" ADD CONSTRAINT "window_episodes_room_id_rooms_id_f
 CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "suggestion_answers_home_id_index" ON "suggestion_answers" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "installer_sessions_home_id_index" ON "installer_sessions" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "installer_sessions_grant_id_index" ON "installer_sessions" USING btree ("grant_id");--> statement-breakpoint
+CREATE INDEX "support_grants_home_id_index" ON "support_grants" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "support_grants_installer_user_id_index" ON "support_grants" USING btree ("installer_user_id");--> statement-breakpoint
 CREATE INDEX "modes_home_id_state_index" ON "modes" USING btree ("home_id","state");--> statement-breakpoint
 CREATE INDEX "mail_outbox_next_attempt_at_index" ON "mail_outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint

@@ -1,3 +1,133 @@
+import { z } from 'zod';
+import {
+  channelNumberSchema,
+  channelTypeSchema,
+  dateTimeSchema,
+  doneSchema,
+  idSchema,
+  installerPinSchema,
+  systemModeSchema,
+  targetTempSchema,
+} from './fields';
+import { stationStatusSchema } from './homes';
+import { roomLabelSchema, roomSchema, windowSensitivitySchema } from './rooms';
 import { defineRoutes } from './route';
 
-export const installerRoutes = defineRoutes({});
+export const INSTALLER_IDLE_MINUTES = 30;
+/** Of a PIN before it locks, and of a support code before it is void. */
+export const MAX_INSTALLER_TRIES = 5;
+
+const roomSettingsSchema = z.object({
+  allowHeating: z.boolean(),
+  allowCooling: z.boolean(),
+  minTarget: targetTempSchema,
+  maxTarget: targetTempSchema,
+  windowSensitivity: windowSensitivitySchema,
+});
+export type RoomSettings = z.infer<typeof roomSettingsSchema>;
+
+const installedRoomSchema = roomSchema
+  .pick({ id: true, name: true, icon: true, currentTemp: true, activeState: true })
+  .extend(roomSettingsSchema.shape);
+export type InstalledRoom = z.infer<typeof installedRoomSchema>;
+
+const channelSchema = z.object({
+  id: idSchema,
+  homeId: idSchema,
+  number: channelNumberSchema,
+  roomId: idSchema.nullable(),
+  type: channelTypeSchema,
+  online: z.boolean(),
+  batteryLow: z.boolean(),
+  signalPct: z.int(),
+  lastSeen: dateTimeSchema.nullable(),
+});
+export type Channel = z.infer<typeof channelSchema>;
+
+/** All that installer mode shows. It has no targets, since they would tell when nobody is home. */
+export const installationSchema = stationStatusSchema.extend({
+  homeId: idSchema,
+  homeName: z.string(),
+  stationSerial: z.string(),
+  systemMode: systemModeSchema,
+  /** Null when entered by PIN. */
+  grant: z.object({ id: idSchema, expiresAt: dateTimeSchema }).nullable(),
+  isOwner: z.boolean(),
+  rooms: z.array(installedRoomSchema),
+  channels: z.array(channelSchema),
+});
+export type Installation = z.infer<typeof installationSchema>;
+
+const pinSchema = z.object({ pin: installerPinSchema });
+
+export const installerRoutes = defineRoutes({
+  enterInstallerMode: {
+    method: 'post',
+    path: '/homes/:id/installer/session',
+    access: 'owner',
+    summary: 'Enter installer mode on this phone by PIN. Five misses lock it for 15 minutes',
+    body: pinSchema,
+    response: installationSchema,
+  },
+  stayInInstallerMode: {
+    method: 'put',
+    path: '/homes/:id/installer/session',
+    access: 'installer',
+    summary: 'Start the 30 idle minutes afresh, as every change does and no read does',
+    response: doneSchema,
+  },
+  exitInstallerMode: {
+    method: 'delete',
+    path: '/installer/session',
+    access: 'signedIn',
+    summary: 'Leave installer mode on this phone',
+    response: doneSchema,
+  },
+  getInstallation: {
+    method: 'get',
+    path: '/homes/:id/installer',
+    access: 'installer',
+    summary: "The station, its channels and the rooms' settings",
+    response: installationSchema,
+  },
+  assignChannel: {
+    method: 'put',
+    path: '/homes/:id/installer/channels/:channelId',
+    access: 'installer',
+    summary: 'Move a channel to a room, or to none. History stays with the rooms',
+    body: z.object({ roomId: idSchema.nullable() }),
+    response: installationSchema,
+  },
+  addRoom: {
+    method: 'post',
+    path: '/homes/:id/installer/rooms',
+    access: 'installer',
+    summary: 'Add a room, and move its first channel into it',
+    body: roomLabelSchema.extend({ channelId: idSchema }),
+    response: installationSchema,
+  },
+  setRoomSettings: {
+    method: 'patch',
+    path: '/rooms/:id/installer-settings',
+    access: 'installer',
+    summary: "Change a room's seasons, limits or window sensitivity",
+    body: roomSettingsSchema.partial(),
+    response: installationSchema,
+  },
+  changeOver: {
+    method: 'put',
+    path: '/homes/:id/installer/system-mode',
+    access: 'installer',
+    summary: "Change between heating and cooling. Ends all holds and resets holidays' setbacks",
+    body: z.object({ systemMode: systemModeSchema }),
+    response: installationSchema,
+  },
+  changeInstallerPin: {
+    method: 'put',
+    path: '/homes/:id/installer/pin',
+    access: 'installer',
+    summary: 'Change the installer PIN. Only the owner may',
+    body: pinSchema,
+    response: doneSchema,
+  },
+});

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { runNamed } from '../database/connection';
 import { notFound, Refusal } from '../refusal';
 import { findSession, type Session } from '../services/auth/sessions';
+import { requireInstallerMode } from '../services/installer/session';
 
 export interface HomeCaller extends Session {
   homeId: string;
@@ -42,8 +43,6 @@ async function findStanding(
 function checkRole(access: HomeAccess, { role }: HomeCaller): void {
   // To a stranger, someone else's home looks like none at all.
   if (!role) throw notFound();
-  if (access === 'installer')
-    throw new Refusal(403, 'installer_only', 'Enter installer mode first');
   if (access === 'owner' && role !== 'owner')
     throw new Refusal(403, 'owner_only', "Only the home's owner can do this");
 }
@@ -61,6 +60,8 @@ export async function admit(
   const standing = await findStanding(context, route.path, id, session.user.id);
   if (!standing) throw notFound();
   const caller = { ...session, ...standing };
-  checkRole(route.access, caller);
+  if (route.access === 'installer')
+    await requireInstallerMode(context.db, caller, context.clock.now());
+  else checkRole(route.access, caller);
   return caller;
 }

@@ -1,4 +1,42 @@
-import type { installerRoutes } from '@roomtide/core/contract';
-import type { Handlers } from './handler';
+import type { Installation, installerRoutes } from '@roomtide/core/contract';
+import type { Context } from '../context';
+import type { HomeCaller } from '../middleware/access';
+import { changeOver } from '../services/installer/changeover';
+import { addRoomWithChannel, assignChannel } from '../services/installer/channels';
+import { loadInstallation } from '../services/installer/installation-view';
+import { changeAsInstaller, type InstallerEdit } from '../services/installer/installer-change';
+import { changePin, enterByPin } from '../services/installer/pin';
+import { setRoomSettings } from '../services/installer/room-settings';
+import { closeInstallerMode, noteActivity } from '../services/installer/session';
+import { done, type Handlers } from './handler';
 
-export const installerHandlers: Partial<Handlers<typeof installerRoutes>> = {};
+async function editAndShow(
+  context: Context,
+  caller: HomeCaller,
+  edit: InstallerEdit,
+): Promise<Installation> {
+  await changeAsInstaller(context, caller, edit);
+  return loadInstallation(context, caller);
+}
+
+export const installerHandlers: Handlers<typeof installerRoutes> = {
+  async enterInstallerMode(context, call) {
+    await enterByPin(context, call, call.body.pin);
+    return loadInstallation(context, call);
+  },
+  stayInInstallerMode: ({ db, clock }, { sessionId }) =>
+    done(noteActivity(db, sessionId, clock.now())),
+  exitInstallerMode: ({ db }, { sessionId }) => done(closeInstallerMode(db, sessionId)),
+  getInstallation: loadInstallation,
+  assignChannel: (context, call) =>
+    editAndShow(context, call, (change) =>
+      assignChannel(change, call.params.channelId, call.body.roomId),
+    ),
+  addRoom: (context, call) =>
+    editAndShow(context, call, (change) => addRoomWithChannel(change, call.body)),
+  setRoomSettings: (context, call) =>
+    editAndShow(context, call, (change) => setRoomSettings(change, call.params.id, call.body)),
+  changeOver: (context, call) =>
+    editAndShow(context, call, (change) => changeOver(change, call.body.systemMode)),
+  changeInstallerPin: (context, call) => done(changePin(context, call, call.body.pin)),
+};

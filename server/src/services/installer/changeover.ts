@@ -1,0 +1,57 @@
+import { PROPOSED_SETBACK, type SystemMode, type Topic } from '@roomtide/core/contract';
+import { resumeRoom, runningEpisode, type WindowState } from '@roomtide/core/window';
+import { inArray } from 'drizzle-orm';
+import { modes } from '../../models/modes';
+import type { HomeChange } from '../home/home-change';
+import { loadOpenModes } from '../home/snapshot';
+import { modesChanged } from '../modes/mode-state';
+import { withdrawCommands } from '../rooms/commands';
+import { endHolds } from '../rooms/holds';
+import { stepWindow } from '../windows/stored-watch';
+import type { LogEntry } from './installer-change';
+
+const SEASONAL_TOPICS: Topic[] = ['home', 'schedules', 'weather', 'windows', 'insights'];
+
+/** A slow drift means the opposite in the other season. A window known to be open stays open. */
+function forgetDrift(window: WindowState, now: number): WindowState {
+  const episode = runningEpisode(window);
+  const onlySuspected = episode?.cause === 'drift' && !episode.timed;
+  return { ...(onlySuspected ? resumeRoom(window, now) : window), drift: null };
+}
+
+/** So that no empty house is cooled to 16 or heated to 28. Returns a sentence for each old value. */
+async function resetSetbacks(change: HomeChange): Promise<string[]> {
+  const { tx, home } = change;
+  const setbackTemp = PROPOSED_SETBACK[home.systemMode];
+  const holidays = (await loadOpenModes(tx, home.id)).filter(
+    (mode) => mode.type === 'holiday' && mode.setbackTemp !== setbackTemp,
+  );
+  const ids = holidays.map(({ id }) => id);
+  await tx.update(modes).set({ setbackTemp }).where(inArray(modes.id, ids));
+  modesChanged(change);
+  return [...new Set(holidays.map((holiday) => holiday.setbackTemp))].map(
+    (before) => `The holiday temperature went from ${before} °C to ${setbackTemp} °C.`,
+  );
+}
+
+export async function changeOver(
+  change: HomeChange,
+  systemMode: SystemMode,
+): Promise<LogEntry | null> {
+  const before = change.home.systemMode;
+  if (systemMode === before) return null;
+  const sentences = [`changed ${change.home.name} from ${before} to ${systemMode}.`];
+  if (change.rooms.some(({ hold }) => hold)) sentences.push('All holds have ended.');
+
+  change.updateHome({ systemMode });
+  await withdrawCommands(change);
+  endHolds(change);
+  sentences.push(...(await resetSetbacks(change)));
+  for (const room of change.rooms) await stepWindow(change, room, forgetDrift);
+
+  change.replan();
+  change.wake('weather', change.now);
+  change.wake('insights', change.now);
+  for (const topic of SEASONAL_TOPICS) change.announce(topic);
+  return { title: `Changed over to ${systemMode}`, did: sentences.join(' '), concernsAll: true };
+}

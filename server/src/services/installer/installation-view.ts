@@ -1,0 +1,70 @@
+import type { Channel, Installation, InstalledRoom } from '@roomtide/core/contract';
+import { toIso } from '@roomtide/core/time';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { HomeCaller } from '../../middleware/access';
+import { homes } from '../../models/homes';
+import { channels, type RoomRow } from '../../models/rooms';
+import { type StationRow, stations } from '../../models/stations';
+import { notFound } from '../../refusal';
+import { stationStatus } from '../home/home-view';
+import { loadRooms } from '../home/snapshot';
+import { roomName } from '../rooms/room-name';
+import { requireInstallerMode } from './session';
+
+function installedRoom(room: RoomRow): InstalledRoom {
+  const { live } = room;
+  return {
+    id: room.id,
+    name: roomName(room),
+    icon: room.icon,
+    currentTemp: live && !live.sensorLost ? live.temp : null,
+    activeState: live?.state ?? 'idle',
+    allowHeating: room.allowHeating,
+    allowCooling: room.allowCooling,
+    minTarget: room.minTarget,
+    maxTarget: room.maxTarget,
+    windowSensitivity: room.windowSensitivity,
+  };
+}
+
+function channelView(channel: typeof channels.$inferSelect, station: StationRow): Channel {
+  const status = station.channelStatus.find(({ number }) => number === channel.number);
+  return {
+    ...channel,
+    online: status?.online ?? false,
+    batteryLow: status?.batteryLow ?? false,
+    signalPct: status?.signalPct ?? 0,
+    lastSeen: toIso(status?.lastSeen ?? null),
+  };
+}
+
+export async function loadInstallation(
+  { db, clock }: Context,
+  caller: HomeCaller,
+): Promise<Installation> {
+  const { homeId } = caller;
+  const [grant, [found], rooms, wired] = await Promise.all([
+    requireInstallerMode(db, caller, clock.now()),
+    db
+      .select({ home: homes, station: stations })
+      .from(homes)
+      .innerJoin(stations, eq(stations.serial, homes.stationSerial))
+      .where(eq(homes.id, homeId)),
+    loadRooms(db, homeId),
+    db.select().from(channels).where(eq(channels.homeId, homeId)).orderBy(channels.number),
+  ]);
+  if (!found) throw notFound('This home no longer exists');
+  const { home, station } = found;
+  return {
+    homeId,
+    homeName: home.name,
+    stationSerial: home.stationSerial,
+    systemMode: home.systemMode,
+    ...stationStatus(home, station.lastSeen),
+    grant: grant && { id: grant.id, expiresAt: toIso(grant.expiresAt) },
+    isOwner: caller.role === 'owner',
+    rooms: rooms.map(installedRoom),
+    channels: wired.map((channel) => channelView(channel, station)),
+  };
+}

@@ -1,0 +1,49 @@
+import type { Context } from '../../context';
+import type { HomeCaller } from '../../middleware/access';
+import type { UserRow } from '../../models/users';
+import { changeHome } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { notify } from '../notifications/notify';
+import { noteActivity, requireInstallerMode } from './session';
+
+/** What the owner's inbox says about a change. */
+export interface LogEntry {
+  title: string;
+  /** Follows the installer's name: "moved channel 3 from Hall to Office." */
+  did: string;
+  roomId?: string;
+  /** Members are told as well. */
+  concernsAll?: boolean;
+}
+
+/** Returns null if nothing changed. */
+export type InstallerEdit = (change: HomeChange) => Promise<LogEntry | null> | LogEntry | null;
+
+/** With the address, since anyone can choose any name. */
+export function identify({ displayName, email }: Pick<UserRow, 'displayName' | 'email'>): string {
+  return `${displayName} (${email})`;
+}
+
+/** The one way for installer mode to change a home, so that no change goes unlogged. */
+export function changeAsInstaller(
+  context: Context,
+  caller: HomeCaller,
+  edit: InstallerEdit,
+): Promise<void> {
+  return changeHome(context, caller.homeId, async (change) => {
+    // Again under the lock: a revocation may have got it first.
+    const grant = await requireInstallerMode(change.tx, caller, change.now);
+    await noteActivity(change.tx, caller.sessionId, change.now);
+    const entry = await edit(change);
+    if (!entry) return;
+    const { title, did, roomId, concernsAll } = entry;
+    await notify(change, {
+      type: 'installerChange',
+      title,
+      body: `${grant ? identify(caller.user) : caller.user.displayName} ${did}`,
+      roomId,
+      to: concernsAll ? undefined : 'owner',
+    });
+    change.announce('installer');
+  });
+}

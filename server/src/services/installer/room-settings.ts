@@ -1,0 +1,49 @@
+import type { RoomSettings } from '@roomtide/core/contract';
+import { invalid } from '../../refusal';
+import type { HomeChange } from '../home/home-change';
+import { endHolds } from '../rooms/holds';
+import { roomName } from '../rooms/room-name';
+import type { LogEntry } from './installer-change';
+
+const LABELS: [keyof RoomSettings, string][] = [
+  ['allowHeating', 'heating'],
+  ['allowCooling', 'cooling'],
+  ['minTarget', 'the minimum'],
+  ['maxTarget', 'the maximum'],
+  ['windowSensitivity', 'window sensitivity'],
+];
+
+function inWords(value: RoomSettings[keyof RoomSettings]): string {
+  if (typeof value === 'boolean') return value ? 'allowed' : 'off';
+  return typeof value === 'number' ? `${value} °C` : value;
+}
+
+export function setRoomSettings(
+  change: HomeChange,
+  roomId: string,
+  settings: Partial<RoomSettings>,
+): LogEntry | null {
+  const room = change.room(roomId);
+  const after = { ...room, ...settings };
+  if (after.minTarget > after.maxTarget) {
+    const field = settings.minTarget === undefined ? 'maxTarget' : 'minTarget';
+    throw invalid({
+      [field]: `The minimum (${inWords(after.minTarget)}) cannot be above the maximum (${inWords(after.maxTarget)})`,
+    });
+  }
+  const differences = LABELS.filter(([key]) => after[key] !== room[key]).map(
+    ([key, label]) => `${label} from ${inWords(room[key])} to ${inWords(after[key])}`,
+  );
+  if (differences.length === 0) return null;
+
+  change.updateRoom(room, settings);
+  const runs = change.home.systemMode === 'heating' ? room.allowHeating : room.allowCooling;
+  if (!runs) endHolds(change, [room]);
+  change.replan([room]);
+  change.announce('insights');
+  return {
+    title: `Settings of ${roomName(room)} changed`,
+    did: `changed ${new Intl.ListFormat('en-GB').format(differences)}.`,
+    roomId,
+  };
+}
