@@ -18,7 +18,7 @@ import { SEASONS } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
-import { useDiscardPrompt } from '../schedules/editor/useDiscardPrompt';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { energyUseFormSchema } from './energy-use-form';
 
 export const EnergyUseScreen = withHome(function EnergyUseAndPrice({
