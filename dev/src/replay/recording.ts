@@ -10,7 +10,12 @@ export interface RecordedSample {
 }
 
 const COLUMNS = ['at', 'temp', 'humidity', 'outdoor', 'target'];
-const RANGES = { temp: [-40, 80], humidity: [0, 100], outdoor: [-90, 60], target: [0, 40] } as const;
+const RANGES = {
+  temp: [-40, 80],
+  humidity: [0, 100],
+  outdoor: [-90, 60],
+  target: [0, 40],
+} as const;
 
 type Row = Record<string, string | undefined>;
 
@@ -23,7 +28,11 @@ function readHeader(header: string[]): string[] {
 }
 
 function readTime(text = ''): number {
-  const iso = text.trim().toUpperCase().replace(' ', 'T');
+  const iso = text
+    .trim()
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
   if (dateTimeSchema.safeParse(iso).success) return Date.parse(iso);
   throw new Error(`"${text}" is not a time with a zone, like 2026-01-31T18:30:00Z`);
 }
@@ -31,7 +40,7 @@ function readTime(text = ''): number {
 function readNumber(row: Row, column: keyof typeof RANGES): number | null {
   const text = row[column]?.trim();
   if (!text) return null;
-  const value = parseTypedNumber(text);
+  const value = /\de/i.test(text) ? Number(text) : parseTypedNumber(text);
   const [least, most] = RANGES[column];
   if (value >= least && value <= most) return value;
   throw new Error(`${column} "${text}" must be a number from ${least} to ${most}, or empty`);
