@@ -1,1 +1,0 @@
-export { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
