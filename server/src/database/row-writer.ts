@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { type Queries, runNamed } from './connection';
+import type { Statement } from './statements';
 
-/** Collects edits to loaded rows of one table, and saves them all in one statement. */
+/** Collects edits to loaded rows of one table, for one statement to save them all. */
 export class RowWriter<
   Table extends PgTable,
   Row extends Table['$inferSelect'] = Table['$inferSelect'],
@@ -26,25 +25,23 @@ export class RowWriter<
     }
   }
 
-  async save(tx: Queries): Promise<void> {
-    if (this.rows.size === 0) return;
+  statement(): Statement | undefined {
+    if (this.rows.size === 0) return undefined;
     const table = getTableName(this.table);
     const fields = [...this.fields].sort();
     const assignments = fields.map(toSnakeCase).map((column) => `"${column}" = edited."${column}"`);
     const key = toSnakeCase(this.key);
-    // The key list lets the planner use the index; it cannot see into the JSON.
-    const text = `update ${table} set ${assignments.join(', ')}
-      from json_populate_recordset(null::${table}, $1) as edited
-      where ${table}.${key} = edited.${key} and ${table}.${key} = any($2)`;
     const rows = [...this.rows];
-    await runNamed(tx, {
-      name: createHash('sha1').update(text).digest('base64'),
-      text,
+    return {
+      // The key list lets the planner use the index; it cannot see into the JSON.
+      text: `update ${table} set ${assignments.join(', ')}
+        from json_populate_recordset(null::${table}, $1) as edited
+        where ${table}.${key} = edited.${key} and ${table}.${key} = any($2)`,
       values: [
         JSON.stringify(this.toRecords(rows, [this.key, ...fields])),
         rows.map((row) => row[this.key]),
       ],
-    });
+    };
   }
 
   private toRecords(rows: Row[], fields: string[]): Record<string, unknown>[] {

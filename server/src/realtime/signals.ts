@@ -1,5 +1,6 @@
 import type { Topic } from '@roomtide/core/contract';
-import { type Queries, runNamed } from '../database/connection';
+import type { Queries } from '../database/connection';
+import { runTogether, type Statement } from '../database/statements';
 
 export const SIGNAL_CHANNEL = 'roomtide';
 
@@ -16,12 +17,15 @@ export type Signal =
   | { kind: 'command'; commandId: string; confirmed: boolean }
   | { kind: 'plan'; serial: string };
 
-/** Inside a transaction, PostgreSQL delivers them only if it commits. */
-export async function sendSignals(queries: Queries, signals: Signal[]): Promise<void> {
-  if (signals.length === 0) return;
-  await runNamed(queries, {
-    name: 'send_signals',
+export function signalStatement(signals: Signal[]): Statement | undefined {
+  if (signals.length === 0) return undefined;
+  return {
     text: `select pg_notify('${SIGNAL_CHANNEL}', payload) from unnest($1::text[]) as payload`,
     values: [signals.map((signal) => JSON.stringify(signal))],
-  });
+  };
+}
+
+/** Inside a transaction, PostgreSQL delivers them only if it commits. */
+export function sendSignals(queries: Queries, signals: Signal[]): Promise<void> {
+  return runTogether(queries, [signalStatement(signals)]);
 }

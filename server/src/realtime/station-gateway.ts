@@ -19,7 +19,7 @@ const HELLO_TIMEOUT_MS = 30_000;
 /** A station sends one batch at a time, so more than this unanswered is a flood. */
 const MAX_WAITING_MESSAGES = 64;
 /** Leaves most database connections to people's requests while every station reconnects at once. */
-const BULK_CONCURRENCY = 6;
+const BULK_CONCURRENCY = 4;
 
 interface Link {
   socket: WebSocket;
@@ -38,7 +38,7 @@ function parseMessage(data: RawData): StationMessage | undefined {
 
 /** Speaks the station protocol with the stations connected to this process. */
 export class StationGateway {
-  readonly tasks = new OrderedTasks<Link>();
+  readonly tasks = new OrderedTasks<Link | WebSocket>();
   private readonly links = new Map<string, Link>();
   private readonly bulk = pLimit(BULK_CONCURRENCY);
 
@@ -65,10 +65,12 @@ export class StationGateway {
       const message = parseMessage(data);
       if (!message) return socket.close(CLOSE_CODES.badMessage, 'Not a valid message');
       if (++link.waiting > MAX_WAITING_MESSAGES) return socket.terminate();
-      this.queue(link, async () => {
+      const answer = async (): Promise<void> => {
         await this.handle(link, message);
         link.waiting--;
-      });
+      };
+      // Reports can wait long in a burst, and a command's plan must not wait behind them.
+      this.queue(link, answer, link.serial && message.type === 'reports' ? socket : link);
     });
   }
 
@@ -115,8 +117,8 @@ export class StationGateway {
   }
 
   /** After a failure the station reconnects and repeats whatever was not acknowledged. */
-  private queue(link: Link, task: () => Promise<void>): void {
-    this.tasks.add(link, task, (err) => {
+  private queue(link: Link, task: () => Promise<void>, lane: Link | WebSocket = link): void {
+    this.tasks.add(lane, task, (err) => {
       this.context.log.warn({ err, serial: link.serial }, 'station message failed');
       link.socket.close(TRY_AGAIN_LATER);
     });

@@ -2,10 +2,11 @@ import type { Topic } from '@roomtide/core/contract';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connection';
 import { RowWriter } from '../../database/row-writer';
+import { runTogether } from '../../database/statements';
 import { type HomeRow, homes } from '../../models/homes';
 import { type RoomRow, rooms } from '../../models/rooms';
 import { type StationRow, stations } from '../../models/stations';
-import { sendSignals, type Signal } from '../../realtime/signals';
+import { type Signal, signalStatement } from '../../realtime/signals';
 import { notFound } from '../../refusal';
 import { type DutyName, earliest } from './duty';
 
@@ -87,12 +88,14 @@ export class HomeChange {
   }
 
   async save(): Promise<void> {
-    await this.homeWriter.save(this.tx);
-    await this.stationWriter.save(this.tx);
-    await this.roomWriter.save(this.tx);
     if (this.changedRoomIds.size > 0) {
       this.signal({ kind: 'rooms', homeId: this.home.id, roomIds: [...this.changedRoomIds] });
     }
-    await sendSignals(this.tx, this.signals);
+    await runTogether(this.tx, [
+      this.homeWriter.statement(),
+      this.stationWriter.statement(),
+      this.roomWriter.statement(),
+      signalStatement(this.signals),
+    ]);
   }
 }
