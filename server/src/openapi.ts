@@ -10,7 +10,6 @@ const WHO: Record<RouteDefinition['access'], string> = {
   household: "The home's owner and members.",
   owner: "The home's owner.",
   installer: 'Whoever is in installer mode for the home.',
-  householdOrInstaller: 'The household, and whoever is in installer mode for the home.',
 };
 
 function operation(operationId: string, route: RouteDefinition): RouteConfig {

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 export type AccountAccess = 'public' | 'signedIn' | 'assistant';
 
 /** Rules about the home that the path's `:id` belongs to. */
-export type HomeAccess = 'household' | 'owner' | 'installer' | 'householdOrInstaller';
+export type HomeAccess = 'household' | 'owner' | 'installer';
 
 interface RouteShape {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';

@@ -4,6 +4,7 @@ import { commandsDuty } from '../rooms/commands';
 import { holdsDuty } from '../rooms/holds';
 import { deliveryDuty } from '../stations/waiting';
 import { heartbeatDuty } from '../stations/heartbeat';
+import { supportDuty } from '../support/end-grants';
 import { weatherDuty } from '../weather/duty';
 import { windowsDuty } from '../windows/duty';
 import type { Duty, DutyName } from './duty';
@@ -18,6 +19,7 @@ export function allDuties(): [DutyName, Duty][] {
     ['delivery', deliveryDuty],
     ['heartbeat', heartbeatDuty],
     ['windows', windowsDuty],
+    ['support', supportDuty],
     ['weather', weatherDuty],
     ['insights', insightsDuty],
     ['upkeep', upkeepDuty],
