@@ -1,5 +1,6 @@
 import type { ScreenList } from '../../navigation/types';
+import { RemoteSupportScreen } from './RemoteSupportScreen';
 
-export type SupportParams = Record<never, never>;
+export type SupportParams = { RemoteSupport: undefined };
 
-export const supportScreens: ScreenList<SupportParams> = {};
+export const supportScreens: ScreenList<SupportParams> = { RemoteSupport: RemoteSupportScreen };

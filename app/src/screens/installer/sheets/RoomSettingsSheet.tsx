@@ -1,0 +1,108 @@
+import {
+  LIMITS,
+  windowSensitivitySchema,
+  type Installation,
+  type InstalledRoom,
+  type RoomSettings,
+} from '@roomtide/core/contract';
+import { clampTarget, FROST_FLOOR } from '@roomtide/core/schedule';
+import { suddenDropSize } from '@roomtide/core/window';
+import { useState, type ReactNode } from 'react';
+import { request } from '../../../api/client';
+import { useInstallerAction } from '../../../api/installer';
+import { Chips, Field, ListGroup, Sheet, Stepper, SwitchRow } from '../../../components';
+import { capitalise, formatTemp, formatTempShort, ROOM_ICONS, SEASONS } from '../../../format';
+import { channelsOf } from '../channel-words';
+import { closeWith } from './close-with';
+import { SaveButton } from './SaveButton';
+
+const SENSITIVITIES = windowSensitivitySchema.options.map((value) => ({
+  value,
+  label: capitalise(value),
+}));
+const LIMIT = { step: LIMITS.targetStep, format: formatTemp };
+
+interface RoomSettingsSheetProps {
+  installation: Installation;
+  room: InstalledRoom;
+  onClose: () => void;
+}
+
+export function RoomSettingsSheet({
+  installation,
+  room,
+  onClose,
+}: RoomSettingsSheetProps): ReactNode {
+  // Only what was touched is sent, so that two installers do not undo each other's changes.
+  const [edits, setEdits] = useState<Partial<RoomSettings>>({});
+  const save = useInstallerAction(installation.homeId, () =>
+    request('setRoomSettings', { params: { id: room.id }, body: edits }),
+  );
+  const edit = (more: Partial<RoomSettings>): void => setEdits({ ...edits, ...more });
+  const shown = { ...room, ...edits };
+  const changed = (Object.keys(edits) as (keyof RoomSettings)[]).some(
+    (key) => edits[key] !== room[key],
+  );
+  const floor = formatTempShort(clampTarget(FROST_FLOOR, shown));
+
+  return (
+    <Sheet
+      icon={ROOM_ICONS[room.icon].icon}
+      title={room.name}
+      subtitle={`${channelsOf(installation, room.id)} · ${room.activeState} now`}
+      onClose={onClose}
+    >
+      <ListGroup>
+        <SwitchRow
+          icon={SEASONS.heating.icon}
+          tone="heating"
+          title="Heating allowed"
+          subtitle={`When off, it is still kept at ${floor}`}
+          value={shown.allowHeating}
+          onChange={(allowHeating) => edit({ allowHeating })}
+        />
+        <SwitchRow
+          icon={SEASONS.cooling.icon}
+          tone="cooling"
+          title="Cooling allowed"
+          subtitle="Best off in humid rooms"
+          value={shown.allowCooling}
+          onChange={(allowCooling) => edit({ allowCooling })}
+        />
+        <Stepper
+          {...LIMIT}
+          label="Minimum target"
+          value={shown.minTarget}
+          min={LIMITS.minTarget}
+          max={shown.maxTarget}
+          onChange={(minTarget) => edit({ minTarget })}
+        />
+        <Stepper
+          {...LIMIT}
+          label="Maximum target"
+          value={shown.maxTarget}
+          min={shown.minTarget}
+          max={LIMITS.maxTarget}
+          onChange={(maxTarget) => edit({ maxTarget })}
+        />
+      </ListGroup>
+      <Field
+        label="Window sensitivity"
+        hint={`A drop of ${formatTemp(suddenDropSize(shown.windowSensitivity))} within 5 minutes counts as an open window.`}
+      >
+        <Chips
+          label="Window sensitivity"
+          options={SENSITIVITIES}
+          value={shown.windowSensitivity}
+          onChange={(windowSensitivity) => edit({ windowSensitivity })}
+        />
+      </Field>
+      <SaveButton
+        action={save}
+        label="Save settings"
+        disabled={!changed}
+        onPress={() => save.mutate(undefined, closeWith('Settings saved', onClose))}
+      />
+    </Sheet>
+  );
+}
