@@ -30,7 +30,7 @@ export function heatingNotice(alert: HeatingAlert, room: string, systemMode: Sys
     return {
       type: alert,
       title: `${room} is not warming up`,
-      body: 'Window still open, or a heating fault? Heating was left on.',
+      body: 'It heated for a long time without a rise. Window still open, or a heating fault?',
     };
   }
   const advice =
