@@ -30,7 +30,7 @@ export function outlookAt(forecast: Forecast | null, now: number): Outlook | nul
   if (!forecast || now - forecast.fetchedAt > FORECAST_MAX_AGE) return null;
   const hours = forecast.hourly.filter(({ at }) => at + HOUR > now && at + HOUR <= now + DAY);
   const counted = hours.filter(({ at }) => at <= now + COLD_LOOKAHEAD);
-  if (counted.length < COLD_LOOKAHEAD / HOUR) return null;
+  if (counted.length <= COLD_LOOKAHEAD / HOUR) return null;
   return {
     hours,
     low: counted.reduce((low, hour) => (hour.tempC < low.tempC ? hour : low)),

@@ -1,5 +1,5 @@
 import type { Home, Mode, Prediction, RoomPrediction } from '@roomtide/core/contract';
-import { FORECAST_MAX_AGE, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
+import { FORECAST_MAX_AGE, MAX_LEAD, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
 import { HOUR, MINUTE, localMinutes } from '@roomtide/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -81,6 +81,8 @@ export function roomLead(
 
   const start = `Starts at ${formatTime(next.startAt, home.timezone)}`;
   const minutes = Math.round((Date.parse(next.comfortAt) - Date.parse(next.startAt)) / MINUTE);
+  // At the limit the room may need longer, so no time is promised.
+  if (minutes * MINUTE >= MAX_LEAD) return `${start}\n${formatDuration(minutes)} early, the limit`;
   const sentence = {
     warmOnTime: `${start}, warm by ${formatTime(next.comfortAt, home.timezone)}\n${formatDuration(minutes)} early, as learned`,
     earlyStart: `${start}\n${minutes} min early for the cold`,
