@@ -48,6 +48,15 @@ describe('signing in', () => {
   });
 });
 
+it('forgets a home that the user was removed from', async () => {
+  const { api, emit } = await renderApp();
+  await waitFor(async () => expect(await storedCache()).toContain('Living room'));
+  api.answer('listHomes', []);
+  await emit({ type: 'access.changed' });
+  await screen.findByText('No rooms yet – add your base station');
+  await waitFor(async () => expect(await storedCache()).not.toContain(aHome().id));
+});
+
 describe('adding a home', () => {
   async function claim(serial: string) {
     await type('Home name', 'Elm Street');
@@ -76,10 +85,11 @@ describe('adding a home', () => {
     await screen.findByText(/You’re offline/);
   });
 
-  it('goes on to name the reported rooms, keeping what is typed while readings arrive', async () => {
-    let rooms = [1, 2].map((n) =>
+  it('goes on to name the reported rooms, keeping what is typed while more arrive', async () => {
+    const [first, second] = [1, 2].map((n) =>
       aRoom({ id: id(100 + n), name: `Room ${n}`, named: false, icon: 'other' }),
     );
+    let rooms = [first];
     const { api, emit } = await renderApp({ answers: { listHomes: [], listRooms: () => rooms } });
     api.answer('claimHome', () => {
       api.answer('listHomes', [aHome()]);
@@ -89,7 +99,9 @@ describe('adding a home', () => {
 
     await claim('rt00-0000 0001');
     await type('Room 1', ' Snug ');
-    await emit({ type: 'room.update', homeId: aHome().id, room: { ...rooms[0], currentTemp: 23 } });
+    rooms = [first, second];
+    await emit({ type: 'room.update', homeId: aHome().id, room: second });
+    await screen.findByLabelText('Room 2');
     await press('Save rooms');
     await screen.findByText('Enter a name');
     await type('Room 2', 'Loft');

@@ -5,11 +5,11 @@ import { setSession, useSession, type Session } from '../store/session';
 import { request, type Body } from './client';
 import { accessKey } from './keys';
 
-export const meKey = accessKey('me');
-
 export function useMe(): User | undefined {
   const signedInAs = useSession((state) => state.session?.user);
-  return useQuery({ queryKey: meKey, queryFn: () => request('getMe') }).data ?? signedInAs;
+  return (
+    useQuery({ queryKey: accessKey('me'), queryFn: () => request('getMe') }).data ?? signedInAs
+  );
 }
 
 export function useRequestCode(): UseMutationResult<unknown, Error, Body<'requestCode'>> {

@@ -1,4 +1,4 @@
-import { MINUTE } from '@roomtide/core/time';
+import { DAY, MINUTE } from '@roomtide/core/time';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ApiError } from './errors';
 
@@ -11,8 +11,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: MINUTE,
-        // What was seen once stays readable offline.
-        gcTime: Infinity,
+        // Long, because only what is in memory is stored for reading offline.
+        gcTime: DAY,
         retry: (failures, error) => failures < 1 && !isRefusal(error),
       },
       // A change fails at once when offline. Queued, it would surprise the household hours later.

@@ -21,10 +21,19 @@ export function cacheHome(client: QueryClient, homeId: string, change: Partial<H
   );
 }
 
+/** Also forgets everything about a home that the user no longer belongs to. */
+async function fetchHomes(client: QueryClient): Promise<Home[]> {
+  const homes = await request('listHomes');
+  for (const known of client.getQueryData<Home[]>(homesKey) ?? []) {
+    if (!homes.some(({ id }) => id === known.id)) client.removeQueries({ queryKey: [known.id] });
+  }
+  return homes;
+}
+
 export function useHomes<Selected = Home[]>(
   select?: (homes: Home[]) => Selected,
 ): UseQueryResult<Selected> {
-  return useQuery({ queryKey: homesKey, queryFn: () => request('listHomes'), select });
+  return useQuery({ queryKey: homesKey, queryFn: ({ client }) => fetchHomes(client), select });
 }
 
 export function useClaimHome(): UseMutationResult<Answer<'claimHome'>, Error, ClaimHome> {

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { WEEK } from '@roomtide/core/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import manifest from '../../package.json';
 
@@ -12,6 +14,12 @@ interface StoredCache {
 }
 
 /** Android reads at most 2 MB per entry, so large answers opt out with `meta: { persist: false }`. */
+function isWorthStoring(query: Pick<Query, 'state' | 'meta' | 'isActive'>): boolean {
+  const { data, dataUpdatedAt } = query.state;
+  const isInUse = query.isActive() || Date.now() - dataUpdatedAt < WEEK;
+  return data !== undefined && isInUse && query.meta?.persist !== false;
+}
+
 export function openStoredCache(userId: string): StoredCache {
   let isSaving = false;
   const storage = {
@@ -24,10 +32,7 @@ export function openStoredCache(userId: string): StoredCache {
       persister: createAsyncStoragePersister({ key: storageKey(userId), storage }),
       buster: manifest.version,
       maxAge: Infinity,
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ state, meta }) =>
-          state.data !== undefined && meta?.persist !== false,
-      },
+      dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
     },
     setSaving(saving) {
       isSaving = saving;

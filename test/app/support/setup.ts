@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -16,6 +17,14 @@ jest.mock(
 // A sheet looks up its scroll view's native handle, which the test renderer does not have.
 const { warn } = console;
 console.warn = (...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts);
+
+// Otherwise the cache's day-long clean-up timers keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

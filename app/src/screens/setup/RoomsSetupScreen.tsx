@@ -1,7 +1,9 @@
 import type { Home, Room } from '@roomtide/core/contract';
+import { useEffect, useState } from 'react';
 import { useRooms } from '../../api/rooms';
 import { BackHeader, Button, Card, FieldError, QueryView, Screen, Text } from '../../components';
 import { formatTemp, plural } from '../../format';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
@@ -19,9 +21,13 @@ export const RoomsSetupScreen = withHome(function RoomsSetup({
   const query = useRooms(home.id);
   const rooms = query.data ?? [];
   const online = useOnline();
-  const { form, save, saving, refusal } = useRoomNamesForm(home.id, rooms, () =>
-    navigation.goBack(),
-  );
+  const [saved, setSaved] = useState(false);
+  const { form, save, saving, refusal } = useRoomNamesForm(home.id, rooms, () => setSaved(true));
+
+  useDiscardPrompt(form.formState.isDirty && !saved);
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [navigation, saved]);
 
   const footer =
     rooms.length === 0 ? (
