@@ -3,6 +3,7 @@ import { http } from '../api/client';
 import { clearStoredCache } from '../api/stored-cache';
 import type { Services } from '../services';
 import { useConnection } from '../store/connection';
+import { forgetInstallerSecrets } from '../store/installer-secrets';
 import { usePreferences } from '../store/preferences';
 import { readStoredSession, setSession, storeSession, useSession } from '../store/session';
 
@@ -25,7 +26,9 @@ export function useStartUp({ apiUrl, crashReporter, secureStore }: Services): bo
     if (!ready) return;
     return useSession.subscribe(({ session }, { session: before }) => {
       storeSession(secureStore, session).catch(crashReporter.record);
-      if (before && !session) clearStoredCache(before.user.id).catch(crashReporter.record);
+      if (!before || session) return;
+      clearStoredCache(before.user.id).catch(crashReporter.record);
+      forgetInstallerSecrets(secureStore).catch(crashReporter.record);
     });
   }, [crashReporter, ready, secureStore]);
 

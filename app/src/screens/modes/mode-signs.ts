@@ -1,18 +1,16 @@
 import type { Mode, ModeType } from '@roomtide/core/contract';
 import { localDate } from '@roomtide/core/time';
 import type { LucideIcon } from 'lucide-react-native';
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import House from 'lucide-react-native/icons/house';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Plane from 'lucide-react-native/icons/plane';
 import { formatDateRange, formatTemp, formatWhen } from '../../format';
+import { REASONS } from '../../format/reasons';
 
 /** A mode's colour is the theme's tone of the same name. */
 export const MODES: Record<ModeType, { label: string; icon: LucideIcon; effect: string }> = {
   home: { label: 'Home', icon: House, effect: 'Every room follows its schedule.' },
-  away: { label: 'Away', icon: DoorOpen, effect: 'Every room saves energy at eco.' },
-  party: { label: 'Party', icon: PartyPopper, effect: 'Every room stays at comfort.' },
-  holiday: { label: 'Holiday', icon: Plane, effect: 'One temperature until you’re back.' },
+  away: { ...REASONS.away, effect: 'Every room saves energy at eco.' },
+  party: { ...REASONS.party, effect: 'Every room stays at comfort.' },
+  holiday: { ...REASONS.holiday, effect: 'One temperature until you’re back.' },
 };
 
 /** What a mode does, and until when: "Comfort until 23:45". */

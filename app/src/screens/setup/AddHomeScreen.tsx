@@ -4,6 +4,7 @@ import Barcode from 'lucide-react-native/icons/barcode';
 import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Router from 'lucide-react-native/icons/router';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
@@ -94,6 +95,12 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
         ) : null}
         <Button label="Add home" loading={claim.isPending} onPress={submit} />
       </Stack>
+      <Button
+        label="I’m an installer"
+        icon={Wrench}
+        variant="outline"
+        onPress={() => navigation.navigate('InstallerCode')}
+      />
       {isFirstScreen && (
         <Button
           label="Skip for now"
