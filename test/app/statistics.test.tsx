@@ -1,5 +1,10 @@
 import { timeTicks } from '@roomtide/app/src/components/charts/time-ticks';
-import { activeBands, activeBars, pointsOf } from '@roomtide/app/src/screens/statistics/chart-data';
+import {
+  activeBands,
+  activeBars,
+  dailyPointsOf,
+  pointsOf,
+} from '@roomtide/app/src/screens/statistics/chart-data';
 import { periodAround } from '@roomtide/core/statistics';
 import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -67,9 +72,10 @@ describe('Statistics', () => {
     expect(await screen.findByLabelText('Next week')).toBeDisabled();
     await press('Previous week');
     await screen.findByText('28 Dec – 3 Jan');
-    expect(lastQuery()).toEqual({ range: 'week', date: '2026-12-28' });
+    expect(lastQuery()).toEqual({ range: 'week', date: '2027-01-03' });
     await press('Year', 'radio');
-    expect(lastQuery()).toEqual({ range: 'year', date: '2027-01-01', thin: 'day' });
+    expect(lastQuery()).toEqual({ range: 'year', date: '2027-01-31', thin: 'day' });
+    screen.getByText('Feb ’26 – Jan ’27');
   });
 
   it('compares at most four rooms', async () => {
@@ -131,6 +137,19 @@ describe('charts', () => {
       ).map(({ value }) => value);
     expect(values('hour', [0, HOUR, 3 * HOUR])).toEqual([20, 20, null, 20]);
     expect(values('day', [0, DAY + HOUR, 3 * DAY])).toEqual([20, 20, null, 20]);
+  });
+
+  it("sum up a month's hours by the home's days", () => {
+    const readings = [
+      [0, 18],
+      [23, 22],
+      [48, 19],
+    ].map(([hour, temp]) => aReading(MONDAY + hour * HOUR, { temp }));
+    expect(dailyPointsOf(aHistory({ readings }), 'temp', BERLIN)).toEqual([
+      { at: MONDAY, value: 20, spread: [18, 22] },
+      { at: MONDAY + DAY, value: null },
+      { at: MONDAY + 2 * DAY, value: 19, spread: [19, 19] },
+    ]);
   });
 
   it('join touching stretches of heating, and no others', () => {

@@ -75,8 +75,8 @@ test('a year with two months of data has their total and coverage, and nothing f
   const { store, read } = await homeAt('2027-01-13T12:00+01:00');
   await store('2026-11-01T00:00+01:00', '2027-01-01T00:00+01:00');
 
-  const hourly = await read({ range: 'year', date: '2026-06-01' });
-  const daily = await read({ range: 'year', date: '2026-06-01', thin: 'day' });
+  const hourly = await read({ range: 'year', date: '2026-12-01' });
+  const daily = await read({ range: 'year', date: '2026-12-01', thin: 'day' });
   expect(hourly.readings).toHaveLength(61 * 24);
   expect(daily.readings).toHaveLength(61);
   for (const { total, previous } of [hourly, daily]) {

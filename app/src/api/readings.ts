@@ -37,9 +37,9 @@ function allOrNothing(results: UseQueryResult<RoomHistory>[]): QueryState<RoomHi
 export function useHistories(
   home: Home,
   roomIds: string[],
-  { range, first }: Period,
+  { range, last }: Period,
 ): QueryState<RoomHistory[]> {
-  const query: HistoryQuery = { range, date: first, thin: range === 'year' ? 'day' : undefined };
+  const query: HistoryQuery = { range, date: last, thin: range === 'year' ? 'day' : undefined };
   return useQueries({
     queries: roomIds.map((id) => historyOptions(home, id, query)),
     combine: allOrNothing,
@@ -50,12 +50,12 @@ export function useHistories(
 export function useShareReadings(
   { id }: Home,
   roomIds: string[],
-  { range, first }: Period,
+  { range, last }: Period,
 ): UseMutationResult<void, Error, void> {
   const { sharing } = useServices();
   return useMutation({
     async mutationFn() {
-      const query = { range, date: first, rooms: roomIds.join(',') };
+      const query = { range, date: last, rooms: roomIds.join(',') };
       const file = await request('exportReadings', { params: { id }, query });
       await sharing.shareFile({ ...file, mimeType: 'text/csv' });
     },

@@ -48,7 +48,7 @@ export type ReadingStep = RoomHistory['step'];
 
 const historyQuerySchema = z.object({
   range: z.enum([...RANGES, 'last24h'], RANGE_MESSAGE),
-  /** Any date in the period; today unless given. */
+  /** A date in the period, or in the last of a year's twelve months. Today unless given. */
   date: localDateSchema.optional(),
   /** Daily averages, for a chart that has no room for more. */
   thin: z.literal('day', 'Readings can be thinned to one a day').optional(),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { periodAround, periodBefore } from './periods';
+import { periodAfter, periodAround, periodBefore } from './periods';
 
 test.each([
   ['day', '2028-03-01', '2028-03-01', '2028-03-01', '2028-02-29'],
@@ -8,9 +8,11 @@ test.each([
   ['month', '2028-02-10', '2028-02-01', '2028-02-29', '2028-01-01'],
   ['month', '2027-03-31', '2027-03-01', '2027-03-31', '2027-02-01'],
   ['month', '2026-12-31', '2026-12-01', '2026-12-31', '2026-11-01'],
-  ['year', '2027-07-04', '2027-01-01', '2027-12-31', '2026-01-01'],
+  ['year', '2027-12-04', '2027-01-01', '2027-12-31', '2026-01-01'],
+  ['year', '2028-02-04', '2027-03-01', '2028-02-29', '2026-03-01'],
 ] as const)('the %s around %s is %s to %s', (range, date, first, last, firstBefore) => {
   const period = periodAround(range, date);
   expect(period).toEqual({ range, first, last });
   expect(periodBefore(period).first).toBe(firstBefore);
+  expect(periodAfter(periodBefore(period))).toEqual(period);
 });

@@ -1,5 +1,5 @@
 import type { ReadingRange, ReadingStep } from '../contract';
-import { addDays, DAY, HOUR, instantOf, MINUTE, weekdayOf } from '../time';
+import { addDays, dateOfDayNumber, DAY, HOUR, instantOf, MINUTE, weekdayOf } from '../time';
 
 /** Where the clocks change, a day is an hour longer or shorter. */
 export const STEP_LENGTH: Record<ReadingStep, number> = {
@@ -21,8 +21,12 @@ export interface Span {
   to: number;
 }
 
-const firstOfMonth = (date: string): string => `${date.slice(0, 7)}-01`;
+function firstOfMonth(date: string, monthsLater: number): string {
+  const day = new Date(date);
+  return dateOfDayNumber(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + monthsLater) / DAY);
+}
 
+/** A year is the twelve months that end with the date's, so that it is not empty in January. */
 export function periodAround(range: ReadingRange, date: string): Period {
   switch (range) {
     case 'day':
@@ -31,13 +35,18 @@ export function periodAround(range: ReadingRange, date: string): Period {
       const first = addDays(date, -((weekdayOf(date) + 6) % 7));
       return { range, first, last: addDays(first, 6) };
     }
-    case 'month': {
-      const first = firstOfMonth(date);
-      return { range, first, last: addDays(firstOfMonth(addDays(first, 31)), -1) };
-    }
+    case 'month':
     case 'year':
-      return { range, first: `${date.slice(0, 4)}-01-01`, last: `${date.slice(0, 4)}-12-31` };
+      return {
+        range,
+        first: firstOfMonth(date, range === 'year' ? -11 : 0),
+        last: addDays(firstOfMonth(date, 1), -1),
+      };
   }
+}
+
+export function periodAfter({ range, last }: Period): Period {
+  return periodAround(range, range === 'year' ? firstOfMonth(last, 12) : addDays(last, 1));
 }
 
 export function periodBefore({ range, first }: Period): Period {

@@ -5,7 +5,7 @@ import { Axes } from './Axes';
 import { ChartFrame, type Readout } from './ChartFrame';
 import type { LegendEntry } from './Legend';
 import { colorOf, type Paint } from './paint';
-import { usePlot } from './usePlot';
+import { labelWidth, usePlot } from './usePlot';
 
 export interface Bar {
   /** Names the bar under the finger: "Tue 12 Dec". */
@@ -31,8 +31,8 @@ interface BarChartProps {
 
 const BAR_SHARE = 0.72;
 const WIDEST_BAR = 32;
-const LETTER_WIDTH = 6.6;
-const LABEL_MARGIN = 10;
+/** A label takes this many times its width, with the space around it. */
+const LABEL_ROOM = 1.5;
 
 const total = (values: Bar['values']): number =>
   values.reduce<number>((sum, value) => sum + (value ?? 0), 0);
@@ -48,7 +48,7 @@ export function BarChart({
 }: BarChartProps): ReactNode {
   const theme = useTheme();
   const highest = Math.max(0, ...bars.flatMap((bar) => [total(bar.values), bar.baseline ?? 0]));
-  const [plot, onLayout] = usePlot(height, 0, highest || 1);
+  const [plot, onLayout] = usePlot(height, [0, highest || 1], formatAxis);
   const slot = (plot.right - plot.left) / bars.length;
   const width = Math.min(slot * BAR_SHARE, WIDEST_BAR);
   const centre = (place: number): number => plot.left + (place + 0.5) * slot;
@@ -95,8 +95,8 @@ export function BarChart({
     : 'No data.';
 
   const ticks = bars.map((bar, place) => ({ x: centre(place), label: bar.axisLabel ?? bar.label }));
-  const longest = Math.max(0, ...ticks.map((tick) => tick.label.length));
-  const every = Math.ceil((longest * LETTER_WIDTH + LABEL_MARGIN * (longest > 3 ? 2 : 1)) / slot);
+  const widest = Math.max(1, ...ticks.map((tick) => labelWidth(tick.label)));
+  const every = Math.ceil((widest * LABEL_ROOM) / slot);
 
   return (
     <ChartFrame
@@ -106,11 +106,7 @@ export function BarChart({
       legend={legend}
       readoutAt={readoutAt}
     >
-      <Axes
-        plot={plot}
-        xTicks={ticks.filter((_, place) => place % every === 0)}
-        formatAxis={formatAxis}
-      >
+      <Axes plot={plot} xTicks={ticks.filter((_, place) => place % every === 0)}>
         <Path
           d={bars.map((bar, place) => outline(place, 0, bar.baseline ?? 0, true)).join('')}
           fill={baselineColor}

@@ -1,18 +1,18 @@
 import { DAY } from '@roomtide/core/time';
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, curveLinear, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { formatDate, formatTemp, formatTempShort, formatTime } from '../../format';
 import { useTheme } from '../../theme';
 import { Axes } from './Axes';
 import { ChartFrame, type Readout } from './ChartFrame';
+import { Curves } from './Curves';
 import type { LegendEntry } from './Legend';
 import { colorOf } from './paint';
-import { extentOf, nearestInstant, valueAt } from './time-series';
-import type { TimeBand, TimePoint, TimeSeries } from './time-series';
+import { axisExtent, extentOf, nearestInstant, valueAt } from './time-series';
+import type { TimeBand, TimeSeries } from './time-series';
 import { timeTicks } from './time-ticks';
-import { usePlot, type Plot } from './usePlot';
+import { usePlot } from './usePlot';
 
 interface TimeChartProps {
   /** What the chart shows; it opens the spoken summary. */
@@ -50,9 +50,9 @@ export function TimeChart({
     `${formatDate(at, zone, to - from > 2 * DAY ? undefined : 'EEE')}, ${formatTime(at, zone)}`,
 }: TimeChartProps): ReactNode {
   const theme = useTheme();
-  const [low, high] = extentOf(series) ?? [0, 0];
+  const [low, high] = axisExtent(series);
   const padding = Math.max(0, minSpan - (high - low)) / 2;
-  const [plot, onLayout] = usePlot(height, low - padding, high + padding);
+  const [plot, onLayout] = usePlot(height, [low - padding, high + padding], formatAxis);
   const x = scaleLinear([from, to], [plot.left, plot.right]).clamp(true);
 
   const visibleBands = bands.filter((band) => band.to > from && band.from < to);
@@ -83,7 +83,7 @@ export function TimeChart({
   }
 
   const spoken = series.map((one) => {
-    const extent = extentOf([one]);
+    const extent = extentOf(one);
     return extent
       ? `${one.label}: lowest ${formatValue(extent[0])}, highest ${formatValue(extent[1])}.`
       : `${one.label}: no data.`;
@@ -98,11 +98,7 @@ export function TimeChart({
       legend={[...series.map(lineEntry), ...bandKinds.map(bandEntry)]}
       readoutAt={readoutAt}
     >
-      <Axes
-        plot={plot}
-        xTicks={ticks.map((tick) => ({ x: x(tick.at), label: tick.label }))}
-        formatAxis={formatAxis}
-      >
+      <Axes plot={plot} xTicks={ticks.map((tick) => ({ x: x(tick.at), label: tick.label }))}>
         {bandKinds.map((kind) => (
           <Path
             key={kind.label}
@@ -116,48 +112,8 @@ export function TimeChart({
             fillOpacity={BAND_OPACITY[theme.scheme]}
           />
         ))}
-        {series.map((one, place) => <Curve key={place} series={one} plot={plot} x={x} />).reverse()}
+        <Curves series={series} plot={plot} x={x} />
       </Axes>
     </ChartFrame>
-  );
-}
-
-/** Denser lines look smooth already, and curves would triple their length. */
-const MOST_POINTS_TO_SMOOTH = 100;
-
-interface CurveProps {
-  series: TimeSeries;
-  plot: Plot;
-  x: ScaleLinear<number, number>;
-}
-
-function Curve({ series, plot, x }: CurveProps): ReactNode {
-  const color = colorOf(series, useTheme());
-  const { points, step, dashed } = series;
-  const sparse = points.length <= MOST_POINTS_TO_SMOOTH;
-  const curve = step ? curveStepAfter : sparse ? curveMonotoneX : curveLinear;
-  const across = (point: TimePoint): number => x(point.at);
-  const up = (point: TimePoint): number => plot.y(point.value ?? 0);
-  const known = (point: TimePoint): boolean => point.value !== null;
-  return (
-    <>
-      {series.area && (
-        <Path
-          d={area(across, plot.bottom, up).defined(known).curve(curve).digits(1)(points) ?? ''}
-          fill={color}
-          fillOpacity={0.1}
-        />
-      )}
-      <Path
-        d={line(across, up).defined(known).curve(curve).digits(1)(points) ?? ''}
-        fill="none"
-        stroke={color}
-        strokeWidth={dashed ? 1.4 : 2}
-        strokeDasharray={dashed ? [4, 3] : undefined}
-        strokeLinejoin="round"
-        // A round cap also shows a lone reading between two gaps, as a dot.
-        strokeLinecap={dashed ? 'butt' : 'round'}
-      />
-    </>
   );
 }

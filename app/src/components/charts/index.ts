@@ -1,4 +1,4 @@
 export { BarChart, type Bar } from './BarChart';
 export { RankingBars } from './RankingBars';
 export { TimeChart } from './TimeChart';
-export type { TimeBand, TimePoint, TimeSeries } from './time-series';
+export { extentOf, type TimeBand, type TimePoint, type TimeSeries } from './time-series';

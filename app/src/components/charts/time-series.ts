@@ -5,6 +5,8 @@ export interface TimePoint {
   at: number;
   /** Null breaks the line. */
   value: number | null;
+  /** The lowest and highest of what `value` averages, shaded around a solid line. */
+  spread?: [number, number];
 }
 
 export interface TimeSeries extends Paint {
@@ -16,6 +18,8 @@ export interface TimeSeries extends Paint {
   dashed?: boolean;
   /** Tints the area under the line. */
   area?: boolean;
+  /** Lower values leave the chart instead of stretching its axis. */
+  runsOffBelow?: number;
 }
 
 export interface TimeBand {
@@ -48,16 +52,20 @@ export function valueAt({ points, step }: TimeSeries, at: number): number | null
   return before.value + ((after.value - before.value) * (at - before.at)) / (after.at - before.at);
 }
 
+function extent(values: number[]): [number, number] | null {
+  return values.length > 0 ? [Math.min(...values), Math.max(...values)] : null;
+}
+
 /** The lowest and highest value, or null where there is none. */
-export function extentOf(series: readonly TimeSeries[]): [number, number] | null {
-  let low = Infinity;
-  let high = -Infinity;
-  for (const { points } of series) {
-    for (const { value } of points) {
-      if (value === null) continue;
-      low = Math.min(low, value);
-      high = Math.max(high, value);
-    }
-  }
-  return low <= high ? [low, high] : null;
+export function extentOf({ points }: TimeSeries): [number, number] | null {
+  return extent(points.flatMap(({ value }) => value ?? []));
+}
+
+/** What the value axis has to span. */
+export function axisExtent(series: readonly TimeSeries[]): [number, number] {
+  const ends = series.flatMap(({ points, dashed, runsOffBelow = -Infinity }) => {
+    const drawn = points.flatMap(({ value, spread }) => (dashed ? value : (spread ?? value)) ?? []);
+    return extent(drawn.filter((value) => value >= runsOffBelow)) ?? [];
+  });
+  return extent(ends) ?? [0, 0];
 }

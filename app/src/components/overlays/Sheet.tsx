@@ -5,12 +5,15 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { makeStyles, radius, space, ThemeContext, useTheme, type Tone } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
 import { Row, Stack } from '../layout/Stack';
+
+export const useOpenSheets = create(() => 0);
 
 interface SheetProps {
   /** Must stop showing the sheet: by then a swipe may have taken it off the screen. */
@@ -40,7 +43,11 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
     const sheet = modal.current;
     Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss();
+    useOpenSheets.setState((count) => count + 1);
+    return () => {
+      sheet?.dismiss();
+      useOpenSheets.setState((count) => count - 1);
+    };
   }, []);
   useAndroidBack(onClose);
 

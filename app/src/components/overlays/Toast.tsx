@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
 import { Button } from '../controls/Button';
+import { Touchable } from '../controls/Touchable';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
@@ -32,7 +33,7 @@ const useToast = create<{ content: ToastContent | null }>(() => ({ content: null
 const show = (content: ToastContent): void => useToast.setState({ content });
 const hide = (): void => useToast.setState({ content: null });
 
-/** A passing message near the foot of the screen. A new one replaces the last. */
+/** A passing message near the foot of the screen. A tap or a newer one removes it. */
 export const toast = {
   show,
   hide,
@@ -64,14 +65,19 @@ export function Toast(): ReactNode {
       style={[styles.anchor, styles.passThrough, { bottom: bottom + ABOVE_TABS }]}
     >
       <FadeIn key={message} style={[column, styles.passThrough]}>
-        <Row style={[styles.toast, styles.passThrough, { borderColor: tint(tone, 0.5) }]}>
-          <Row role={tone === 'danger' ? 'alert' : 'status'} gap="md" grow style={styles.words}>
+        <Row style={[styles.toast, { borderColor: tint(tone, 0.5) }]}>
+          <Touchable
+            role={tone === 'danger' ? 'alert' : 'status'}
+            feedback="dim"
+            onPress={hide}
+            style={styles.words}
+          >
             <IconTile icon={icon} tone={tone} size={32} />
             <Stack gap="none" grow>
               {title ? <Text variant="strong">{title}</Text> : null}
               <Text variant={title ? 'caption' : 'label'}>{message}</Text>
             </Stack>
-          </Row>
+          </Touchable>
           {action && (
             <Button
               label={action.label}
@@ -91,9 +97,14 @@ export function Toast(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   anchor: { position: 'absolute', left: 0, right: 0 },
-  // What is under a toast stays usable.
   passThrough: { pointerEvents: 'box-none' },
-  words: { pointerEvents: 'none', paddingVertical: 10 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
   toast: {
     minHeight: 56,
     paddingHorizontal: space.md,

@@ -1,7 +1,8 @@
-import type { Home } from '@roomtide/core/contract';
+import type { Home, RoomHistory } from '@roomtide/core/contract';
 import { spanOf, type Period } from '@roomtide/core/statistics';
 import type { ReactNode } from 'react';
-import { BarChart, TimeChart, type TimeSeries } from '../../components/charts';
+import { Text } from '../../components';
+import { BarChart, TimeChart, type TimePoint, type TimeSeries } from '../../components/charts';
 import { formatDate, formatHours, formatPercent } from '../../format';
 import { useWindowBands } from '../windows/useWindowBands';
 import {
@@ -9,7 +10,9 @@ import {
   activeBands,
   hasLine,
   pointsOf,
-  targetSeries,
+  dailyPointsOf,
+  targetBeside,
+  type Measure,
   type ChartedRoom,
 } from './chart-data';
 import type { Metric } from './metrics';
@@ -35,33 +38,45 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
   const windowBands = useWindowBands(home.id, period.range === 'year' ? undefined : alone?.roomId);
   if (measure === 'activeMinutes') return <ActiveChart {...props} />;
 
+  const byDay = period.range === 'month' || period.range === 'year';
+  const points = (history: RoomHistory, of: Measure): TimePoint[] =>
+    period.range === 'month' ? dailyPointsOf(history, of, zone) : pointsOf(history, of);
   const series = rooms.map(({ label, color, history }): TimeSeries => ({
     label,
     color,
-    points: pointsOf(history, measure),
-    step: measure === 'target' && history.step !== 'day',
+    points: points(history, measure),
+    step: measure === 'target' && !byDay,
   }));
-  if (alone) series.push(targetSeries(alone));
+  if (alone && series[0]) series.push(targetBeside(series[0], points(alone, 'target'), !byDay));
   const outside = withOutside && rooms.find(({ history }) => hasLine(history, 'outdoorTemp'));
   if (outside) {
     series.push({
       label: 'Outside',
       tone: 'away',
-      points: pointsOf(outside.history, 'outdoorTemp'),
+      points: points(outside.history, 'outdoorTemp'),
     });
   }
 
   return (
-    <TimeChart
-      label={title}
-      zone={zone}
-      series={series}
-      bands={alone && [...activeBands(alone), ...windowBands]}
-      height={CHART_HEIGHT}
-      formatInstant={period.range === 'year' ? (at) => formatDate(at, zone) : undefined}
-      {...spanOf(period, zone)}
-      {...(measure === 'humidity' && HUMIDITY_SCALE)}
-    />
+    <>
+      <TimeChart
+        label={title}
+        zone={zone}
+        series={series}
+        bands={alone && [...activeBands(alone), ...windowBands]}
+        height={CHART_HEIGHT}
+        formatInstant={byDay ? (at) => formatDate(at, zone) : undefined}
+        {...spanOf(period, zone)}
+        {...(measure === 'humidity' && HUMIDITY_SCALE)}
+      />
+      {byDay && (
+        <Text variant="caption" tone="muted">
+          {period.range === 'month'
+            ? 'Daily averages, shaded from the lowest to the highest hour.'
+            : 'Daily averages.'}
+        </Text>
+      )}
+    </>
   );
 }
 

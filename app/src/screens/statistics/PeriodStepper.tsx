@@ -1,5 +1,5 @@
-import type { Period } from '@roomtide/core/statistics';
-import { addDays, daysBetween } from '@roomtide/core/time';
+import { periodAfter, periodBefore, type Period } from '@roomtide/core/statistics';
+import { daysBetween } from '@roomtide/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -11,19 +11,18 @@ import { space } from '../../theme';
 const DAYS_KEPT = 2 * 365;
 
 function periodName({ range, first, last }: Period, today: string): string {
-  const year = last.slice(0, 4);
-  if (range === 'year') return year;
+  if (range === 'year')
+    return [first, last].map((date) => formatLocalDate(date, 'MMM ’yy')).join(' – ');
   if (range === 'month') return formatLocalDate(first, 'MMM yyyy');
   if (range === 'day' && first === today) return 'Today';
   const dates = formatDateRange(first, last);
-  return daysBetween(last, today) > 300 ? `${dates} ${year}` : dates;
+  return daysBetween(last, today) > 300 ? `${dates} ${last.slice(0, 4)}` : dates;
 }
 
 interface PeriodStepperProps {
   period: Period;
   today: string;
-  /** Gets a date in the period to show. */
-  onChange: (date: string) => void;
+  onChange: (period: Period) => void;
 }
 
 export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): ReactNode {
@@ -35,7 +34,7 @@ export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): 
         label={`Previous ${range}`}
         variant="ghost"
         disabled={daysBetween(first, today) >= DAYS_KEPT}
-        onPress={() => onChange(addDays(first, -1))}
+        onPress={() => onChange(periodBefore(period))}
       />
       <Text variant="caption" tone="muted" align="center" aria-live="polite" style={styles.name}>
         {periodName(period, today)}
@@ -45,7 +44,7 @@ export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): 
         label={`Next ${range}`}
         variant="ghost"
         disabled={last >= today}
-        onPress={() => onChange(addDays(last, 1))}
+        onPress={() => onChange(periodAfter(period))}
       />
     </Row>
   );

@@ -5,7 +5,7 @@ import { useLastDay } from '../../api/readings';
 import { Card, QueryView, Section, Skeleton } from '../../components';
 import { TimeChart } from '../../components/charts';
 import { useWindowBands } from '../windows/useWindowBands';
-import { activeBands, hasLine, pointsOf, targetSeries } from './chart-data';
+import { activeBands, hasLine, pointsOf, targetBeside } from './chart-data';
 import { NotEnoughData } from './NotEnoughData';
 
 export function RoomDayChart({ home, room }: { home: Home; room: Room }): ReactNode {
@@ -27,13 +27,14 @@ export function RoomDayChart({ home, room }: { home: Home; room: Room }): ReactN
 const Chart = memo(function Chart({ history, home }: { history: RoomHistory; home: Home }) {
   const windowBands = useWindowBands(home.id, history.roomId);
   if (!hasLine(history, 'temp')) return <NotEnoughData />;
+  const room = { label: 'Room', points: pointsOf(history, 'temp') };
   return (
     <TimeChart
       label="The last 24 hours"
       zone={home.timezone}
       from={Date.parse(history.from)}
       to={Date.parse(history.to)}
-      series={[{ label: 'Room', points: pointsOf(history, 'temp') }, targetSeries(history)]}
+      series={[room, targetBeside(room, pointsOf(history, 'target'), true)]}
       bands={[...activeBands(history), ...windowBands]}
     />
   );

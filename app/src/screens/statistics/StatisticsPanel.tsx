@@ -109,7 +109,7 @@ function Statistics({ home, roomId, rooms }: StatisticsPanelProps & { rooms: Roo
           <PeriodStepper
             period={period}
             today={today}
-            onChange={(date) => setPastDate(periodAround(range, date).last < today ? date : null)}
+            onChange={({ last }) => setPastDate(last < today ? last : null)}
           />
         </Row>
         <QueryView query={query} skeleton={<Skeleton height={CHART_HEIGHT + space.xl} />}>

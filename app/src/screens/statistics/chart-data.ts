@@ -1,10 +1,23 @@
 import type { RoomHistory } from '@roomtide/core/contract';
 import { spanOf, STEP_LENGTH, type Period } from '@roomtide/core/statistics';
-import { addDays, daysBetween, HOUR, instantOf } from '@roomtide/core/time';
-import type { Bar, TimeBand, TimePoint, TimeSeries } from '../../components/charts';
+import {
+  addDays,
+  daysBetween,
+  HOUR,
+  instantOf,
+  instantOnDay,
+  localDayNumber,
+} from '@roomtide/core/time';
+import {
+  extentOf,
+  type Bar,
+  type TimeBand,
+  type TimePoint,
+  type TimeSeries,
+} from '../../components/charts';
 import { formatLocalDate, formatTime, SEASONS } from '../../format';
 
-type Measure = 'temp' | 'target' | 'humidity' | 'outdoorTemp';
+export type Measure = 'temp' | 'target' | 'humidity' | 'outdoorTemp';
 
 /** A room as the charts show it. */
 export interface ChartedRoom {
@@ -18,26 +31,47 @@ export function hasLine({ readings }: RoomHistory, measure: Measure | 'activeMin
   return readings.filter((reading) => reading[measure] !== null).length > 1;
 }
 
-/** One measure over time, broken wherever a reading is missing. */
-export function pointsOf({ readings, step }: RoomHistory, measure: Measure): TimePoint[] {
-  const length = STEP_LENGTH[step];
-  const points: TimePoint[] = [];
-  for (const reading of readings) {
-    const at = Date.parse(reading.at);
-    const last = points.at(-1);
-    if (last && at - last.at > 1.5 * length) points.push({ at: last.at + length, value: null });
-    points.push({ at, value: reading[measure] });
-  }
-  return points;
+function withGaps(points: TimePoint[], step: number): TimePoint[] {
+  return points.flatMap((point, place) => {
+    const next = points[place + 1];
+    const gapFollows = next && next.at - point.at > 1.5 * step;
+    return gapFollows ? [point, { at: point.at + step, value: null }] : point;
+  });
 }
 
-export function targetSeries(history: RoomHistory): TimeSeries {
+/** One measure over time, broken wherever a reading is missing. */
+export function pointsOf({ readings, step }: RoomHistory, measure: Measure): TimePoint[] {
+  const points = readings.map((one) => ({ at: Date.parse(one.at), value: one[measure] }));
+  return withGaps(points, STEP_LENGTH[step]);
+}
+
+/** Each day's average, lowest and highest hour. Hour by hour, a month is a blot on a phone. */
+export function dailyPointsOf(history: RoomHistory, measure: Measure, zone: string): TimePoint[] {
+  const days = new Map<number, number[]>();
+  for (const { at, value } of pointsOf(history, measure)) {
+    const day = localDayNumber(at, zone);
+    if (value !== null) days.set(day, [...(days.get(day) ?? []), value]);
+  }
+  const points = [...days].map(([day, values]): TimePoint => ({
+    at: instantOnDay(day, 0, zone),
+    value: values.reduce((sum, value) => sum + value) / values.length,
+    spread: [Math.min(...values), Math.max(...values)],
+  }));
+  return withGaps(points, STEP_LENGTH.day);
+}
+
+/** The frost floor of a short airing would otherwise flatten the room's whole curve. */
+const TARGET_REACH = 3;
+
+export function targetBeside(room: TimeSeries, points: TimePoint[], step: boolean): TimeSeries {
+  const [coldest = 0] = extentOf(room) ?? [];
   return {
     label: 'Target',
-    points: pointsOf(history, 'target'),
     tone: 'muted',
     dashed: true,
-    step: history.step !== 'day',
+    points,
+    step,
+    runsOffBelow: coldest - TARGET_REACH,
   };
 }
 
