@@ -62,6 +62,7 @@ function Curve({
         fill="none"
         stroke={color}
         strokeWidth={dashed || (thin && !sparse) ? 1.4 : 2}
+        strokeOpacity={dashed ? 0.75 : 1}
         strokeDasharray={dashed ? [4, 3] : undefined}
         strokeLinejoin="round"
         // A round cap also shows a lone reading between two gaps, as a dot.

@@ -33,7 +33,9 @@ interface TimeChartProps {
   formatInstant?: (at: number) => string;
 }
 
-const BAND_OPACITY = { light: 0.11, dark: 0.2 };
+const BAND_OPACITY = { light: 0.13, dark: 0.22 };
+/** Keeps a short airing visible in a week. */
+const THINNEST_BAND = 3;
 
 export function TimeChart({
   label,
@@ -62,6 +64,8 @@ export function TimeChart({
     color: theme.tint(band.tone, 0.35),
     mark: 'block',
   });
+  const bandOutline = (band: TimeBand): string =>
+    `M${x(band.from)} ${plot.top}V${plot.bottom}h${Math.max(x(band.to) - x(band.from), THINNEST_BAND)}V${plot.top}Z`;
   const lineEntry = (one: TimeSeries): LegendEntry => ({
     label: one.label,
     color: colorOf(one, theme),
@@ -104,9 +108,7 @@ export function TimeChart({
             key={kind.label}
             d={visibleBands
               .filter((band) => band.label === kind.label)
-              .map(
-                (band) => `M${x(band.from)} ${plot.top}V${plot.bottom}H${x(band.to)}V${plot.top}Z`,
-              )
+              .map(bandOutline)
               .join('')}
             fill={theme.colors[kind.tone]}
             fillOpacity={BAND_OPACITY[theme.scheme]}

@@ -39,8 +39,14 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
   if (measure === 'activeMinutes') return <ActiveChart {...props} />;
 
   const byDay = period.range === 'month' || period.range === 'year';
-  const points = (history: RoomHistory, of: Measure): TimePoint[] =>
-    period.range === 'month' ? dailyPointsOf(history, of, zone) : pointsOf(history, of);
+  // Several rooms' shades would run into one grey.
+  const shaded = period.range === 'month' && rooms.length === 1;
+  function points(history: RoomHistory, of: Measure): TimePoint[] {
+    if (period.range !== 'month') return pointsOf(history, of);
+    const days = dailyPointsOf(history, of, zone);
+    return shaded ? days : days.map(({ at, value }) => ({ at, value }));
+  }
+
   const series = rooms.map(({ label, color, history }): TimeSeries => ({
     label,
     color,
@@ -71,9 +77,7 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
       />
       {byDay && (
         <Text variant="caption" tone="muted">
-          {period.range === 'month'
-            ? 'Daily averages, shaded from the lowest to the highest hour.'
-            : 'Daily averages.'}
+          {shaded ? 'Daily averages, with each day’s range shaded.' : 'Daily averages.'}
         </Text>
       )}
     </>
