@@ -134,8 +134,9 @@ it('takes energy use as a bill prints it, and shows kWh and money as estimates',
   const { api } = await openInsights({ setEnergyUse: { ok: true } });
   await press(/Energy use and price/);
   await type('Heating energy in a year', '12.500 kWh');
+  await type('Price of one kWh', '12.5');
   await press('Save');
-  await screen.findByText('Enter the price of one kWh, like 0.12');
+  await screen.findByText(/^That looks like cents or pence/);
 
   const energyUse = { yearlyKwh: 12_500, pricePerKwh: 0.125, currency: 'EUR' };
   api.answer('getInsights', someInsights({ energyUse, savedEnergy: { kwh: 322, over: 'period' } }));

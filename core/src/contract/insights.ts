@@ -123,18 +123,24 @@ const CURRENCY_SIGNS = new Map([
   ['£', 'GBP'],
   ['$', 'USD'],
 ]);
+const BILLED_IN_CENTS = ['EUR', 'GBP', 'USD', 'CHF', 'CAD', 'AUD'];
 const YEARLY_KWH = 'Enter between 50 and 200,000 kWh';
 const PRICE = 'Enter the price of one kWh, like 0.12';
 
-export const energyUseSchema = z.object({
-  yearlyKwh: z.number(YEARLY_KWH).min(50, YEARLY_KWH).max(200_000, YEARLY_KWH),
-  pricePerKwh: z.number(PRICE).positive(PRICE).max(10_000, PRICE),
-  currency: z
-    .string('Enter a currency')
-    .trim()
-    .overwrite((text) => CURRENCY_SIGNS.get(text) ?? text.toUpperCase())
-    .regex(/^[A-Z]{3}$/, 'Enter a currency code like EUR or GBP'),
-});
+export const energyUseSchema = z
+  .object({
+    yearlyKwh: z.number(YEARLY_KWH).min(50, YEARLY_KWH).max(200_000, YEARLY_KWH),
+    pricePerKwh: z.number(PRICE).positive(PRICE).max(10_000, PRICE),
+    currency: z
+      .string('Enter a currency')
+      .trim()
+      .overwrite((text) => CURRENCY_SIGNS.get(text) ?? text.toUpperCase())
+      .regex(/^[A-Z]{3}$/, 'Enter a currency code like EUR or GBP'),
+  })
+  .refine(({ pricePerKwh, currency }) => pricePerKwh < 3 || !BILLED_IN_CENTS.includes(currency), {
+    path: ['pricePerKwh'],
+    error: 'That looks like cents or pence: enter 12 as 0.12',
+  });
 export type EnergyUse = z.output<typeof energyUseSchema>;
 
 const insightsSchema = z.object({

@@ -42,30 +42,43 @@ export function usableDays<Day extends RuntimeDay>(days: Day[], season: SystemMo
   );
 }
 
-/** A day's demand in degree-days; with `heldAt`, as if the room had stayed at that temperature. */
-export function demandOf(
-  { indoor, outdoor }: Pick<RuntimeDay, 'indoor' | 'outdoor'>,
-  season: SystemMode,
-  offset: number,
-  heldAt?: number,
-): number {
-  const sign = energySign(season);
-  let degreeHours = 0;
+/** How much warmer the room was than the outdoors, in each hour where both are known. */
+function leadsOf({ indoor, outdoor }: RuntimeDay, heldAt?: number): number[] {
+  const leads: number[] = [];
   for (let hour = 0; hour < outdoor.length; hour += 1) {
     const inside = heldAt ?? indoor[hour];
     const outside = outdoor[hour];
-    if (typeof inside !== 'number' || typeof outside !== 'number') continue;
-    const degrees = sign * (inside - outside - offset);
+    if (typeof inside === 'number' && typeof outside === 'number') leads.push(inside - outside);
+  }
+  return leads;
+}
+
+function degreeDays(leads: number[], sign: number, offset: number): number {
+  let degreeHours = 0;
+  for (let hour = 0; hour < leads.length; hour += 1) {
+    const degrees = sign * ((leads[hour] ?? offset) - offset);
     if (degrees > 0) degreeHours += degrees;
   }
   return degreeHours / 24;
 }
 
+/** A day's demand in degree-days; with `heldAt`, as if the room had stayed at that temperature. */
+export function demandOf(
+  day: RuntimeDay,
+  season: SystemMode,
+  offset: number,
+  heldAt?: number,
+): number {
+  return degreeDays(leadsOf(day, heldAt), energySign(season), offset);
+}
+
 export function fitDemand(days: RuntimeDay[], season: SystemMode): DemandFit {
   const runtimes = days.map((day) => runtimeOf(day, season));
   const total = sum(runtimes);
+  const leads = days.map((day) => leadsOf(day));
+  const sign = energySign(season);
   const fitAt = (offset: number): DemandFit => {
-    const demands = days.map((day) => demandOf(day, season, offset));
+    const demands = leads.map((day) => degreeDays(day, sign, offset));
     const totalDemand = sum(demands);
     const minutesPerDegree = totalDemand > 0 ? total / totalDemand : 0;
     const misses = demands.map(

@@ -18,6 +18,10 @@ const A_SUNDAY = 3 * DAY;
 const SLOT = SCHEDULE_STEP_MINUTES * MINUTE;
 /** The walls get this long to settle into the week's rhythm before counting starts. */
 const RUN_IN = 2 * DAY;
+const MID_HOURS = Array.from(
+  { length: (RUN_IN + WEEK) / HOUR },
+  (_, hour) => WEEK - RUN_IN + (hour + 0.5) * HOUR,
+);
 const KINDS_OF_DAY = 3;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
@@ -90,13 +94,12 @@ export function dailyMinutes(
   const stretches = changes.filter((_, index) => (changes[index + 1]?.at ?? Infinity) > from);
 
   return sumBy(weather, (day) => {
-    const outdoor = Array.from({ length: (RUN_IN + WEEK) / HOUR }, (_, hour) => ({
-      at: from + (hour + 0.5) * HOUR,
-      tempC: day[hour % 24] ?? 0,
-    }));
+    const outdoor = MID_HOURS.map((at, hour) => ({ at, tempC: day[hour % 24] ?? 0 }));
     const { temps } = simulateRoom(model, { from, to: 2 * WEEK, timeline: stretches, outdoor });
     const counted = temps.subarray(RUN_IN / THERMAL_STEP);
-    const meanTemp = counted.reduce((total, temp) => total + temp) / counted.length;
+    let total = 0;
+    for (let step = 0; step < counted.length; step += 1) total += counted[step] ?? 0;
+    const meanTemp = total / counted.length;
     // From the heat lost, since the valve's own hours would also count what the walls end up with.
     const lost = model.loss * (meanTemp - sumBy(day, Number) / day.length);
     const output = (lost - (meanOfKnown(model.gains) ?? 0)) / model.power;

@@ -1,6 +1,6 @@
 import type { Schedule } from '@roomtide/core/contract';
-import { PERIOD_DAYS, type RoomHistory } from '@roomtide/core/insights';
-import { addDays, localDate } from '@roomtide/core/time';
+import { PERIOD_DAYS, daysBefore, type RoomHistory } from '@roomtide/core/insights';
+import { localDate } from '@roomtide/core/time';
 import type { Context } from '../../context';
 import type { HomeRow } from '../../models/homes';
 import { requireSnapshot } from '../home/snapshot';
@@ -15,14 +15,11 @@ export interface HomeHistory {
   schedules: Schedule[];
 }
 
-export async function loadHistory(
-  { db, clock }: Context,
-  homeId: string,
-  years = 1,
-): Promise<HomeHistory> {
+/** The last 12 months. */
+export async function loadHistory({ db, clock }: Context, homeId: string): Promise<HomeHistory> {
   const { home, rooms, schedules } = await requireSnapshot(db, homeId);
   const today = localDate(clock.now(), home.timezone);
-  const from = addDays(today, -years * PERIOD_DAYS.year);
+  const year = daysBefore(today, PERIOD_DAYS.year);
   const [heating, cooling] = await Promise.all([
     loadRoomModels(db, rooms, 'heating'),
     loadRoomModels(db, rooms, 'cooling'),
@@ -32,7 +29,7 @@ export async function loadHistory(
   // One at a time, or a single request would take most of the pool.
   for (const room of rooms) {
     const thermal = { heating: heating.get(room.id), cooling: cooling.get(room.id) };
-    histories.push({ ...room, thermal, days: await loadDays(db, room.id, from) });
+    histories.push({ ...room, thermal, days: await loadDays(db, room.id, year) });
   }
   return {
     home,
@@ -40,4 +37,9 @@ export async function loadHistory(
     rooms: histories,
     schedules: schedules.map((schedule) => scheduleView(schedule, rooms)),
   };
+}
+
+export async function addYearBefore({ db }: Context, { rooms, today }: HomeHistory): Promise<void> {
+  const yearBefore = daysBefore(daysBefore(today, PERIOD_DAYS.year).from, PERIOD_DAYS.year);
+  for (const room of rooms) room.days.unshift(...(await loadDays(db, room.id, yearBefore)));
 }

@@ -14,7 +14,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { loadEnergyUse } from './energy-use';
-import { loadHistory, type HomeHistory } from './home-history';
+import { addYearBefore, loadHistory, type HomeHistory } from './home-history';
 
 /** Someone who has given up one degree is not asked for the next one in the same year. */
 const ANSWER_LASTS = { dismissed: 60 * DAY, applied: 330 * DAY };
@@ -46,8 +46,7 @@ export async function insightsView(
   asked: InsightsView,
 ): Promise<Insights> {
   const [history, answers] = await Promise.all([
-    // Twelve months are compared with the twelve before.
-    loadHistory(context, homeId, asked.period === 'month' ? 1 : 2),
+    loadHistory(context, homeId),
     context.db
       .select()
       .from(suggestionAnswers)
@@ -60,6 +59,9 @@ export async function insightsView(
     { systemMode: home.systemMode, today },
     asked,
   );
+
+  // Twelve months are compared with the twelve before.
+  if (period === 'year') await addYearBefore(context, history);
 
   const lasting = (answer: SuggestionAnswerRow['answer']): SuggestionAnswerRow[] =>
     answers.filter(
@@ -76,7 +78,9 @@ export async function insightsView(
     ...periodReport(study, period, await loadEnergyUse(context.db, homeId, study.season)),
     seasons,
     suggestions: suggest(study, schedules)
-      .filter((suggestion) => !isAmong(applied, suggestion))
+      .filter(
+        (suggestion) => suggestion.advice.kind === 'adoptHold' || !isAmong(applied, suggestion),
+      )
       .map((suggestion) => ({ ...suggestion, dismissed: isAmong(dismissed, suggestion) })),
     applied: applied.slice(0, MAX_CHANGES_SHOWN).map((row) => appliedView(row, study, history)),
   };

@@ -1,6 +1,11 @@
-import { summariseDays, type InsightReading, type RoomDay } from '@roomtide/core/insights';
+import {
+  summariseDays,
+  type DateSpan,
+  type InsightReading,
+  type RoomDay,
+} from '@roomtide/core/insights';
 import { addDays, instantOf, localDate, toIso } from '@roomtide/core/time';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import { runNamed, type Queries } from '../../database/connection';
 import type { HomeRow } from '../../models/homes';
 import { roomDays } from '../../models/insights';
@@ -59,11 +64,15 @@ export async function closeFinishedDays(
 }
 
 /** Oldest first. */
-export async function loadDays(queries: Queries, roomId: string, from: string): Promise<RoomDay[]> {
+export async function loadDays(
+  queries: Queries,
+  roomId: string,
+  { from, until }: DateSpan,
+): Promise<RoomDay[]> {
   const rows = await queries
     .select({ summary: roomDays.summary })
     .from(roomDays)
-    .where(and(eq(roomDays.roomId, roomId), gte(roomDays.date, from)))
+    .where(and(eq(roomDays.roomId, roomId), gte(roomDays.date, from), lt(roomDays.date, until)))
     .orderBy(roomDays.date);
   return rows.map(({ summary }) => summary);
 }

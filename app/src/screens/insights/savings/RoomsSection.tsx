@@ -78,19 +78,36 @@ export function RoomsSection({
       ) : (
         <Card>
           <Text variant="caption" tone="muted">
-            {ranking === 'share' ? `Each room’s share of the ${season} time.` : driftNote}
+            {ranking === 'share'
+              ? `Each room’s share of the ${season} time. An hour costs more in a large room.`
+              : driftNote}
           </Text>
           <RankingBars rows={ranking === 'share' ? byShare : byDrift} />
         </Card>
       )}
       {dampRooms.length > 0 && (
-        <Notice
-          icon={Droplets}
-          title={`${nameOf(...dampRooms.map(({ roomId }) => roomId))} ${dampRooms.length > 1 ? 'stay' : 'stays'} damp`}
-          message={`Humidity was over ${DAMP_HUMIDITY}% for ${dampRooms.length > 1 ? 'up to ' : ''}${Math.max(...dampRooms.map(({ dampPercent }) => dampPercent ?? 0))}% of the time, which invites mould. ${words.dampAdvice}`}
-        />
+        <DampNotice homeId={homeId} rooms={dampRooms} advice={words.dampAdvice} />
       )}
     </Section>
+  );
+}
+
+interface DampNoticeProps {
+  homeId: string;
+  rooms: RoomInsight[];
+  advice: string;
+}
+
+function DampNotice({ homeId, rooms, advice }: DampNoticeProps): ReactNode {
+  const names = useRoomNames(homeId)(...rooms.map(({ roomId }) => roomId));
+  const worst = Math.max(...rooms.map(({ dampPercent }) => dampPercent ?? 0));
+  const [verb, about] = rooms.length > 1 ? ['stay', 'up to'] : ['stays', 'about'];
+  return (
+    <Notice
+      icon={Droplets}
+      title={`${names} ${verb} damp`}
+      message={`Humidity is over ${DAMP_HUMIDITY}% for ${about} ${Math.round((24 * worst) / 100)} hours a day, which invites mould. ${advice}`}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@roomtide/core/contract';
 import { isTooSmallToTell } from '@roomtide/core/insights';
 import type { ReactNode } from 'react';
-import { Badge, Button, Card, Row, Stack, Text } from '../../../components';
+import { Button, Card, Row, Stack, Text } from '../../../components';
 import { BarChart } from '../../../components/charts';
 import { SEASONS, formatHours, formatLocalDate, formatNumber } from '../../../format';
 import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../estimate-words';
@@ -26,10 +26,7 @@ export function SavingsCard({ home, insights, onView }: SavingsCardProps): React
   const { savings, season, recordedDays, periodDays } = insights;
   return (
     <Card>
-      <Row justify="space-between">
-        <ViewPicker insights={insights} onView={onView} />
-        {insights.seasons.length > 1 && <Badge {...SEASONS[season]} />}
-      </Row>
+      <ViewPicker insights={insights} onView={onView} />
       {savings.status === 'ready' ? (
         <Figure estimate={savings} season={season} />
       ) : (
@@ -39,7 +36,7 @@ export function SavingsCard({ home, insights, onView }: SavingsCardProps): React
       {insights.bars.some(({ hours }) => hours) && <RuntimeChart insights={insights} />}
       {recordedDays > 0 && recordedDays < periodDays && (
         <Text variant="caption" tone="muted">
-          Recorded on {recordedDays} of {periodDays} days. Nothing is filled in.
+          Recorded on {recordedDays} of {periodDays} days.
         </Text>
       )}
     </Card>
@@ -157,7 +154,7 @@ function RuntimeChart({
   return (
     <BarChart
       label={`Hours of ${season} each ${dates.each}, all rooms together`}
-      series={[{ label: `${SEASONS[season].label}, all rooms` }]}
+      series={[{ label: SEASONS[season].label }]}
       baselineLabel={hasBaseline ? 'At comfort all day' : undefined}
       bars={bars.map(({ date, hours, savedHours }) => ({
         label: formatLocalDate(date, dates.label),
@@ -167,7 +164,7 @@ function RuntimeChart({
       }))}
       formatValue={(hours) => formatHours(hours * 60)}
       formatAxis={(hours) => `${hours} h`}
-      height={130}
+      height={144}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useApplySuggestion } from '../../../api/insights';
 import { Button, Card, Notice, Sheet, Stack, Text, toast } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
+import { WeekThumbnail } from '../../schedules/week/WeekThumbnail';
 import { describeEstimate, rangeOf } from '../estimate-words';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
@@ -36,7 +37,7 @@ export function PreviewSheet({ home, suggestion, change, onClose }: PreviewSheet
   return (
     <Sheet icon={icon} title={title} subtitle={`In “${change.before.name}”`} onClose={onClose}>
       <Stack gap="xs">
-        <Text variant="title" tone="primary">
+        <Text variant="heading" tone="primary">
           {describeEstimate(estimate, season)}
         </Text>
         <Text variant="small" tone="muted">
@@ -55,6 +56,12 @@ export function PreviewSheet({ home, suggestion, change, onClose }: PreviewSheet
             </Text>
           </Stack>
         ))}
+        <WeekThumbnail blocks={change.after.blocks} />
+        {!('to' in advice) && (
+          <Text variant="caption" tone="muted">
+            Heating and cooling follow the same times.
+          </Text>
+        )}
       </Card>
       <Notice
         message={

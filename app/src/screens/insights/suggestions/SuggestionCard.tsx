@@ -23,6 +23,7 @@ export function SuggestionCard({
   const { advice, season, estimate, schedule, roomIds } = suggestion;
   const { icon, title, evidence } = describeAdvice(advice, season);
   const rooms = 'roomId' in advice ? namesOf(advice.roomId) : namesOf(...roomIds);
+  const decline = schedule ? 'Not now' : 'Got it';
   const canDismiss = home.role === 'owner' && !suggestion.dismissed;
 
   // Success takes this card away, and with it any callback given to `mutate`.
@@ -48,8 +49,8 @@ export function SuggestionCard({
               grow
               size="small"
               variant="outline"
-              label="Not now"
-              aria-label={`Not now: ${title}, ${rooms}`}
+              label={decline}
+              aria-label={`${decline}: ${title}, ${rooms}`}
               disabled={!online}
               loading={dismiss.isPending}
               onPress={putAside}

@@ -12,7 +12,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
-import { formatDuration, formatList, formatTempShort, plural } from '../../../format';
+import { capitalise, formatDuration, formatList, formatTempShort, plural } from '../../../format';
 
 interface AdviceWords {
   icon: LucideIcon;
@@ -28,8 +28,8 @@ function describeHolds(holds: WeeklyHold[]): AdviceWords {
   const what = only ? `${days} hold` : 'weekly holds';
   return {
     icon: Repeat,
-    title: `Add your ${what} to the schedule`,
-    done: `Added your ${what} to the schedule`,
+    title: `Schedule your ${what}`,
+    done: `Scheduled your ${what}`,
     evidence: only
       ? `It was set to ${formatTempShort(only.temp)} by hand from about ${only.start} to ${only.end} on ${only.weeks} of the last 4 ${days}s.`
       : `It is set by hand at about the same times nearly every ${days}.`,
@@ -46,7 +46,7 @@ export function describeAdvice(advice: Advice, season: SystemMode): AdviceWords 
         icon: level === 'eco' ? Leaf : Thermometer,
         title: `${season === 'heating' ? 'Lower' : 'Raise'} ${change}`,
         done: `${season === 'heating' ? 'Lowered' : 'Raised'} ${change}`,
-        evidence: `The schedule asks for ${formatTempShort(advice.from)} for ${plural(Math.round(advice.hoursPerWeek), 'hour')} a week${level === 'eco' ? ', outside comfort time' : ''}.`,
+        evidence: `${capitalise(level)} is ${formatTempShort(advice.from)} for ${plural(Math.round(advice.hoursPerWeek), 'hour')} a week.`,
       };
     }
     case 'endEarlier': {

@@ -1,6 +1,7 @@
 import { weekdayName, type Schedule, type SystemMode } from '@roomtide/core/contract';
 import { blocksOn, levelTemp } from '@roomtide/core/schedule';
 import { capitalise, formatList, formatTemp } from '../../../format';
+import { MONDAY_FIRST } from '../../schedules/wording';
 
 export interface ScheduleChange {
   before: Schedule;
@@ -12,8 +13,6 @@ interface Difference {
   from: string;
   to: string;
 }
-
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 function comfortTimes({ blocks }: Schedule, weekday: number): string {
   const comfort = blocksOn(blocks, weekday).filter(({ level }) => level === 'comfort');
