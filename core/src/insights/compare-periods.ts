@@ -10,8 +10,8 @@ import { dailyMinutes, livedWeek, typicalWeather } from './what-if';
 
 const MIN_COVERAGE = 0.8;
 const TRIAL = { daysBefore: 28, daysAfter: 14, minDays: 10, minDailyMinutes: 30 };
-/** Wider than for independent days, because sun and habits come in spells. */
-const STANDARD_ERRORS = 2.5;
+/** Nine times in ten. */
+const STANDARD_ERRORS = 1.65;
 
 function recordedDays(days: RoomDay[]): number {
   return sumBy(days, (day) => day.recordedMinutes) / MINUTES_PER_DAY;

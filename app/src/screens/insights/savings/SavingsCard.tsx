@@ -111,8 +111,8 @@ function Missing({
       {home.lat === null && home.role === 'owner' && (
         <Button
           size="small"
-          label="Set the location"
-          onPress={() => navigation.navigate('Weather')}
+          label="Set location"
+          onPress={() => navigation.navigate('HomeLocation')}
         />
       )}
     </>

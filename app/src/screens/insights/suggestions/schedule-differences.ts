@@ -1,7 +1,7 @@
 import { weekdayName, type Schedule, type SystemMode } from '@roomtide/core/contract';
 import { blocksOn, levelTemp } from '@roomtide/core/schedule';
 import { capitalise, formatList, formatTemp } from '../../../format';
-import { MONDAY_FIRST } from '../../schedules/wording';
+import { MONDAY_FIRST, formatSpan } from '../../schedules/wording';
 
 export interface ScheduleChange {
   before: Schedule;
@@ -16,7 +16,7 @@ interface Difference {
 
 function comfortTimes({ blocks }: Schedule, weekday: number): string {
   const comfort = blocksOn(blocks, weekday).filter(({ level }) => level === 'comfort');
-  return comfort.map(({ start, end }) => `${start}–${end}`).join(', ') || 'Eco all day';
+  return comfort.map(formatSpan).join(', ') || 'Eco all day';
 }
 
 function nameDays(weekdays: number[]): string {
