@@ -4,7 +4,7 @@ import { NOT_CONFIRMED_MESSAGE, type Hold, type Room } from '@roomtide/core/cont
 import { HOUR, toIso } from '@roomtide/core/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { aHome, aMode, aRoom, NOW } from './support/fixtures';
+import { aHome, aMode, aRoom, id, NOW } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
 
@@ -28,6 +28,7 @@ async function openRoom(overrides: Partial<Room> = {}, home = aHome()) {
       listHomes: [home],
       listRooms: () => [room],
       setTarget: ({ body }) => (room = { ...room, targetTemp: body.targetTemp }),
+      boostRoom: () => (room = aRoom({ targetTemp: 23, hold: { ...hold, kind: 'boost' } })),
       resumeSchedule: () => (room = aRoom()),
       nameRooms: ({ body }) => [(room = aRoom(body.rooms[0]))],
     },
@@ -57,6 +58,19 @@ describe('Home', () => {
     await emit({ type: 'room.update', homeId, room: aRoom({ currentTemp: 19.9 }) });
     await screen.findByText('19.9°');
     expect(drawn.mock.calls.map(([room]) => room.name)).toEqual(['Living room']);
+  });
+
+  it('switches to another home', async () => {
+    await renderApp({
+      answers: {
+        listHomes: [aHome(), aHome({ id: id(11), name: 'Cabin' })],
+        listRooms: ({ params }) => (params.id === homeId ? [aRoom()] : []),
+      },
+    });
+    await press('Elm Street, switch home');
+    await press('Cabin', 'radio');
+    await screen.findByText('No rooms reported yet');
+    expect(screen.queryByText('Living room')).toBeNull();
   });
 
   it('keeps the rooms but disables the controls while the phone is offline', async () => {
@@ -123,7 +137,7 @@ describe('Room Detail', () => {
     await sends({ targetTemp: 21.5, holdHours: null });
   });
 
-  it('names who set a hold, and resumes the schedule', async () => {
+  it('names who set a hold, resumes the schedule and boosts', async () => {
     await openRoom({
       targetTemp: 23,
       hold,
@@ -133,6 +147,8 @@ describe('Room Detail', () => {
     expect(screen.getByText(/Limited to 23°/)).toBeOnTheScreen();
     await press('Resume schedule');
     await screen.findByText('Comfort, from your schedule');
+    await press('Boost for 1 h');
+    await dialShows('23.0°');
   });
 
   it('lets the owner rename the room', async () => {

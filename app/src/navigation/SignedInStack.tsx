@@ -31,7 +31,8 @@ export function SignedInStack({ token }: { token: string }): ReactNode {
     <ScreenBannerContext value={banner}>
       <Stack.Navigator
         initialRouteName={hasHome.data ? 'Tabs' : 'AddHome'}
-        screenOptions={{ headerShown: false }}
+        // Only a swipe from the edge goes back: the dial and schedule blocks are dragged sideways too.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(([name, component]) => (

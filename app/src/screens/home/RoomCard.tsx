@@ -36,7 +36,7 @@ export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }
     >
       <Row>
         <IconTile icon={ROOM_ICONS[room.icon].icon} size={32} />
-        <Text variant="strong" numberOfLines={2} grow>
+        <Text variant="strong" numberOfLines={2} grow style={styles.name}>
           {room.name}
         </Text>
       </Row>
@@ -72,4 +72,9 @@ export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 }, humidity: { gap: 2 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  // A second line then leaves the temperature level with the next card's.
+  name: { marginVertical: -4 },
+  humidity: { gap: 2 },
+});

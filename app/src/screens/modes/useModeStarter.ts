@@ -34,10 +34,10 @@ export function useModeStarter(home: Home, onStarted: () => void): ModeStarter {
   const [refusal, setRefusal] = useState<string>();
 
   function onSuccess(mode: Mode): void {
-    const isBooking = mode.state === 'scheduled';
-    toast.success(
-      isBooking ? bookingTitle(mode, home.timezone) : `${MODES[mode.type].label} is on`,
-    );
+    const { label } = MODES[mode.type];
+    if (mode.state === 'scheduled') toast.success(bookingTitle(mode, home.timezone));
+    else if (home.stationOnline) toast.success(`${label} is on`);
+    else toast.show({ message: `${label} is saved, and starts when the base station is back.` });
     onStarted();
   }
 
