@@ -3,8 +3,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Headset from 'lucide-react-native/icons/headset';
 import HousePlus from 'lucide-react-native/icons/house-plus';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { StackParams } from '../../navigation/types';
 import type { Tone } from '../../theme';
 
@@ -36,6 +39,22 @@ const ROWS: MenuRow[] = [
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
+
+  {
+    group: 'Service',
+    title: 'Remote Support',
+    icon: Headset,
+    screen: 'RemoteSupport',
+    needs: 'owner',
+  },
+  {
+    group: 'Service',
+    title: 'Installer mode',
+    icon: KeyRound,
+    screen: 'InstallerPin',
+    needs: 'owner',
+  },
+  { group: 'Service', title: 'I’m an installer', icon: Wrench, screen: 'InstallerCode' },
 
   { group: 'You', title: 'Notifications', icon: Bell, screen: 'NotificationSettings' },
   { group: 'You', title: 'Appearance', icon: SunMoon, screen: 'Appearance' },

@@ -35,7 +35,11 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
   const zone = home.timezone;
   // A room on its own leaves space for why its temperature moved.
   const alone = rooms.length === 1 && measure === 'temp' ? rooms[0]?.history : undefined;
-  const windowBands = useWindowBands(home.id, period.range === 'year' ? undefined : alone?.roomId);
+  const windowBands = useWindowBands(
+    home.id,
+    period.range === 'year' ? undefined : alone?.roomId,
+    alone && Date.parse(alone.to),
+  );
   if (measure === 'activeMinutes') return <ActiveChart {...props} />;
 
   const byDay = period.range === 'month' || period.range === 'year';
