@@ -102,7 +102,12 @@ const helloSchema = z.object({
     .int()
     .min(0)
     .max(2 ** 48),
-  channels: z.array(wiredChannelSchema).max(LIMITS.channelsPerHome),
+  channels: z
+    .array(wiredChannelSchema)
+    .refine(
+      (channels) => new Set(channels.map(({ number }) => number)).size === channels.length,
+      'Each channel is named once',
+    ),
 });
 export type Hello = z.infer<typeof helloSchema>;
 

@@ -5,6 +5,7 @@ import { type RoomRow, rooms } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
+import { markRoomsChanged } from '../schedules/assign-rooms';
 
 /** A new room joins the first room's schedule, or else any that the home has. */
 export async function addRoom(
@@ -29,6 +30,6 @@ export async function addRoom(
   change.rooms.push(room);
   change.renewPlan();
   change.announce('rooms');
-  change.announce('schedules');
+  await markRoomsChanged(change, [room.scheduleId]);
   return room;
 }
