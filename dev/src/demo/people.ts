@@ -1,5 +1,5 @@
 export const OWNER = { email: 'anna@example.com', name: 'Anna', role: 'Owner' };
 export const MEMBER = { email: 'ben@example.com', name: 'Ben', role: 'Member' };
-export const INSTALLER = { email: 'ivo@example.com', name: 'Ivo', role: 'Installer, no home' };
+const INSTALLER = { email: 'ivo@example.com', name: 'Ivo', role: 'Installer, no home' };
 
 export const TEST_LOGINS = [OWNER, MEMBER, INSTALLER];

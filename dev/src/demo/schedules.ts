@@ -2,7 +2,7 @@ import type { ScheduleBlock, ScheduleTemps } from '@roomtide/core/contract';
 import { WEEKDAYS } from '@roomtide/core/schedule';
 import { WEEKEND, WORKDAYS } from '../house';
 
-export interface DemoSchedule extends ScheduleTemps {
+interface DemoSchedule extends ScheduleTemps {
   name: string;
   rooms: string[];
   blocks: ScheduleBlock[];

@@ -19,7 +19,7 @@ import { DEMO_SCHEDULES } from './schedules';
 const DEMO_DAYS = 397;
 const WARM_ON_TIME: RoomIcon[] = ['living', 'bathroom'];
 
-export interface SeededHome {
+interface SeededHome {
   id: string;
   house: House;
 }

@@ -63,7 +63,7 @@ export interface RoomState {
   lost: number;
 }
 
-export type Drive = -1 | 0 | 1;
+type Drive = -1 | 0 | 1;
 export const DRIVES: Record<ActiveState, Drive> = { cooling: -1, idle: 0, heating: 1 };
 
 /** Longer steps would overshoot with a window wide open. */

@@ -44,7 +44,7 @@ export interface SimulatedReading {
   outdoor: number;
 }
 
-export interface RoomRunOptions {
+interface RoomRunOptions {
   room: SimulatedRoom;
   weather: Weather;
   /** A whole minute. */

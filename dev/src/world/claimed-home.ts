@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { SavedHouse } from './house';
 import { wallChannel } from './house-devices';
 
-export interface ClaimedHome {
+interface ClaimedHome {
   home: HomeRow;
   /** For each simulated room, the app's room that its wall unit is assigned to. */
   rooms: (RoomRow | undefined)[];

@@ -36,7 +36,7 @@ export async function createDatabaseIfMissing(): Promise<void> {
   }
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   name: string;
   url: string;
   drop(): Promise<unknown>;

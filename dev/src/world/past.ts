@@ -8,7 +8,7 @@ import type { FittedRoom, SavedRoom } from './live-room';
 /** Asked on every hour what the household changes in a room. */
 export type Diary = (room: FittedRoom, at: number, facts: RoomFacts) => Partial<RoomFacts>;
 
-export interface Past {
+interface Past {
   from: number;
   to: number;
   weather: Weather;
@@ -32,7 +32,8 @@ export async function relive(
 ): Promise<RoomPast> {
   const room = saved.fitted;
   const { onSample, ...watched } = watchWindow({ ...watch, hasContact: room.hasContact });
-  const run = new RoomRun({ room, weather, from, facts, onSample });
+  const leftOpen = { from, to, window: saved.controls.window ?? 'closed' };
+  const run = new RoomRun({ room, weather, from, facts, onSample, once: [leftOpen] });
   Object.assign(run.state, saved.state);
 
   while (run.now < to) {

@@ -32,7 +32,7 @@ export class Sky implements Weather {
   }
 }
 
-export function feedHours(weather: Weather, now: number): ForecastHour[] {
+function feedHours(weather: Weather, now: number): ForecastHour[] {
   return weather.forecast(now).map(({ at, temp }) => ({ time: toIso(at), tempC: temp }));
 }
 
