@@ -31,5 +31,6 @@ export async function addRoom(
   change.renewPlan();
   change.announce('rooms');
   await markRoomsChanged(change, [room.scheduleId]);
+  change.announce('schedules');
   return room;
 }
