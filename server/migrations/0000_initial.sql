@@ -1,3 +1,22 @@
+CREATE TABLE "geofence_phones" (
+	"home_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"region_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint DEFAULT 0 NOT NULL,
+	"reported_at" timestamp with time zone,
+	CONSTRAINT "geofence_phones_home_id_user_id_pk" PRIMARY KEY("home_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "geofences" (
+	"home_id" uuid PRIMARY KEY NOT NULL,
+	"away_on_last_exit" boolean NOT NULL,
+	"home_on_first_entry" boolean NOT NULL,
+	"paused_until" timestamp with time zone,
+	"left_empty" boolean NOT NULL,
+	"early_arrival_mode_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "homes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -286,6 +305,10 @@ CREATE TABLE "window_episodes" (
 	CONSTRAINT "window_episodes_room_id_start_at_pk" PRIMARY KEY("room_id","start_at")
 );
 --> statement-breakpoint
+ALTER TABLE "geofence_phones" ADD CONSTRAINT "geofence_phones_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "geofence_phones" ADD CONSTRAINT "geofence_phones_membership_fk" FOREIGN KEY ("home_id","user_id") REFERENCES "public"."memberships"("home_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "geofences" ADD CONSTRAINT "geofences_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "geofences" ADD CONSTRAINT "geofences_early_arrival_mode_id_modes_id_fk" FOREIGN KEY ("early_arrival_mode_id") REFERENCES "public"."modes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "homes" ADD CONSTRAINT "homes_station_serial_stations_serial_fk" FOREIGN KEY ("station_serial") REFERENCES "public"."stations"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -316,6 +339,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "thermal_models" ADD CONSTRAINT "thermal_models_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_cache" ADD CONSTRAINT "weather_cache_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "window_episodes" ADD CONSTRAINT "window_episodes_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "geofence_phones_session_id_index" ON "geofence_phones" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "geofences_early_arrival_mode_id_index" ON "geofences" USING btree ("early_arrival_mode_id");--> statement-breakpoint
 CREATE INDEX "homes_next_deadline_at_index" ON "homes" USING btree ("next_deadline_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "suggestion_answers_home_id_index" ON "suggestion_answers" USING btree ("home_id");--> statement-breakpoint

@@ -1,4 +1,43 @@
-import type { geofenceRoutes } from '@roomtide/core/contract';
+import type { Geofence, geofenceRoutes } from '@roomtide/core/contract';
+import { MINUTE } from '@roomtide/core/time';
+import type { Context } from '../context';
+import type { HomeCaller } from '../middleware/access';
+import { geofenceView } from '../services/geofence/geofence-view';
+import { pauseUntil } from '../services/geofence/pause';
+import { optIn, optOut } from '../services/geofence/phones';
+import { takeReports } from '../services/geofence/reports';
+import { updateGeofence } from '../services/geofence/settings';
+import { saveGeofence } from '../services/geofence/store';
+import { changeHome } from '../services/home/change-home';
+import type { HomeChange } from '../services/home/home-change';
 import type { Handlers } from './handler';
 
-export const geofenceHandlers: Partial<Handlers<typeof geofenceRoutes>> = {};
+async function changeGeofence(
+  context: Context,
+  caller: HomeCaller,
+  apply: (change: HomeChange) => Promise<void>,
+): Promise<Geofence> {
+  await changeHome(context, caller.homeId, apply);
+  return geofenceView(context.db, caller);
+}
+
+export const geofenceHandlers: Handlers<typeof geofenceRoutes> = {
+  getGeofence: ({ db }, call) => geofenceView(db, call),
+  updateGeofence: (context, call) =>
+    changeGeofence(context, call, (change) => updateGeofence(change, call.body)),
+  joinGeofence: (context, call) =>
+    changeGeofence(context, call, (change) => optIn(change, call.user.id, call.sessionId)),
+  leaveGeofence: (context, call) =>
+    changeGeofence(context, call, (change) => optOut(change, call.user.id)),
+  pauseGeofence: (context, call) =>
+    changeGeofence(context, call, (change) =>
+      pauseUntil(change, change.now + call.body.durationMinutes * MINUTE),
+    ),
+  resumeGeofence: (context, call) =>
+    changeGeofence(context, call, (change) => pauseUntil(change, null)),
+  keepHoliday: (context, call) =>
+    changeGeofence(context, call, (change) => saveGeofence(change, { earlyArrivalModeId: null })),
+  reportPresence: async (context, { sessionId, body }) => ({
+    regions: await takeReports(context, sessionId, body.reports),
+  }),
+};

@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { geofencePhones } from '../../models/geofence';
+import { memberships } from '../../models/homes';
+import { conflict } from '../../refusal';
+import { changeHome } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { reviewPresence } from './review';
+import { isPhoneOf, setInside } from './store';
+
+async function dropPhone(change: HomeChange, userId: string): Promise<void> {
+  await change.tx.delete(geofencePhones).where(isPhoneOf(change.home.id, userId));
+  await setInside(change, null, eq(memberships.userId, userId));
+  // Has each of the member's phones ask again what it should watch.
+  change.signal({ kind: 'access', userId });
+}
+
+export async function optIn(change: HomeChange, userId: string, sessionId: string): Promise<void> {
+  if (!change.home.geofenceEnabled) {
+    throw conflict('geofence_off', 'Geofencing is off for this home. Its owner can turn it on.');
+  }
+  await dropPhone(change, userId);
+  await change.tx.insert(geofencePhones).values({ homeId: change.home.id, userId, sessionId });
+}
+
+export async function optOut(change: HomeChange, userId: string): Promise<void> {
+  await dropPhone(change, userId);
+  await reviewPresence(change);
+}
+
+/** For a phone that is signing out, and so will never report again. */
+export async function optOutEverywhere(context: Context, sessionId: string): Promise<void> {
+  const phones = await context.db
+    .select()
+    .from(geofencePhones)
+    .where(eq(geofencePhones.sessionId, sessionId));
+  for (const { homeId, userId } of phones) {
+    await changeHome(context, homeId, (change) => optOut(change, userId));
+  }
+}

@@ -1,0 +1,25 @@
+import type { GeofenceSettings } from '@roomtide/core/contract';
+import { conflict } from '../../refusal';
+import { updateHomeDetails } from '../home/details';
+import type { HomeChange } from '../home/home-change';
+import { circleChanged } from './circle';
+import { saveGeofence } from './store';
+
+export async function updateGeofence(
+  change: HomeChange,
+  settings: GeofenceSettings,
+): Promise<void> {
+  const { home } = change;
+  const {
+    location,
+    enabled = home.geofenceEnabled,
+    radiusM = home.geofenceRadiusM,
+    ...modeChoices
+  } = settings;
+  if (location) await updateHomeDetails(change, { location });
+  if (enabled && home.lat === null) throw conflict('no_location', 'Set the home’s location first');
+  if (Object.keys(modeChoices).length > 0) await saveGeofence(change, modeChoices);
+  if (enabled === home.geofenceEnabled && radiusM === home.geofenceRadiusM) return;
+  change.updateHome({ geofenceEnabled: enabled, geofenceRadiusM: radiusM });
+  await circleChanged(change);
+}
