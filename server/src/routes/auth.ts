@@ -1,6 +1,7 @@
 import type { authRoutes } from '@roomtide/core/contract';
 import { endSession, openSession, userView } from '../services/auth/sessions';
 import { mailSignInCode, spendSignInCode } from '../services/auth/sign-in-codes';
+import { optOutEverywhere } from '../services/geofence/phones';
 import { done, type Handlers } from './handler';
 
 export const authHandlers: Handlers<typeof authRoutes> = {
@@ -9,6 +10,9 @@ export const authHandlers: Handlers<typeof authRoutes> = {
     await spendSignInCode(context, body, client);
     return openSession(context, body.email);
   },
-  signOut: (context, session) => done(endSession(context, session)),
+  async signOut(context, session) {
+    await optOutEverywhere(context, session.sessionId);
+    return done(endSession(context, session));
+  },
   getMe: (_context, { user }) => userView(user),
 };

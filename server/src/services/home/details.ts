@@ -1,4 +1,5 @@
 import type { HomeDetails } from '@roomtide/core/contract';
+import { circleChanged } from '../geofence/circle';
 import { locationChanged } from '../weather/hooks';
 import type { HomeChange } from './home-change';
 
@@ -12,7 +13,10 @@ export async function updateHomeDetails(
     const { lat, lon } = location ?? { lat: null, lon: null };
     const moved = lat !== change.home.lat || lon !== change.home.lon;
     change.updateHome({ lat, lon });
-    if (moved) await locationChanged(change);
+    if (moved) {
+      await locationChanged(change);
+      await circleChanged(change);
+    }
   }
   change.announce('home');
 }

@@ -1,3 +1,4 @@
+import { geofenceDuty } from '../geofence/pause';
 import { insightsDuty } from '../insights/duty';
 import { modesDuty } from '../modes/duty';
 import { commandsDuty } from '../rooms/commands';
@@ -19,6 +20,7 @@ export function allDuties(): [DutyName, Duty][] {
     ['delivery', deliveryDuty],
     ['heartbeat', heartbeatDuty],
     ['windows', windowsDuty],
+    ['geofence', geofenceDuty],
     ['support', supportDuty],
     ['weather', weatherDuty],
     ['insights', insightsDuty],
