@@ -1,14 +1,16 @@
 import { lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
+import { forgetOldInvitations } from '../services/household/invitations';
 import { dropOldPartitions } from '../services/readings/partitions';
 
-/** Removes what has expired and belongs to no single home. */
+/** Removes what has expired and needs no home's lock. */
 export async function sweep(context: Context): Promise<void> {
   const { db, clock } = context;
   await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, clock.now()));
   // Throttles run on real time.
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  await forgetOldInvitations(context);
   await dropOldPartitions(context);
 }

@@ -40,7 +40,7 @@ async function findStanding(
   return rows[0];
 }
 
-function checkRole(access: HomeAccess, { role }: HomeCaller): void {
+export function checkRole(access: HomeAccess, { role }: HomeCaller): void {
   // To a stranger, someone else's home looks like none at all.
   if (!role) throw notFound();
   if (access === 'owner' && role !== 'owner')

@@ -1,4 +1,9 @@
 import type { accountRoutes } from '@roomtide/core/contract';
-import type { Handlers } from './handler';
+import { deleteAccount } from '../services/account/delete-account';
+import { renameUser } from '../services/account/profile';
+import { done, type Handlers } from './handler';
 
-export const accountHandlers: Partial<Handlers<typeof accountRoutes>> = {};
+export const accountHandlers: Handlers<typeof accountRoutes> = {
+  updateProfile: ({ db }, { user, body }) => renameUser(db, user.id, body.displayName),
+  deleteAccount: (context, { user }) => done(deleteAccount(context, user)),
+};

@@ -23,5 +23,5 @@ export const homeHandlers: Handlers<typeof homeRoutes> = {
     await changeHome(context, homeId, (change) => updateHomeDetails(change, body));
     return loadHomeView(context.db, user.id, homeId);
   },
-  deleteHome: (context, { homeId }) => done(deleteHome(context, homeId)),
+  deleteHome: (context, caller) => done(deleteHome(context, caller)),
 };

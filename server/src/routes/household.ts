@@ -1,4 +1,57 @@
-import type { householdRoutes } from '@roomtide/core/contract';
-import type { Handlers } from './handler';
+import type { Household, householdRoutes } from '@roomtide/core/contract';
+import type { Context } from '../context';
+import type { HomeCaller } from '../middleware/access';
+import { throttle } from '../services/auth/throttle';
+import { changeHome } from '../services/home/change-home';
+import type { HomeChange } from '../services/home/home-change';
+import { loadHomeView } from '../services/home/home-view';
+import { listInvitations, loadHousehold } from '../services/household/household-view';
+import { answerInvitation, invite, withdrawInvitation } from '../services/household/invitations';
+import {
+  dropMember,
+  leaveHome,
+  requireStillOwner,
+  transferHome,
+} from '../services/household/membership';
+import { done, type Handlers } from './handler';
 
-export const householdHandlers: Partial<Handlers<typeof householdRoutes>> = {};
+const DAILY = { minutes: 24 * 60 };
+
+function changeAsOwner(
+  context: Context,
+  caller: HomeCaller,
+  apply: (change: HomeChange) => Promise<void>,
+): Promise<Household> {
+  return changeHome(context, caller.homeId, async (change) => {
+    await requireStillOwner(change.tx, caller);
+    await apply(change);
+    return loadHousehold(change.tx, caller.homeId);
+  });
+}
+
+export const householdHandlers: Handlers<typeof householdRoutes> = {
+  getHousehold: ({ db }, { homeId }) => loadHousehold(db, homeId),
+  async invite(context, call) {
+    const { user, body, client } = call;
+    await throttle(context, { name: 'invite-client', tries: 100, ...DAILY }, client);
+    await throttle(context, { name: 'invite-user', tries: 40, ...DAILY }, user.id);
+    // Per sender, so that a stranger cannot use up an address's allowance.
+    await throttle(context, { name: 'invite-pair', tries: 3, ...DAILY }, user.id + body.email);
+    return changeAsOwner(context, call, (change) => invite(change, user, body.email));
+  },
+  withdrawInvitation: (context, call) =>
+    changeAsOwner(context, call, (change) => withdrawInvitation(change, call.params.invitationId)),
+  removeMember: (context, call) =>
+    changeAsOwner(context, call, (change) => dropMember(change, call.params.userId)),
+  transferHome: (context, call) =>
+    changeAsOwner(context, call, (change) => transferHome(change, call.user, call.body.userId)),
+  leaveHome: (context, { homeId, user }) =>
+    done(changeHome(context, homeId, (change) => leaveHome(change, user))),
+  listInvitations: (context, { user }) => listInvitations(context, user.email),
+  async acceptInvitation(context, { user, params }) {
+    const homeId = await answerInvitation(context, user, params.id, 'accept');
+    return loadHomeView(context.db, user.id, homeId);
+  },
+  declineInvitation: (context, { user, params }) =>
+    done(answerInvitation(context, user, params.id, 'decline')),
+};

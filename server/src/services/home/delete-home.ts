@@ -1,24 +1,35 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { transaction } from '../../database/connection';
+import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { supportGrants } from '../../models/installer';
+import { invitations } from '../../models/invitations';
+import { users } from '../../models/users';
 import { sendSignals, type Signal } from '../../realtime/signals';
+import { requireStillOwner } from '../household/membership';
 import { issueDefaultPlan } from '../stations/default-plan';
 import { isOpenIn } from '../support/end-grants';
 import { lockHome } from './change-home';
 import { loadMembers } from './members';
 
 /** Every table that refers to a home or its rooms cascades, so one DELETE leaves nothing behind. */
-export function deleteHome({ db, clock }: Context, homeId: string): Promise<void> {
+export function deleteHome({ db, clock }: Context, caller: HomeCaller): Promise<void> {
+  const { homeId } = caller;
   return transaction(db, async (tx) => {
     const { home, station } = await lockHome(tx, homeId);
+    await requireStillOwner(tx, caller);
     const members = await loadMembers(tx, homeId);
+    const invitees = await tx
+      .select({ user: users })
+      .from(invitations)
+      .innerJoin(users, eq(users.email, invitations.email))
+      .where(eq(invitations.homeId, homeId));
     const grants = await tx.select().from(supportGrants).where(isOpenIn(homeId));
     await tx.delete(homes).where(eq(homes.id, homeId));
     await issueDefaultPlan(tx, station, home.timezone, clock.now());
     await sendSignals(tx, [
-      ...members.map(({ user }): Signal => ({ kind: 'access', userId: user.id })),
+      ...[...members, ...invitees].map(({ user }): Signal => ({ kind: 'access', userId: user.id })),
       ...grants.flatMap(({ id: grantId, installerUserId: userId }): Signal[] =>
         userId ? [{ kind: 'grantRevoked', userId, homeId, grantId }] : [],
       ),

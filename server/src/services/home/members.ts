@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { memberships } from '../../models/homes';
 import { type UserRow, users } from '../../models/users';
-import { conflict } from '../../refusal';
+import { conflict, notFound } from '../../refusal';
 import type { HomeChange } from './home-change';
 
 export function loadMembers(
@@ -29,7 +29,8 @@ export async function homeIdsOf(queries: Queries, userId: string): Promise<strin
 export async function addMember(change: HomeChange, userId: string, role: Role): Promise<void> {
   const { tx, home, now } = change;
   // Two homes joined at once must not both count the other as not there yet.
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) throw notFound('This account no longer exists');
   if ((await homeIdsOf(tx, userId)).length >= LIMITS.homesPerUser) {
     throw conflict('limit', `An account can have at most ${LIMITS.homesPerUser} homes`);
   }
