@@ -1,4 +1,5 @@
 import type { Services } from '@roomtide/app/src/services';
+import { createBrowserGeofencing } from './browser-geofencing';
 import { createBrowserLocation } from './browser-location';
 import { browserSecureStore } from './browser-secure-store';
 import { browserSharing } from './browser-sharing';
@@ -14,6 +15,7 @@ export const browserServices: Services = {
     },
   },
   crashReporter: { record: (error) => console.error(error) },
+  geofencing: createBrowserGeofencing(),
   haptics: { step() {}, limit() {}, success() {} },
   location: createBrowserLocation(),
   push: createFakePushGateway(),

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { http } from '../api/client';
 import { clearStoredCache } from '../api/stored-cache';
+import { stopPresenceReports } from '../presence/reporter';
 import type { Services } from '../services';
 import { useConnection } from '../store/connection';
 import { forgetInstallerSecrets } from '../store/installer-secrets';
@@ -8,7 +9,7 @@ import { usePreferences } from '../store/preferences';
 import { readStoredSession, setSession, storeSession, useSession } from '../store/session';
 
 /** Reads what the phone remembers, and keeps it in step with the session. True once read. */
-export function useStartUp({ apiUrl, crashReporter, secureStore }: Services): boolean {
+export function useStartUp({ apiUrl, crashReporter, geofencing, secureStore }: Services): boolean {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -28,9 +29,10 @@ export function useStartUp({ apiUrl, crashReporter, secureStore }: Services): bo
       storeSession(secureStore, session).catch(crashReporter.record);
       if (!before || session) return;
       clearStoredCache(before.user.id).catch(crashReporter.record);
+      stopPresenceReports(geofencing).catch(crashReporter.record);
       forgetInstallerSecrets(secureStore).catch(crashReporter.record);
     });
-  }, [crashReporter, ready, secureStore]);
+  }, [crashReporter, geofencing, ready, secureStore]);
 
   return ready;
 }

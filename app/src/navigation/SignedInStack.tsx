@@ -3,6 +3,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 import { useHomes } from '../api/homes';
 import { BrandHeader, QueryView, Screen, ScreenBannerContext } from '../components';
+import { PresenceSync } from '../presence/PresenceSync';
 import { OfflineBar } from '../realtime/OfflineBar';
 import { useLiveConnection } from '../realtime/useLiveConnection';
 import { IncomingNotifications } from '../screens/notifications/IncomingNotifications';
@@ -40,6 +41,7 @@ export function SignedInStack({ token }: { token: string }): ReactNode {
         ))}
       </Stack.Navigator>
       <IncomingNotifications />
+      <PresenceSync />
     </ScreenBannerContext>
   );
 }

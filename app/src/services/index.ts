@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crash-reporter';
+import type { Geofencing } from './geofencing';
 import type { Haptics } from './haptics';
 import type { LocationService } from './location';
 import type { PushGateway } from './push-gateway';
@@ -13,6 +14,7 @@ export interface Services {
   apiUrl: string;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  geofencing: Geofencing;
   haptics: Haptics;
   location: LocationService;
   push: PushGateway;

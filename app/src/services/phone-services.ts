@@ -1,6 +1,7 @@
 import type { Services } from '.';
 import { createPhoneConnectivity } from './connectivity';
 import { createPhoneCrashReporter } from './crash-reporter';
+import { phoneGeofencing } from './geofencing';
 import { phoneHaptics } from './haptics';
 import { phoneLocation } from './location';
 import { createSocketPushGateway } from './push-gateway';
@@ -12,6 +13,7 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl,
     connectivity: createPhoneConnectivity(apiUrl),
     crashReporter: createPhoneCrashReporter(),
+    geofencing: phoneGeofencing,
     haptics: phoneHaptics,
     location: phoneLocation,
     push: createSocketPushGateway(),

@@ -56,6 +56,8 @@ export const startModeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('party'),
     durationMinutes: minutesSchema.max(MAX_PARTY_MINUTES, 'A party lasts at most 24 hours'),
+    /** "Someone's home" until the party ends. */
+    pauseGeofence: z.boolean().optional(),
     ...modeChoices,
   }),
   z.object({

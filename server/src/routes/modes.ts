@@ -1,4 +1,5 @@
 import type { modeRoutes } from '@roomtide/core/contract';
+import { extendPause } from '../services/geofence/pause';
 import { changeHome } from '../services/home/change-home';
 import { requireSnapshot } from '../services/home/snapshot';
 import { cancelMode } from '../services/modes/mode-state';
@@ -9,9 +10,13 @@ import type { Handlers } from './handler';
 export const modeHandlers: Handlers<typeof modeRoutes> = {
   getModes: async ({ db }, { homeId }) => modesView(await requireSnapshot(db, homeId)),
   async startMode(context, { homeId, body, user }) {
-    const mode = await changeHome(context, homeId, (change) =>
-      startMode(change, body, { source: 'app', createdBy: user.id }),
-    );
+    const mode = await changeHome(context, homeId, async (change) => {
+      const started = await startMode(change, body, { source: 'app', createdBy: user.id });
+      if (body.type === 'party' && body.pauseGeofence && started.endAt !== null) {
+        await extendPause(change, started.endAt);
+      }
+      return started;
+    });
     return modeView(mode, user.displayName);
   },
   async cancelMode(context, { homeId, params }) {

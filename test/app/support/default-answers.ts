@@ -23,5 +23,6 @@ export const defaultAnswers: Answers = {
   startMode: aMode(),
   cancelMode: { active: null, booked: [] },
   listNotifications: { items: [], nextCursor: null },
+  reportPresence: { regions: [] },
   countUnread: { count: 0 },
 };

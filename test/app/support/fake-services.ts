@@ -15,6 +15,13 @@ export function createFakeServices() {
       },
     },
     crashReporter: { record: jest.fn() },
+    geofencing: {
+      requestPermission: jest.fn(async () => {}),
+      obstacle: jest.fn().mockResolvedValue(null),
+      watch: jest.fn(async () => {}),
+      stop: jest.fn(async () => {}),
+      listen: jest.fn(),
+    },
     haptics: { step: jest.fn(), limit: jest.fn(), success: jest.fn() },
     location: {
       hasPermission: jest.fn(async () => false),

@@ -1,5 +1,10 @@
 import type { ScreenList } from '../../navigation/types';
+import { GeofencingScreen } from './GeofencingScreen';
+import { HomeAreaScreen } from './HomeAreaScreen';
 
-export type GeofenceParams = Record<never, never>;
+export type GeofenceParams = { Geofencing: undefined; HomeArea: undefined };
 
-export const geofenceScreens: ScreenList<GeofenceParams> = {};
+export const geofenceScreens: ScreenList<GeofenceParams> = {
+  Geofencing: GeofencingScreen,
+  HomeArea: HomeAreaScreen,
+};

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { BrandHeader, Screen } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
+import { PresenceNotices } from '../geofence/PresenceNotices';
 import { ModePanel } from '../modes/ModePanel';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { NoHomeState } from '../setup/NoHomeScreen';
@@ -16,6 +17,7 @@ function Overview({ home }: { home: Home }): ReactNode {
     <>
       <StationNotice home={home} />
       <ModePanel home={home} />
+      {home.geofenceEnabled && <PresenceNotices home={home} />}
       <WeatherCard home={home} />
       <RoomGrid home={home} />
     </>

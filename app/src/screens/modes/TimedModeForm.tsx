@@ -6,6 +6,7 @@ import { Button, FieldError, ListGroup, ListRow, Section } from '../../component
 import { formatDayAt, zoneLabel } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
+import { PartyPause } from '../geofence/PartyPause';
 import { DurationPicker, type DurationChoices } from './DurationPicker';
 import { OutrankingHolds, useHeldRooms } from './OutrankingHolds';
 import { useModeStarter } from './useModeStarter';
@@ -31,10 +32,12 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
   const { start, starting, refusal, setRefusal } = useModeStarter(home, onStarted);
   const [minutes, setMinutes] = useState(type === 'party' ? USUAL_PARTY_MINUTES : null);
   const [endHolds, setEndHolds] = useState(false);
+  const [pauseGeofence, setPauseGeofence] = useState<boolean>();
   const endAt = minutes !== null && minutes > 0 ? now + minutes * MINUTE : null;
 
   function submit(): void {
-    if (type === 'party') start({ type, durationMinutes: minutes ?? USUAL_PARTY_MINUTES });
+    if (type === 'party')
+      start({ type, durationMinutes: minutes ?? USUAL_PARTY_MINUTES, pauseGeofence });
     else start({ type, durationMinutes: minutes, endHolds });
   }
 
@@ -61,6 +64,14 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
           </ListGroup>
         )}
       </Section>
+      {type === 'party' && endAt !== null && (
+        <PartyPause
+          home={home}
+          until={endAt}
+          value={pauseGeofence ?? false}
+          onChange={setPauseGeofence}
+        />
+      )}
       {type === 'away' && (
         <OutrankingHolds home={home} rooms={heldRooms} ending={endHolds} onChange={setEndHolds} />
       )}

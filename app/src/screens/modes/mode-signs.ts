@@ -23,7 +23,7 @@ export function modeSummary(mode: Mode | null, zone: string, now: number): strin
   }[mode?.type ?? 'home'];
   if (mode?.endAt) return `${effect} until ${formatWhen(mode.endAt, zone, now)}`;
   if (mode?.type !== 'away') return effect;
-  return `${effect} until ${mode.source === 'geofence' ? 'someone comes home' : 'you change it'}`;
+  return `${effect}${mode.source === 'geofence' ? ', because everyone left' : ' until you change it'}`;
 }
 
 export function bookingTitle({ startAt, endAt }: Mode, zone: string): string {

@@ -6,6 +6,7 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Headset from 'lucide-react-native/icons/headset';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { StackParams } from '../../navigation/types';
@@ -36,6 +37,7 @@ const ROWS: MenuRow[] = [
     screen: 'Weather',
     needs: 'home',
   },
+  { group: 'Comfort', title: 'Geofencing', icon: LocateFixed, screen: 'Geofencing', needs: 'home' },
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },

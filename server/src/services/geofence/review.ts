@@ -53,9 +53,7 @@ export async function reviewPresence(
     const arrived = event === 'firstEntry' && phones.find(({ inside }) => inside);
     if (arrived) await askToEndHoliday(change, active, arrived.userId);
   } else if (event === 'lastExit') {
-    // An Away with an end would go back to the schedules in an empty home.
-    const staysAway = current === 'away' && active?.endAt === null;
-    if (geofence.awayOnLastExit && !staysAway) await switchTo(change, 'away');
+    if (geofence.awayOnLastExit && current !== 'away') await switchTo(change, 'away');
   } else if (event === 'firstEntry') {
     if (geofence.homeOnFirstEntry && current !== 'home') await switchTo(change, 'home');
   } else if (active?.type === 'away' && active.source === 'geofence') {

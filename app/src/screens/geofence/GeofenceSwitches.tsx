@@ -1,0 +1,141 @@
+import type { Geofence, Home, MemberPresence } from '@roomtide/core/contract';
+import { occupancyOf } from '@roomtide/core/presence';
+import { useMutation } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { useMe } from '../../api/auth';
+import { useCountMe, useUpdateGeofence } from '../../api/geofence';
+import { Button, confirm, ListGroup, ListRow, Notice, SwitchRow, toast } from '../../components';
+import { useOnline } from '../../hooks/useOnline';
+import { usePresenceSync } from '../../presence/usePresenceSync';
+import { useServices } from '../../services';
+import { PermissionScreen } from '../location/PermissionScreen';
+import { ObstacleNotice } from './ObstacleNotice';
+import { PERMISSION_STORY } from './permission-story';
+import { countedSides } from './presence-words';
+
+const PHONE_WORDS: Record<MemberPresence['phone'], string> = {
+  none: 'Off, so Away can start while you’re home',
+  this: 'This phone says if you’re home or out',
+  other: 'Another of your phones is reporting',
+};
+
+const onError = ({ message }: Error): void => toast.error(message);
+
+function wouldStartAway(
+  { members, awayOnLastExit, pausedUntil }: Geofence,
+  me?: MemberPresence,
+): boolean {
+  const others = countedSides(members.filter((member) => member !== me));
+  return awayOnLastExit && !pausedUntil && me?.inside !== false && occupancyOf(others) === 'empty';
+}
+
+/** The owner's switch for the home, and everyone's for themselves. Either asks for permission. */
+export function GeofenceSwitches({
+  home,
+  geofence,
+}: {
+  home: Home;
+  geofence: Geofence;
+}): ReactNode {
+  const { geofencing } = useServices();
+  const online = useOnline();
+  const sync = usePresenceSync();
+  const update = useUpdateGeofence(home.id);
+  const countMe = useCountMe(home.id);
+  const [explaining, setExplaining] = useState(false);
+  const myId = useMe()?.id;
+  const me = geofence.members.find(({ userId }) => userId === myId);
+  const phone = me?.phone ?? 'none';
+  const { enabled } = geofence;
+
+  const optIn = useMutation({
+    async mutationFn() {
+      await geofencing.requestPermission();
+      const obstacle = await geofencing.obstacle();
+      if (obstacle) return obstacle;
+      if (!enabled) await update.mutateAsync({ enabled: true });
+      await countMe.mutateAsync(true);
+      await sync.refetch();
+      return null;
+    },
+    onError,
+    onSettled: () => setExplaining(false),
+  });
+
+  async function optOut(): Promise<void> {
+    const confirmed =
+      !wouldStartAway(geofence, me) ||
+      (await confirm({
+        title: 'Stop counting you?',
+        message: 'Everyone else is out, so your home will count as empty.',
+        confirmLabel: 'Stop counting me',
+      }));
+    if (confirmed) countMe.mutate(false, { onError });
+  }
+
+  const disabled = !online || update.isPending || countMe.isPending;
+  const isReporting = enabled && phone === 'this';
+  const obstacle = isReporting ? sync.data : optIn.data;
+  const homeRow = { icon: LocateFixed, title: 'Geofencing' };
+  const purpose = 'Save energy when nobody’s home';
+
+  return (
+    <>
+      <ListGroup>
+        {home.role === 'owner' ? (
+          <SwitchRow
+            {...homeRow}
+            subtitle={purpose}
+            value={enabled || explaining}
+            disabled={disabled}
+            onChange={(on) =>
+              on ? setExplaining(true) : update.mutate({ enabled: false }, { onError })
+            }
+          />
+        ) : (
+          <ListRow
+            {...homeRow}
+            subtitle={enabled ? purpose : 'The home’s owner can turn it on'}
+            value={enabled ? 'On' : 'Off'}
+          />
+        )}
+        {(enabled || (phone !== 'none' && home.role !== 'owner')) && (
+          <SwitchRow
+            icon={Smartphone}
+            title="Count me in"
+            subtitle={enabled ? PHONE_WORDS[phone] : 'Once geofencing is on again'}
+            value={phone !== 'none' || explaining}
+            disabled={disabled}
+            onChange={(on) => (on ? setExplaining(true) : void optOut())}
+          />
+        )}
+      </ListGroup>
+      {enabled && phone === 'other' && (
+        <Button
+          label="Use this phone instead"
+          variant="outline"
+          size="small"
+          disabled={disabled}
+          onPress={() => setExplaining(true)}
+        />
+      )}
+      {obstacle && !explaining && <ObstacleNotice obstacle={obstacle} />}
+      {isReporting && online && sync.isError && (
+        <Notice
+          tone="warning"
+          title="This phone could not report"
+          message="Your home goes by what it last heard. Roomtide keeps trying."
+        />
+      )}
+      <PermissionScreen
+        {...PERMISSION_STORY}
+        open={explaining}
+        asking={optIn.isPending}
+        onContinue={() => optIn.mutate()}
+        onClose={() => setExplaining(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Geofence, Home } from '@roomtide/core/contract';
+import type { ReactNode } from 'react';
+import { useUpdateGeofence } from '../../api/geofence';
+import { ListGroup, ListRow, Section, SwitchRow, Text, toast } from '../../components';
+import { useOnline } from '../../hooks/useOnline';
+import { MODES } from '../modes/mode-signs';
+
+const RULES = [
+  { setting: 'awayOnLastExit', mode: 'away', subtitle: 'When the last person leaves' },
+  { setting: 'homeOnFirstEntry', mode: 'home', subtitle: 'When the first person arrives' },
+] as const;
+
+export function ModeRules({ home, geofence }: { home: Home; geofence: Geofence }): ReactNode {
+  const online = useOnline();
+  const { mutate, isPending, variables } = useUpdateGeofence(home.id);
+  const shown = { ...geofence, ...(isPending && variables) };
+  return (
+    <Section title="What happens">
+      <ListGroup>
+        {RULES.map(({ setting, mode, subtitle }) => {
+          const { icon, label } = MODES[mode];
+          const row = { icon, tone: mode, title: `Switch to ${label}`, subtitle };
+          return home.role === 'owner' ? (
+            <SwitchRow
+              key={mode}
+              {...row}
+              value={shown[setting]}
+              disabled={!online}
+              onChange={(on) =>
+                mutate({ [setting]: on }, { onError: ({ message }) => toast.error(message) })
+              }
+            />
+          ) : (
+            <ListRow key={mode} {...row} value={shown[setting] ? 'On' : 'Off'} />
+          );
+        })}
+      </ListGroup>
+      <Text variant="caption" tone="muted">
+        Geofencing never ends a holiday. If you come back early, Roomtide asks.
+      </Text>
+    </Section>
+  );
+}

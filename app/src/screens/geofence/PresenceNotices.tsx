@@ -1,0 +1,59 @@
+import type { Home, Mode } from '@roomtide/core/contract';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import type { ReactNode } from 'react';
+import { useGeofence, useKeepHoliday } from '../../api/geofence';
+import { useCancelMode, useModes } from '../../api/modes';
+import { Button, ListGroup, Notice, Row, toast } from '../../components';
+import { formatTemp } from '../../format';
+import { useOnline } from '../../hooks/useOnline';
+import { PausedRow } from './PausedRow';
+
+/** For Home: a pause that is running, and the question after an early return. */
+export function PresenceNotices({ home }: { home: Home }): ReactNode {
+  const { data: geofence } = useGeofence(home.id);
+  const active = useModes(home.id).data?.active;
+  if (!geofence) return null;
+  return (
+    <>
+      {active && active.id === geofence.earlyArrivalModeId && <EarlyArrival holiday={active} />}
+      {geofence.pausedUntil !== null && (
+        <ListGroup>
+          <PausedRow home={home} until={geofence.pausedUntil} />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+function EarlyArrival({ holiday }: { holiday: Mode }): ReactNode {
+  const online = useOnline();
+  const end = useCancelMode(holiday.homeId);
+  const keep = useKeepHoliday(holiday.homeId);
+  const onError = ({ message }: Error): void => toast.error(message);
+  const button = { grow: true, size: 'small', disabled: !online } as const;
+  return (
+    <Notice
+      tone="holiday"
+      icon={PlaneLanding}
+      title="End holiday?"
+      message={`Someone is back early. Rooms stay at ${formatTemp(holiday.setbackTemp)} until the holiday ends.`}
+    >
+      <Row>
+        <Button
+          {...button}
+          label="Keep holiday"
+          variant="outline"
+          loading={keep.isPending}
+          onPress={() => keep.mutate(undefined, { onError })}
+        />
+        <Button
+          {...button}
+          label="End holiday"
+          tone="holiday"
+          loading={end.isPending}
+          onPress={() => end.mutate(holiday.id, { onError })}
+        />
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,33 @@
+import BatteryFull from 'lucide-react-native/icons/battery-full';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import { Platform } from 'react-native';
+import type { PermissionStory } from '../location/PermissionScreen';
+
+/** What the system calls location in the background. */
+export const ALWAYS = Platform.OS === 'android' ? '“Allow all the time”' : '“Always”';
+
+export const PERMISSION_STORY: PermissionStory = {
+  icon: LocateFixed,
+  eyebrow: 'Geofencing',
+  title: 'Save while you’re out',
+  message: `Roomtide uses your location to notice when you leave and come home, even while the app is closed. Allow location, then choose ${ALWAYS}.`,
+  points: [
+    {
+      icon: ShieldCheck,
+      title: 'Only “at home” or “out”',
+      subtitle: 'Where you go never leaves this phone.',
+    },
+    {
+      icon: Users,
+      title: 'Seen by your household',
+      subtitle: 'Nobody else sees it, and you can stop any time.',
+    },
+    {
+      icon: BatteryFull,
+      title: 'No constant tracking',
+      subtitle: 'Your phone watches one circle around your home.',
+    },
+  ],
+};
