@@ -45,6 +45,16 @@ export function cacheNotification(client: QueryClient, notification: Notificatio
   );
 }
 
+export function forgetNotificationsOf(client: QueryClient, homeId: string): void {
+  const others = (items: Notification[]): Notification[] =>
+    items.filter((item) => item.homeId !== homeId);
+  editInbox(client, others);
+  updateCached<NotificationPage>(client, firstPageKey, (page) => ({
+    ...page,
+    items: others(page.items),
+  }));
+}
+
 /** Only the first page outlives the screen: thousands would slow every save and every refetch. */
 export function useInbox(): UseInfiniteQueryResult<Inbox> {
   const client = useQueryClient();

@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '../time';
 import { findDrift, followDrift } from './drift';
 import {
   EPISODE_SPAN,
+  episodeChange,
   hasRecovered,
   hasTurnedBack,
   isComplete,
@@ -115,12 +116,19 @@ function followRecovery(state: WindowState, sample: WatchSample): WindowState {
   return { ...state, episode: { ...episode, recoveredAt: Math.max(sample.at, episode.endAt) } };
 }
 
+/** A slight suspicion is more often wrong, and costs little if right: its badge is enough. */
+function isWorthTelling(episode: Episode, now: number): boolean {
+  const { cause, timed, startAt, pausedAt } = episode;
+  if (cause !== 'drift' || timed || now - startAt < SUSPECT_FOR) return false;
+  return pausedAt !== null || Math.abs(episodeChange(episode) ?? 0) >= 1;
+}
+
 function dueAlert(state: WindowState, { at, contactOpen }: WatchSample): WindowAlert | null {
   const episode = runningEpisode(state);
   if (!episode || at - (state.toldOpenAt ?? -Infinity) < REMIND_AFTER) return null;
   if (contactOpen) return at - episode.startAt >= EPISODE_SPAN ? 'stillOpen' : 'open';
   if (episode.cause === 'drop' && episode.seen?.at === at) return 'open';
-  if (episode.cause !== 'drift' || episode.timed || at - episode.startAt < SUSPECT_FOR) return null;
+  if (!isWorthTelling(episode, at)) return null;
   return at - (state.toldSuspectedAt ?? -Infinity) >= SUSPECT_AGAIN_AFTER ? 'suspected' : null;
 }
 

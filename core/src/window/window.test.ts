@@ -218,6 +218,7 @@ describe('the second detector', () => {
     const after = (humidity) =>
       quietRoom({}, { humidity: 50 }).live(1, 10, () => 20.88, { humidity });
     expect(after(50.5).episodes()).toEqual([]);
+    expect(after(44).live(11, 25, () => 20.8).alerts).toEqual([]);
     expect(after(44).episodes()).toMatchObject([{ seen: { humidity: true } }]);
   });
 

@@ -1,4 +1,4 @@
-import type { Notification } from '@roomtide/core/contract';
+import type { Notification, NotificationType } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useHomes } from '../../api/homes';
@@ -11,6 +11,14 @@ import { useServices } from '../../services';
 import { NOTIFICATION_SIGNS } from './signs';
 import { leadsSomewhere, useOpenNotification } from './useOpenNotification';
 
+const SHOWN_IN_ROOM: NotificationType[] = ['windowOpen', 'frost', 'notWarming'];
+
+function isOnScreen({ type, roomId }: Notification): boolean {
+  const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
+  const inItsRoom = name === 'RoomDetail' && 'roomId' in params && params.roomId === roomId;
+  return name === 'Notifications' || (inItsRoom && SHOWN_IN_ROOM.includes(type));
+}
+
 /** Keeps the inbox and the bell current, and shows what the push gateway delivers as a banner. */
 export function IncomingNotifications(): null {
   const { push } = useServices();
@@ -22,8 +30,7 @@ export function IncomingNotifications(): null {
   useAppEvent('notification.new', ({ notification }) => cacheNotification(client, notification));
 
   const showBanner = useEffectEvent((notification: Notification) => {
-    if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name === 'Notifications')
-      return;
+    if (!navigationRef.isReady() || isOnScreen(notification)) return;
     const { type, title, body, homeId } = notification;
     const otherHome = homes?.find(({ id }) => id === homeId && id !== currentId);
     const onPress = (): void =>

@@ -13,7 +13,7 @@ import { selectHome } from '../../store/preferences';
 const SHOWN_ON_HOME: NotificationType[] = ['stationOffline', 'modeEnded', 'earlyArrival'];
 
 export function leadsSomewhere({ roomId, type }: Notification): boolean {
-  return roomId !== null || SHOWN_ON_HOME.includes(type);
+  return roomId !== null || type === 'supportRequest' || SHOWN_ON_HOME.includes(type);
 }
 
 const goHome = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
@@ -45,6 +45,7 @@ export function useOpenNotification(): (notification: Notification) => void {
         selectHome(homeId);
       }
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
+      else if (notification.type === 'supportRequest') navigationRef.navigate('RemoteSupport');
       else goHome();
     },
     [currentId, homes, markRead, online],
