@@ -15,8 +15,9 @@ export interface Forecast {
 export interface Outlook {
   /** Up to 24 hours, from the running one. */
   hours: OutdoorPoint[];
-  /** The extremes of the hours that count towards the cold-weather lead. */
+  /** The coldest of the hours that count towards the cold-weather lead. */
   low: OutdoorPoint;
+  /** The warmest of all `hours`, so that a summer evening tells of tomorrow's heat. */
   high: OutdoorPoint;
   /** The end of the last hour that counts. */
   until: number;
@@ -34,7 +35,7 @@ export function outlookAt(forecast: Forecast | null, now: number): Outlook | nul
   return {
     hours,
     low: counted.reduce((low, hour) => (hour.tempC < low.tempC ? hour : low)),
-    high: counted.reduce((high, hour) => (hour.tempC > high.tempC ? hour : high)),
+    high: hours.reduce((high, hour) => (hour.tempC > high.tempC ? hour : high)),
     until: Math.max(...counted.map(({ at }) => at)) + HOUR,
   };
 }
