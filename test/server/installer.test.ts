@@ -123,6 +123,27 @@ describe('channels', () => {
     expect(station.targetOf(rooms[2].id)).toBe(21);
     expect((await owner.ok('getInstallation', { params })).channels[1].roomId).toBe(rooms[2].id);
   });
+
+  test('only the owner removes a room, and only an empty one', async () => {
+    const { server, owner, params, station, rooms, channels, admitInstaller } = await unlocked();
+    const { installer } = await admitInstaller();
+    const [gone, kept] = rooms.map(({ id }) => id);
+    const remove = (who) => who.call('removeRoom', { params: { id: gone } });
+    await station.report({ [gone]: {}, [kept]: {} });
+    await remove(owner).expect(409);
+    await owner.ok('assignChannel', {
+      params: { ...params, channelId: channels[0].id },
+      body: { roomId: kept },
+    });
+    await remove(installer).expect(404);
+    await remove(owner).expect(200);
+
+    await station.report({ [gone]: {}, [kept]: {} });
+    await expect.poll(() => station.plan.rooms).toMatchObject([{ roomId: kept, channels: [1, 2] }]);
+    expect(await server.db.selectDistinct({ id: readings.roomId }).from(readings)).toEqual([
+      { id: kept },
+    ]);
+  });
 });
 
 describe('room settings', () => {

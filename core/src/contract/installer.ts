@@ -106,6 +106,13 @@ export const installerRoutes = defineRoutes({
     body: roomLabelSchema.extend({ channelId: idSchema }),
     response: installationSchema,
   },
+  removeRoom: {
+    method: 'delete',
+    path: '/rooms/:id',
+    access: 'owner',
+    summary: 'Remove a room that has no channels, with its history',
+    response: doneSchema,
+  },
   setRoomSettings: {
     method: 'patch',
     path: '/rooms/:id/installer-settings',

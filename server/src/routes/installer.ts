@@ -1,11 +1,13 @@
 import type { Installation, installerRoutes } from '@roomtide/core/contract';
 import type { Context } from '../context';
 import type { HomeCaller } from '../middleware/access';
+import { changeHome } from '../services/home/change-home';
 import { changeOver } from '../services/installer/changeover';
 import { addRoomWithChannel, assignChannel } from '../services/installer/channels';
 import { loadInstallation } from '../services/installer/installation-view';
 import { changeAsInstaller, type InstallerEdit } from '../services/installer/installer-change';
 import { changePin, enterByPin } from '../services/installer/pin';
+import { removeRoom } from '../services/installer/remove-room';
 import { setRoomSettings } from '../services/installer/room-settings';
 import { closeInstallerMode, noteActivity } from '../services/installer/session';
 import { done, type Handlers } from './handler';
@@ -34,6 +36,8 @@ export const installerHandlers: Handlers<typeof installerRoutes> = {
     ),
   addRoom: (context, call) =>
     editAndShow(context, call, (change) => addRoomWithChannel(change, call.body)),
+  removeRoom: (context, { homeId, params, user }) =>
+    done(changeHome(context, homeId, (change) => removeRoom(change, params.id, user))),
   setRoomSettings: (context, call) =>
     editAndShow(context, call, (change) => setRoomSettings(change, call.params.id, call.body)),
   changeOver: (context, call) =>

@@ -15,6 +15,7 @@ import { CHANNEL_TYPES } from './channel-words';
 import type { PartProps } from './InstallationPanel';
 import { ChannelSheet } from './sheets/ChannelSheet';
 
+const NO_BREAK = '\u00a0';
 const WEAK_BELOW = 30;
 const STRONG_FROM = 70;
 
@@ -86,7 +87,7 @@ function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode 
     <ListRow
       aria-label={`Channel ${number}, ${roomName}, ${CHANNEL_TYPES[type]}, ${health}, ${seen}`}
       title={roomName}
-      subtitle={`${CHANNEL_TYPES[type]} · ${seen}`}
+      subtitle={`${CHANNEL_TYPES[type]}, ${seen.replaceAll(' ', NO_BREAK)}`}
       left={
         <View style={styles.number}>
           <Text variant="value" tone="primary" maxFontSizeMultiplier={1.4}>

@@ -10,9 +10,9 @@ import { RoomSettingsSheet } from './sheets/RoomSettingsSheet';
 const HOW_TO_ADD = 'To add a room, open its first channel and choose “New room”.';
 
 function summary({ allowHeating, allowCooling, minTarget, maxTarget }: RoomSettings): string {
-  const range = `${formatTempShort(minTarget)}–${formatTempShort(maxTarget)}`;
-  if (allowHeating !== allowCooling) return `${allowHeating ? 'Heats' : 'Cools'} only · ${range}`;
-  return `${allowHeating ? 'Heats and cools' : 'Frost protection only'} · ${range}`;
+  const range = `${formatTempShort(minTarget)} to ${formatTempShort(maxTarget)}`;
+  if (allowHeating !== allowCooling) return `${allowHeating ? 'Heats' : 'Cools'} only, ${range}`;
+  return allowHeating ? `Targets ${range}` : 'Frost protection only';
 }
 
 export function RoomList({ installation, onActivity }: PartProps): ReactNode {

@@ -14,6 +14,7 @@ import { Chips, Field, ListGroup, Sheet, Stepper, SwitchRow } from '../../../com
 import { capitalise, formatTemp, formatTempShort, ROOM_ICONS, SEASONS } from '../../../format';
 import { channelsOf } from '../channel-words';
 import { closeWith } from './close-with';
+import { RemoveRoomButton } from './RemoveRoomButton';
 import { SaveButton } from './SaveButton';
 
 const SENSITIVITIES = windowSensitivitySchema.options.map((value) => ({
@@ -43,6 +44,7 @@ export function RoomSettingsSheet({
   const changed = (Object.keys(edits) as (keyof RoomSettings)[]).some(
     (key) => edits[key] !== room[key],
   );
+  const isEmpty = installation.channels.every(({ roomId }) => roomId !== room.id);
   const floor = formatTempShort(clampTarget(FROST_FLOOR, shown));
 
   return (
@@ -57,7 +59,7 @@ export function RoomSettingsSheet({
           icon={SEASONS.heating.icon}
           tone="heating"
           title="Heating allowed"
-          subtitle={`When off, it is still kept at ${floor}`}
+          subtitle={`Off still keeps ${floor}`}
           value={shown.allowHeating}
           onChange={(allowHeating) => edit({ allowHeating })}
         />
@@ -103,6 +105,9 @@ export function RoomSettingsSheet({
         disabled={!changed}
         onPress={() => save.mutate(undefined, closeWith('Settings saved', onClose))}
       />
+      {installation.isOwner && isEmpty && (
+        <RemoveRoomButton homeId={installation.homeId} room={room} />
+      )}
     </Sheet>
   );
 }
