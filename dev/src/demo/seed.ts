@@ -13,6 +13,7 @@ import type { World } from '../world/world';
 import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
 import { ELM_STREET_ROOMS, SPARE_ROOMS } from './houses';
+import { moveMember } from './member-phone';
 import { DEMO_SCHEDULES } from './schedules';
 
 /** Thirteen months, so that a month can be set beside the same one a year before. */
@@ -60,8 +61,11 @@ export async function seedHome(world: World, seed: HomeSeed): Promise<SeededHome
   return { id, house: await world.switchOn(built) };
 }
 
-export function seedDemoHome(world: World, historyDays: number = DEMO_DAYS): Promise<SeededHome> {
-  return seedHome(world, {
+export async function seedDemoHome(
+  world: World,
+  historyDays: number = DEMO_DAYS,
+): Promise<SeededHome> {
+  const home = await seedHome(world, {
     rooms: ELM_STREET_ROOMS,
     historyDays,
     diary: elmStreetDiary,
@@ -70,9 +74,15 @@ export function seedDemoHome(world: World, historyDays: number = DEMO_DAYS): Pro
       for (const room of change.rooms) {
         change.updateRoom(room, { warmOnTime: WARM_ON_TIME.includes(room.icon) });
       }
-      change.updateHome({ systemMode: seasonAt(change.now), predictionEnabled: true });
+      change.updateHome({
+        systemMode: seasonAt(change.now),
+        predictionEnabled: true,
+        geofenceEnabled: true,
+      });
     },
   });
+  await moveMember(world, true);
+  return home;
 }
 
 export async function addUnclaimedHouse(world: World): Promise<House> {

@@ -2,6 +2,7 @@ import { emailSchema, serialSchema } from '@roomtide/core/contract';
 import { MINUTE, MINUTES_PER_DAY } from '@roomtide/core/time';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { z } from 'zod';
+import { moveMember } from '../demo/member-phone';
 import { defineAction } from './define-action';
 
 const inRoom = z.object({ serial: serialSchema, room: z.string() });
@@ -25,6 +26,9 @@ export const actions = {
       .object({ fixedTemp: z.number().min(-40).max(50).nullable(), feedDown: z.boolean() })
       .partial(),
     (world, settings) => world.setWeather(settings),
+  ),
+  moveMember: defineAction(z.object({ inside: z.boolean() }), (world, { inside }) =>
+    moveMember(world, inside),
   ),
   unplugStation: defineAction(
     z.object({ serial: serialSchema, unplugged: z.boolean() }),

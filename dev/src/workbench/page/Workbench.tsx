@@ -3,6 +3,7 @@ import { ClockPanel } from './panels/ClockPanel';
 import { HousePanel } from './panels/HousePanel';
 import { LoginsPanel } from './panels/LoginsPanel';
 import { MailboxPanel } from './panels/MailboxPanel';
+import { PeoplePanel } from './panels/PeoplePanel';
 import { PhonePanel } from './panels/PhonePanel';
 import { WeatherPanel } from './panels/WeatherPanel';
 import { usePhone } from './usePhone';
@@ -40,6 +41,7 @@ export function Workbench(): ReactNode {
                 <ClockPanel />
                 <WeatherPanel />
                 <PhonePanel />
+                <PeoplePanel />
               </div>
               <div className="column wide">
                 {state.houses.map((house) => (
