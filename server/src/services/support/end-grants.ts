@@ -63,7 +63,8 @@ export async function endGrants(
 export async function revokeGrant(change: HomeChange, grantId: string): Promise<void> {
   const isGrant = eq(supportGrants.id, grantId);
   const ofHome = eq(supportGrants.homeId, change.home.id);
-  if ((await change.tx.$count(supportGrants, and(isGrant, ofHome))) === 0) throw notFound();
+  if ((await change.tx.$count(supportGrants, and(isGrant, ofHome))) === 0)
+    throw notFound('This support code no longer exists');
   await endGrants(change, isGrant, 'revoked');
 }
 
