@@ -20,6 +20,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: `${__dirname}/..`,
   roots: ['<rootDir>/test/app'],
+  // npm may install one of the app's libraries beside the app instead of at the root.
+  modulePaths: ['<rootDir>/app/node_modules'],
   testMatch: ['**/*.test.ts?(x)'],
   resolver: '<rootDir>/test/app/support/resolver.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
