@@ -67,6 +67,7 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
