@@ -17,6 +17,9 @@ function climate({ currentTemp, humidity }: Room, isLive: boolean): string {
   return humidity === null ? temp : `${temp} · ${formatPercent(humidity)}`;
 }
 
+/** A room at 18° that idles under a target of 24° would look broken. */
+const HEADINGS = { heating: 'Target', cooling: 'Cools above' };
+
 interface TargetPanelProps {
   home: Home;
   room: Room;
@@ -42,7 +45,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
         min={room.minTarget}
         max={room.maxTarget}
         measured={room.currentTemp}
-        heading={pending ? 'Confirming…' : 'Target'}
+        heading={pending ? 'Confirming…' : HEADINGS[home.systemMode]}
         caption={climate(room, reachable && room.online)}
         tone={isPaused ? 'window' : home.systemMode}
         disabled={disabled}
