@@ -67,7 +67,10 @@ export function AreaMap({ pin, radiusM, height, onMove }: AreaMapProps): ReactNo
       <View style={styles.layer}>
         <TownSketch width={size.content} height={height} metresPerPoint={metresPerPoint} />
       </View>
-      <Animated.View style={[styles.circle, { width: diameter, height: diameter }, follow]} />
+      <Animated.View
+        testID="map-circle"
+        style={[styles.circle, { width: diameter, height: diameter }, follow]}
+      />
       <View style={[styles.label, styles.scale]}>
         <Text variant="badge" maxFontSizeMultiplier={1.3}>
           {formatDistance(scaleBarM)}
