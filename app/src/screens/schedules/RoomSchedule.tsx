@@ -11,10 +11,12 @@ import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
-function describeNext(next: Room['next'], zone: string, now: number): string {
+function describeNext({ next, why }: Room, zone: string, now: number): string {
   if (!next) return 'No change is planned';
   const what = REASONS[next.reason].label.toLowerCase();
   const target = next.target === null ? '' : ` ${formatTemp(next.target)}`;
+  // A pause can end at any moment, and an open contact's end keeps moving.
+  if (why.reason === 'window') return `Afterwards: ${what}${target}`;
   return `Next: ${what}${target} ${formatDayAt(next.at, zone, now).replace('today ', '')}`;
 }
 
@@ -34,7 +36,7 @@ export function RoomSchedule({ home, room }: { home: Home; room: Room }): ReactN
         <ListRow
           icon={CalendarDays}
           title={scheduleId ? (schedule?.name ?? 'Schedule') : 'No schedule'}
-          subtitle={describeNext(room.next, home.timezone, now)}
+          subtitle={describeNext(room, home.timezone, now)}
           onPress={
             scheduleId ? () => navigation.navigate('ScheduleEditor', { scheduleId }) : undefined
           }
