@@ -9,12 +9,18 @@ import type { RoomDay } from './room-day';
 import { dailyMinutes, livedWeek, typicalWeather } from './what-if';
 
 const MIN_COVERAGE = 0.8;
-const TRIAL = { daysBefore: 28, daysAfter: 14, minDays: 10, minDailyMinutes: 30 };
+const TRIAL = { daysBefore: 28, daysAfter: 14, minDays: 7, minDailyMinutes: 30 };
 /** Nine times in ten. */
 const STANDARD_ERRORS = 1.65;
 
 function recordedDays(days: RoomDay[]): number {
   return sumBy(days, (day) => day.recordedMinutes) / MINUTES_PER_DAY;
+}
+
+/** Also drops the day after a trip, on which the walls are brought back to temperature. */
+function withoutTrips(days: RoomDay[]): RoomDay[] {
+  const isTrip = (day?: RoomDay): boolean => (day?.absentMinutes ?? 0) > MINUTES_PER_DAY / 2;
+  return days.filter((day, index) => !isTrip(day) && !isTrip(days[index - 1]));
 }
 
 function meanRuntime(days: RoomDay[], season: SystemMode): number {
@@ -90,11 +96,13 @@ export function changeResult(
   if (today < readyOn) return { status: 'waiting', readyOn };
 
   const trial = daysBefore(readyOn, TRIAL.daysAfter);
-  const wholeDays = (room: RoomHistory, span: DateSpan): RoomDay[] =>
-    within(room.days, span).filter((day) => day.season === season && isNearlyComplete(day.outdoor));
+  const ordinaryDays = (room: RoomHistory, span: DateSpan): RoomDay[] =>
+    within(withoutTrips(room.days), span).filter(
+      (day) => day.season === season && isNearlyComplete(day.outdoor),
+    );
   const measured = changed.flatMap((known) => {
-    const before = wholeDays(known.room, daysBefore(changedOn, TRIAL.daysBefore));
-    const after = wholeDays(known.room, trial);
+    const before = ordinaryDays(known.room, daysBefore(changedOn, TRIAL.daysBefore));
+    const after = ordinaryDays(known.room, trial);
     if (Math.min(before.length, after.length) < TRIAL.minDays) return [];
     const weather = modelled(known, before, after) - modelled(known, before, before);
     const expected = meanRuntime(before, season) + weather;
@@ -109,6 +117,6 @@ export function changeResult(
 
   const saved = sumBy(measured, (room) => room.saved);
   const error = sumBy(measured, (room) => room.error);
-  const unchanged = saved + sumBy(rooms, (room) => meanRuntime(wholeDays(room, trial), season));
+  const unchanged = saved + sumBy(rooms, (room) => meanRuntime(ordinaryDays(room, trial), season));
   return { status: 'ready', ...withRange((100 * saved) / unchanged, (100 * error) / unchanged) };
 }

@@ -4,6 +4,7 @@ import { DEFAULT_SCHEDULE, blocksOn } from '../schedule';
 import { MINUTE, addDays, instantOf, weekdayOf } from '../time';
 import { fillGaps } from './fill-gaps';
 import {
+  changeResult,
   chooseView,
   energyStarSavings,
   estimateDraft,
@@ -237,6 +238,15 @@ describe('suggestions', () => {
     });
     expect(suggestionOf('shortenAiring', airing(10))).toBeUndefined();
     expect(suggestionOf('shortenAiring', airing(45, '2027-01-01'))).toBeUndefined();
+  });
+
+  it('does not credit a holiday to the change before it', () => {
+    const holiday = { heatingMinutes: 300, absentMinutes: 1440 };
+    const { rooms, learned } = study(
+      days(60, { change: (_, index) => (index > 54 ? holiday : {}) }),
+    );
+    const trial = { changedOn: addDays(TODAY, -15), today: TODAY, season: 'heating' };
+    expect(Math.abs(changeResult(rooms, learned, trial).percent)).toBeLessThan(2);
   });
 
   it('estimates a draft in either direction, and nothing for a room that is not learned', () => {

@@ -37,6 +37,8 @@ export interface RoomDay extends RuntimeDay {
   comfortMinutes: number;
   onTargetMinutes: number;
   dampMinutes: number;
+  /** In Away or Holiday. */
+  absentMinutes: number;
   airings: Airing[];
   holds: HeldSpan[];
 }
@@ -112,6 +114,7 @@ function summariseDay(
       : [],
   );
   const onTarget = shortfalls.filter((degrees) => degrees <= ON_TARGET_DEGREES);
+  const absent = readings.filter(({ reason }) => reason === 'away' || reason === 'holiday');
   const damp = readings.filter(({ humidity }) => (humidity ?? 0) > DAMP_HUMIDITY);
 
   return {
@@ -124,6 +127,7 @@ function summariseDay(
     comfortMinutes: shortfalls.length * READING_MINUTES,
     onTargetMinutes: onTarget.length * READING_MINUTES,
     dampMinutes: damp.length * READING_MINUTES,
+    absentMinutes: absent.length * READING_MINUTES,
     airings: airingsIn(readings),
     holds: holdsIn(readings, timezone),
   };

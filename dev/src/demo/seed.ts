@@ -14,6 +14,7 @@ import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
 import { ELM_STREET_ROOMS, SPARE_ROOMS } from './houses';
 import { moveMember } from './member-phone';
+import { recordPastChange, withWarmerPast } from './past-change';
 import { DEMO_SCHEDULES } from './schedules';
 
 /** Thirteen months, so that a month can be set beside the same one a year before. */
@@ -68,7 +69,7 @@ export async function seedDemoHome(
   const home = await seedHome(world, {
     rooms: ELM_STREET_ROOMS,
     historyDays,
-    diary: elmStreetDiary,
+    diary: withWarmerPast(elmStreetDiary, world.clock.now()),
     async setUp(change) {
       await giveDemoSchedules(change);
       for (const room of change.rooms) {
@@ -82,6 +83,7 @@ export async function seedDemoHome(
     },
   });
   await moveMember(world, true);
+  await recordPastChange(world, home.id);
   return home;
 }
 

@@ -20,7 +20,10 @@ function describeResult({ result, season, estimate }: AppliedSuggestion): [strin
         `It takes two weeks to measure. ${expected}`,
       ];
     case 'fewDays':
-      return ['No result', `There was too little ${season} before or after it to compare.`];
+      return [
+        'No result',
+        `There were too few ordinary days of ${season} before or after it to compare.`,
+      ];
     case 'ready':
       return [
         isTooSmallToTell(result) ? TOO_SMALL : describeEstimate(result, season),
