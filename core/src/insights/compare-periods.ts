@@ -12,6 +12,8 @@ const MIN_COVERAGE = 0.8;
 const TRIAL = { daysBefore: 28, daysAfter: 14, minDays: 7, minDailyMinutes: 30 };
 /** Nine times in ten. */
 const STANDARD_ERRORS = 1.65;
+/** The allowance for the weather is itself off by about this share. */
+const WEATHER_ERROR = 0.1;
 
 function recordedDays(days: RoomDay[]): number {
   return sumBy(days, (day) => day.recordedMinutes) / MINUTES_PER_DAY;
@@ -108,9 +110,10 @@ export function changeResult(
     const expected = meanRuntime(before, season) + weather;
     if (expected < TRIAL.minDailyMinutes) return [];
     const dailyMiss = known.fit.scatter * meanRuntime(known.seasonDays, season);
+    const chance = STANDARD_ERRORS * dailyMiss * Math.sqrt(1 / before.length + 1 / after.length);
     return {
       saved: expected - meanRuntime(after, season),
-      error: STANDARD_ERRORS * dailyMiss * Math.sqrt(1 / before.length + 1 / after.length),
+      error: Math.hypot(chance, WEATHER_ERROR * weather),
     };
   });
   if (measured.length === 0) return { status: 'fewDays' };

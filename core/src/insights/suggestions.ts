@@ -26,7 +26,7 @@ const MODEL_ERROR: Record<Advice['kind'] | 'draft', number> = {
   deepenEco: 0.5,
   endEarlier: 0.35,
   adoptHold: 0.35,
-  shortenAiring: 0.5,
+  shortenAiring: 0.65,
   draft: 0.35,
 };
 /** Cooling follows the sun, which no reading shows, so its estimates are rougher. */
