@@ -31,7 +31,6 @@ CREATE TABLE "homes" (
 	"outdoor" json DEFAULT '[]'::json NOT NULL,
 	"geofence_enabled" boolean DEFAULT false NOT NULL,
 	"geofence_radius_m" integer DEFAULT 500 NOT NULL,
-	"voice_linked" boolean DEFAULT false NOT NULL,
 	"station_online" boolean NOT NULL,
 	"waiting_for_station" boolean DEFAULT false NOT NULL,
 	"deadlines" json DEFAULT '{}'::json NOT NULL,
@@ -277,6 +276,37 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "voice_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"code_challenge" text,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"home_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"linked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "voice_links_refresh_hash_unique" UNIQUE("refresh_hash"),
+	CONSTRAINT "voice_links_membership_unique" UNIQUE("home_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "voice_tickets" (
+	"ticket_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"link_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "thermal_models" (
 	"room_id" uuid NOT NULL,
 	"system_mode" text NOT NULL,
@@ -345,6 +375,10 @@ ALTER TABLE "rooms" ADD CONSTRAINT "rooms_schedule_id_schedules_id_fk" FOREIGN K
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "station_plans" ADD CONSTRAINT "station_plans_serial_stations_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."stations"("serial") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_codes" ADD CONSTRAINT "voice_codes_membership_fk" FOREIGN KEY ("home_id","user_id") REFERENCES "public"."memberships"("home_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_links" ADD CONSTRAINT "voice_links_membership_fk" FOREIGN KEY ("home_id","user_id") REFERENCES "public"."memberships"("home_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_tickets" ADD CONSTRAINT "voice_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_tokens" ADD CONSTRAINT "voice_tokens_link_id_voice_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."voice_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thermal_models" ADD CONSTRAINT "thermal_models_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_cache" ADD CONSTRAINT "weather_cache_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "window_episodes" ADD CONSTRAINT "window_episodes_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -368,4 +402,5 @@ CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statem
 CREATE INDEX "rooms_schedule_id_index" ON "rooms" USING btree ("schedule_id");--> statement-breakpoint
 CREATE INDEX "schedules_home_id_index" ON "schedules" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "voice_tokens_link_id_index" ON "voice_tokens" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "weather_cache_refresh_at_index" ON "weather_cache" USING btree ("refresh_at");

@@ -6,6 +6,7 @@ import { answerErrors } from './middleware/errors';
 import { logRequests } from './middleware/request-log';
 import { notFound } from './refusal';
 import { createHealthRouter } from './routes/health';
+import { createLinkingRouter } from './routes/linking';
 import { createRouter } from './routes/router';
 
 export function createHttpApp(context: Context): Express {
@@ -18,6 +19,7 @@ export function createHttpApp(context: Context): Express {
     .use(createHealthRouter(context))
     .use(logRequests(log))
     .use(createRouter(context))
+    .use(createLinkingRouter(context))
     .use((_request, _response, next) => next(notFound('There is no such route')))
     .use(answerErrors(log));
 }

@@ -1,6 +1,6 @@
 import { createLog } from './config/log';
 import { runCommand } from './config/run-command';
-import { readSettings, settingsSchema } from './config/settings';
+import { readAssistant, readSettings, settingsSchema } from './config/settings';
 import { createServer } from './create-server';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -9,6 +9,7 @@ import { createHttpWeatherFeed } from './services/weather/feed';
 
 await runCommand('Roomtide cannot start', async () => {
   const settings = readSettings(settingsSchema);
+  const assistant = readAssistant();
   const log = createLog(settings.LOG_LEVEL);
   const db = connectDatabase(settings.DATABASE_URL);
   await migrateDatabase(db);
@@ -18,7 +19,7 @@ await runCommand('Roomtide cannot start', async () => {
     clock: { now: () => Date.now() },
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     weather: settings.WEATHER_FEED_URL ? createHttpWeatherFeed(settings.WEATHER_FEED_URL) : null,
-    options: { trustedProxies: settings.TRUSTED_PROXIES },
+    options: { assistant, trustedProxies: settings.TRUSTED_PROXIES },
   });
   const stopSignal = new Promise((resolve) =>
     process.once('SIGTERM', resolve).once('SIGINT', resolve),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Assistant } from './options';
 
 function address(protocol: RegExp, example: string): z.ZodURL {
   return z.url({
@@ -29,6 +30,28 @@ export const settingsSchema = z.object({
     .default('info'),
 });
 
+const voiceSettingsSchema = z.object({
+  VOICE_ASSISTANT_NAME: z.string('is missing; set the name that users know the assistant by'),
+  VOICE_LINK_URL: address(/^https$/, 'https://assistant.example.com/link/roomtide'),
+  VOICE_CLIENT_ID: z
+    .string('is missing; set the id that you gave the assistant')
+    .regex(/^[ -~]+$/, 'must be plain ASCII'),
+  VOICE_CLIENT_SECRET: z
+    .string('is missing; make one with: openssl rand -hex 32')
+    .regex(/^[ -~]{32,}$/, 'needs at least 32 plain ASCII characters'),
+  VOICE_REDIRECT_URIS: z
+    .string("is missing; set the assistant's redirect addresses, with commas between them")
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (list) =>
+        z
+          .array(z.url({ protocol: /^https$/ }))
+          .min(1)
+          .safeParse(list).success,
+      'must be https:// addresses, with commas between them',
+    ),
+});
+
 /** Reads the environment, or throws with one line for each setting that is missing or wrong. */
 export function readSettings<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
   // A line left empty in a .env file means "not set".
@@ -40,4 +63,18 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema): z.output
   throw new Error(
     result.error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'),
   );
+}
+
+/** Voice control takes all of its settings or none. */
+export function readAssistant(): Assistant | null {
+  const names = Object.keys(voiceSettingsSchema.shape);
+  if (!names.some((name) => process.env[name]?.trim())) return null;
+  const settings = readSettings(voiceSettingsSchema);
+  return {
+    name: settings.VOICE_ASSISTANT_NAME,
+    linkUrl: settings.VOICE_LINK_URL,
+    clientId: settings.VOICE_CLIENT_ID,
+    clientSecret: settings.VOICE_CLIENT_SECRET,
+    redirectUris: settings.VOICE_REDIRECT_URIS,
+  };
 }

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
 import { forgetOldInvitations } from '../services/household/invitations';
 import { dropOldPartitions } from '../services/readings/partitions';
+import { dropExpiredVoiceSecrets } from '../services/voice/links';
 
 /** Removes what has expired and needs no home's lock. */
 export async function sweep(context: Context): Promise<void> {
@@ -12,5 +13,6 @@ export async function sweep(context: Context): Promise<void> {
   // Throttles run on real time.
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
   await forgetOldInvitations(context);
+  await dropExpiredVoiceSecrets(context);
   await dropOldPartitions(context);
 }

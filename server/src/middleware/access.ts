@@ -5,6 +5,7 @@ import { runNamed } from '../database/connection';
 import { notFound, Refusal } from '../refusal';
 import { findSession, type Session } from '../services/auth/sessions';
 import { requireInstallerMode } from '../services/installer/session';
+import { findSpeaker, type Speaker } from '../services/voice/links';
 
 export interface HomeCaller extends Session {
   homeId: string;
@@ -15,8 +16,19 @@ export interface HomeCaller extends Session {
 /** The column that leads from a path's `:id` to its home, by the path's first word. */
 const HOME_COLUMN = { homes: 'id', rooms: 'home_id', schedules: 'home_id' };
 
+function bearerToken(request: Request): string | undefined {
+  return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+}
+
+async function requireSpeaker(context: Context, request: Request): Promise<Speaker> {
+  const token = bearerToken(request);
+  const speaker = token && (await findSpeaker(context, token));
+  if (!speaker) throw new Refusal(401, 'not_linked', 'This token has expired or was revoked');
+  return speaker;
+}
+
 async function requireSession(context: Context, request: Request): Promise<Session> {
-  const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  const token = bearerToken(request);
   const session = token && (await findSession(context, token));
   if (!session) throw new Refusal(401, 'signed_out', 'Sign in again');
   return session;
@@ -53,8 +65,9 @@ export async function admit(
   route: RouteDefinition,
   request: Request,
   id: string | undefined,
-): Promise<Session | HomeCaller | undefined> {
-  if (route.access === 'public' || route.access === 'assistant') return undefined;
+): Promise<Session | HomeCaller | Speaker | undefined> {
+  if (route.access === 'public') return undefined;
+  if (route.access === 'assistant') return requireSpeaker(context, request);
   const session = await requireSession(context, request);
   if (route.access === 'signedIn') return session;
   const standing = await findStanding(context, route.path, id, session.user.id);

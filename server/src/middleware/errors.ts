@@ -10,7 +10,7 @@ function clientStatus(error: unknown): number | undefined {
   return status >= 400 && status < 500 ? status : undefined;
 }
 
-function toRefusal(err: unknown, log: Logger): Refusal {
+export function toRefusal(err: unknown, log: Logger): Refusal {
   if (err instanceof Refusal) return err;
   const status = clientStatus(err);
   if (status === 413)

@@ -35,7 +35,6 @@ export const homes = pgTable(
     outdoor: json().$type<{ at: number; tempC: number }[]>().notNull().default([]),
     geofenceEnabled: boolean().notNull().default(false),
     geofenceRadiusM: integer().notNull().default(500),
-    voiceLinked: boolean().notNull().default(false),
     stationOnline: boolean().notNull(),
     waitingForStation: boolean().notNull().default(false),
     deadlines: json().$type<Partial<Record<DutyName, number>>>().notNull().default({}),

@@ -10,12 +10,15 @@ import type { Request, Response } from 'express';
 import type { Context } from '../context';
 import type { HomeCaller } from '../middleware/access';
 import type { Session } from '../services/auth/sessions';
+import type { Speaker } from '../services/voice/links';
 
 type CallerOf<Access> = Access extends HomeAccess
   ? HomeCaller
   : Access extends 'signedIn'
     ? Session
-    : unknown;
+    : Access extends 'assistant'
+      ? Speaker
+      : unknown;
 
 /** A request that has passed its route's access rule and validation. */
 export type Call<Route extends RouteDefinition> = CallerOf<Route['access']> & {

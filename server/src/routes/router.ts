@@ -15,10 +15,10 @@ import { handlers } from './handlers';
 
 type AnyHandler = (context: Context, call: object) => unknown;
 
-function validate(schema: z.ZodType | undefined, input: unknown): unknown {
-  const result = schema?.safeParse(input);
-  if (result?.error) throw invalid(fieldErrors(result.error));
-  return result?.data;
+export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) throw invalid(fieldErrors(result.error));
+  return result.data;
 }
 
 function pathIds(request: Request): Record<string, string> {
@@ -43,8 +43,8 @@ export function createRouter(context: Context): Router {
       const answer = await handle(context, {
         ...caller,
         params,
-        query: validate(route.query, request.query),
-        body: validate(route.body, request.body),
+        query: route.query && validate(route.query, request.query),
+        body: route.body && validate(route.body, request.body),
         client: request.ip ?? '',
         http: { request, response },
       });

@@ -33,7 +33,7 @@ export async function mailSignInCode(
     subject: `${code} is your Roomtide code`,
     heading: 'Your sign-in code',
     paragraphs: [
-      `Enter this code in the Roomtide app. It works once, for ${CODE_MINUTES} minutes.`,
+      `Enter this code to sign in to Roomtide. It works once, for ${CODE_MINUTES} minutes.`,
     ],
     code,
     footer: 'If you did not ask for it, ignore this mail. Nobody can sign in without the code.',

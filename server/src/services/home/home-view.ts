@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { type HomeRow, homes, memberships } from '../../models/homes';
 import { stations } from '../../models/stations';
+import { voiceLinks } from '../../models/voice';
 import { notFound } from '../../refusal';
 
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
@@ -13,13 +14,18 @@ export function stationStatus(home: HomeRow, lastSeen: number | null): StationSt
 
 export async function listHomes(queries: Queries, userId: string): Promise<Home[]> {
   const rows = await queries
-    .select({ home: homes, role: memberships.role, lastSeen: stations.lastSeen })
+    .select({
+      home: homes,
+      role: memberships.role,
+      lastSeen: stations.lastSeen,
+      voiceLinkCount: queries.$count(voiceLinks, eq(voiceLinks.homeId, homes.id)),
+    })
     .from(memberships)
     .innerJoin(homes, eq(homes.id, memberships.homeId))
     .innerJoin(stations, eq(stations.serial, homes.stationSerial))
     .where(eq(memberships.userId, userId))
     .orderBy(homes.createdAt, homes.name);
-  return rows.map(({ home, role, lastSeen }) => ({
+  return rows.map(({ home, role, lastSeen, voiceLinkCount }) => ({
     id: home.id,
     name: home.name,
     stationSerial: home.stationSerial,
@@ -30,7 +36,7 @@ export async function listHomes(queries: Queries, userId: string): Promise<Home[
     predictionEnabled: home.predictionEnabled,
     geofenceEnabled: home.geofenceEnabled,
     geofenceRadiusM: home.geofenceRadiusM,
-    voiceLinked: home.voiceLinked,
+    voiceLinked: voiceLinkCount > 0,
     role,
     ...stationStatus(home, lastSeen),
   }));

@@ -1,0 +1,50 @@
+import { type StartMode, VOICE_PARTY_HOURS } from '@roomtide/core/contract';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { changeHome } from '../home/change-home';
+import type { HomeChange } from '../home/home-change';
+import { loadOpenModes } from '../home/snapshot';
+import { cancelMode } from '../modes/mode-state';
+import { startMode } from '../modes/start-mode';
+import { type Device, DeviceError } from './device';
+import type { Speaker } from './links';
+
+const SCENES: Record<string, StartMode> = {
+  Home: { type: 'home', durationMinutes: null },
+  Away: { type: 'away', durationMinutes: null },
+  Party: { type: 'party', durationMinutes: VOICE_PARTY_HOURS * 60 },
+};
+
+const commandSchema = z.object({
+  command: z.literal('action.devices.commands.ActivateScene'),
+  params: z.object({ deactivate: z.boolean() }).partial().optional(),
+});
+
+async function endMode(change: HomeChange, { type }: StartMode): Promise<void> {
+  const open = await loadOpenModes(change.tx, change.home.id);
+  const running = open.find((mode) => mode.type === type);
+  if (!running) throw new DeviceError('alreadyOff');
+  await cancelMode(change, running.id);
+}
+
+export function scenes(context: Context, { homeId, userId }: Speaker): Device[] {
+  return Object.entries(SCENES).map(([name, mode]) => ({
+    id: `mode-${mode.type}`,
+    description: {
+      type: 'action.devices.types.SCENE',
+      traits: ['action.devices.traits.Scene'],
+      name: { name: `${name} mode`, nicknames: [name] },
+      attributes: { sceneReversible: true },
+    },
+    query: () => ({ online: true, status: 'SUCCESS' }),
+    async execute(execution) {
+      const command = commandSchema.safeParse(execution).data;
+      if (!command) throw new DeviceError('functionNotSupported');
+      return changeHome(context, homeId, async (change) => {
+        if (command.params?.deactivate) await endMode(change, mode);
+        else await startMode(change, mode, { source: 'voice', createdBy: userId });
+        return { status: change.home.stationOnline ? 'SUCCESS' : 'PENDING' };
+      });
+    },
+  }));
+}

@@ -1,0 +1,140 @@
+import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
+import { clampTarget, currentAndNext } from '@roomtide/core/schedule';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { HomeRow } from '../../models/homes';
+import { commandRoom } from '../rooms/command-room';
+import { targetChange } from '../rooms/holds';
+import { type Device, DeviceError, failure } from './device';
+import type { Speaker } from './links';
+
+const MODE_NAMES = { heating: 'heat', cooling: 'cool', idle: 'none' } as const;
+
+const commandSchema = z.discriminatedUnion('command', [
+  z.object({
+    command: z.literal('action.devices.commands.ThermostatTemperatureSetpoint'),
+    params: z.object({ thermostatTemperatureSetpoint: z.number() }),
+  }),
+  z.object({
+    command: z.literal('action.devices.commands.TemperatureRelative'),
+    params: z.union([
+      z.object({ thermostatTemperatureRelativeDegree: z.number() }),
+      /** From "a little" at 1 to "a lot" at 5. */
+      z.object({ thermostatTemperatureRelativeWeight: z.int().min(-5).max(5) }),
+    ]),
+  }),
+  z.object({
+    command: z.literal('action.devices.commands.ThermostatSetMode'),
+    params: z.object({ thermostatMode: z.string() }),
+  }),
+]);
+
+/** Someone who says "72 Fahrenheit" is heard here as 22.2. */
+function toStep(temp: number): number {
+  return Math.round(temp / LIMITS.targetStep) * LIMITS.targetStep;
+}
+
+function nudgedTarget(facts: RoomFacts, now: number, degrees: number): number {
+  // "Warmer" with a window open starts from the usual target, not from the frost floor.
+  const { target } = currentAndNext({ ...facts, windowOpenUntil: null }, now).current;
+  if (target === null) throw new DeviceError('inOffMode');
+  if (degrees === 0) throw new DeviceError('valueOutOfRange');
+  const step = Math.sign(degrees) * Math.max(toStep(Math.abs(degrees)), LIMITS.targetStep);
+  const nudged = clampTarget(target + step, facts);
+  if (nudged === target) throw new DeviceError(degrees > 0 ? 'alreadyAtMax' : 'alreadyAtMin');
+  return nudged;
+}
+
+/** Nothing without a current temperature, which the published states require. */
+function statesOf(room: Room, { systemMode }: HomeRow): object | undefined {
+  if (!room.online || room.currentTemp === null) return undefined;
+  const off = room.targetTemp === null || room.why.reason === 'off';
+  return {
+    thermostatMode: off ? 'off' : MODE_NAMES[systemMode],
+    activeThermostatMode: MODE_NAMES[room.activeState],
+    thermostatTemperatureSetpoint: room.targetTemp ?? room.maxTarget,
+    thermostatTemperatureAmbient: room.currentTemp,
+    thermostatHumidityAmbient: room.humidity ?? undefined,
+  };
+}
+
+export function thermostat(
+  context: Context,
+  { homeId, userId }: Speaker,
+  home: HomeRow,
+  room: Room,
+): Device {
+  const place = { homeId, roomId: room.id };
+
+  function setTarget(choose: (facts: RoomFacts, now: number) => number): Promise<Room> {
+    return commandRoom(context, {
+      ...place,
+      decide(facts, now) {
+        const target = { targetTemp: choose(facts, now), holdHours: null };
+        return targetChange(facts, now, target, { source: 'voice', authorId: userId });
+      },
+    });
+  }
+
+  async function setMode(mode: string): Promise<Room> {
+    if (mode === 'auto') return commandRoom(context, { ...place, decide: () => ({ hold: null }) });
+    // The season and "off" are the installer's. "Heat the kitchen to 22" names the mode it is in.
+    const present = room.why.reason === 'off' ? ['off'] : ['on', MODE_NAMES[home.systemMode]];
+    if (!present.includes(mode)) throw new DeviceError('actionNotAvailable');
+    return room;
+  }
+
+  async function obey({ command, params }: z.infer<typeof commandSchema>): Promise<Room> {
+    switch (command) {
+      case 'action.devices.commands.ThermostatTemperatureSetpoint': {
+        const temp = params.thermostatTemperatureSetpoint;
+        if (temp < LIMITS.minTarget || temp > LIMITS.maxTarget)
+          throw new DeviceError('valueOutOfRange');
+        return setTarget(() => toStep(temp));
+      }
+      case 'action.devices.commands.TemperatureRelative': {
+        const degrees =
+          'thermostatTemperatureRelativeDegree' in params
+            ? params.thermostatTemperatureRelativeDegree
+            : params.thermostatTemperatureRelativeWeight * LIMITS.targetStep;
+        return setTarget((facts, now) => nudgedTarget(facts, now, degrees));
+      }
+      case 'action.devices.commands.ThermostatSetMode':
+        return setMode(params.thermostatMode);
+    }
+  }
+
+  return {
+    id: room.id,
+    // An assistant keeps this for months, so it holds neither the season nor the room's own limits.
+    description: {
+      type: 'action.devices.types.THERMOSTAT',
+      traits: ['action.devices.traits.TemperatureSetting'],
+      name: { name: room.name },
+      roomHint: room.name,
+      attributes: {
+        availableThermostatModes: ['off', 'heat', 'cool', 'auto'],
+        thermostatTemperatureUnit: 'C',
+        thermostatTemperatureRange: {
+          minThresholdCelsius: LIMITS.minTarget,
+          maxThresholdCelsius: LIMITS.maxTarget,
+        },
+      },
+    },
+    query() {
+      if (!home.stationOnline || !room.online) return { online: false, ...failure('offline') };
+      const states = statesOf(room, home);
+      if (!states) return { online: true, ...failure('deviceNotReady') };
+      return { online: true, status: 'SUCCESS', ...states };
+    },
+    async execute(execution) {
+      const command = commandSchema.safeParse(execution).data;
+      if (!command) throw new DeviceError('functionNotSupported');
+      if (!home.stationOnline) throw new DeviceError('offline');
+      const changed = await obey(command);
+      if (changed.why.reason === 'window') return { status: 'PENDING' };
+      const states = statesOf(changed, home);
+      return { status: 'SUCCESS', states: states && { online: true, ...states } };
+    },
+  };
+}
