@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
+  type QueryFunctionContext,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -11,6 +12,7 @@ import { selectHome } from '../store/preferences';
 import { updateCached } from './cache';
 import { request, type Answer } from './client';
 import { accessKey } from './keys';
+import { forgetNotificationsOf } from './notifications';
 import { roomsKey } from './rooms';
 
 export const homesKey = accessKey('homes');
@@ -21,11 +23,31 @@ export function cacheHome(client: QueryClient, homeId: string, change: Partial<H
   );
 }
 
+/** Adds a home that was just claimed or joined, and switches to it. */
+export function showNewHome(client: QueryClient, home: Home): void {
+  updateCached<Home[]>(client, homesKey, (homes) =>
+    homes.some(({ id }) => id === home.id) ? homes : [...homes, home],
+  );
+  void client.invalidateQueries({ queryKey: homesKey });
+  selectHome(home.id);
+}
+
+function clearCacheOf(client: QueryClient, homeId: string): void {
+  client.removeQueries({ queryKey: [homeId] });
+  forgetNotificationsOf(client, homeId);
+}
+
+/** Drops a home that was just left or deleted. */
+export function forgetHome(client: QueryClient, homeId: string): void {
+  updateCached<Home[]>(client, homesKey, (homes) => homes.filter(({ id }) => id !== homeId));
+  clearCacheOf(client, homeId);
+}
+
 /** Also forgets everything about a home that the user no longer belongs to. */
-async function fetchHomes(client: QueryClient): Promise<Home[]> {
-  const homes = await request('listHomes');
+async function fetchHomes({ client, signal }: QueryFunctionContext): Promise<Home[]> {
+  const homes = await request('listHomes', { signal });
   for (const known of client.getQueryData<Home[]>(homesKey) ?? []) {
-    if (!homes.some(({ id }) => id === known.id)) client.removeQueries({ queryKey: [known.id] });
+    if (!homes.some(({ id }) => id === known.id)) clearCacheOf(client, known.id);
   }
   return homes;
 }
@@ -33,7 +55,7 @@ async function fetchHomes(client: QueryClient): Promise<Home[]> {
 export function useHomes<Selected = Home[]>(
   select?: (homes: Home[]) => Selected,
 ): UseQueryResult<Selected> {
-  return useQuery({ queryKey: homesKey, queryFn: ({ client }) => fetchHomes(client), select });
+  return useQuery({ queryKey: homesKey, queryFn: fetchHomes, select });
 }
 
 export function useClaimHome(): UseMutationResult<Answer<'claimHome'>, Error, ClaimHome> {
@@ -43,11 +65,7 @@ export function useClaimHome(): UseMutationResult<Answer<'claimHome'>, Error, Cl
     onSuccess({ home, rooms }) {
       // Marked as old: the station may have reported before this answer arrived.
       client.setQueryData(roomsKey(home.id), rooms, { updatedAt: 0 });
-      updateCached<Home[]>(client, homesKey, (homes) =>
-        homes.some(({ id }) => id === home.id) ? homes : [...homes, home],
-      );
-      void client.invalidateQueries({ queryKey: homesKey });
-      selectHome(home.id);
+      showNewHome(client, home);
     },
   });
 }
@@ -60,5 +78,13 @@ export function useUpdateHome(homeId: string): UseMutationResult<Home, Error, Ho
       cacheHome(client, homeId, home);
       void client.invalidateQueries({ queryKey: [homeId] });
     },
+  });
+}
+
+export function useDeleteHome(homeId: string): UseMutationResult<unknown, Error, void> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => request('deleteHome', { params: { id: homeId } }),
+    onSuccess: () => forgetHome(client, homeId),
   });
 }

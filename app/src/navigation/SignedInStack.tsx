@@ -6,6 +6,7 @@ import { BrandHeader, QueryView, Screen, ScreenBannerContext } from '../componen
 import { PresenceSync } from '../presence/PresenceSync';
 import { OfflineBar } from '../realtime/OfflineBar';
 import { useLiveConnection } from '../realtime/useLiveConnection';
+import { LostHomeWatch } from '../screens/household/LostHomeWatch';
 import { IncomingNotifications } from '../screens/notifications/IncomingNotifications';
 import { stackScreens } from './stack-screens';
 import { Tabs } from './Tabs';
@@ -42,6 +43,7 @@ export function SignedInStack({ token }: { token: string }): ReactNode {
       </Stack.Navigator>
       <IncomingNotifications />
       <PresenceSync />
+      <LostHomeWatch />
     </ScreenBannerContext>
   );
 }

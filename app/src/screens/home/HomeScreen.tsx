@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { BrandHeader, Screen } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { PresenceNotices } from '../geofence/PresenceNotices';
+import { ReceivedInvitations } from '../household/ReceivedInvitations';
 import { ModePanel } from '../modes/ModePanel';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { NoHomeState } from '../setup/NoHomeScreen';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
       }
       onRefresh={() => client.invalidateQueries()}
     >
+      <ReceivedInvitations />
       {home ? <Overview key={home.id} home={home} /> : <NoHomeState />}
     </Screen>
   );

@@ -48,7 +48,7 @@ export function HomeSwitcher({ home }: { home: Home }): ReactNode {
         </ListGroup>
         {homes.length < LIMITS.homesPerUser && (
           <Button
-            label="Add another home"
+            label="Add a home"
             icon={Plus}
             variant="outline"
             onPress={closeAnd(() => navigation.navigate('AddHome'))}

@@ -1,5 +1,6 @@
 import type { ScreenList } from '../../navigation/types';
+import { HouseholdScreen } from './HouseholdScreen';
 
-export type HouseholdParams = Record<never, never>;
+export type HouseholdParams = { Household: undefined };
 
-export const householdScreens: ScreenList<HouseholdParams> = {};
+export const householdScreens: ScreenList<HouseholdParams> = { Household: HouseholdScreen };

@@ -8,6 +8,8 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { StackParams } from '../../navigation/types';
 import type { Tone } from '../../theme';
@@ -40,6 +42,7 @@ const ROWS: MenuRow[] = [
   { group: 'Comfort', title: 'Geofencing', icon: LocateFixed, screen: 'Geofencing', needs: 'home' },
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
+  { group: 'Your home', title: 'Household', icon: Users, screen: 'Household', needs: 'home' },
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
 
   {
@@ -58,6 +61,7 @@ const ROWS: MenuRow[] = [
   },
   { group: 'Service', title: 'I’m an installer', icon: Wrench, screen: 'InstallerCode' },
 
+  { group: 'You', title: 'Account', icon: User, screen: 'Account' },
   { group: 'You', title: 'Notifications', icon: Bell, screen: 'NotificationSettings' },
   { group: 'You', title: 'Appearance', icon: SunMoon, screen: 'Appearance' },
 ];

@@ -16,11 +16,13 @@ import {
   FormTextField,
   Notice,
   Screen,
+  Section,
   Stack,
   TabHeader,
 } from '../../components';
 import { phoneZone } from '../../format/phone-zone';
 import type { ScreenProps } from '../../navigation/types';
+import { ReceivedInvitations } from '../household/ReceivedInvitations';
 
 const ADVICE_BY_STATUS: Record<number, string> = {
   404: 'Check both the serial and the pairing code against the label.',
@@ -54,6 +56,11 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
 
   return (
     <Screen header={<Header eyebrow="Step 1 of 2" title="Add home" />}>
+      {isFirstScreen && (
+        <ReceivedInvitations>
+          <Section title="Or add your own home" />
+        </ReceivedInvitations>
+      )}
       <Stack gap="lg">
         <Notice
           icon={Router}
