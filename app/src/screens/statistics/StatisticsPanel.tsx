@@ -123,6 +123,13 @@ function Statistics({ home, roomId, rooms }: StatisticsPanelProps & { rooms: Roo
         action={{ label: 'Choose rooms', onPress: () => setChoosing(true) }}
       >
         {hasReadings && <Totals rooms={charted} range={range} running={running} />}
+        {!hasReadings && chosen.length > 0 && (
+          <Card>
+            <RankingBars
+              rows={chosen.map(({ id, name }) => ({ key: id, label: name, value: 0, text: '–' }))}
+            />
+          </Card>
+        )}
       </Section>
       {hasReadings && (
         <ListGroup>
