@@ -5,6 +5,7 @@ import { browserSecureStore } from './browser-secure-store';
 import { browserSharing } from './browser-sharing';
 import { createFakePushGateway } from './fake-push-gateway';
 import { phoneState } from './phone-state';
+import { popUpBrowser } from './pop-up-browser';
 
 export const browserServices: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
@@ -21,4 +22,5 @@ export const browserServices: Services = {
   push: createFakePushGateway(),
   secureStore: browserSecureStore,
   sharing: browserSharing,
+  webBrowser: popUpBrowser,
 };

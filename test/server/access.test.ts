@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@roomtide/core/contract';
 import { expect, test } from 'vitest';
+import { linkedAssistant } from './support/assistant';
 import { startServer } from './support/test-server';
 
 const IN = 'let in';
-const OUTSIDERS = { signedOut: 401, stranger: 404, installerElsewhere: 404 };
+const OUTSIDERS = { signedOut: 401, assistant: 401, stranger: 404, installerElsewhere: 404 };
 const SIGNED_IN = {
   signedOut: 401,
+  assistant: 401,
   stranger: IN,
   installerElsewhere: IN,
   installer: IN,
@@ -18,8 +20,15 @@ const SIGNED_IN = {
 /** What each role may do. Deliberately not read from the routes, which it checks. */
 const TABLE = [
   {
-    answers: { ...SIGNED_IN, signedOut: IN },
-    routes: ['POST /auth/code', 'POST /auth/verify'],
+    answers: { ...SIGNED_IN, signedOut: IN, assistant: IN },
+    routes: ['POST /auth/code', 'POST /auth/verify', 'POST /oauth/token'],
+  },
+  {
+    answers: {
+      ...Object.fromEntries(Object.keys(SIGNED_IN).map((who) => [who, 401])),
+      assistant: IN,
+    },
+    routes: ['POST /voice/intents'],
   },
   {
     answers: SIGNED_IN,
@@ -76,6 +85,8 @@ const TABLE = [
       'PUT /homes/:id/geofence/pause',
       'DELETE /homes/:id/geofence/pause',
       'DELETE /homes/:id/geofence/early-arrival',
+      'GET /homes/:id/voice',
+      'DELETE /homes/:id/voice',
     ],
   },
   {
@@ -139,6 +150,7 @@ async function cast(server) {
   await ownerByPin.ok('enterInstallerMode', { params: house.params, body: { pin } });
   const callers = {
     signedOut: server.guest,
+    assistant: await linkedAssistant(server, house.home, await house.addMember()),
     stranger: elsewhere.owner,
     installerElsewhere: await installerFor(elsewhere),
     installer: await installerFor(house),

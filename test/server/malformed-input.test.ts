@@ -1,5 +1,6 @@
 import { CLOSE_CODES, LIMITS, routes, stationMessageSchema } from '@roomtide/core/contract';
 import { expect, test } from 'vitest';
+import { linkedAssistant } from './support/assistant';
 import { nearMisses } from './support/near-misses';
 import { storedRows } from './support/stored-rows';
 import { startServer } from './support/test-server';
@@ -16,17 +17,19 @@ async function furnished() {
     params,
     body: { pin: station.credentials.installerPin },
   });
+  const assistant = await linkedAssistant(server, home, owner);
   await server.advance(0);
   const idsByPath = { homes: home.id, rooms: room.id, schedules: room.scheduleId };
   const ids = Object.values(idsByPath);
 
   function call(name, input) {
-    const { path, body } = routes[name];
+    const { path, body, access } = routes[name];
     const params = new Proxy(
       { id: idsByPath[path.split('/')[1]] },
       { get: (known, key) => known[key] ?? channels[0].id },
     );
-    return owner.call(name, { params, [body ? 'body' : 'query']: input });
+    const caller = access === 'assistant' ? assistant : owner;
+    return caller.call(name, { params, [body ? 'body' : 'query']: input });
   }
 
   /** A query or a form carries only text, so the server judges that and not the original. */

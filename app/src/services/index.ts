@@ -7,6 +7,7 @@ import type { LocationService } from './location';
 import type { PushGateway } from './push-gateway';
 import type { SecureStore } from './secure-store';
 import type { Sharing } from './sharing';
+import type { WebBrowser } from './web-browser';
 
 /** What the app needs of the device it runs on. The entry point hands these in. */
 export interface Services {
@@ -20,6 +21,7 @@ export interface Services {
   push: PushGateway;
   secureStore: SecureStore;
   sharing: Sharing;
+  webBrowser: WebBrowser;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -7,6 +7,7 @@ import { phoneLocation } from './location';
 import { createSocketPushGateway } from './push-gateway';
 import { phoneSecureStore } from './secure-store';
 import { phoneSharing } from './sharing';
+import { phoneWebBrowser } from './web-browser';
 
 export function createPhoneServices(apiUrl: string): Services {
   return {
@@ -19,5 +20,6 @@ export function createPhoneServices(apiUrl: string): Services {
     push: createSocketPushGateway(),
     secureStore: phoneSecureStore,
     sharing: phoneSharing,
+    webBrowser: phoneWebBrowser,
   };
 }

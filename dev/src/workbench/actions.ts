@@ -30,6 +30,12 @@ export const actions = {
   moveMember: defineAction(z.object({ inside: z.boolean() }), (world, { inside }) =>
     moveMember(world, inside),
   ),
+  speak: defineAction(z.object({ text: z.string().max(500) }), (world, { text }) =>
+    world.assistant.hear(text),
+  ),
+  takeAssistantDown: defineAction(z.object({ down: z.boolean() }), async (world, { down }) => {
+    world.assistant.memory.down = down;
+  }),
   unplugStation: defineAction(
     z.object({ serial: serialSchema, unplugged: z.boolean() }),
     (world, { serial, unplugged }) => world.house(serial).setUnplugged(unplugged),

@@ -39,6 +39,7 @@ export interface WorkbenchState {
   now: number;
   timezone: string;
   weather: SkySettings & { temp: number };
+  assistantDown: boolean;
   logins: typeof TEST_LOGINS;
   /** Newest first. */
   mails: CaughtMail[];
@@ -80,6 +81,7 @@ export async function describeWorld(world: World, appUrl: string): Promise<Workb
     now,
     timezone: HOUSE_TIMEZONE,
     weather: { ...world.sky.settings, temp: world.sky.at(now).temp },
+    assistantDown: world.assistant.memory.down,
     logins: TEST_LOGINS,
     mails: world.mailbox.mails.slice(-SHOWN_MAILS).reverse(),
     houses: await Promise.all(world.houses.map((house) => describeHouse(world, house))),

@@ -1,4 +1,5 @@
 import type { Database } from '@roomtide/server';
+import type { AssistantMemory } from '../assistant/assistant';
 import { Obstacle } from '../obstacle';
 import type { SavedHouse } from './house';
 import type { SkySettings } from './sky';
@@ -8,6 +9,7 @@ export interface SavedWorld {
   /** How far the clock is ahead of real time. */
   offset: number;
   sky: SkySettings;
+  assistant: AssistantMemory;
   houses: SavedHouse[];
 }
 

@@ -19,6 +19,7 @@ import { signInStation } from '@roomtide/server/services/stations/sign-in';
 import { createHttpWeatherFeed } from '@roomtide/server/services/weather/feed';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Logger } from 'pino';
+import { StandInAssistant } from '../assistant/assistant';
 import { createFrontDoor } from './front-door';
 import { fillHistory } from './history';
 import { House, type SavedHouse } from './house';
@@ -50,6 +51,7 @@ export class World {
   readonly houses: House[] = [];
   readonly clock: Clock = { now: () => Date.now() + this.saved.offset };
   readonly sky: Sky;
+  readonly assistant: StandInAssistant;
   private server?: RoomtideServer;
   private feedUrl = '';
   private advancing: Promise<unknown> = Promise.resolve();
@@ -63,6 +65,7 @@ export class World {
     readonly mailbox: Mailbox,
   ) {
     this.sky = new Sky(saved.sky);
+    this.assistant = new StandInAssistant(saved.assistant, () => this.url);
     this.running.push(() => db.$client.end(), mailbox.stop);
   }
 
@@ -72,6 +75,7 @@ export class World {
     const saved = (await loadWorld(db)) ?? {
       offset: options.at === undefined ? 0 : options.at - Date.now(),
       sky: { fixedTemp: null, feedDown: false },
+      assistant: { down: false },
       houses: [],
     };
     const world = new World(options, saved, db, await startMailbox(options.onMail));
@@ -160,7 +164,7 @@ export class World {
       mailer: createSmtpMailer(this.mailbox.url, 'Roomtide <roomtide@example.com>'),
       weather: createHttpWeatherFeed(this.feedUrl),
       log: options.log,
-      options: options.serverOptions,
+      options: { assistant: this.assistant.registration, ...options.serverOptions },
     });
     for (const house of this.pluggedIn) house.station.reconnect();
   }
@@ -189,9 +193,11 @@ export class World {
     this.url = `http://${LOOPBACK}:${await listenOnLoopback(door, port)}`;
     const feed = await startWeatherFeed(this.sky, this.clock);
     this.feedUrl = feed.url;
+    await this.assistant.start();
     this.running.push(
       () => closeNow(door),
       feed.stop,
+      () => this.assistant.stop(),
       () => this.stopServer(),
     );
 

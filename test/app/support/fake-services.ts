@@ -36,6 +36,7 @@ export function createFakeServices() {
       remove: async (key: string) => void secrets.delete(key),
     },
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    webBrowser: { open: jest.fn(async () => {}) },
     setNetwork: (connected: boolean) => networkListeners.forEach((listener) => listener(connected)),
   } satisfies Services & Record<string, unknown>;
 }

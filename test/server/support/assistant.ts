@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { link as storeLink } from '@roomtide/server/services/voice/links';
 import request from 'supertest';
 import { apiClient } from './api';
 import { startServer } from './test-server';
@@ -13,6 +14,13 @@ const ASSISTANT = {
 };
 export const CLIENT = { client_id: ASSISTANT.clientId, client_secret: ASSISTANT.clientSecret };
 export const STATE = 'a b&c="d"';
+
+/** Calls the API with a voice token, skipping the linking pages. */
+export async function linkedAssistant(server, home, { user }) {
+  const token = randomUUID();
+  await storeLink(server.context, { homeId: home.id, userId: user.id }, randomUUID(), token);
+  return apiClient(server.url, token);
+}
 
 /** A home on a server that knows an assistant, and the steps of linking the two. */
 export async function homeWithAssistant({ name, at, ...options } = {}) {

@@ -55,6 +55,8 @@ function likely(shape, ids) {
       });
     }
     case 'array':
+      if (shape.prefixItems)
+        return fc.tuple(...shape.prefixItems.map((item) => mostlyLikely(item, ids)));
       return fc.array(mostlyLikely(shape.items ?? {}, ids), { maxLength: 3 });
     case 'integer':
     case 'number':

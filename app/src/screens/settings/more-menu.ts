@@ -7,6 +7,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Mic from 'lucide-react-native/icons/mic';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -40,6 +41,7 @@ const ROWS: MenuRow[] = [
     needs: 'home',
   },
   { group: 'Comfort', title: 'Geofencing', icon: LocateFixed, screen: 'Geofencing', needs: 'home' },
+  { group: 'Comfort', title: 'Voice assistant', icon: Mic, screen: 'Voice', needs: 'home' },
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
   { group: 'Your home', title: 'Household', icon: Users, screen: 'Household', needs: 'home' },

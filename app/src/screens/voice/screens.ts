@@ -1,5 +1,6 @@
 import type { ScreenList } from '../../navigation/types';
+import { VoiceScreen } from './VoiceScreen';
 
-export type VoiceParams = Record<never, never>;
+export type VoiceParams = { Voice: undefined };
 
-export const voiceScreens: ScreenList<VoiceParams> = {};
+export const voiceScreens: ScreenList<VoiceParams> = { Voice: VoiceScreen };

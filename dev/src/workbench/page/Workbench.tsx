@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AssistantPanel } from './panels/AssistantPanel';
 import { ClockPanel } from './panels/ClockPanel';
 import { HousePanel } from './panels/HousePanel';
 import { LoginsPanel } from './panels/LoginsPanel';
@@ -41,6 +42,7 @@ export function Workbench(): ReactNode {
                 <ClockPanel />
                 <WeatherPanel />
                 <PhonePanel />
+                <AssistantPanel />
                 <PeoplePanel />
               </div>
               <div className="column wide">
