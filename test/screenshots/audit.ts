@@ -1,0 +1,48 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+const SMALLEST_TEXT = 11;
+const SMALLEST_TARGET = 44;
+/** Seven days side by side on the narrowest phone. */
+const NARROWEST_TARGET = 36;
+
+async function axeFindings(page) {
+  // There are no frames to visit, and this mode spares a second page for each run.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes: [first, ...more] }) =>
+      [`axe ${id}, ${more.length + 1}×:`, first.html.slice(0, 160), first.failureSummary]
+        .join(' ')
+        .replace(/\s+/g, ' '),
+    );
+}
+
+function sizeFindings(page) {
+  const narrowest = page.viewportSize().width < 390 ? NARROWEST_TARGET : SMALLEST_TARGET;
+  return page.evaluate(
+    ([leastText, leastWidth, leastHeight]) => {
+      const controls = '[role=button],[role=radio],[role=checkbox],[role=switch],[role=tab],input';
+      return [...document.body.querySelectorAll('*')].flatMap((element) => {
+        const { width, height } = element.getBoundingClientRect();
+        if (width === 0) return [];
+        if (element.matches(controls) && (width < leastWidth - 0.5 || height < leastHeight - 0.5)) {
+          const name = element.ariaLabel ?? element.textContent;
+          return `"${name}" is only ${Math.round(width)} by ${Math.round(height)}`;
+        }
+        const isText = element.firstChild?.nodeType === Node.TEXT_NODE;
+        return isText && parseFloat(getComputedStyle(element).fontSize) < leastText
+          ? `"${element.textContent}" is smaller than ${leastText}`
+          : [];
+      });
+    },
+    [SMALLEST_TEXT, narrowest, SMALLEST_TARGET],
+  );
+}
+
+/** What axe rates serious or critical, and any text or control that is too small. */
+export async function audit(page) {
+  return [...(await axeFindings(page)), ...(await sizeFindings(page))];
+}

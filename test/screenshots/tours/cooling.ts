@@ -1,0 +1,17 @@
+export const cooling = {
+  scene: { at: '2027-07-21T16:00:00Z', historyDays: 35 },
+  legs: {
+    async summer(phone) {
+      await phone.signIn();
+      await phone.see('Living room');
+      await phone.shot('home');
+      await phone.screen('Living room', 'room');
+      await phone.openTab('Insights');
+      await phone.shot('savings');
+      await phone.tap('Statistics', 'Day');
+      await phone.shot('statistics');
+      await phone.openTab('More', 'Weather');
+      await phone.shot('weather');
+    },
+  },
+};

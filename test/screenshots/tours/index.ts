@@ -1,0 +1,12 @@
+export { cooling } from './cooling';
+export { crowded } from './crowded';
+export { home } from './home';
+export { household } from './household';
+export { insights } from './insights';
+export { installer } from './installer';
+export { readme } from './readme';
+export { room } from './room';
+export { schedules } from './schedules';
+export { settings } from './settings';
+export { setup } from './setup';
+export { trouble } from './trouble';
