@@ -6,6 +6,9 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
+/** Chips on one line are equally wide, except that a label longer than this takes more. */
+const SHORT_LABEL = 14;
+
 type ChipValue = string | number | boolean | null;
 
 export interface ChipOption<Value extends ChipValue> {
@@ -21,7 +24,7 @@ interface GroupProps<Value extends ChipValue> {
   /** Names the choice for screen readers; not shown. */
   label: string;
   options: readonly ChipOption<Value>[];
-  /** Chips as wide as their labels, over several lines. Otherwise they share one line equally. */
+  /** Chips as wide as their labels, over several lines. Otherwise they share one line. */
   wrap?: boolean;
   tone?: Tone;
   disabled?: boolean;
@@ -65,7 +68,7 @@ function ChipGroup<Value extends ChipValue>({
             onPress={() => onPress(option.value)}
             style={[
               styles.chip,
-              wrap ? styles.hugging : styles.sharing,
+              wrap ? styles.hugging : { flex: Math.max(option.label.length, SHORT_LABEL) },
               chosen && { backgroundColor: background, borderColor: background },
             ]}
           >
@@ -121,11 +124,11 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 6,
     minHeight: size.touch,
     paddingVertical: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.card,
     borderWidth: size.border,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  sharing: { flex: 1, paddingHorizontal: 2 },
   hugging: { minWidth: size.touch, maxWidth: '100%', paddingHorizontal: 14 },
 }));

@@ -12,6 +12,13 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:min|h|kWh|k?m|(?:minute|hour|day|week|month)s?)\b)/g;
+
+/** No line ends between a number and its unit, also in words that come from the server. */
+function keepUnits(text: ReactNode): ReactNode {
+  return typeof text === 'string' ? text.replace(SPACE_BEFORE_UNIT, '$1\u00a0') : text;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -19,6 +26,7 @@ export function Text({
   align,
   grow,
   style,
+  children,
   ...rest
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -35,7 +43,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {keepUnits(children)}
+    </NativeText>
   );
 }
 

@@ -11,10 +11,17 @@ import { targetSummary } from '../room/room-status';
 
 interface RoomCardProps extends Pick<Home, 'timezone' | 'stationOnline'> {
   room: Room;
+  /** Has a row of the grid to itself. */
+  wide: boolean;
 }
 
 /** The cache keeps unchanged rooms as they are, so one room's update redraws one card. */
-export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }: RoomCardProps) {
+export const RoomCard = memo(function RoomCard({
+  room,
+  wide,
+  timezone,
+  stationOnline,
+}: RoomCardProps) {
   const navigation = useNavigation();
   const now = useNow();
   const badges = roomBadges(room, stationOnline);
@@ -28,6 +35,33 @@ export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }
     ...badges.map(({ label }) => label),
   ];
 
+  const temperature = (
+    <Text variant="figure" tone={lastSeen ? 'muted' : 'text'} style={styles.whole}>
+      {formatTemp(room.currentTemp)}
+    </Text>
+  );
+  const humidity = room.humidity !== null && (
+    <Row style={styles.humidity}>
+      <Icon icon={Droplet} tone="muted" size={12} />
+      <Text variant="caption" tone="muted">
+        {formatPercent(room.humidity)}
+      </Text>
+    </Row>
+  );
+  const outlook = (
+    <Stack gap="none" style={styles.outlook}>
+      <Text variant="caption" tone="muted">
+        {target}
+      </Text>
+      {lastSeen ? (
+        <Text variant="caption" tone="muted">
+          Last seen {formatWhen(lastSeen, timezone, now)}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+  const signs = badges.map((badge) => <Badge key={badge.label} {...badge} />);
+
   return (
     <Card
       aria-label={spoken.filter(Boolean).join(', ')}
@@ -39,35 +73,30 @@ export const RoomCard = memo(function RoomCard({ room, timezone, stationOnline }
         <Text variant="strong" numberOfLines={2} grow style={styles.name}>
           {room.name}
         </Text>
+        {wide && temperature}
       </Row>
-      <Stack gap="none">
-        <Row justify="space-between" gap="xs" wrap>
-          <Text variant="figure" tone={lastSeen ? 'muted' : 'text'}>
-            {formatTemp(room.currentTemp)}
-          </Text>
-          {room.humidity !== null && (
-            <Row style={styles.humidity}>
-              <Icon icon={Droplet} tone="muted" size={12} />
-              <Text variant="caption" tone="muted">
-                {formatPercent(room.humidity)}
-              </Text>
-            </Row>
-          )}
+      {wide ? (
+        <Row>
+          <Row grow wrap>
+            {signs}
+            {outlook}
+          </Row>
+          {humidity}
         </Row>
-        <Text variant="caption" tone="muted">
-          {target}
-        </Text>
-        {lastSeen ? (
-          <Text variant="caption" tone="muted">
-            Last seen {formatWhen(lastSeen, timezone, now)}
-          </Text>
-        ) : null}
-      </Stack>
-      <Row gap="xs" wrap>
-        {badges.map((badge) => (
-          <Badge key={badge.label} {...badge} />
-        ))}
-      </Row>
+      ) : (
+        <>
+          <Stack gap="none">
+            <Row justify="space-between" gap="xs" wrap>
+              {temperature}
+              {humidity}
+            </Row>
+            {outlook}
+          </Stack>
+          <Row gap="xs" wrap>
+            {signs}
+          </Row>
+        </>
+      )}
     </Card>
   );
 });
@@ -76,5 +105,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   // A second line then leaves the temperature level with the next card's.
   name: { marginVertical: -4 },
+  whole: { flexShrink: 0 },
+  outlook: { maxWidth: '100%' },
   humidity: { gap: 2 },
 });

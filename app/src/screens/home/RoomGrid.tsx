@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRooms } from '../../api/rooms';
-import { Button, FadeIn, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
+import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { size, space } from '../../theme';
 import { NoRoomsReported } from '../setup/NoRoomsReported';
@@ -51,14 +51,18 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
         />
       )}
       <View style={styles.grid}>
-        {rooms.map((room, index) => (
-          <FadeIn
+        {rooms.map((room) => (
+          <View
             key={room.id}
-            index={index}
             style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
           >
-            <RoomCard room={room} timezone={home.timezone} stationOnline={home.stationOnline} />
-          </FadeIn>
+            <RoomCard
+              room={room}
+              wide={columns === 1}
+              timezone={home.timezone}
+              stationOnline={home.stationOnline}
+            />
+          </View>
         ))}
       </View>
       <ZoneNote zone={home.timezone} at={now} />

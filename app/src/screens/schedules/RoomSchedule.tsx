@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Home, Room } from '@roomtide/core/contract';
+import type { Home, Reason, Room } from '@roomtide/core/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
@@ -11,9 +11,15 @@ import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
+/** To be followed by a temperature. */
+function nameOf(reason: Reason): string {
+  const isWarmUp = reason === 'warmOnTime' || reason === 'earlyStart';
+  return isWarmUp ? 'warm-up to' : REASONS[reason].label.toLowerCase();
+}
+
 function describeNext({ next, why }: Room, zone: string, now: number): string {
   if (!next) return 'No change is planned';
-  const what = REASONS[next.reason].label.toLowerCase();
+  const what = nameOf(next.reason);
   const target = next.target === null ? '' : ` ${formatTemp(next.target)}`;
   // A pause can end at any moment, and an open contact's end keeps moving.
   if (why.reason === 'window') return `Afterwards: ${what}${target}`;

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import {
   EmptyState,
-  FadeIn,
   IconButton,
   ListGroup,
   ListRow,
@@ -74,16 +73,15 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
               action={isOwner ? { ...add, label: 'Add a schedule' } : undefined}
             />
           ) : (
-            schedules.map((schedule, index) => (
-              <FadeIn key={schedule.id} index={index}>
-                <ScheduleCard
-                  schedule={schedule}
-                  rooms={rooms}
-                  season={home.systemMode}
-                  today={today}
-                  onPress={() => navigation.navigate('ScheduleEditor', { scheduleId: schedule.id })}
-                />
-              </FadeIn>
+            schedules.map((schedule) => (
+              <ScheduleCard
+                key={schedule.id}
+                schedule={schedule}
+                rooms={rooms}
+                season={home.systemMode}
+                today={today}
+                onPress={() => navigation.navigate('ScheduleEditor', { scheduleId: schedule.id })}
+              />
             ))
           )
         }
