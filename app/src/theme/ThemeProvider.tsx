@@ -2,6 +2,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useIsFocused } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -36,9 +37,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 /** Navy headers and orange accents, so that installer mode is never mistaken for everyday use. */
 export function InstallerTheme({ children }: PropsWithChildren): ReactNode {
   const { scheme } = useTheme();
+  // A notification can open a household screen, with its white header, on top.
+  const onTop = useIsFocused();
   return (
     <ThemeContext value={installerThemes[scheme]}>
-      <StatusBar style="light" />
+      {onTop && <StatusBar style="light" />}
       {children}
     </ThemeContext>
   );
