@@ -43,6 +43,14 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The offline cache tells when a home stands empty, and stays out of cloud backups.
     allowBackup: false,
+    // The task manager stores each crossing as a job that outlasts a restart, and throws without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template asks for these, and the app needs none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

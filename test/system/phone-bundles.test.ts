@@ -59,6 +59,7 @@ describe('the app configuration', () => {
     const { android, ios, extra, plugins } = await configure('introspect');
     expect(extra.apiUrl).toBe('https://roomtide.example');
     expect(android.permissions).toContain('android.permission.ACCESS_BACKGROUND_LOCATION');
+    expect(android.permissions).toContain('android.permission.RECEIVE_BOOT_COMPLETED');
     expect(ios.infoPlist.UIBackgroundModes).toContain('location');
     expect(ios.infoPlist.NSLocationAlwaysAndWhenInUseUsageDescription).toMatch(/Away/);
     expect(plugins).not.toContain('@react-native-firebase/crashlytics');

@@ -1,5 +1,6 @@
 import { MINUTE } from '@roomtide/core/time';
 import { useEffect, useState } from 'react';
+import { onForeground } from '../foreground';
 import { serverNow, useConnection } from '../store/connection';
 
 /** The time on the server's clock, renewed as each step begins and when the clock is corrected. */
@@ -16,7 +17,10 @@ export function useNow(step: number = MINUTE): number {
     const unsubscribe = useConnection.subscribe((state, before) => {
       if (state.clockOffset !== before.clockOffset) renew();
     });
+    // Android's timers stand still while the phone sleeps.
+    const stopWatchingForeground = onForeground(renew);
     return () => {
+      stopWatchingForeground();
       unsubscribe();
       clearTimeout(timer);
     };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { http } from '../api/client';
 import { clearStoredCache } from '../api/stored-cache';
+import { untilForeground } from '../foreground';
 import { stopPresenceReports } from '../presence/reporter';
 import type { Services } from '../services';
 import { useConnection } from '../store/connection';
@@ -15,7 +16,10 @@ export function useStartUp({ apiUrl, crashReporter, geofencing, secureStore }: S
   useEffect(() => {
     http.defaults.baseURL = apiUrl;
     Promise.all([
-      readStoredSession(secureStore).then(setSession),
+      readStoredSession(secureStore)
+        // iOS may start the app in the background of a restarted phone, whose keychain is still shut.
+        .catch(() => untilForeground().then(() => readStoredSession(secureStore)))
+        .then(setSession),
       usePreferences.persist.rehydrate(),
       useConnection.persist.rehydrate(),
     ])

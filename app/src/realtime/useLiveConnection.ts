@@ -1,6 +1,6 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../foreground';
 import { useServices } from '../services';
 import { setSession } from '../store/session';
 import { emitAppEvent } from './app-events';
@@ -43,14 +43,10 @@ export function useLiveConnection(token: string): void {
     });
 
     // A suspended app's socket dies without a close event.
-    let wasSuspended = false;
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && wasSuspended) socket.restart();
-      if (state !== 'inactive') wasSuspended = state === 'background';
-    });
+    const stopWatchingForeground = onForeground(socket.restart);
 
     return () => {
-      appState.remove();
+      stopWatchingForeground();
       stopWatchingNetwork();
       socket.close();
       onlineManager.setOnline(true);

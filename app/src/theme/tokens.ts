@@ -9,6 +9,8 @@ export const size = {
   border: 1.5,
   touch: 44,
   control: 52,
+  /** Room for a field's error message between the field and the keyboard. */
+  keyboardClearance: 56,
   /** Content stops growing here on tablets. */
   content: 640,
 } as const;

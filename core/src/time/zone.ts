@@ -15,13 +15,21 @@ interface Zone {
   periods: Map<number, PeriodOffsets>;
 }
 
+/** One phone may name a home's zone in a way that another refuses. All know the former names. */
+const FORMER_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 const zones = new Map<string, Zone>();
 
 function zoneNamed(timeZone: string): Zone {
   let zone = zones.get(timeZone);
   if (!zone) {
     const clock = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: FORMER_NAMES[timeZone] ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: 'numeric',

@@ -1,10 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../theme';
 import { ListRow, type ListRowProps } from '../display/ListRow';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
+import { useChangeAnnouncement } from '../states/useAnnouncement';
 import { IconButton } from './IconButton';
 
 interface StepperProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'tone'> {
@@ -20,6 +22,9 @@ interface StepperProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'tone'> 
   disabled?: boolean;
 }
 
+/** With larger text, the label would be left so little room that its words break. */
+const LARGEST_SCALE_IN_ONE_ROW = 1.3;
+
 /** A row with a value between − and +. */
 export function Stepper({
   label,
@@ -33,31 +38,40 @@ export function Stepper({
   disabled,
   ...row
 }: StepperProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  useChangeAnnouncement(format(value));
+
+  const buttons = (
+    <Row gap="xs" justify="flex-end">
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${spokenLabel}`}
+        disabled={disabled || value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
+        {format(value)}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${spokenLabel}`}
+        disabled={disabled || value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+
+  if (fontScale <= LARGEST_SCALE_IN_ONE_ROW)
+    return <ListRow title={label} right={buttons} {...row} />;
   return (
-    <ListRow
-      title={label}
-      right={
-        <Row gap="xs">
-          <IconButton
-            icon={Minus}
-            label={`Decrease ${spokenLabel}`}
-            disabled={disabled || value <= min}
-            onPress={() => onChange(Math.max(min, value - step))}
-          />
-          <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
-            {format(value)}
-          </Text>
-          <IconButton
-            icon={Plus}
-            label={`Increase ${spokenLabel}`}
-            disabled={disabled || value >= max}
-            onPress={() => onChange(Math.min(max, value + step))}
-          />
-        </Row>
-      }
-      {...row}
-    />
+    <View style={styles.twoRows}>
+      <ListRow title={label} {...row} />
+      {buttons}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 60, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  twoRows: { paddingBottom: space.md },
+  value: { minWidth: 60, fontVariant: ['tabular-nums'] },
+});

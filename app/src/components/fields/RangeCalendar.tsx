@@ -11,6 +11,7 @@ import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
+import { useChangeAnnouncement } from '../states/useAnnouncement';
 
 /** Dates as "YYYY-MM-DD". `to` is null between the first and the second tap. */
 export interface DateRange {
@@ -51,6 +52,8 @@ export function RangeCalendar({
     getCalendarWeekDayFormat: (date) => format(date, 'EEEEEE'),
     getCalendarDayFormat: (date) => String(date.getDate()),
   });
+  useChangeAnnouncement(calendarRowMonth);
+
   const turn = (months: number): void => setMonth(toDateId(addMonths(fromDateId(month), months)));
   const choose = (date: string): void =>
     onChange(from && !to && date >= from ? { from, to: date } : { from: date, to: null });

@@ -46,6 +46,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           editable={!disabled}
           keyboardAppearance={scheme}
+          // Without it, the iPhone's number pads have no key that puts them away.
+          enterKeyHint="done"
+          // Keeps the keyboard up on the way to the next field.
+          submitBehavior={input.enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={1.6}

@@ -1,17 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space, useTheme } from '../../theme';
+import { makeStyles, size, space } from '../../theme';
 import { column } from './column';
 import { FadeIn } from './FadeIn';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** What every screen shows under its header, such as the offline bar. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
-
-/** Room for a field's error message between the field and the keyboard. */
-const KEYBOARD_CLEARANCE = 56;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,7 +24,7 @@ interface ScreenProps {
   padded?: boolean;
   /** Centres short content vertically. */
   centred?: boolean;
-  /** Turns on pull-to-refresh. */
+  /** Turns on pull-to-refresh. Give it always or never: a change remounts the content on Android. */
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -41,17 +39,11 @@ export function Screen({
   onRefresh,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  }
+  const refreshControl = usePullToRefresh(onRefresh);
 
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const safeArea = {
@@ -80,19 +72,11 @@ export function Screen({
       {banner}
       {scroll ? (
         <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE + (footer ? footerHeight : 0)}
+          bottomOffset={size.keyboardClearance + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.filling}
           contentContainerStyle={styles.growing}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={refreshing}
-                onRefresh={refresh}
-                tintColor={colors.muted}
-              />
-            )
-          }
+          refreshControl={refreshControl}
         >
           {content}
         </KeyboardAwareScrollView>

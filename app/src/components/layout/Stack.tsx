@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '../../theme';
 
@@ -8,6 +8,7 @@ interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the free space of its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 /** Children below one another. */

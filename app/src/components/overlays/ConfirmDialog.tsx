@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { makeStyles, radius, space } from '../../theme';
 import { Button } from '../controls/Button';
@@ -33,6 +33,7 @@ const decline = (): void => answer(false);
 /** Asks before an action. Cancelling, going back or a newer question all answer false. */
 export function confirm(question: Question): Promise<boolean> {
   decline();
+  Keyboard.dismiss();
   return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
 }
 

@@ -2,8 +2,9 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, radius, space, ThemeContext, useTheme, type Tone } from '../../theme';
@@ -12,6 +13,8 @@ import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
 import { Row, Stack } from '../layout/Stack';
+import { useCloseOnLeaving } from './useCloseOnLeaving';
+import { useFieldInView } from './useFieldInView';
 
 export const useOpenSheets = create(() => 0);
 
@@ -38,6 +41,7 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
+  const { scrollerRef, contentRef, onScrollerLayout } = useFieldInView();
 
   useEffect(() => {
     const sheet = modal.current;
@@ -49,7 +53,7 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
       useOpenSheets.setState((count) => count - 1);
     };
   }, []);
-  useAndroidBack(onClose);
+  useCloseOnLeaving(onClose);
 
   return (
     <BottomSheetModal
@@ -69,9 +73,14 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollerRef}
+        onLayout={onScrollerLayout}
+        keyboardShouldPersistTaps="handled"
+      >
         <ThemeContext value={theme}>
           <Stack
+            ref={contentRef}
             role="dialog"
             aria-modal
             aria-label={title}
@@ -100,26 +109,18 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
   );
 }
 
-function useAndroidBack(onBack: () => void): void {
-  const goBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => listener.remove();
-  }, []);
-}
-
 function Backdrop({ style, ...position }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <BottomSheetBackdrop
       {...position}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      // A tap beside the keyboard is meant to put it away, not to lose what was typed.
+      pressBehavior={typing ? 0 : 'close'}
+      onPress={Keyboard.dismiss}
       accessibilityLabel="Leave this sheet"
       style={[style, styles.backdrop]}
     />

@@ -1,6 +1,6 @@
 import type { Home, ScheduleDraft } from '@roomtide/core/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
@@ -18,9 +18,6 @@ export const ScheduleEditorScreen = withHome(function ScheduleEditor({
   const [opened, setOpened] = useState<ScheduleDraft>();
   const start = opened ?? (lists.data && startingDraft(params, lists.data));
   if (start !== opened) setOpened(start);
-
-  // On iOS a swipe anywhere would go back, and compete with dragging a block to the right.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const saved = lists.data?.schedules.find(({ id }) => id === params.scheduleId);
   if (lists.data && start && (saved || home.role === 'owner')) {

@@ -55,7 +55,7 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
           right={isOwner && <IconButton {...add} />}
         />
       }
-      onRefresh={online ? lists.refetch : undefined}
+      onRefresh={lists.refetch}
     >
       <StationNotice home={home} />
       <QueryView

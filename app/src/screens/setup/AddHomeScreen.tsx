@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Router from 'lucide-react-native/icons/router';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
 import { showRefusal } from '../../api/form-errors';
@@ -21,6 +21,7 @@ import {
   TabHeader,
 } from '../../components';
 import { phoneZone } from '../../format/phone-zone';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
 import { ReceivedInvitations } from '../household/ReceivedInvitations';
 
@@ -42,12 +43,15 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
     defaultValues: { name: '', serial: '', pairingCode: '', timezone: phoneZone() },
   });
   const submit = form.handleSubmit((details) =>
-    claim.mutate(details, {
-      onSuccess: () =>
-        navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'RoomsSetup' }] }),
-      onError: (error) => showRefusal(form, error),
-    }),
+    claim.mutate(details, { onError: (error) => showRefusal(form, error) }),
   );
+
+  useDiscardPrompt(form.formState.isDirty && !claim.isSuccess);
+  // Only after the render that lifts the prompt.
+  useEffect(() => {
+    if (!claim.isSuccess) return;
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'RoomsSetup' }] });
+  }, [claim.isSuccess, navigation]);
 
   const isFirstScreen = navigation.getState().routes[0]?.name === 'AddHome';
   const Header = isFirstScreen ? TabHeader : BackHeader;

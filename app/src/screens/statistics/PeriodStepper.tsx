@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text } from '../../components';
+import { useChangeAnnouncement } from '../../components/states/useAnnouncement';
 import { formatDateRange, formatLocalDate } from '../../format';
 import { space } from '../../theme';
 
@@ -27,6 +28,8 @@ interface PeriodStepperProps {
 
 export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): ReactNode {
   const { range, first, last } = period;
+  const name = periodName(period, today);
+  useChangeAnnouncement(name);
   return (
     <Row gap="none" style={styles.stepper}>
       <IconButton
@@ -37,7 +40,7 @@ export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): 
         onPress={() => onChange(periodBefore(period))}
       />
       <Text variant="caption" tone="muted" align="center" aria-live="polite" style={styles.name}>
-        {periodName(period, today)}
+        {name}
       </Text>
       <IconButton
         icon={ChevronRight}

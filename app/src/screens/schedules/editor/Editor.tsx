@@ -106,7 +106,6 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
       onChangeText={(name) => edit({ name }, 'name')}
       error={error?.issues.find(({ path }) => path[0] === 'name')?.message}
       disabled={!online || saving}
-      returnKeyType="done"
     />
   );
 
