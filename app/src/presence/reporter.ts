@@ -60,15 +60,17 @@ export function syncPresence(services: Services, { renew = true } = {}): Promise
   });
 }
 
+export function recordFailure({ crashReporter }: Services, error: unknown): void {
+  // What could not be sent is still stored, and goes with the next wake.
+  if (!(error instanceof ApiError)) crashReporter.record(error);
+}
+
 /** For the entry point. With the app closed nothing renders, and only this runs. */
 export function startPresenceReporter(services: Services): void {
-  const { apiUrl, crashReporter, geofencing } = services;
+  const { apiUrl, geofencing } = services;
   http.defaults.baseURL = apiUrl;
 
-  function onFailure(error: unknown): void {
-    // What could not be sent is still in memory, and goes with the next wake.
-    if (!(error instanceof ApiError)) crashReporter.record(error);
-  }
+  const onFailure = (error: unknown): void => recordFailure(services, error);
 
   geofencing.listen({
     onCrossing: ({ regionId, inside }) =>

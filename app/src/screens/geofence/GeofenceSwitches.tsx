@@ -16,9 +16,9 @@ import { PERMISSION_STORY } from './permission-story';
 import { countedSides } from './presence-words';
 
 const PHONE_WORDS: Record<MemberPresence['phone'], string> = {
-  none: 'Off, so Away can start while you’re home',
-  this: 'This phone says if you’re home or out',
-  other: 'Another of your phones is reporting',
+  none: 'Or Away may start while you’re in',
+  this: 'Using this phone’s location',
+  other: 'Using another of your phones',
 };
 
 const onError = ({ message }: Error): void => toast.error(message);
@@ -121,7 +121,9 @@ export function GeofenceSwitches({
           onPress={() => setExplaining(true)}
         />
       )}
-      {obstacle && !explaining && <ObstacleNotice obstacle={obstacle} />}
+      {obstacle && !explaining && (
+        <ObstacleNotice obstacle={obstacle} onOpenSettings={optIn.reset} />
+      )}
       {isReporting && online && sync.isError && (
         <Notice
           tone="warning"

@@ -53,13 +53,12 @@ export const HomeAreaScreen = withHome(function HomeArea({
       {pin && <AreaMap pin={pin} radiusM={radiusM} height={260} onMove={form.moveTo} />}
       <Text variant="small" tone="muted">
         {pin
-          ? 'Drag the pin to move the circle. The forecast uses the same spot.'
+          ? 'Drag the pin to move your home’s location. A wider circle gives rooms more time before you arrive.'
           : 'Use your location while you are at home, or type its coordinates.'}
       </Text>
       <ListGroup>
         <Stepper
           label="Radius"
-          subtitle="Wider gives rooms a head start"
           value={RADII.findIndex((step) => step >= radiusM)}
           min={0}
           max={RADII.length - 1}

@@ -23,7 +23,12 @@ const GUIDANCE: Record<Obstacle, { title: string; message: string }> = {
   },
 };
 
-export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactNode {
+interface ObstacleNoticeProps {
+  obstacle: Obstacle;
+  onOpenSettings?: () => void;
+}
+
+export function ObstacleNotice({ obstacle, onOpenSettings }: ObstacleNoticeProps): ReactNode {
   const { location } = useServices();
   useAnnouncement(GUIDANCE[obstacle].title);
   return (
@@ -32,7 +37,7 @@ export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactNode 
         label="Open settings"
         variant="outline"
         size="small"
-        onPress={() => void location.openSettings()}
+        onPress={() => void location.openSettings().then(onOpenSettings)}
       />
     </Notice>
   );

@@ -22,7 +22,7 @@ export function PauseSheet({ home, onClose }: { home: Home; onClose: () => void 
   return (
     <Sheet
       title="Someone’s home"
-      subtitle="Away won’t start, even if you all leave."
+      subtitle="Away won’t start if you all leave."
       icon={UserRoundCheck}
       onClose={onClose}
     >

@@ -6,16 +6,21 @@ import { useCancelMode, useModes } from '../../api/modes';
 import { Button, ListGroup, Notice, Row, toast } from '../../components';
 import { formatTemp } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
+import { usePresenceSync } from '../../presence/usePresenceSync';
+import { ObstacleNotice } from './ObstacleNotice';
 import { PausedRow } from './PausedRow';
 
-/** For Home: a pause that is running, and the question after an early return. */
+/** For Home: the question after an early return, a running pause, and a lost permission. */
 export function PresenceNotices({ home }: { home: Home }): ReactNode {
   const { data: geofence } = useGeofence(home.id);
   const active = useModes(home.id).data?.active;
+  const { data: obstacle } = usePresenceSync();
   if (!geofence) return null;
+  const isCounted = geofence.members.some(({ phone }) => phone === 'this');
   return (
     <>
       {active && active.id === geofence.earlyArrivalModeId && <EarlyArrival holiday={active} />}
+      {isCounted && obstacle && <ObstacleNotice obstacle={obstacle} />}
       {geofence.pausedUntil !== null && (
         <ListGroup>
           <PausedRow home={home} until={geofence.pausedUntil} />

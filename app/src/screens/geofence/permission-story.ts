@@ -22,12 +22,12 @@ export const PERMISSION_STORY: PermissionStory = {
     {
       icon: Users,
       title: 'Seen by your household',
-      subtitle: 'Nobody else sees it, and you can stop any time.',
+      subtitle: 'And nobody else. Stop any time.',
     },
     {
       icon: BatteryFull,
       title: 'No constant tracking',
-      subtitle: 'Your phone watches one circle around your home.',
+      subtitle: 'It watches one circle around your home.',
     },
   ],
 };
