@@ -150,10 +150,6 @@ CREATE TABLE "hourly_readings" (
 	"cooling_seconds" smallint NOT NULL,
 	"reading_count" smallint NOT NULL,
 	"cooling_mode_count" smallint NOT NULL,
-	"comfort_count" smallint NOT NULL,
-	"on_target_count" smallint NOT NULL,
-	"window_count" smallint NOT NULL,
-	"hold_count" smallint NOT NULL,
 	CONSTRAINT "hourly_readings_room_id_at_pk" PRIMARY KEY("room_id","at")
 );
 --> statement-breakpoint

@@ -44,11 +44,6 @@ export const hourlyReadings = pgTable(
     coolingSeconds: smallint().notNull(),
     readingCount: smallint().notNull(),
     coolingModeCount: smallint().notNull(),
-    comfortCount: smallint().notNull(),
-    /** Of `comfortCount`, those at most 0.5 °C short of the target. */
-    onTargetCount: smallint().notNull(),
-    windowCount: smallint().notNull(),
-    holdCount: smallint().notNull(),
   },
   (table) => [primaryKey({ columns: [table.roomId, table.at] })],
 );

@@ -27,7 +27,6 @@ const MERGE_READINGS = `${INSERT_READINGS}
     samples = readings.samples + excluded.samples,
     active_seconds = least(readings.active_seconds + excluded.active_seconds, 300)`;
 
-const IN_COMFORT = "reason = 'comfort' and temp is not null";
 const HOURLY_COLUMNS = {
   temp: 'avg(temp)',
   humidity: 'avg(humidity)',
@@ -37,11 +36,6 @@ const HOURLY_COLUMNS = {
   cooling_seconds: "coalesce(sum(active_seconds) filter (where system_mode = 'cooling'), 0)",
   reading_count: 'count(*)',
   cooling_mode_count: "count(*) filter (where system_mode = 'cooling')",
-  comfort_count: `count(*) filter (where ${IN_COMFORT})`,
-  on_target_count: `count(*) filter (where ${IN_COMFORT}
-    and case system_mode when 'heating' then target - temp else temp - target end <= 0.5)`,
-  window_count: "count(*) filter (where reason = 'window')",
-  hold_count: "count(*) filter (where reason = 'hold')",
 };
 const hourlyNames = Object.keys(HOURLY_COLUMNS);
 
