@@ -26,14 +26,17 @@ function sizeFindings(page) {
     ([leastText, leastWidth, leastHeight]) => {
       const controls = '[role=button],[role=radio],[role=checkbox],[role=switch],[role=tab],input';
       return [...document.body.querySelectorAll('*')].flatMap((element) => {
-        const { width, height } = element.getBoundingClientRect();
+        const { width, height, right } = element.getBoundingClientRect();
         if (width === 0) return [];
         if (element.matches(controls) && (width < leastWidth - 0.5 || height < leastHeight - 0.5)) {
           const name = element.ariaLabel ?? element.textContent;
           return `"${name}" is only ${Math.round(width)} by ${Math.round(height)}`;
         }
-        const isText = element.firstChild?.nodeType === Node.TEXT_NODE;
-        return isText && parseFloat(getComputedStyle(element).fontSize) < leastText
+        if (element.firstChild?.nodeType !== Node.TEXT_NODE) return [];
+        if (right > element.parentElement.getBoundingClientRect().right + 1) {
+          return `"${element.textContent}" runs out of its box`;
+        }
+        return parseFloat(getComputedStyle(element).fontSize) < leastText
           ? `"${element.textContent}" is smaller than ${leastText}`
           : [];
       });
@@ -42,7 +45,7 @@ function sizeFindings(page) {
   );
 }
 
-/** What axe rates serious or critical, and any text or control that is too small. */
+/** What axe rates serious or critical, text or controls that are too small, and text that overflows. */
 export async function audit(page) {
   return [...(await axeFindings(page)), ...(await sizeFindings(page))];
 }

@@ -39,7 +39,11 @@ async function runTour(browser, name) {
   const { scene = {}, furnish = addHome, device, legs } = TOURS[name];
   const folder = `${FOLDER}/${name}`;
   await rm(folder, { recursive: true, force: true });
-  const { world, errors, discard } = await startScratchWorld({ ...scene, webRoot: WEB_EXPORT });
+  const { world, errors, discard } = await startScratchWorld({
+    at: scene.at,
+    serverOptions: scene.serverOptions,
+    webRoot: WEB_EXPORT,
+  });
   const shots = [];
   try {
     const home = await furnish(world, { demo: true, ...scene });

@@ -64,10 +64,6 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
-  async dismissToast() {
-    await this.page.getByRole('status').last().click();
-  }
-
   /** The browser logs every refused request as an error. */
   expectRefusals() {
     this.expectedErrors.push(/status of [45]\d\d/);

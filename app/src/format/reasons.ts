@@ -22,7 +22,7 @@ export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: To
   away: { label: 'Away', icon: DoorOpen, tone: 'away' },
   party: { label: 'Party', icon: PartyPopper, tone: 'party' },
   earlyStart: { label: 'Early start for the cold', icon: ThermometerSnowflake, tone: 'heating' },
-  warmOnTime: { label: 'Warming up on time', icon: AlarmClockCheck, tone: 'heating' },
+  warmOnTime: { label: 'Warming up early', icon: AlarmClockCheck, tone: 'heating' },
   comfort: { label: 'Comfort', icon: Sun, tone: 'primary' },
   eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
   manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },

@@ -8,6 +8,14 @@ export function formatList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 }
 
+const LONGEST_LIST = 130;
+
+/** A list of what people have named. One that would fill the screen is "Kitchen and 7 more". */
+export function formatNames(names: readonly string[]): string {
+  const all = formatList(names);
+  return all.length > LONGEST_LIST ? `${names[0]} and ${names.length - 1} more` : all;
+}
+
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -16,7 +16,16 @@ export const TONES = [
 export type Tone = (typeof TONES)[number];
 
 export type ColorName =
-  Tone | 'onPrimary' | 'text' | 'page' | 'header' | 'headerRule' | 'card' | 'border' | 'scrim';
+  | Tone
+  | 'onPrimary'
+  | 'text'
+  | 'page'
+  | 'header'
+  | 'headerRule'
+  | 'card'
+  | 'border'
+  | 'knob'
+  | 'scrim';
 
 /** A solid ground and the colour of what is written on it. */
 export interface Fill {
@@ -45,6 +54,7 @@ export const light: Palette = {
     text: '#0F172A',
     muted: '#5B6B80',
     border: '#E2E8F0',
+    knob: '#FFFFFF',
     scrim: '#0B0F198C',
     home: '#15803D',
     away: '#57606E',
@@ -73,6 +83,7 @@ export const dark: Palette = {
     text: '#F8FAFC',
     muted: '#94A3B8',
     border: '#334155',
+    knob: '#F8FAFC',
     scrim: '#03060CA6',
     home: '#4ADE80',
     away: '#B4BCC8',

@@ -15,7 +15,9 @@ import type { ServerOptions } from '@roomtide/server/config/options';
 import { homes } from '@roomtide/server/models/homes';
 import { stations } from '@roomtide/server/models/stations';
 import { weatherCache } from '@roomtide/server/models/weather';
+import { changeHome } from '@roomtide/server/services/home/change-home';
 import { signInStation } from '@roomtide/server/services/stations/sign-in';
+import { keepEarlyStartsCurrent } from '@roomtide/server/services/weather/early-starts';
 import { createHttpWeatherFeed } from '@roomtide/server/services/weather/feed';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Logger } from 'pino';
@@ -123,6 +125,9 @@ export class World {
   async setWeather(settings: Partial<SkySettings>): Promise<void> {
     Object.assign(this.saved.sky, settings);
     await this.db.update(weatherCache).set({ fetchedAt: null, failed: false, refreshAt: 0 });
+    // No new forecast will come to revise the early starts, and the old one never expired.
+    const stranded = settings.feedDown ? await this.db.select().from(homes) : [];
+    for (const { id } of stranded) await changeHome(this.context, id, keepEarlyStartsCurrent);
     await this.settle();
   }
 

@@ -1,5 +1,5 @@
 export const cooling = {
-  scene: { at: '2027-07-21T16:00:00Z', historyDays: 35 },
+  scene: { at: '2027-07-16T16:00:00Z', historyDays: 35 },
   legs: {
     async summer(phone) {
       await phone.signIn();

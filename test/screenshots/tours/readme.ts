@@ -27,6 +27,7 @@ async function strip(phone, theme, steps) {
 
 export const readme = {
   scene: { at: '2027-01-13T16:20:00Z', historyDays: 45 },
+  device: { deviceScaleFactor: 1.5 },
   legs: {
     light: (phone) =>
       strip(phone, 'light', [

@@ -1,3 +1,5 @@
+import { OWNER } from '@roomtide/dev/demo/people';
+import { button } from '../../e2e/support/screens';
 import { steerPhone } from '../../e2e/support/browser';
 
 export const settings = {
@@ -9,10 +11,26 @@ export const settings = {
       await phone.shot('more');
       await phone.screen('Notifications', 'notifications');
       await phone.screen('Appearance', 'appearance');
-      await phone.screen('Voice assistant', 'voice');
       await phone.tap('Weather');
       await phone.shot('weather');
       await phone.screen('Home location', 'home-location');
+    },
+
+    async voice(phone, { world }) {
+      await phone.signIn();
+      await phone.openTab('More', 'Voice assistant');
+      await phone.shot('voice');
+      const [linking] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Link')]);
+      await linking.getByRole('link', { name: 'Continue' }).click();
+      await linking.getByLabel('E-mail address').fill(OWNER.email);
+      await button(linking, 'Send code').click();
+      await button(linking, 'Sign in').waitFor();
+      await linking.getByLabel('Code').fill(world.mailbox.codeFor(OWNER.email));
+      for (const label of ['Sign in', 'Allow']) await button(linking, label).click();
+      await linking.getByText('Roomtide is linked').waitFor();
+      await linking.close();
+      await phone.see('Unlink');
+      await phone.shot('voice-linked');
     },
 
     async geofencing(phone) {

@@ -1,6 +1,6 @@
 /** Loading, failed and offline states. */
 export const trouble = {
-  scene: { historyDays: 2 },
+  scene: { historyDays: 2, serverOptions: { commandTimeoutMs: 1000 } },
   legs: {
     async slow(phone) {
       await phone.page.route(/\/homes\/.+/, () => {});
@@ -32,6 +32,17 @@ export const trouble = {
       await phone.screen('Family', 'offline-editor');
       await phone.openTab('Insights');
       await phone.shot('offline-insights');
+    },
+
+    async unconfirmed(phone, { home: { house } }) {
+      phone.expectRefusals();
+      await phone.signIn();
+      await phone.tap('Living room');
+      await house.setUnplugged(true);
+      await phone.tap('Warmer');
+      await phone.see('Not confirmed by the system');
+      await phone.shot('not-confirmed');
+      await house.setUnplugged(false);
     },
 
     async noWeather(phone, { world }) {

@@ -73,7 +73,7 @@ export function BarChart({
     color: colorOf(one, theme),
     mark: 'block',
   }));
-  const baselineColor = theme.tint(series[0]?.tone ?? 'primary', 0.25);
+  const baselineColor = theme.tint(series[0]?.tone ?? 'primary', 0.32);
   const legend: LegendEntry[] = baselineLabel
     ? [...layers, { label: baselineLabel, color: baselineColor, mark: 'block' }]
     : layers;

@@ -61,7 +61,7 @@ export function RankingBars({ rows }: { rows: readonly RankingRow[] }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 38 },
+  row: { minHeight: 38, paddingVertical: 5 },
   label: { width: '32%', flexShrink: 0 },
   track: { flex: 1 },
   bar: { height: 8, borderRadius: radius.pill },

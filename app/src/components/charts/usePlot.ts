@@ -16,30 +16,12 @@ export interface Plot {
 }
 
 const MARGIN = { left: 10, right: 4, top: 10, bottom: 24 };
-const TICK_SPACING = { usual: 44, least: 22 };
+const TICK_SPACING = 44;
 /** The page's margins and a card's padding, for drawing before the first layout. */
 const USUAL_INSET = 62;
 
 /** About how wide an axis label is. */
 export const labelWidth = (label: string): number => label.length * 6.4;
-
-/** Of the round axes whose labels have room, the one that leaves the least unused. */
-function valueAxis(
-  extent: [number, number],
-  bottom: number,
-  top: number,
-): { y: Plot['y']; ticks: number[] } {
-  const axisWith = (count: number): { y: Plot['y']; ticks: number[] } => {
-    const y = scaleLinear(extent, [bottom, top]).nice(count);
-    return { y, ticks: y.ticks(count) };
-  };
-  const span = ({ y }: Pick<Plot, 'y'>): number => y.invert(top) - y.invert(bottom);
-  const usualCount = Math.max(2, Math.round((bottom - top) / TICK_SPACING.usual));
-  return [usualCount + 1, usualCount + 2]
-    .map(axisWith)
-    .filter(({ ticks }) => (bottom - top) / (ticks.length - 1) >= TICK_SPACING.least)
-    .reduce((best, finer) => (span(finer) < span(best) ? finer : best), axisWith(usualCount));
-}
 
 export function usePlot(
   height: number,
@@ -52,8 +34,10 @@ export function usePlot(
 
   const { top } = MARGIN;
   const bottom = height - MARGIN.bottom;
-  const { y, ticks } = valueAxis(extent, bottom, top);
-  const yTicks = ticks.map((value) => ({ y: y(value), label: formatAxis(value) }));
+  const tickCount = Math.max(3, Math.round((bottom - top) / TICK_SPACING));
+  // Rounded more finely than it is labelled, so that a value of 61 does not take it up to 100.
+  const y = scaleLinear(extent, [bottom, top]).nice();
+  const yTicks = y.ticks(tickCount).map((value) => ({ y: y(value), label: formatAxis(value) }));
   const left = Math.max(...yTicks.map(({ label }) => labelWidth(label))) + MARGIN.left;
   const plot = { width, height, left, right: width - MARGIN.right, top, bottom, y, yTicks };
 

@@ -22,11 +22,13 @@ interface ButtonProps extends Pick<TouchableProps, 'aria-label' | 'disabled' | '
   grow?: boolean;
 }
 
-function paint(theme: Theme, variant: Variant, tone?: Tone): Fill & { border?: string } {
+function paint(theme: Theme, variant: Variant | 'inert', tone?: Tone): Fill & { border?: string } {
   const { colors } = theme;
   switch (variant) {
     case 'solid':
       return theme.fill(tone ?? 'primary');
+    case 'inert':
+      return { background: theme.tint('muted', 0.4), foreground: colors.text };
     case 'outline':
       return {
         background: colors.card,
@@ -51,7 +53,9 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactNode {
-  const { background, foreground, border = background } = paint(useTheme(), variant, tone);
+  // Its label often says what is still missing, and would vanish on a faded colour.
+  const look = disabled && !loading && variant === 'solid' ? 'inert' : variant;
+  const { background, foreground, border = background } = paint(useTheme(), look, tone);
   const large = size === 'large';
   return (
     <Touchable

@@ -6,9 +6,6 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
-/** Chips on one line are equally wide, except that a label longer than this takes more. */
-const SHORT_LABEL = 14;
-
 type ChipValue = string | number | boolean | null;
 
 export interface ChipOption<Value extends ChipValue> {
@@ -35,6 +32,9 @@ interface ChipGroupProps<Value extends ChipValue> extends GroupProps<Value> {
   isChosen: (value: Value) => boolean;
   onPress: (value: Value) => void;
 }
+
+/** On a narrow phone a long label takes more than its equal share of the line. */
+const leastWidth = (label: string): number => (label.length > 14 ? label.length * 8.4 : 0);
 
 function ChipGroup<Value extends ChipValue>({
   label,
@@ -68,7 +68,7 @@ function ChipGroup<Value extends ChipValue>({
             onPress={() => onPress(option.value)}
             style={[
               styles.chip,
-              wrap ? styles.hugging : { flex: Math.max(option.label.length, SHORT_LABEL) },
+              wrap ? styles.hugging : { flex: 1, minWidth: leastWidth(option.label) },
               chosen && { backgroundColor: background, borderColor: background },
             ]}
           >

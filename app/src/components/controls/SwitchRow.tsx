@@ -40,5 +40,5 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
 const useStyles = makeStyles(({ colors, fill, tint }) => ({
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: tint('muted', 0.72) },
   trackOn: { backgroundColor: fill('primary').background },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.knob },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
 
@@ -16,6 +16,7 @@ const SPACE_BEFORE_UNIT = /(\d) (?=(?:min|h|kWh|k?m|(?:minute|hour|day|week|mont
 
 /** No line ends between a number and its unit, also in words that come from the server. */
 function keepUnits(text: ReactNode): ReactNode {
+  if (Array.isArray(text)) return Children.map(text, keepUnits);
   return typeof text === 'string' ? text.replace(SPACE_BEFORE_UNIT, '$1\u00a0') : text;
 }
 
@@ -51,8 +52,8 @@ export function Text({
 
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
-  // Without this, text in a row runs off a phone's screen instead of wrapping.
-  base: { flexShrink: 1 },
+  // Without these, text in a row runs off a phone's screen instead of wrapping.
+  base: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   grow: { flex: 1 },

@@ -1,5 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
@@ -41,10 +43,13 @@ export function Field({
       {children}
       <FieldError message={error} />
       {hint && !error ? (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.hint}>
           {hint}
         </Text>
       ) : null}
     </Stack>
   );
 }
+
+// Nearer to its own input than to the next label.
+const styles = StyleSheet.create({ hint: { marginTop: -2, marginBottom: space.xs } });

@@ -13,6 +13,7 @@ import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
 import { Row, Stack } from '../layout/Stack';
+import { toast } from './Toast';
 import { useCloseOnLeaving } from './useCloseOnLeaving';
 import { useFieldInView } from './useFieldInView';
 
@@ -38,6 +39,7 @@ export function Sheet({ open = true, ...sheet }: SheetProps & { open?: boolean }
 
 function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProps): ReactNode {
   const theme = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
@@ -46,6 +48,8 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
   useEffect(() => {
     const sheet = modal.current;
     Keyboard.dismiss();
+    // It would lie over the sheet's controls.
+    toast.hide();
     sheet?.present();
     useOpenSheets.setState((count) => count + 1);
     return () => {
@@ -87,7 +91,7 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
             onAccessibilityEscape={onClose}
             style={[column, { paddingBottom: insets.bottom + space.xl }]}
           >
-            <Row gap="md">
+            <Row gap="md" style={styles.heading}>
               {icon && <IconTile icon={icon} tone={tone} size={48} />}
               <Stack gap="none" grow>
                 <Text variant="title" role="heading" aria-level={2}>
@@ -99,7 +103,14 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
                   </Text>
                 ) : null}
               </Stack>
-              <IconButton icon={X} label="Close" variant="ghost" tone="muted" onPress={onClose} />
+              <IconButton
+                icon={X}
+                label="Close"
+                variant="ghost"
+                tone="muted"
+                onPress={onClose}
+                style={styles.close}
+              />
             </Row>
             {children}
           </Stack>
@@ -136,6 +147,8 @@ function Handle(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, tint }) => ({
+  heading: { marginBottom: space.xs },
+  close: { alignSelf: 'flex-start', marginHorizontal: -10 },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     pointerEvents: 'none',

@@ -3,10 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
+import { radius, space, ThemeContext, type Tone } from '../../theme';
+import { themes } from '../../theme/themes';
 import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { IconTile } from '../display/Icon';
@@ -44,8 +46,6 @@ export const toast = {
 };
 
 export function Toast(): ReactNode {
-  const styles = useStyles();
-  const { tint } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const content = useToast((state) => state.content);
 
@@ -65,37 +65,39 @@ export function Toast(): ReactNode {
       style={[styles.anchor, styles.passThrough, { bottom: bottom + ABOVE_TABS }]}
     >
       <FadeIn key={message} style={[column, styles.passThrough]}>
-        <Row style={[styles.toast, { borderColor: tint(tone, 0.5) }]}>
-          <Touchable
-            role={tone === 'danger' ? 'alert' : 'status'}
-            feedback="dim"
-            onPress={hide}
-            style={styles.words}
-          >
-            <IconTile icon={icon} tone={tone} size={32} />
-            <Stack gap="none" grow>
-              {title ? <Text variant="strong">{title}</Text> : null}
-              <Text variant={title ? 'caption' : 'label'}>{message}</Text>
-            </Stack>
-          </Touchable>
-          {action && (
-            <Button
-              label={action.label}
-              variant="ghost"
-              size="small"
-              onPress={() => {
-                hide();
-                action.onPress();
-              }}
-            />
-          )}
-        </Row>
+        <ThemeContext value={themes.dark}>
+          <Row style={styles.toast}>
+            <Touchable
+              role={tone === 'danger' ? 'alert' : 'status'}
+              feedback="dim"
+              onPress={hide}
+              style={styles.words}
+            >
+              <IconTile icon={icon} tone={tone} size={32} />
+              <Stack gap="none" grow>
+                {title ? <Text variant="strong">{title}</Text> : null}
+                <Text variant={title ? 'caption' : 'label'}>{message}</Text>
+              </Stack>
+            </Touchable>
+            {action && (
+              <Button
+                label={action.label}
+                variant="ghost"
+                size="small"
+                onPress={() => {
+                  hide();
+                  action.onPress();
+                }}
+              />
+            )}
+          </Row>
+        </ThemeContext>
       </FadeIn>
     </KeyboardStickyView>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   anchor: { position: 'absolute', left: 0, right: 0 },
   passThrough: { pointerEvents: 'box-none' },
   words: {
@@ -109,8 +111,8 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 56,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
-    borderWidth: size.border,
-    backgroundColor: colors.card,
-    boxShadow: '0 8px 24px rgba(3, 6, 12, 0.18)',
+    // Slate in both themes, so that it is never taken for one of the cards that it covers.
+    backgroundColor: themes.dark.colors.border,
+    boxShadow: '0 8px 24px rgba(3, 6, 12, 0.35)',
   },
-}));
+});

@@ -69,6 +69,6 @@ export function ErrorState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.sm },
-  words: { maxWidth: 320 },
+  words: { maxWidth: 300 },
   action: { minWidth: 180 },
 });

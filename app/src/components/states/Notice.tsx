@@ -39,9 +39,9 @@ export function Notice({
   useAnnouncement(isError ? message : null);
   return (
     <Card tone={accent} gap="md">
-      <Row gap="md" role={isError ? 'alert' : undefined}>
+      <Row gap="md" align="stretch" role={isError ? 'alert' : undefined}>
         <IconTile icon={icon} tone={tone} />
-        <Stack gap="none" grow>
+        <Stack gap="none" justify="center" grow>
           {title ? (
             <Text variant="strong" tone={accent}>
               {title}

@@ -1,7 +1,8 @@
 import type { Home } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { BrandHeader, Screen } from '../../components';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useRooms } from '../../api/rooms';
+import { BrandHeader, QueryView, Screen } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { PresenceNotices } from '../geofence/PresenceNotices';
 import { ReceivedInvitations } from '../household/ReceivedInvitations';
@@ -13,14 +14,23 @@ import { HomeSwitcher } from './HomeSwitcher';
 import { RoomGrid } from './RoomGrid';
 import { StationNotice } from './StationNotice';
 
+/** With no rooms to show, one message and one retry stand for all of Home's parts. */
+function UnlessUnreachable({ home, children }: PropsWithChildren<{ home: Home }>): ReactNode {
+  const rooms = useRooms(home.id);
+  const unreachable = !rooms.data && (rooms.isError || rooms.isPaused);
+  return unreachable ? <QueryView query={rooms}>{() => children}</QueryView> : children;
+}
+
 function Overview({ home }: { home: Home }): ReactNode {
   return (
     <>
       <StationNotice home={home} />
-      <ModePanel home={home} />
-      {home.geofenceEnabled && <PresenceNotices home={home} />}
-      <WeatherCard home={home} />
-      <RoomGrid home={home} />
+      <UnlessUnreachable home={home}>
+        <ModePanel home={home} />
+        {home.geofenceEnabled && <PresenceNotices home={home} />}
+        <WeatherCard home={home} />
+        <RoomGrid home={home} />
+      </UnlessUnreachable>
     </>
   );
 }

@@ -76,7 +76,7 @@ export const RoomCard = memo(function RoomCard({
         {wide && temperature}
       </Row>
       {wide ? (
-        <Row>
+        <Row align="flex-start">
           <Row grow wrap>
             {signs}
             {outlook}
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   name: { marginVertical: -4 },
   whole: { flexShrink: 0 },
   outlook: { maxWidth: '100%' },
-  humidity: { gap: 2 },
+  humidity: { gap: 2, paddingVertical: 2.5 },
 });

@@ -45,7 +45,6 @@ export function DurationPicker({
     <>
       <Chips<number | null | 'custom'>
         label="For how long"
-        wrap={presets.includes(null)}
         options={[
           ...presets.map((value) => ({
             value,

@@ -50,7 +50,7 @@ export function RoomSchedule({ home, room }: { home: Home; room: Room }): ReactN
         <ListRow
           icon={CalendarClock}
           title="Coming up"
-          subtitle="The next 7 days, as they will run"
+          subtitle="The next 7 days"
           onPress={() => navigation.navigate('ComingUp', { roomId: room.id })}
         />
       </ListGroup>

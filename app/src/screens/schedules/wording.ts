@@ -1,5 +1,5 @@
 import { weekdayName, type DayBlock, type Home, type Room } from '@roomtide/core/contract';
-import { formatList } from '../../format';
+import { formatList, formatNames } from '../../format';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -21,7 +21,7 @@ export function describeDay(blocks: readonly DayBlock[]): string {
 
 export function describeUse(roomIds: readonly string[], rooms: readonly Room[]): string {
   const names = rooms.filter(({ id }) => roomIds.includes(id)).map(({ name }) => name);
-  return names.length > 0 ? `Used by ${formatList(names)}` : 'Not used by any room';
+  return names.length > 0 ? `Used by ${formatNames(names)}` : 'Not used by any room';
 }
 
 /** A change is stored either way, but only runs once the station has it. */

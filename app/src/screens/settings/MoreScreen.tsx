@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { Home } from '@roomtide/core/contract';
+import Crown from 'lucide-react-native/icons/crown';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -74,7 +75,11 @@ function ProfileCard({ home }: { home: Home | undefined }): ReactNode {
             </Text>
           </Stack>
           {home && (
-            <Badge icon={House} tone="primary" label={home.role === 'owner' ? 'Owner' : 'Member'} />
+            <Badge
+              icon={home.role === 'owner' ? Crown : House}
+              tone="primary"
+              label={home.role === 'owner' ? 'Owner' : 'Member'}
+            />
           )}
         </Stack>
       </Row>

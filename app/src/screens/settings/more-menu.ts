@@ -35,7 +35,7 @@ interface MenuRow {
 const ROWS: MenuRow[] = [
   {
     group: 'Comfort',
-    title: 'Weather & Prediction',
+    title: 'Weather & prediction',
     icon: CloudSun,
     screen: 'Weather',
     needs: 'home',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Touchable } from '../../components';
 import { ROOM_ICONS } from '../../format';
-import { makeStyles, radius, size } from '../../theme';
+import { makeStyles, radius, size, useTheme } from '../../theme';
 
 interface RoomIconPickerProps {
   label: string;
@@ -13,6 +13,7 @@ interface RoomIconPickerProps {
 
 export function RoomIconPicker({ label, value, onChange }: RoomIconPickerProps): ReactNode {
   const styles = useStyles();
+  const { colors, fill } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {roomIconSchema.options.map((icon) => (
@@ -27,7 +28,7 @@ export function RoomIconPicker({ label, value, onChange }: RoomIconPickerProps):
           <Icon
             icon={ROOM_ICONS[icon].icon}
             size={22}
-            tone={icon === value ? 'onPrimary' : 'muted'}
+            color={icon === value ? fill('primary').foreground : colors.muted}
           />
         </Touchable>
       ))}
@@ -35,7 +36,7 @@ export function RoomIconPicker({ label, value, onChange }: RoomIconPickerProps):
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ fill }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {
     width: '16.66%',
@@ -44,5 +45,5 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.card,
   },
-  chosen: { backgroundColor: colors.primary },
+  chosen: { backgroundColor: fill('primary').background },
 }));

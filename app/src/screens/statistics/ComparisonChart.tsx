@@ -35,14 +35,14 @@ export function ComparisonChart(props: ComparisonChartProps): ReactNode {
   const zone = home.timezone;
   // A room on its own leaves space for why its temperature moved.
   const alone = rooms.length === 1 && measure === 'temp' ? rooms[0]?.history : undefined;
+  const byDay = period.range === 'month' || period.range === 'year';
   const windowBands = useWindowBands(
     home.id,
-    period.range === 'year' ? undefined : alone?.roomId,
+    byDay ? undefined : alone?.roomId,
     alone && Date.parse(alone.to),
   );
   if (measure === 'activeMinutes') return <ActiveChart {...props} />;
 
-  const byDay = period.range === 'month' || period.range === 'year';
   // Several rooms' shades would run into one grey.
   const shaded = period.range === 'month' && rooms.length === 1;
   function points(history: RoomHistory, of: Measure): TimePoint[] {

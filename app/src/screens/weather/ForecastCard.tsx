@@ -20,7 +20,7 @@ export function ForecastCard({ home, forecast, now }: ForecastCardProps): ReactN
     from,
     to: from + COLD_LOOKAHEAD,
     tone: 'cooling',
-    label: 'The 12 hours that count',
+    label: 'Next 12 hours',
   } as const;
   return (
     <Card gap="md">

@@ -19,7 +19,7 @@ export function WarmOnTimeList({
     <Section title="Warm on time">
       <Text variant="small" tone="muted">
         A room learns how fast it warms, then starts just early enough, up to 4 hours. That takes a
-        little more heating. If the start for the cold is earlier, it applies instead.
+        little more heating. In a frost, the earlier of the two starts applies.
       </Text>
       <QueryView query={query}>
         {(rooms) => (

@@ -35,6 +35,11 @@ export function headline(home: Home, forecast: Forecast, now: number): string {
   const at = Date.parse(time);
   const extreme = `${heating ? 'Low' : 'High'} of ${formatTempShort(tempC)}`;
   if (at <= now + HOUR) return `${extreme} about now`;
+  // The low is that of the next 12 hours, and the night may go on getting colder.
+  const hourAfter = forecast.hours.find((later) => Date.parse(later.time) > at);
+  if (heating && hourAfter && hourAfter.tempC < tempC) {
+    return `Down to ${formatTempShort(tempC)} by ${formatTime(at, home.timezone)}`;
+  }
   const hour = localMinutes(at, home.timezone) / 60;
   return `${extreme} ${hour >= 20 || hour < 7 ? 'tonight' : formatDay(at, home.timezone, now)}`;
 }

@@ -72,7 +72,7 @@ const useStyles = makeStyles(({ colors, tint }) => ({
     height: 22,
     borderRadius: 4,
     borderWidth: size.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.knob,
   },
   startHandle: { left: -5 },
   endHandle: { right: -5 },
