@@ -31,6 +31,7 @@ test('every table goes with its home, except those of accounts and stations', as
     'station_plans',
     'stations',
     'users',
+    'voice_tickets',
   ]);
 });
 

@@ -59,6 +59,9 @@ export async function dropMember(change: HomeChange, userId: string): Promise<vo
     if (hold?.authorId === userId) change.updateRoom(room, { hold: { ...hold, authorId: null } });
   }
   await reviewPresence(change);
+  // Their voice link went with the membership, and may have been the home's last.
+  change.announce('voice');
+  change.announce('home');
   change.signal({ kind: 'access', userId });
   for (const signal of memberSignals(home.id)) change.signal(signal);
 }
