@@ -159,3 +159,16 @@ it('shows a member no control that would be refused', async () => {
   await screen.findByText('Only the home’s owner can change schedules.');
   expect(screen.queryByText('Apply to schedule')).toBeNull();
 });
+
+it('estimates a schedule edit before it is saved', async () => {
+  const { api, navigate } = await openInsights({
+    listSchedules: [schedule],
+    estimateSchedule: { season: 'heating', estimate: { percent: -4, low: -5.4, high: -2.6 } },
+  });
+  await navigate('ScheduleEditor', { scheduleId: schedule.id });
+  await press(/Heating/);
+  await press(/Increase comfort/i);
+  await screen.findAllByText('About 4% more heating time in these rooms');
+  expect(api.calls('estimateSchedule')[0].body.comfortHeat).toBe(21.5);
+  expect(api.calls('saveSchedule')).toEqual([]);
+});

@@ -25,21 +25,21 @@ export async function loadHistory({ db, clock }: Context, homeId: string): Promi
     loadRoomModels(db, rooms, 'cooling'),
     closeFinishedDays(db, home),
   ]);
-  const histories: RoomHistory[] = [];
-  // One at a time, or a single request would take most of the pool.
-  for (const room of rooms) {
-    const thermal = { heating: heating.get(room.id), cooling: cooling.get(room.id) };
-    histories.push({ ...room, thermal, days: await loadDays(db, room.id, year) });
-  }
+  const days = await loadDays(db, rooms, year);
   return {
     home,
     today,
-    rooms: histories,
+    rooms: rooms.map((room) => ({
+      ...room,
+      days: days.get(room.id) ?? [],
+      thermal: { heating: heating.get(room.id), cooling: cooling.get(room.id) },
+    })),
     schedules: schedules.map((schedule) => scheduleView(schedule, rooms)),
   };
 }
 
 export async function addYearBefore({ db }: Context, { rooms, today }: HomeHistory): Promise<void> {
   const yearBefore = daysBefore(daysBefore(today, PERIOD_DAYS.year).from, PERIOD_DAYS.year);
-  for (const room of rooms) room.days.unshift(...(await loadDays(db, room.id, yearBefore)));
+  const days = await loadDays(db, rooms, yearBefore);
+  for (const room of rooms) room.days.unshift(...(days.get(room.id) ?? []));
 }

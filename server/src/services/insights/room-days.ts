@@ -5,7 +5,7 @@ import {
   type RoomDay,
 } from '@roomtide/core/insights';
 import { addDays, instantOf, localDate, toIso } from '@roomtide/core/time';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, gte, inArray, lt } from 'drizzle-orm';
 import { runNamed, type Queries } from '../../database/connection';
 import type { HomeRow } from '../../models/homes';
 import { roomDays } from '../../models/insights';
@@ -63,16 +63,19 @@ export async function closeFinishedDays(
   return closed;
 }
 
-/** Oldest first. */
+/** By room id, oldest first. */
 export async function loadDays(
   queries: Queries,
-  roomId: string,
+  rooms: { id: string }[],
   { from, until }: DateSpan,
-): Promise<RoomDay[]> {
+): Promise<Map<string, RoomDay[]>> {
+  const days = new Map(rooms.map(({ id }): [string, RoomDay[]] => [id, []]));
+  const { roomId, date, summary } = roomDays;
   const rows = await queries
-    .select({ summary: roomDays.summary })
+    .select({ roomId, summary })
     .from(roomDays)
-    .where(and(eq(roomDays.roomId, roomId), gte(roomDays.date, from), lt(roomDays.date, until)))
-    .orderBy(roomDays.date);
-  return rows.map(({ summary }) => summary);
+    .where(and(inArray(roomId, [...days.keys()]), gte(date, from), lt(date, until)))
+    .orderBy(roomId, date);
+  for (const row of rows) days.get(row.roomId)?.push(row.summary);
+  return days;
 }

@@ -69,7 +69,7 @@ function whatIsMissing(savings: NoFigure, season: SystemMode, home: Home): [stri
   if (home.lat === null) {
     return [
       'Savings need the weather',
-      `Once the owner has set the home’s location, a figure follows after ${MIN_USABLE_DAYS} days of ${season}.`,
+      `Once ${home.role === 'owner' ? 'you have' : 'the owner has'} set the home’s location, a figure follows after ${MIN_USABLE_DAYS} days of ${season}.`,
     ];
   }
   switch (savings.status) {

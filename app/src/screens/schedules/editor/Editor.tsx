@@ -85,11 +85,12 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
       }
     />
   );
+  const estimate = saved && valid && history.changed && !history.outdated && (
+    <DraftEstimate saved={saved} draft={valid} />
+  );
   const saveBar = isOwner && (
     <>
-      {saved && valid && history.changed && !history.outdated && (
-        <DraftEstimate saved={saved} draft={valid} />
-      )}
+      {estimate}
       <SaveBar
         history={history}
         problem={(error?.issues[0] ?? refusal)?.message}
@@ -127,7 +128,12 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
           onChange={(blocks) => edit({ blocks })}
         />
         <ZoneNote zone={home.timezone} at={now} />
-        <Temperatures temps={draft} editable={editable} onChange={edit} />
+        <Temperatures
+          temps={draft}
+          editable={editable}
+          onChange={edit}
+          estimates={{ [home.systemMode]: estimate }}
+        />
         <ListGroup>
           <RoomsRow
             {...lists}

@@ -25,10 +25,17 @@ const ECO_RULE = {
 interface TemperaturesProps {
   temps: ScheduleTemps;
   editable: boolean;
+  /** Repeated in a season's sheet, which covers the editor's own. */
+  estimates: Partial<Record<SystemMode, ReactNode>>;
   onChange: (temps: Partial<ScheduleTemps>) => void;
 }
 
-export function Temperatures({ temps, editable, onChange }: TemperaturesProps): ReactNode {
+export function Temperatures({
+  temps,
+  editable,
+  estimates,
+  onChange,
+}: TemperaturesProps): ReactNode {
   const [open, setOpen] = useState<SystemMode | null>(null);
   const close = (): void => setOpen(null);
   return (
@@ -56,6 +63,7 @@ export function Temperatures({ temps, editable, onChange }: TemperaturesProps): 
           subtitle={ECO_RULE[open]}
           onClose={close}
         >
+          {estimates[open]}
           <ListGroup>
             {LEVELS.map((level) => (
               <Stepper
