@@ -95,6 +95,7 @@ const TABLE = [
       'PATCH /homes/:id',
       'DELETE /homes/:id',
       'PUT /homes/:id/room-names',
+      'DELETE /rooms/:id',
       'POST /homes/:id/schedules',
       'PUT /schedules/:id',
       'DELETE /schedules/:id',

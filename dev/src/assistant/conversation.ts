@@ -85,7 +85,7 @@ function understand(device: Device, rest: string): Execution {
       thermostatTemperatureSetpoint: parseTypedNumber(figure),
     });
   }
-  const thermostatMode = / (auto|off|on|heat|cool) $/.exec(rest)?.[1];
+  const thermostatMode = /.* (auto|off|on|heat|cool) /.exec(rest)?.[1];
   if (thermostatMode) return command('ThermostatSetMode', { thermostatMode });
   throw new Apology(`I didn’t understand that. ${HELP}`);
 }

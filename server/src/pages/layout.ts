@@ -24,7 +24,8 @@ ul { padding: 14px 16px 14px 34px; gap: 6px; border-radius: 12px }
 ::marker { color: var(--primary) }
 .choice, .field, button, a { width: 100%; min-height: 52px; padding: 12px 16px; font: inherit }
 .field { color: inherit }
-.field[aria-invalid] { border-color: var(--danger) }
+.field:focus-visible { outline-offset: -2px }
+.field[aria-invalid] { border-color: var(--danger); outline-color: var(--danger) }
 .choice { display: flex; align-items: center; gap: 12px; font-weight: 700 }
 .choice:has(:checked) { border-color: var(--primary) }
 .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--primary) }

@@ -7,7 +7,7 @@ import { toRefusal } from '../middleware/errors';
 import { codePage, consentPage, emailPage, problemPage } from '../pages/linking';
 import { Refusal } from '../refusal';
 import { mailSignInCode } from '../services/auth/sign-in-codes';
-import { signInToConsent, spendTicket } from '../services/voice/consent';
+import { readTicket, signInToConsent } from '../services/voice/consent';
 import { grantCode, readLinkRequest } from '../services/voice/oauth';
 import { validate } from './router';
 
@@ -69,7 +69,7 @@ export function createLinkingRouter(context: Context): Router {
           const proof = validate(routes.verifyCode.body, form);
           response.send(consentPage(asked, await signInToConsent(context, proof, client)));
         } else {
-          response.redirect(303, await grantCode(context, asked, await spendTicket(context, form)));
+          response.redirect(303, await grantCode(context, asked, await readTicket(context, form)));
         }
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -9,26 +9,26 @@ import { useRooms } from '../../api/rooms';
 import { ListGroup, ListRow, Section } from '../../components';
 import { MODES } from '../modes/mode-signs';
 
-const NUDGES = {
-  heating: { word: 'warmer', icon: Flame },
-  cooling: { word: 'cooler', icon: Snowflake },
+const EXAMPLES = {
+  heating: { temp: 22, word: 'warmer', icon: Flame },
+  cooling: { temp: 24, word: 'cooler', icon: Snowflake },
 };
 
 export function ThingsToSay({ home }: { home: Home }): ReactNode {
   const room = useRooms(home.id).data?.[0]?.name ?? 'Kitchen';
-  const nudge = NUDGES[home.systemMode];
+  const { temp, word, icon } = EXAMPLES[home.systemMode];
   return (
     <Section title="Things to say">
       <ListGroup>
         <ListRow
           icon={Gauge}
-          title={`“Set ${room} to 22”`}
+          title={`“Set ${room} to ${temp}”`}
           subtitle="Holds until the schedule next changes"
         />
         <ListRow
-          icon={nudge.icon}
+          icon={icon}
           tone={home.systemMode}
-          title={`“Make ${room} ${nudge.word}”`}
+          title={`“Make ${room} ${word}”`}
           subtitle="Stays within the room’s limits"
         />
         <ListRow

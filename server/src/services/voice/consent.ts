@@ -18,7 +18,7 @@ export interface ConsentOffer {
   homes: Home[];
 }
 
-/** Opens no session and no account: the browser gets a ticket that is good for one consent. */
+/** Opens no session and no account: the browser gets a ticket that is good only for consenting. */
 export async function signInToConsent(
   context: Context,
   proof: { email: string; code: string },
@@ -41,18 +41,19 @@ export async function signInToConsent(
   return { ticket, homes };
 }
 
-export async function spendTicket(
+/** A ticket lasts until the link is made, so that pressing Allow twice does no harm. */
+export async function readTicket(
   { db, clock }: Context,
   { ticket, homeId }: { ticket: string; homeId: string },
 ): Promise<Speaker> {
-  const [spent] = await db
-    .delete(voiceTickets)
+  const [found] = await db
+    .select()
+    .from(voiceTickets)
     .where(
       and(eq(voiceTickets.ticketHash, hashToken(ticket)), gt(voiceTickets.expiresAt, clock.now())),
-    )
-    .returning();
-  if (!spent || !(await homeIdsOf(db, spent.userId)).includes(homeId)) {
+    );
+  if (!found || !(await homeIdsOf(db, found.userId)).includes(homeId)) {
     throw new Refusal(400, 'ticket_expired', 'That page is out of date. Sign in again.');
   }
-  return { homeId, userId: spent.userId };
+  return { homeId, userId: found.userId };
 }

@@ -47,6 +47,7 @@ export function link(
     const { tx, now } = change;
     if (!(await homeIdsOf(tx, userId)).includes(homeId)) return false;
     await dropLink(change, userId);
+    await tx.delete(voiceTickets).where(eq(voiceTickets.userId, userId));
     const row = { homeId, userId, refreshHash: hashToken(refreshToken), linkedAt: now };
     const { id } = only(await tx.insert(voiceLinks).values(row).returning());
     await storeToken(tx, id, accessToken, now);
