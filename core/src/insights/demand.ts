@@ -77,14 +77,19 @@ export function fitDemand(days: RuntimeDay[], season: SystemMode): DemandFit {
   const total = sum(runtimes);
   const leads = days.map((day) => leadsOf(day));
   const sign = energySign(season);
+  const demands = new Float64Array(days.length);
   const fitAt = (offset: number): DemandFit => {
-    const demands = leads.map((day) => degreeDays(day, sign, offset));
-    const totalDemand = sum(demands);
+    let totalDemand = 0;
+    for (let day = 0; day < days.length; day += 1) {
+      totalDemand += demands[day] = degreeDays(leads[day] ?? [], sign, offset);
+    }
     const minutesPerDegree = totalDemand > 0 ? total / totalDemand : 0;
-    const misses = demands.map(
-      (demand, i) => ((runtimes[i] ?? 0) - minutesPerDegree * demand) ** 2,
-    );
-    return { offset, minutesPerDegree, scatter: Math.sqrt(sum(misses) * days.length) / total };
+    let squaredMisses = 0;
+    for (let day = 0; day < days.length; day += 1) {
+      const miss = (runtimes[day] ?? 0) - minutesPerDegree * (demands[day] ?? 0);
+      squaredMisses += miss * miss;
+    }
+    return { offset, minutesPerDegree, scatter: Math.sqrt(squaredMisses * days.length) / total };
   };
   const better = (a: DemandFit, b: DemandFit): DemandFit => (b.scatter < a.scatter ? b : a);
 

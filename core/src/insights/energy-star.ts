@@ -31,6 +31,18 @@ export function savingsAtOffset(
   return baseline > 0 ? 100 * (1 - actual / baseline) : 0;
 }
 
+function indoorTemps(days: RuntimeDay[]): number[] {
+  const temps: number[] = [];
+  for (const { indoor } of days) {
+    // By index, since iterating boxes each of a year's numbers.
+    for (let hour = 0; hour < indoor.length; hour += 1) {
+      const temp = indoor[hour];
+      if (typeof temp === 'number') temps.push(temp);
+    }
+  }
+  return temps;
+}
+
 /** The ENERGY STAR method for connected thermostats. Null without a single usable day. */
 export function energyStarSavings<Day extends RuntimeDay>(
   history: Day[],
@@ -39,9 +51,7 @@ export function energyStarSavings<Day extends RuntimeDay>(
   const days = usableDays(history, season);
   if (days.length === 0) return null;
   const fit = fitDemand(days, season);
-  const temps: number[] = [];
-  for (const { indoor } of days) for (const temp of indoor) if (temp !== null) temps.push(temp);
-  const baselineTemp = quantile(temps, BASELINE_QUANTILE[season]);
+  const baselineTemp = quantile(indoorTemps(days), BASELINE_QUANTILE[season]);
   const savingsPercent = savingsAtOffset(days, season, fit.offset, baselineTemp);
   return { days, fit, baselineTemp, savingsPercent };
 }
