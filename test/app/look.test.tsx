@@ -3,15 +3,17 @@ import {
   OverlayProvider,
   RangeCalendar,
   Sheet,
+  Text,
   TimeField,
 } from '@roomtide/app/src/components';
+import { usePlot } from '@roomtide/app/src/components/charts/usePlot';
 import { parseTypedTime } from '@roomtide/app/src/components/fields/parse-typed-time';
 import * as words from '@roomtide/app/src/format';
 import { TONES } from '@roomtide/app/src/theme/palettes';
 import { installerThemes, themes } from '@roomtide/app/src/theme/themes';
 import { DAY, HOUR } from '@roomtide/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { NOW } from './support/fixtures';
@@ -59,6 +61,7 @@ it.each([
   ['2 days 6 h', words.formatDuration(54 * 60)],
   ['1,204 h', words.formatHours(1204 * 60)],
   ['A, B and C', words.formatList(['A', 'B', 'C'])],
+  ['Living room and 11 more', words.formatNames(Array(12).fill('Living room'))],
   ['8–14 Jan', words.formatDateRange('2027-01-08', '2027-01-14')],
   ['23:45', words.formatWhen(NOW + 6 * HOUR, BERLIN, NOW)],
   ['tomorrow, 00:45', words.formatWhen(NOW + 7 * HOUR, BERLIN, NOW)],
@@ -81,6 +84,17 @@ it.each([
   [null, ['', '25', '24:15', '7:3', '7:60', '760', '13pm', '-7', 'seven', '07:30:00']],
 ])('reads typed times as %s', (time, spellings) => {
   expect(spellings.map(parseTypedTime)).toEqual(spellings.map(() => time));
+});
+
+it('keeps a number with its unit, and with no other word', () => {
+  render(<Text>1 h 20 min early in 2 homes</Text>);
+  expect(screen.toJSON().children).toEqual(['1\u00a0h 20\u00a0min early in 2 homes']);
+});
+
+it('ends a value axis just above the highest value', () => {
+  const [plot] = renderHook(() => usePlot(144, [0, 61], String)).result.current;
+  expect(plot.y.domain()).toEqual([0, 65]);
+  expect(plot.yTicks.map(({ label }) => label)).toEqual(['0', '20', '40', '60']);
 });
 
 function Controlled({ as: Input, initial, ...props }) {
@@ -137,6 +151,21 @@ it('onboarding ends at sign-in', async () => {
   screen.getByLabelText('Page 3 of 3');
   await press('Get started');
   await screen.findByLabelText('E-mail address');
+});
+
+it('shows one failure for all of Home, and one retry brings everything back', async () => {
+  const parts = ['listRooms', 'getModes'];
+  const { api } = await renderApp({
+    prepare: ({ refuse }) =>
+      parts.forEach((name) =>
+        refuse(name, 429, { code: 'rate_limited', message: 'Wait a little' }),
+      ),
+  });
+  await waitFor(() => expect(screen.getAllByText('Wait a little')).toHaveLength(1));
+  parts.forEach(api.restore);
+  await press('Try again');
+  await screen.findByText('Living room');
+  await screen.findByText('Following your schedules');
 });
 
 describe('More', () => {

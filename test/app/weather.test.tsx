@@ -56,6 +56,12 @@ describe('weather and prediction', () => {
     expect(await screen.findByText('Low of −12° tonight. Rooms stay at 16°.')).toBeTruthy();
   });
 
+  it('does not call it the night’s low while it goes on falling', async () => {
+    const getPrediction = aPrediction({ forecast: { ...forecast, low: hours[6] } });
+    await renderApp({ answers: { getPrediction } });
+    expect(await screen.findByText(/^Down to −8° by 23:00\./)).toBeTruthy();
+  });
+
   it('puts a refused switch back and says why', async () => {
     const { api, navigate } = await renderApp({
       answers: {

@@ -15,7 +15,7 @@ test('the owner revokes a 2 h grant, and the installer meets "Access ended"', as
   // The installer's refresh may cross the revocation.
   browserErrors.allow(/status of 403/);
   await phone.getByRole('tab', { name: 'More' }).click();
-  await button(phone, 'Remote Support').click();
+  await button(phone, 'Remote support').click();
   await button(phone, 'New support code').click();
   await choice(phone, '2 h').click();
   await button(phone, 'Create code').click();

@@ -19,3 +19,8 @@ export function formatNames(names: readonly string[]): string {
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "123 456", which is easier to read out than "123456". */
+export function inGroups(code: string, size: number): string {
+  return code.replace(new RegExp(`.{${size}}(?=.)`, 'g'), '$& ');
+}

@@ -3,7 +3,7 @@ import { untilStill } from '../camera';
 
 const STYLE = `body { margin: 0 }
 main { display: flex; gap: 14px; width: max-content }
-img { width: 390px; border: 1px solid #94a3b866; border-radius: 24px }`;
+img { width: 390px; outline: 1px solid #94a3b866; outline-offset: -1px; border-radius: 24px }`;
 
 /** Takes the screen after each step, and saves them side by side. */
 async function strip(phone, theme, steps) {
@@ -26,26 +26,42 @@ async function strip(phone, theme, steps) {
 }
 
 export const readme = {
-  scene: { at: '2027-01-13T16:20:00Z', historyDays: 45 },
-  device: { deviceScaleFactor: 1.5 },
+  scene: { at: '2027-01-13T15:10:00Z', historyDays: 45 },
+  device: { viewport: { width: 390, height: 924 } },
   legs: {
     light: (phone) =>
       strip(phone, 'light', [
         () => phone.see('Living room'),
         () => phone.tap('Living room'),
-        () => phone.tap('Back').then(() => phone.openTab('Schedules', 'Family')),
-        () => phone.tap('Back').then(() => phone.openTab('Insights')),
+        async () => {
+          await phone.tap('Back');
+          await phone.openTab(
+            'Schedules',
+            'Family',
+            'Heating',
+            'Decrease Comfort',
+            'Decrease Comfort',
+            'Done',
+          );
+          await phone.see('less heating time');
+          await phone.page
+            .getByRole('radio', { name: /^Monday/ })
+            .evaluate((day) => day.scrollIntoView({ block: 'end' }));
+        },
+        () => phone.tap('Back', 'Discard changes').then(() => phone.openTab('Insights')),
       ]),
 
     async dark(phone, { world, home: { house, owner, params } }) {
-      await owner.ok('startMode', { params, body: { type: 'party', durationMinutes: 370 } });
+      await owner.ok('startMode', { params, body: { type: 'party', durationMinutes: 440 } });
       await house.setRoom('Kitchen', { window: 'wide' });
       await world.advance(10 * MINUTE);
       await strip(phone, 'dark', [
         () => phone.see('Window open'),
         () => phone.tap('Kitchen'),
         () =>
-          phone.tap('Back').then(() => phone.openTab('Insights', 'Statistics', 'Previous week')),
+          phone
+            .tap('Back')
+            .then(() => phone.openTab('Insights', 'Statistics', 'Day', 'Previous day')),
         () => phone.openTab('Home', 'Holiday', 'Monday 18 January', 'Sunday 24 January'),
       ]);
     },

@@ -11,7 +11,7 @@ import { radius, space, ThemeContext, type Tone } from '../../theme';
 import { themes } from '../../theme/themes';
 import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
-import { IconTile } from '../display/Icon';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
 import { FadeIn } from '../layout/FadeIn';
@@ -73,10 +73,17 @@ export function Toast(): ReactNode {
               onPress={hide}
               style={styles.words}
             >
-              <IconTile icon={icon} tone={tone} size={32} />
+              <Icon icon={icon} tone={tone} size={22} />
               <Stack gap="none" grow>
-                {title ? <Text variant="strong">{title}</Text> : null}
-                <Text variant={title ? 'caption' : 'label'}>{message}</Text>
+                {title ? (
+                  <Text variant="strong" numberOfLines={2}>
+                    {title}
+                  </Text>
+                ) : null}
+                {/* One with a title is a notification, whose whole text is in the inbox. */}
+                <Text variant={title ? 'caption' : 'label'} numberOfLines={title ? 2 : undefined}>
+                  {message}
+                </Text>
               </Stack>
             </Touchable>
             {action && (
@@ -109,7 +116,7 @@ const styles = StyleSheet.create({
   },
   toast: {
     minHeight: 56,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.lg,
     borderRadius: radius.control,
     // Slate in both themes, so that it is never taken for one of the cards that it covers.
     backgroundColor: themes.dark.colors.border,

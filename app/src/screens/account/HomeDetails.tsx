@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useUpdateHome } from '../../api/homes';
 import { ListGroup, ListRow, Section } from '../../components';
-import { zoneCity } from '../../format';
+import { inGroups, zoneCity } from '../../format';
 import { LeaveHomeRow } from '../household/LeaveHomeRow';
 import { HomeLocationRow } from '../location/HomeLocationRow';
 import { DeleteHomeSheet } from './DeleteHomeSheet';
@@ -37,7 +37,11 @@ export function HomeDetails({ home }: { home: Home }): ReactNode {
           onPress={isOwner ? () => navigation.navigate('TimeZone') : undefined}
         />
         <HomeLocationRow home={home} />
-        <ListRow icon={Router} title="Base station" subtitle={`Serial ${home.stationSerial}`} />
+        <ListRow
+          icon={Router}
+          title="Base station"
+          subtitle={`Serial ${inGroups(home.stationSerial, 4)}`}
+        />
         {isOwner ? (
           <ListRow
             icon={Trash}

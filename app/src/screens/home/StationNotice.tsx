@@ -25,7 +25,7 @@ export function StationNotice({ home }: { home: Home }): ReactNode {
         <Notice
           icon={Hourglass}
           title="Waiting for the base station"
-          message="Your changes are saved, and take effect as soon as it is back."
+          message="Modes, schedules and settings are saved, and take effect as soon as it is back."
         />
       )}
     </>

@@ -6,9 +6,9 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { Badge, Card, IconTile, Notice, Row, Stack, Text } from '../../components';
-import { formatAge, SEASONS } from '../../format';
+import { formatAge, inGroups, SEASONS } from '../../format';
 import { useNow } from '../../hooks/useNow';
-import { inGroups, timeLeft } from '../support/grant-words';
+import { timeLeft } from '../support/grant-words';
 
 export function StationCard({ installation }: { installation: Installation }): ReactNode {
   const now = useNow();

@@ -49,7 +49,7 @@ const ROWS: MenuRow[] = [
 
   {
     group: 'Service',
-    title: 'Remote Support',
+    title: 'Remote support',
     icon: Headset,
     screen: 'RemoteSupport',
     needs: 'owner',

@@ -17,13 +17,13 @@ import {
   Text,
   toast,
 } from '../../components';
-import { formatDate, formatTime, formatWhen, zoneCity } from '../../format';
+import { formatDate, formatTime, formatWhen, inGroups, zoneCity } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useServices } from '../../services';
 import { useInstallerSecrets } from '../../store/installer-secrets';
 import { makeStyles, radius, space } from '../../theme';
-import { inGroups, timeLeft } from './grant-words';
+import { timeLeft } from './grant-words';
 
 function invitation({ stationSerial, timezone }: Home, expiresAt: string, code: string): string {
   return [

@@ -4,7 +4,16 @@ import Headset from 'lucide-react-native/icons/headset';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { useCreateGrant } from '../../api/support';
-import { Button, Chips, ListGroup, ListRow, Notice, Sheet, Stepper } from '../../components';
+import {
+  Button,
+  Chips,
+  ListGroup,
+  ListRow,
+  Notice,
+  Section,
+  Sheet,
+  Stepper,
+} from '../../components';
 import { useOnline } from '../../hooks/useOnline';
 
 const inHours = (hours: number): string => `${hours} h`;
@@ -34,17 +43,21 @@ export function NewGrantSheet({
           subtitle="They see no members, location, schedules or holidays, nor who is at home."
         />
       </ListGroup>
-      <Stepper
-        label="Access lasts"
-        spokenLabel="hours of access"
-        subtitle="From now"
-        value={hours}
-        onChange={setHours}
-        min={1}
-        max={MAX_GRANT_HOURS}
-        format={inHours}
-      />
-      <Chips label="Usual durations" options={PRESETS} value={hours} onChange={setHours} />
+      <Section title="For how long">
+        <Chips label="Usual durations" options={PRESETS} value={hours} onChange={setHours} />
+        <ListGroup>
+          <Stepper
+            label="Access lasts"
+            spokenLabel="hours of access"
+            subtitle="From now"
+            value={hours}
+            onChange={setHours}
+            min={1}
+            max={MAX_GRANT_HOURS}
+            format={inHours}
+          />
+        </ListGroup>
+      </Section>
       {creation.error && <Notice tone="danger" message={creation.error.message} />}
       <Button
         label="Create code"

@@ -5,8 +5,3 @@ import { formatDuration } from '../../format';
 export function timeLeft(expiresAt: string, now: number): string {
   return `${formatDuration(Math.max(1, Math.floor((Date.parse(expiresAt) - now) / MINUTE)))} left`;
 }
-
-/** "123 456", which is easier to read out than "123456". */
-export function inGroups(code: string, size: number): string {
-  return code.replace(new RegExp(`.{${size}}(?=.)`, 'g'), '$& ');
-}

@@ -10,7 +10,7 @@ export function WindowHistoryLink({ roomId }: { roomId: string }): ReactNode {
       <ListRow
         {...NOTIFICATION_SIGNS.windowOpen}
         title="Windows"
-        subtitle="Past airings and automatic pause"
+        subtitle="Past airings and detection"
         onPress={() => navigation.navigate('WindowHistory', { roomId })}
       />
     </ListGroup>

@@ -3,7 +3,7 @@ import { MINUTE } from '@roomtide/core/time';
 import { formatDuration, formatTemp, formatTime, formatWhen, SEASONS } from '../../format';
 
 function whatWasSeen({ cause, seen, startAt }: RunningEpisode, zone: string, now: number): string {
-  if (cause === 'contact') return `Open since ${formatWhen(startAt, zone, now)}, says its contact.`;
+  if (cause === 'contact') return `Open since ${formatWhen(startAt, zone, now)}.`;
   if (!seen) return `Started at ${formatTime(startAt, zone)}.`;
   const moved = `${seen.change < 0 ? 'Fell' : 'Rose'} ${formatTemp(Math.abs(seen.change))}`;
   const drier = seen.humidity ? ', and the air got drier' : '';

@@ -77,7 +77,7 @@ export async function spendSignInCode(
   if (!stored) throw expired;
   if (!(await codeMatches(code, stored.codeHash))) {
     throw stored.tries < MAX_TRIES
-      ? refuseCode('wrong_code', 'That code is not right. Check the newest mail.')
+      ? refuseCode('wrong_code', 'That code is not right. Check the newest e-mail.')
       : refuseCode('code_expired', 'That was the last try. Ask for a new code.');
   }
   const spent = await db

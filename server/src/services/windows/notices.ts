@@ -4,7 +4,7 @@ import type { Episode, HeatingAlert, WindowAlert } from '@roomtide/core/window';
 type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
 
 function whatWasSeen({ cause, seen }: Episode): string {
-  if (cause === 'contact' || !seen) return 'Its contact reported it.';
+  if (cause === 'contact' || !seen) return 'The window’s sensor noticed it.';
   const degrees = (Math.abs(seen.change) / 100).toFixed(1);
   return `The room ${seen.change < 0 ? 'fell' : 'rose'} ${degrees}° in ${seen.minutes} min.`;
 }

@@ -29,7 +29,7 @@ export function InstallerCodeScreen(): ReactNode {
     <EntryFrame
       icon={Headset}
       title="Connect to a home"
-      message="Ask the owner for the serial and a support code. They find both under More, in Remote Support."
+      message="Ask the owner for the serial and a support code. They find both under More, in Remote support."
     >
       <FormTextField
         control={form.control}

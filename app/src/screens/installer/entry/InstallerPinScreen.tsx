@@ -49,7 +49,7 @@ export const InstallerPinScreen = withHome(function InstallerPin({
         onPress={() => submit(typed)}
       />
       <Text variant="caption" tone="muted" align="center">
-        Forgotten it? Create a code under Remote Support, use it yourself, and set a new PIN.
+        Forgotten it? Create a code under Remote support, use it yourself, and set a new PIN.
       </Text>
       <Button
         label="Use a support code"
