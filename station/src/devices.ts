@@ -11,6 +11,8 @@ export interface ChannelReading {
   measuredAt: number | null;
   humidity: number | null;
   contactOpen: boolean | null;
+  /** A thermometer that has said nothing since the station started, and is not overdue yet. */
+  asleep?: boolean;
 }
 
 export interface Demand {

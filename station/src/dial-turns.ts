@@ -1,4 +1,5 @@
 import { LIMITS, type Plan, type Reason, type RoomPlan } from '@roomtide/core/contract';
+import { clampTarget, roundTarget } from '@roomtide/core/schedule';
 import { HOUR } from '@roomtide/core/time';
 import { z } from 'zod';
 import type { Disk } from './disk';
@@ -15,10 +16,6 @@ const turnSchema = z.object({
 });
 type Turn = z.infer<typeof turnSchema>;
 
-function within(limits: { minTarget: number; maxTarget: number }, target: number): number {
-  return Math.min(limits.maxTarget, Math.max(limits.minTarget, target));
-}
-
 /** Turns of wall dials, which stand over the plan until it changes or takes them into account. */
 export class DialTurns {
   private constructor(
@@ -34,7 +31,7 @@ export class DialTurns {
     const [, target, reason] = segmentAt(room, now);
     const turn = this.turns.find(({ roomId, until }) => roomId === room.roomId && now < until);
     if (!turn || reason === 'window' || reason === 'off') return { target, reason };
-    return { target: within(room, turn.target), reason: 'hold' };
+    return { target: clampTarget(turn.target, room), reason: 'hold' };
   }
 
   /** The value that the report with this number has to carry. */
@@ -43,7 +40,7 @@ export class DialTurns {
   }
 
   add(room: RoomPlan, value: number, now: number, seq: number): void {
-    const target = within(LIMITS, Math.round(value / LIMITS.targetStep) * LIMITS.targetStep);
+    const target = clampTarget(roundTarget(value), LIMITS);
     const waitsForWindow = segmentAt(room, now)[2] === 'window';
     const from = waitsForWindow ? (nextChange(room, now) ?? now) : now;
     const until = nextChange(room, from) ?? now + LIMITS.maxHoldHours * HOUR;

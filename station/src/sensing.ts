@@ -42,15 +42,12 @@ export function climateOf(channels: Sensed[]): Climate {
     .sort((a, b) => TRUST.indexOf(a.type) - TRUST.indexOf(b.type) || a.number - b.number);
   const thermometer = working.find(({ temp }) => temp !== null);
   const contacts = working.flatMap(({ contactOpen }) => contactOpen ?? []);
-  // After a restart a sleeping sensor has said nothing yet, which is no reason for an alert.
-  const mayStillSpeak =
-    working.length === channels.length && channels.some(({ type }) => type !== 'actuator');
   return {
     temp: hundredths(thermometer?.temp),
     measuredAt: thermometer?.measuredAt ?? null,
     humidity: hundredths(working.find(({ humidity }) => humidity !== null)?.humidity),
     contactOpen: contacts.length > 0 ? contacts.includes(true) : null,
-    sensorLost: !thermometer && !mayStillSpeak,
+    sensorLost: !thermometer && !working.some(({ asleep }) => asleep),
     batteryLow: channels.some(({ batteryLow }) => batteryLow),
   };
 }

@@ -68,6 +68,7 @@ test('reads sensors and contacts as Zigbee2MQTT publishes them', async () => {
     lastSeen: START,
     measuredAt: START,
     contactOpen: null,
+    asleep: false,
   });
   expect(devices.read(OPEN_RELAY)).toMatchObject({ temp: null, signalPct: 100 });
   expect(devices.read(VALVE)).toMatchObject({ temp: 23.5, batteryLow: true });

@@ -1,6 +1,6 @@
 import type { Reason, RoomFacts } from '../contract';
 import type { Period } from './comfort-periods';
-import { FROST_FLOOR, levelTemp } from './temperatures';
+import { FROST_FLOOR, levelTemp, mayRun } from './temperatures';
 
 /** Something that outranks the schedule for a time. */
 export interface Override extends Period {
@@ -26,11 +26,10 @@ export function modeRuns(modes: RoomFacts['modes']): ModeRun[] {
 /** Everything that outranks the room's schedule, highest priority first. */
 export function overridesOf(facts: RoomFacts): Override[] {
   const { schedule, systemMode, hold, windowOpenUntil } = facts;
-  const heating = systemMode === 'heating';
-  const resting = heating ? FROST_FLOOR : null;
+  const resting = systemMode === 'heating' ? FROST_FLOOR : null;
   const overrides: Override[] = [];
 
-  if (!(heating ? facts.allowHeating : facts.allowCooling)) {
+  if (!mayRun(facts, systemMode)) {
     overrides.push({ start: -Infinity, end: Infinity, target: resting, reason: 'off' });
   }
   if (windowOpenUntil !== null) {

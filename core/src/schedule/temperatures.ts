@@ -1,4 +1,10 @@
-import type { Level, RoomFacts, ScheduleTemps, SystemMode } from '../contract';
+import {
+  type Level,
+  LIMITS,
+  type RoomFacts,
+  type ScheduleTemps,
+  type SystemMode,
+} from '../contract';
 import { DEFAULT_SCHEDULE } from './defaults';
 
 export const FROST_FLOOR = 7;
@@ -21,10 +27,27 @@ export function clampTarget(
   return Math.min(maxTarget, Math.max(minTarget, temp));
 }
 
+export function roundTarget(temp: number): number {
+  return Math.round(temp / LIMITS.targetStep) * LIMITS.targetStep;
+}
+
+export function mayRun(
+  room: Pick<RoomFacts, 'allowHeating' | 'allowCooling'>,
+  systemMode: SystemMode,
+): boolean {
+  return systemMode === 'heating' ? room.allowHeating : room.allowCooling;
+}
+
+/** Without a schedule it counts from the manual target, where that asks for more than comfort. */
 export function boostTarget(facts: RoomFacts): number {
-  const comfort = levelTemp(facts.schedule, facts.systemMode, 'comfort');
-  const past = facts.systemMode === 'heating' ? BOOST_DEGREES : -BOOST_DEGREES;
-  return clampTarget(comfort + past, facts);
+  const { schedule, systemMode, manualTarget } = facts;
+  const comfort = levelTemp(schedule, systemMode, 'comfort');
+  const usual = schedule ? comfort : manualTarget;
+  const boosted =
+    systemMode === 'heating'
+      ? Math.max(comfort, usual) + BOOST_DEGREES
+      : Math.min(comfort, usual) - BOOST_DEGREES;
+  return clampTarget(boosted, facts);
 }
 
 /** Sets one temperature of a season, and takes the other along so that eco never uses more energy. */

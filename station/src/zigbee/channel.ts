@@ -11,6 +11,8 @@ const THERMOMETER_SILENCE = 2.5 * HOUR;
 /** What Zigbee2MQTT allows a battery device; used where its availability feature is off. */
 const DEVICE_SILENCE = 25 * HOUR;
 const LOW_BATTERY_PCT = 15;
+/** A weak battery recovers a little in a warm room, and must not be announced at every dip. */
+const NEW_BATTERY_PCT = 40;
 
 /** What the station knows of one Zigbee device, and what it has to tell it. */
 export class ZigbeeChannel {
@@ -39,7 +41,8 @@ export class ZigbeeChannel {
     const measuring = now - (last.measuredAt ?? startedAt) < THERMOMETER_SILENCE;
     const reachable = available ?? now - (last.lastSeen ?? startedAt) < DEVICE_SILENCE;
     const online = reachable && (measuring || this.settings.kind !== 'sensor');
-    return measuring ? { ...last, online } : { ...last, online, temp: null, humidity: null };
+    if (!measuring) return { ...last, online, temp: null, humidity: null };
+    return { ...last, online, asleep: this.measuresRoom && last.temp === null };
   }
 
   /** The payload for the device's `set` topic, if one is due. */
@@ -52,7 +55,9 @@ export class ZigbeeChannel {
     } else {
       // A radiator cannot cool: it would sweat.
       this.parked = settings.kind === 'valve' && demand.systemMode === 'cooling';
-      const target = (this.parked ? null : demand.target) ?? LIMITS.minTarget;
+      // The lowest value turns a heating setpoint off, and a cooling setpoint full on.
+      const off = settings.property.includes('cooling') ? LIMITS.maxTarget : LIMITS.minTarget;
+      const target = (this.parked ? null : demand.target) ?? off;
       value = Math.round(target / settings.step) * settings.step;
     }
     return this.output.set(value, now) ? { [settings.property]: value } : null;
@@ -107,17 +112,21 @@ export class ZigbeeChannel {
     return fresh ? now : Math.min(stamp, now);
   }
 
+  /** On a relay or a contact, `temperature` is that of its own chip. */
+  private get measuresRoom(): boolean {
+    return this.settings.kind !== 'relay' && this.settings.kind !== 'contact';
+  }
+
   private measure(state: DeviceState, at: number): void {
-    const { last } = this;
+    const { last, measuresRoom } = this;
     const { battery, battery_low: batteryLow, linkquality } = state;
-    // On a relay or a contact, `temperature` is that of its own chip.
-    const measuresRoom = this.settings.kind !== 'relay' && this.settings.kind !== 'contact';
     const temp = state.local_temperature ?? state.temperature;
 
     last.lastSeen = at;
     if (linkquality !== undefined) last.signalPct = Math.round((linkquality / 255) * 100);
     if (battery !== undefined || batteryLow !== undefined) {
-      last.batteryLow = batteryLow === true || (battery ?? 100) <= LOW_BATTERY_PCT;
+      const limit = last.batteryLow ? NEW_BATTERY_PCT : LOW_BATTERY_PCT;
+      last.batteryLow = batteryLow === true || (battery ?? 100) <= limit;
     }
     if (measuresRoom) last.humidity = state.humidity ?? last.humidity;
     if (measuresRoom && temp !== undefined) {
