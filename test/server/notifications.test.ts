@@ -68,6 +68,17 @@ test('a lost sensor and a low battery each notify once, and not who muted them',
   expect(await typesOf(member)).toEqual(['roomOffline']);
 });
 
+test('a room that was left without channels has no battery to check', async () => {
+  const server = await startServer();
+  const { owner, station, rooms, readRoom } = await server.addHome();
+  station.channels.pop();
+  await station.connect();
+
+  await station.report({ [rooms[1].id]: { temp: null, sensorLost: true } });
+
+  expect([(await readRoom(rooms[1].id)).online, await typesOf(owner)]).toEqual([false, []]);
+});
+
 test("the inbox pages without repeats, and one member's reading and deleting leave another's", async () => {
   const server = await startServer();
   const { owner, home, addMember } = await server.addHome();

@@ -41,11 +41,15 @@ test('samples are averaged into 5-minute readings and hours, and a resent batch 
   ]);
 });
 
-test("hours follow the home's clock where its offset is not a whole hour", async () => {
-  const { report, rowsOf } = await furnished({ timezone: 'Asia/Kolkata' });
-  await report({});
-  expect((await rowsOf('hourly_readings'))[0].at).toEqual(new Date('2027-01-13T10:30:00Z'));
-});
+// Phones accept the last two names. PostgreSQL takes one for Israel and does not know the other.
+test.each(['Asia/Kolkata', 'IST', 'CNT'])(
+  "hours follow the home's clock in %s, whose offset is not a whole hour",
+  async (timezone) => {
+    const { report, rowsOf } = await furnished({ timezone });
+    await report({});
+    expect((await rowsOf('hourly_readings'))[0].at).toEqual(new Date('2027-01-13T10:30:00Z'));
+  },
+);
 
 test('a late sample fills history but changes no live state and raises nothing', async () => {
   const { server, owner, report, readRoom, rowsOf } = await furnished();
@@ -81,6 +85,17 @@ test('a wall dial holds until the next schedule change, within the limits', asyn
     until: '2027-01-13T21:00:00.000Z',
   });
   await expect.poll(() => [station.targetOf(room.id), station.plan.afterSeq]).toEqual([24, 1]);
+});
+
+test('a turn in a room that is off, or one heard too late, makes no hold, and the station is told', async () => {
+  const { server, station, room, report, readRoom, setRoom } = await furnished();
+  await report({ dial: 26 }, server.clock.now() - 6 * MINUTE);
+  await expect.poll(() => station.plan.afterSeq).toBe(1);
+
+  await setRoom(room.id, { allowHeating: false });
+  await report({ dial: 26 });
+  await expect.poll(() => station.plan.afterSeq).toBe(2);
+  expect((await readRoom()).hold).toBeNull();
 });
 
 test('a wrong secret is turned away', async () => {

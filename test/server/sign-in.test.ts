@@ -1,7 +1,9 @@
-import { CLOSE_CODES } from '@roomtide/core/contract';
+import { once } from 'node:events';
+import { appEventSchema, CLOSE_CODES } from '@roomtide/core/contract';
 import { DAY, MINUTE } from '@roomtide/core/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { apiClient } from './support/api';
+import { openSocket } from './support/socket';
 import { startServer } from './support/test-server';
 
 const EMAIL = 'anna@example.com';
@@ -71,6 +73,22 @@ test("signing out closes that phone's socket and leaves the user's other phone s
   expect(await socket.closed).toBe(CLOSE_CODES.unauthorized);
   expect((await leaving.call('getMe')).status).toBe(401);
   expect((await staying.call('getMe')).status).toBe(200);
+});
+
+test('signing out also closes a socket that is just being let in', async () => {
+  const server = await startServer();
+  const phone = await server.signIn();
+  const blocker = await server.db.$client.connect();
+  onTestFinished(() => blocker.release(true));
+  await blocker.query('begin; lock table memberships');
+  const socket = await openSocket(`${server.url()}/ws?token=${phone.token}`, appEventSchema);
+  const waiting = "select from pg_locks where relation = 'memberships'::regclass and not granted";
+  await expect.poll(async () => (await blocker.query(waiting)).rowCount).toBe(1);
+
+  await Promise.all([once(server.context.signals, 'signal'), phone.ok('signOut')]);
+  await blocker.query('commit');
+
+  expect(await socket.closed).toBe(CLOSE_CODES.unauthorized);
 });
 
 test('a session lasts while it is used, and ends after 400 days unused', async () => {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@roomtide/core/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
 import { startServer } from './support/test-server';
 
@@ -113,6 +113,20 @@ test('boost holds 2 °C past comfort for an hour', async () => {
   });
 });
 
+test('boost counts from a manual target that is above the default comfort', async () => {
+  const { owner, room, onRoom, setRoom } = await furnished();
+  await setRoom(room.id, { scheduleId: null, manualHeat: 24 });
+  expect((await owner.ok('boostRoom', onRoom)).targetTemp).toBe(26);
+});
+
+test('a room that is off takes no target, with or without a schedule', async () => {
+  const { room, setRoom, setTarget } = await furnished();
+  for (const settings of [{ allowHeating: false }, { scheduleId: null }]) {
+    await setRoom(room.id, settings);
+    expect((await setTarget(23)).body.code).toBe('room_off');
+  }
+});
+
 test('a room without a schedule keeps its target, and under Away gets a hold instead', async () => {
   const { owner, params, room, setRoom, setTarget } = await furnished();
   await setRoom(room.id, { scheduleId: null });
@@ -143,4 +157,21 @@ test('while the station is offline, targets are refused and modes wait for it', 
     .poll(() => owner.ok('listHomes'))
     .toMatchObject([{ stationOnline: true, waitingForStation: false }]);
   expect(station.targetOf(room.id)).toBe(17);
+});
+
+test('nothing waits for the station that nobody changed: a withdrawn target, an end, a renewal', async () => {
+  const { server, owner, params, station, setTarget } = await furnished({
+    options: { commandTimeoutMs: 100 },
+  });
+  await owner.ok('startMode', { params, body: { type: 'party', durationMinutes: 60 } });
+  await station.link.next('plan', ({ plan }) => plan.rooms[0].segments[0][2] === 'party');
+  // Signing in again says which plan it has, whatever became of its acknowledgement.
+  await station.connect();
+  await station.disconnect();
+
+  expect((await setTarget(23)).status).toBe(504);
+  for (const time of [10 * MINUTE, HOUR, DAY]) {
+    await server.advance(time);
+    expect(await owner.ok('listHomes')).toMatchObject([{ waitingForStation: false }]);
+  }
 });

@@ -1,5 +1,5 @@
 import { dateOfDayNumber, dayNumber, minutesOf, timeOf, weekdayOfDayNumber } from './calendar';
-import { DAY, MINUTE } from './units';
+import { DAY, HOUR, MINUTE } from './units';
 import { instantOfWallTime, zoneOffset } from './zone';
 
 /** Days since 1970-01-01 on the zone's calendar. Cheaper than `localDate` in a loop. */
@@ -26,6 +26,11 @@ export function localMinutes(instant: number, zone: string): number {
 /** "HH:mm". */
 export function localTime(instant: number, zone: string): string {
   return timeOf(localMinutes(instant, zone));
+}
+
+/** When the zone's clocks last showed a full hour. In India that is at half past in UTC. */
+export function localHourStart(instant: number, zone: string): number {
+  return instant - ((instant + zoneOffset(instant, zone)) % HOUR);
 }
 
 export function instantOnDay(day: number, minutes: number, zone: string): number {

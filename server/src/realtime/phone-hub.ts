@@ -42,11 +42,12 @@ export class PhoneHub {
       async () => {
         const session = await findSession(this.context, phone.token);
         if (!session) return phone.socket.close(CLOSE_CODES.unauthorized, 'Sign in again');
-        const homeIds = await homeIdsOf(this.context.db, session.user.id);
-        if (phone.socket.readyState !== phone.socket.OPEN) return;
-        phone.userId = session.user.id;
+        const userId = session.user.id;
+        phone.userId = userId;
         phone.expiresAt = session.expiresAt;
-        this.file(phone, [session.user.id, ...homeIds]);
+        // Before the next query, so that a sign-out or a new home during it is not missed.
+        if (phone.keys.length === 0) this.file(phone, [userId]);
+        this.file(phone, [userId, ...(await homeIdsOf(this.context.db, userId))]);
         this.send([phone], greeting());
       },
       (err) => this.sendAway([phone], err),
@@ -107,8 +108,8 @@ export class PhoneHub {
       phones?.delete(phone);
       if (phones?.size === 0) this.phonesByKey.delete(key);
     }
-    phone.keys = keys;
-    for (const key of keys)
+    phone.keys = phone.socket.readyState === phone.socket.OPEN ? keys : [];
+    for (const key of phone.keys)
       this.phonesByKey.set(key, (this.phonesByKey.get(key) ?? new Set<Phone>()).add(phone));
   }
 }

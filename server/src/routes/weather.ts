@@ -9,7 +9,7 @@ export const weatherHandlers: Handlers<typeof weatherRoutes> = {
   async setPrediction(context, { homeId, body }) {
     await changeHome(context, homeId, (change) => {
       change.updateHome({ predictionEnabled: body.enabled });
-      change.renewPlan();
+      change.replan([]);
       change.announce('home');
     });
     return loadPrediction(context, homeId);

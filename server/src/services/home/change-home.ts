@@ -35,6 +35,7 @@ const lockBySerial = lockWhere(
 );
 
 export async function settleDuties(change: HomeChange, background: boolean): Promise<void> {
+  const { planIsAwaited } = change;
   for (const [name, duty] of allDuties()) {
     const due = (change.home.deadlines[name] ?? Infinity) <= change.now;
     if (!due || Boolean(duty.background) !== background) continue;
@@ -43,6 +44,8 @@ export async function settleDuties(change: HomeChange, background: boolean): Pro
     // A deadline that is already due again would spin the ticker.
     if (next !== null) change.wake(name, Math.max(next, change.now + 1));
   }
+  // What falls due is nobody's change: the station's plan foresaw it.
+  change.planIsAwaited = planIsAwaited;
 }
 
 async function run<Result>(

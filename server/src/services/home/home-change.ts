@@ -17,6 +17,8 @@ import { type DutyName, earliest } from './duty';
 export class HomeChange {
   readonly now: number;
   planIsStale = false;
+  /** Someone's change is in the new plan, so the home shows as waiting until the station has it. */
+  planIsAwaited = false;
   private readonly homeWriter = new RowWriter(homes, 'id');
   private readonly stationWriter = new RowWriter(stations, 'serial');
   private readonly roomWriter = new RowWriter(rooms, 'id');
@@ -54,10 +56,11 @@ export class HomeChange {
   /** Call after changing anything that targets are derived from. Tells the station and the phones. */
   replan(affected: RoomRow[] = this.rooms): void {
     this.renewPlan();
+    this.planIsAwaited = true;
     for (const room of affected) this.announceRoom(room);
   }
 
-  /** Sends the station a new plan, and the phones nothing. */
+  /** Sends the station a new plan that nobody waits for, and the phones nothing. */
   renewPlan(): void {
     this.planIsStale = true;
   }

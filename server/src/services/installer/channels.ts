@@ -30,7 +30,7 @@ export async function assignChannel(
   for (const room of [from, to]) {
     if (room) await stepWindow(change, room, (window) => ({ ...window, recent: [], drift: null }));
   }
-  change.renewPlan();
+  change.replan([]);
   return {
     title: `Channel ${channel.number} moved`,
     did: `moved the ${channel.type} on channel ${channel.number} from ${place(from)} to ${place(to)}.`,

@@ -1,4 +1,5 @@
 import type { RoomSettings } from '@roomtide/core/contract';
+import { mayRun } from '@roomtide/core/schedule';
 import { invalid } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
 import { endHolds } from '../rooms/holds';
@@ -37,8 +38,7 @@ export function setRoomSettings(
   if (differences.length === 0) return null;
 
   change.updateRoom(room, settings);
-  const runs = change.home.systemMode === 'heating' ? room.allowHeating : room.allowCooling;
-  if (!runs) endHolds(change, [room]);
+  if (!mayRun(room, change.home.systemMode)) endHolds(change, [room]);
   change.replan([room]);
   change.announce('insights');
   return {

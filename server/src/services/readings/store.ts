@@ -1,4 +1,4 @@
-import { toIso } from '@roomtide/core/time';
+import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
 import { type Database, type Queries, runNamed } from '../../database/connection';
 import type { ReadingRow } from '../../models/readings';
 import { ensurePartitions } from './partitions';
@@ -40,23 +40,22 @@ const HOURLY_COLUMNS = {
 const hourlyNames = Object.keys(HOURLY_COLUMNS);
 
 // Whole hours are worked out afresh from their readings, so late reports need no special case.
+// PostgreSQL is told no zone: it refuses or misreads some of the names that phones use.
 const ROLL_UP_HOURS = `
   insert into hourly_readings (room_id, at, ${hourlyNames.join(', ')})
-  select room_id, date_trunc('hour', at, $4::text), ${Object.values(HOURLY_COLUMNS).join(', ')}
+  select room_id, date_bin('1 hour', at, $2::timestamptz), ${Object.values(HOURLY_COLUMNS).join(', ')}
   from readings
-  where room_id = any($1::uuid[])
-    and at >= date_trunc('hour', $2::timestamptz, $4)
-    and at < date_trunc('hour', $3::timestamptz, $4) + interval '1 hour'
+  where room_id = any($1::uuid[]) and at >= $2 and at < $3
   group by 1, 2
   on conflict (room_id, at) do update set ${hourlyNames.map((name) => `${name} = excluded.${name}`).join(', ')}`;
 
 async function rollUpHours(queries: Queries, timezone: string, added: ReadingRow[]): Promise<void> {
-  const times = added.map(({ at }) => at);
+  const hours = added.map(({ at }) => localHourStart(at, timezone));
   const roomIds = [...new Set(added.map(({ roomId }) => roomId))];
   await runNamed(queries, {
     name: 'roll_up_hours',
     text: ROLL_UP_HOURS,
-    values: [roomIds, toIso(Math.min(...times)), toIso(Math.max(...times)), timezone],
+    values: [roomIds, toIso(Math.min(...hours)), toIso(Math.max(...hours) + HOUR)],
   });
 }
 

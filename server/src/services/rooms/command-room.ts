@@ -27,10 +27,6 @@ async function place(
   const room = change.room(roomId);
   if (!home.stationOnline) throw conflict('station_offline', 'The base station is offline');
   const decided = decide(roomFacts(await loadHomeFacts(tx, home), room), now);
-  const heating = home.systemMode === 'heating';
-  if (decided.hold && !(heating ? room.allowHeating : room.allowCooling)) {
-    throw conflict('room_off', `${heating ? 'Heating' : 'Cooling'} is turned off for this room`);
-  }
   const deadline = now + change.context.options.commandTimeoutMs;
   await tx.insert(commands).values({
     id,

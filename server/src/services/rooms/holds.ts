@@ -1,11 +1,18 @@
 import type { RoomFacts, SetTarget } from '@roomtide/core/contract';
-import { boostTarget, clampTarget, nextLevelChange } from '@roomtide/core/schedule';
+import { boostTarget, clampTarget, mayRun, nextLevelChange } from '@roomtide/core/schedule';
 import { HOUR } from '@roomtide/core/time';
 import type { RoomRow, StoredHold, TargetChange } from '../../models/rooms';
+import { conflict } from '../../refusal';
 import { type Duty, earliest } from '../home/duty';
 import type { HomeChange } from '../home/home-change';
 
-export type HoldOrigin = Pick<StoredHold, 'source' | 'authorId'>;
+type HoldOrigin = Pick<StoredHold, 'source' | 'authorId'>;
+
+function refuseIfOff(facts: RoomFacts): void {
+  if (mayRun(facts, facts.systemMode)) return;
+  const system = facts.systemMode === 'heating' ? 'Heating' : 'Cooling';
+  throw conflict('room_off', `${system} is turned off for this room`);
+}
 
 export function targetChange(
   facts: RoomFacts,
@@ -13,6 +20,7 @@ export function targetChange(
   { targetTemp, holdHours }: SetTarget,
   origin: HoldOrigin,
 ): TargetChange {
+  refuseIfOff(facts);
   const temp = clampTarget(targetTemp, facts);
   if (holdHours !== null)
     return { hold: { temp, until: now + holdHours * HOUR, kind: 'hours', ...origin } };
@@ -25,6 +33,7 @@ export function targetChange(
 }
 
 export function boostChange(facts: RoomFacts, now: number, origin: HoldOrigin): TargetChange {
+  refuseIfOff(facts);
   return { hold: { temp: boostTarget(facts), until: now + HOUR, kind: 'boost', ...origin } };
 }
 

@@ -1,10 +1,8 @@
-import { LIMITS, type RoomSample } from '@roomtide/core/contract';
-import type { RoomLive, RoomRow } from '../../models/rooms';
+import type { RoomSample } from '@roomtide/core/contract';
+import { eq } from 'drizzle-orm';
+import { channels, type RoomLive, type RoomRow } from '../../models/rooms';
 import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
 import { notify } from '../notifications/notify';
-import { applyTargetChange, targetChange } from './holds';
-import { roomFacts } from './room-facts';
 import { roomName } from './room-name';
 
 const SHOWN_FIELDS = [
@@ -19,7 +17,8 @@ const SHOWN_FIELDS = [
 
 async function raiseDeviceAlerts(change: HomeChange, room: RoomRow, live: RoomLive): Promise<void> {
   const name = roomName(room);
-  if (live.sensorLost && !room.live?.sensorLost) {
+  const justLost = live.sensorLost && !room.live?.sensorLost;
+  if (justLost && (await change.tx.$count(channels, eq(channels.roomId, room.id))) > 0) {
     const meanwhile =
       change.home.systemMode === 'heating' ? 'The room is heated gently' : 'Cooling is paused';
     await notify(change, {
@@ -59,21 +58,4 @@ export async function updateLiveState(
   await raiseDeviceAlerts(change, room, live);
   change.updateRoom(room, { live });
   if (SHOWN_FIELDS.some((field) => live[field] !== before?.[field])) change.announceRoom(room);
-}
-
-export async function takeDialTurn(
-  change: HomeChange,
-  room: RoomRow,
-  dial: number,
-  at: number,
-): Promise<void> {
-  const facts = roomFacts(await loadHomeFacts(change.tx, change.home), room);
-  const targetTemp = Math.round(dial / LIMITS.targetStep) * LIMITS.targetStep;
-  const turn = targetChange(
-    facts,
-    at,
-    { targetTemp, holdHours: null },
-    { source: 'wallDial', authorId: null },
-  );
-  applyTargetChange(change, room, turn);
 }

@@ -84,5 +84,5 @@ export async function issuePlan(change: HomeChange): Promise<void> {
   });
   change.updateStation({ planVersion: version });
   change.signal({ kind: 'plan', serial: station.serial });
-  awaitDelivery(change);
+  if (change.planIsAwaited) awaitDelivery(change);
 }

@@ -8,7 +8,8 @@ import type { HomeChange } from '../home/home-change';
 import { foldReports, reportedSpan } from '../readings/fold';
 import { ensurePartitions, retentionStart } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
-import { takeDialTurn, updateLiveState } from '../rooms/live-state';
+import { takeDialTurn } from '../rooms/dial-turn';
+import { updateLiveState } from '../rooms/live-state';
 import { outdoorLookup } from '../weather/hooks';
 import { watchRoom } from '../windows/watch';
 import { heardFromStation } from './heartbeat';
@@ -47,16 +48,15 @@ async function applyReports(change: HomeChange, received: Report[]): Promise<voi
   const outdoorAt = await outdoorLookup(change, Math.min(...reports.map(({ at }) => at)));
   await storeReadings(change.tx, home.timezone, foldReports(reports, outdoorAt));
 
-  for (const { at, rooms, channels, systemMode } of reports) {
+  for (const report of reports) {
+    const { at, rooms, channels } = report;
+    // The station keeps a turn until a plan answers it, also one that is not taken.
+    if (rooms.some(({ dial }) => dial !== undefined)) change.renewPlan();
     if (now - at > LIVE_AGE) continue;
     change.updateStation({ channelStatus: channels });
     for (const sample of rooms) {
       const room = change.room(sample.roomId);
-      if (sample.dial !== undefined) {
-        // A turn from before a changeover must not become the other season's target.
-        if (systemMode === home.systemMode) await takeDialTurn(change, room, sample.dial, at);
-        change.renewPlan();
-      }
+      if (sample.dial !== undefined) await takeDialTurn(change, room, sample.dial, report);
       await updateLiveState(change, room, sample);
       await watchRoom(change, room, { ...sample, at, outdoor: outdoorAt(at) });
     }

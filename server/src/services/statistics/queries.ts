@@ -1,6 +1,6 @@
 import type { ReadingStep } from '@roomtide/core/contract';
 import type { Span } from '@roomtide/core/statistics';
-import { HOUR, instantOnDay, localDayNumber, toIso, zoneOffset } from '@roomtide/core/time';
+import { instantOnDay, localDayNumber, localHourStart, toIso } from '@roomtide/core/time';
 import { type Queries, runNamed } from '../../database/connection';
 
 export interface RoomSpan extends Span {
@@ -89,11 +89,10 @@ const SUM_ACTIVITY = `
 /** The parts of a span that may end at any instant: its whole hours, then the readings after them. */
 export async function readActivity(db: Queries, span: RoomSpan): Promise<Activity[]> {
   const { roomId, from, to, zone } = span;
-  const wholeHoursEnd = to - ((to + zoneOffset(to, zone)) % HOUR);
   const { rows } = await runNamed<Activity>(db, {
     name: 'sum_activity',
     text: SUM_ACTIVITY,
-    values: [roomId, toIso(from), toIso(wholeHoursEnd), toIso(to)],
+    values: [roomId, toIso(from), toIso(localHourStart(to, zone)), toIso(to)],
   });
   return rows;
 }

@@ -1,5 +1,5 @@
 import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
-import { clampTarget, currentAndNext } from '@roomtide/core/schedule';
+import { clampTarget, currentAndNext, roundTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { HomeRow } from '../../models/homes';
@@ -29,17 +29,12 @@ const commandSchema = z.discriminatedUnion('command', [
   }),
 ]);
 
-/** Someone who says "72 Fahrenheit" is heard here as 22.2. */
-function toStep(temp: number): number {
-  return Math.round(temp / LIMITS.targetStep) * LIMITS.targetStep;
-}
-
 function nudgedTarget(facts: RoomFacts, now: number, degrees: number): number {
   // "Warmer" with a window open starts from the usual target, not from the frost floor.
   const { target } = currentAndNext({ ...facts, windowOpenUntil: null }, now).current;
   if (target === null) throw new DeviceError('inOffMode');
   if (degrees === 0) throw new DeviceError('valueOutOfRange');
-  const step = Math.sign(degrees) * Math.max(toStep(Math.abs(degrees)), LIMITS.targetStep);
+  const step = Math.sign(degrees) * Math.max(roundTarget(Math.abs(degrees)), LIMITS.targetStep);
   const nudged = clampTarget(target + step, facts);
   if (nudged === target) throw new DeviceError(degrees > 0 ? 'alreadyAtMax' : 'alreadyAtMin');
   return nudged;
@@ -90,7 +85,8 @@ export function thermostat(
         const temp = params.thermostatTemperatureSetpoint;
         if (temp < LIMITS.minTarget || temp > LIMITS.maxTarget)
           throw new DeviceError('valueOutOfRange');
-        return setTarget(() => toStep(temp));
+        // Someone who says "72 Fahrenheit" is heard here as 22.2.
+        return setTarget(() => roundTarget(temp));
       }
       case 'action.devices.commands.TemperatureRelative': {
         const degrees =
