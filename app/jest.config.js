@@ -10,7 +10,7 @@ const UNBUILT_PACKAGES = [
   '@gorhom',
   '@marceloterreiro',
   'lucide-react-native',
-  'moti',
+
   'd3-',
   'internmap',
 ];
@@ -30,7 +30,7 @@ const project = (platform) => ({
     ['\\.[jt]sx?$', '\\.mjs$'].map((pattern) => [
       pattern,
       [
-        'babel-jest',
+        '<rootDir>/test/app/support/transformer.cjs',
         {
           configFile: `${__dirname}/babel.config.js`,
           caller: { name: 'metro', bundler: 'jest', platform },

@@ -1,29 +1,9 @@
-import type { AppliedSuggestion, Insights, Suggestion } from '@roomtide/core/contract';
-import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
+import type { AppliedSuggestion } from '@roomtide/core/contract';
 import { screen } from '@testing-library/react-native';
 import { aHome, id } from './support/fixtures';
+import { someInsights, suggestion } from './support/insights-fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
-
-const roomIds = [id(100), id(101)];
-const schedule = {
-  ...DEFAULT_SCHEDULE,
-  id: id(200),
-  homeId: id(10),
-  revision: 1,
-  exceptions: [],
-  roomIds,
-};
-
-const suggestion: Suggestion = {
-  key: 'lower-comfort',
-  season: 'heating',
-  advice: { kind: 'lowerComfort', from: 21, to: 20, hoursPerWeek: 112 },
-  estimate: { percent: 6, low: 4.6, high: 7.4 },
-  roomIds,
-  schedule: { before: schedule, after: { ...schedule, comfortHeat: 20 } },
-  dismissed: false,
-};
 
 const applied: AppliedSuggestion = {
   ...suggestion,
@@ -32,41 +12,6 @@ const applied: AppliedSuggestion = {
   canUndo: true,
   result: { status: 'ready', percent: 1, low: -3, high: 5 },
 };
-
-const someInsights = (overrides: Partial<Insights> = {}): Insights => ({
-  period: 'month',
-  season: 'heating',
-  seasons: ['heating', 'cooling'],
-  periodDays: 30,
-  recordedDays: 30,
-  savings: { status: 'ready', percent: 14, low: 11, high: 17 },
-  bars: [{ date: '2027-01-06', hours: 30, savedHours: 5 }],
-  energyUse: null,
-  savedEnergy: null,
-  change: {
-    totalHours: -38,
-    weatherHours: -36,
-    settingsHours: 0,
-    otherHours: -2,
-    outdoorChange: 3,
-  },
-  onTargetPercent: 94,
-  windowPauseMinutes: 190,
-  rooms: [
-    {
-      roomId: id(101),
-      hours: 120,
-      sharePercent: 100,
-      savings: { status: 'ready', percent: -6, low: -9, high: -3 },
-      baselineTemp: 21.2,
-      driftPerHour: 0.6,
-      dampPercent: 40,
-    },
-  ],
-  suggestions: [suggestion],
-  applied: [],
-  ...overrides,
-});
 
 async function openInsights(answers = {}) {
   const app = await renderApp({ answers: { getInsights: someInsights(), ...answers } });
@@ -112,7 +57,7 @@ it('previews a suggestion with the rooms that share it, applies it and undoes it
   await screen.findByText(/^Likely between 3% more and 5% less in the two weeks after/);
   expect(api.calls('applySuggestion')[0].body).toEqual({ key: suggestion.key, season: 'heating' });
 
-  await press(/^Undo$/);
+  await press(/^Undo: /);
   await screen.findByText('Change undone');
   expect(api.calls('undoSuggestion')[0].params.appliedId).toBe(applied.id);
 });

@@ -1,57 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setSession } from '@roomtide/app/src/store/session';
-import type { Installation, SupportGrant } from '@roomtide/core/contract';
-import { HOUR, MINUTE, toIso } from '@roomtide/core/time';
+import { toIso } from '@roomtide/core/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from './support/fake-services';
-import { aHome, aRoom, id, NOW } from './support/fixtures';
+import { id, NOW } from './support/fixtures';
+import { grant, homeId, installation } from './support/installer-fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
 
-const home = aHome();
-const homeId = home.id;
 const OK = { ok: true } as const;
 const ENDED = { code: 'access_ended', message: 'Access ended' };
 
-const grant: SupportGrant = {
-  id: id(700),
-  homeId,
-  state: 'pending',
-  voided: false,
-  createdAt: toIso(NOW),
-  expiresAt: toIso(NOW + 3 * HOUR),
-  endedAt: null,
-  installerUserId: null,
-  installer: null,
-};
-const aChannel = (number, type, roomId, more = {}) => ({
-  id: id(800 + number),
-  homeId,
-  number,
-  type,
-  roomId,
-  online: true,
-  batteryLow: false,
-  signalPct: 82,
-  lastSeen: toIso(NOW - 150 * MINUTE),
-  ...more,
-});
-const installation: Installation = {
-  ...home,
-  homeId,
-  homeName: 'Mill Lane',
-  grant,
-  isOwner: false,
-  rooms: [
-    aRoom({ id: id(500), name: 'Study', minTarget: 19.5, maxTarget: 20 }),
-    aRoom({ id: id(501), name: 'Shower', allowCooling: false }),
-  ],
-  channels: [
-    aChannel(1, 'thermostat', id(500)),
-    aChannel(2, 'sensor', id(500), { online: false, batteryLow: true, lastSeen: null }),
-    aChannel(3, 'actuator', id(500)),
-  ],
-};
 const answers = {
   getInstallation: installation,
   enterInstallerMode: installation,

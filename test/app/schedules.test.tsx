@@ -1,10 +1,10 @@
 import type { Schedule, ScheduleBlock } from '@roomtide/core/contract';
-import { DEFAULT_SCHEDULE, blocksOn } from '@roomtide/core/schedule';
+import { blocksOn } from '@roomtide/core/schedule';
 import { DAY, HOUR } from '@roomtide/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { NOW, aHome, id, someFacts } from './support/fixtures';
+import { NOW, aHome, everyday, id, someFacts } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import type { Answers } from './support/stand-in-api';
 import { press, type } from './support/user';
@@ -16,14 +16,6 @@ const comfort = (weekday: number, start: string, end: string): ScheduleBlock => 
   end,
   level: 'comfort',
 });
-const everyday: Schedule = {
-  ...DEFAULT_SCHEDULE,
-  id: id(200),
-  homeId: id(10),
-  exceptions: [],
-  roomIds: [id(100), id(101)],
-  revision: 3,
-};
 const shifts: Schedule = { ...everyday, id: id(201), name: 'Shifts', blocks: [], roomIds: [] };
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
 

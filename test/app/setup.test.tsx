@@ -85,6 +85,18 @@ describe('adding a home', () => {
     await screen.findByText(/You’re offline/);
   });
 
+  it('asks before discarding what was typed', async () => {
+    const { navigate } = await renderApp();
+    await navigate('AddHome');
+    await type('Serial', 'RT00');
+    await press('Back');
+    await press('Keep editing');
+    screen.getByDisplayValue('RT00');
+    await press('Back');
+    await press('Discard changes');
+    expect(screen.queryByLabelText('Serial')).toBeNull();
+  });
+
   it('goes on to name the reported rooms, keeping what is typed while more arrive', async () => {
     const [first, second] = [1, 2].map((n) =>
       aRoom({ id: id(100 + n), name: `Room ${n}`, named: false, icon: 'other' }),

@@ -6,36 +6,14 @@ import {
   pointsOf,
 } from '@roomtide/app/src/screens/statistics/chart-data';
 import { periodAround } from '@roomtide/core/statistics';
-import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
+import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
-import { aRoom, id, NOW } from './support/fixtures';
+import { aRoom, id } from './support/fixtures';
 import { renderApp } from './support/render-app';
+import { aHistory, aReading, MONDAY } from './support/statistics-fixtures';
 import { press } from './support/user';
 
 const BERLIN = 'Europe/Berlin';
-const MONDAY = Date.parse('2027-01-04T00:00+01:00');
-
-const aReading = (at, overrides = {}) => ({
-  at: toIso(at),
-  temp: 20,
-  target: 21,
-  humidity: 45,
-  outdoorTemp: -4,
-  activeMinutes: 5,
-  systemMode: 'heating',
-  ...overrides,
-});
-
-const aHistory = (overrides = {}) => ({
-  roomId: id(100),
-  from: toIso(MONDAY),
-  to: toIso(NOW),
-  step: 'hour',
-  readings: [aReading(MONDAY, { temp: 18.4, humidity: 58 }), aReading(MONDAY + HOUR)],
-  total: { heatingMinutes: 23 * 60, coolingMinutes: 0, coverage: 1 },
-  previous: { heatingMinutes: 25 * 60, coolingMinutes: 0, coverage: 1 },
-  ...overrides,
-});
 
 async function openStatistics(history = {}, { answers = {}, ...options } = {}) {
   const getReadings = ({ params }) => aHistory({ roomId: params.id, ...history });

@@ -1,33 +1,56 @@
-import { accountScreens } from '../screens/account/screens';
-import { geofenceScreens } from '../screens/geofence/screens';
-import { roomScreens } from '../screens/room/screens';
-import { householdScreens } from '../screens/household/screens';
-import { insightScreens } from '../screens/insights/screens';
-import { installerScreens } from '../screens/installer/screens';
-import { notificationScreens } from '../screens/notifications/screens';
-import { scheduleScreens } from '../screens/schedules/screens';
-import { settingsScreens } from '../screens/settings/screens';
-import { setupScreens } from '../screens/setup/screens';
-import { statisticsScreens } from '../screens/statistics/screens';
-import { supportScreens } from '../screens/support/screens';
-import { voiceScreens } from '../screens/voice/screens';
-import { weatherScreens } from '../screens/weather/screens';
-import { windowScreens } from '../screens/windows/screens';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { DataKeptScreen } from '../screens/account/DataKeptScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { TimeZoneScreen } from '../screens/account/TimeZoneScreen';
+import { GeofencingScreen } from '../screens/geofence/GeofencingScreen';
+import { HomeAreaScreen } from '../screens/geofence/HomeAreaScreen';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { EnergyUseScreen } from '../screens/insights/EnergyUseScreen';
+import { SuggestionsScreen } from '../screens/insights/SuggestionsScreen';
+import { InstallerCodeScreen } from '../screens/installer/entry/InstallerCodeScreen';
+import { InstallerPinScreen } from '../screens/installer/entry/InstallerPinScreen';
+import { InstallerModeScreen } from '../screens/installer/InstallerModeScreen';
+import { HomeLocationScreen } from '../screens/location/HomeLocationScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { RoomDetailScreen } from '../screens/room/RoomDetailScreen';
+import { ComingUpScreen } from '../screens/schedules/ComingUpScreen';
+import { ScheduleEditorScreen } from '../screens/schedules/ScheduleEditorScreen';
+import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
+import { AddHomeScreen } from '../screens/setup/AddHomeScreen';
+import { RoomsSetupScreen } from '../screens/setup/RoomsSetupScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+import { RemoteSupportScreen } from '../screens/support/RemoteSupportScreen';
+import { VoiceScreen } from '../screens/voice/VoiceScreen';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
+import { WindowHistoryScreen } from '../screens/windows/WindowHistoryScreen';
+import type { ScreenList } from './types';
 
-export const stackScreens = {
-  ...accountScreens,
-  ...geofenceScreens,
-  ...roomScreens,
-  ...householdScreens,
-  ...insightScreens,
-  ...installerScreens,
-  ...notificationScreens,
-  ...scheduleScreens,
-  ...settingsScreens,
-  ...setupScreens,
-  ...statisticsScreens,
-  ...supportScreens,
-  ...voiceScreens,
-  ...weatherScreens,
-  ...windowScreens,
+export const stackScreens: ScreenList = {
+  Account: AccountScreen,
+  AddHome: AddHomeScreen,
+  Appearance: AppearanceScreen,
+  ComingUp: ComingUpScreen,
+  DataKept: DataKeptScreen,
+  DeleteAccount: DeleteAccountScreen,
+  EnergyUse: EnergyUseScreen,
+  Geofencing: GeofencingScreen,
+  HomeArea: HomeAreaScreen,
+  HomeLocation: HomeLocationScreen,
+  Household: HouseholdScreen,
+  InstallerCode: InstallerCodeScreen,
+  InstallerMode: InstallerModeScreen,
+  InstallerPin: InstallerPinScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  Notifications: NotificationsScreen,
+  RemoteSupport: RemoteSupportScreen,
+  RoomDetail: RoomDetailScreen,
+  RoomsSetup: RoomsSetupScreen,
+  ScheduleEditor: ScheduleEditorScreen,
+  Statistics: StatisticsScreen,
+  Suggestions: SuggestionsScreen,
+  TimeZone: TimeZoneScreen,
+  Voice: VoiceScreen,
+  Weather: WeatherScreen,
+  WindowHistory: WindowHistoryScreen,
 };

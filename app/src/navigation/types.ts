@@ -1,21 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InsightsView } from '@roomtide/core/contract';
+import type { TemplateKey } from '@roomtide/core/schedule';
 import type { ComponentType } from 'react';
-import type { AccountParams } from '../screens/account/screens';
-import type { GeofenceParams } from '../screens/geofence/screens';
-import type { RoomParams } from '../screens/room/screens';
-import type { HouseholdParams } from '../screens/household/screens';
-import type { InsightParams } from '../screens/insights/screens';
-import type { InstallerParams } from '../screens/installer/screens';
-import type { NotificationParams } from '../screens/notifications/screens';
-import type { ScheduleParams } from '../screens/schedules/screens';
-import type { SettingsParams } from '../screens/settings/screens';
-import type { SetupParams } from '../screens/setup/screens';
-import type { StatisticsParams } from '../screens/statistics/screens';
-import type { SupportParams } from '../screens/support/screens';
-import type { VoiceParams } from '../screens/voice/screens';
-import type { WeatherParams } from '../screens/weather/screens';
-import type { WindowParams } from '../screens/windows/screens';
 
 export type SignedOutParams = { SignIn: undefined; Code: { email: string } };
 
@@ -26,27 +13,43 @@ export type TabParams = {
   More: undefined;
 };
 
-/** The screens of a signed-in user. Each area declares its own, in its `screens.ts`. */
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
-  GeofenceParams &
-  RoomParams &
-  HouseholdParams &
-  InsightParams &
-  InstallerParams &
-  NotificationParams &
-  ScheduleParams &
-  SettingsParams &
-  SetupParams &
-  StatisticsParams &
-  SupportParams &
-  VoiceParams &
-  WeatherParams &
-  WindowParams;
+/** The screens of a signed-in user. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Account: undefined;
+  AddHome: undefined;
+  Appearance: undefined;
+  ComingUp: { roomId: string };
+  DataKept: undefined;
+  DeleteAccount: undefined;
+  /** Like Suggestions, it takes the view that the tab shows, to open on an answer that is cached. */
+  EnergyUse: InsightsView;
+  Geofencing: undefined;
+  HomeArea: undefined;
+  HomeLocation: undefined;
+  Household: undefined;
+  InstallerCode: undefined;
+  InstallerMode: { homeId: string };
+  InstallerPin: undefined;
+  NotificationSettings: undefined;
+  Notifications: undefined;
+  RemoteSupport: undefined;
+  RoomDetail: { roomId: string };
+  RoomsSetup: undefined;
+  /** Without `scheduleId`, a new schedule for `roomId`, from a template or as a copy. */
+  ScheduleEditor: { scheduleId?: string; template?: TemplateKey; copyOf?: string; roomId?: string };
+  Statistics: { roomId?: string } | undefined;
+  Suggestions: InsightsView;
+  TimeZone: undefined;
+  Voice: undefined;
+  Weather: undefined;
+  WindowHistory: { roomId: string };
+};
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-export type ScreenList<Params> = {
-  [Name in keyof Params & keyof StackParams]?: ComponentType<ScreenProps<Name>>;
+export type ScreenList = {
+  [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

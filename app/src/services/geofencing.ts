@@ -6,7 +6,7 @@ import * as TaskManager from 'expo-task-manager';
 /** Why the phone cannot watch a circle. */
 export type Obstacle = 'denied' | 'approximate' | 'switchedOff';
 
-export interface Crossing {
+interface Crossing {
   regionId: string;
   inside: boolean;
 }

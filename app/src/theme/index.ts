@@ -2,5 +2,5 @@ export type { ColorName, Fill, Tone } from './palettes';
 export { InstallerTheme, ThemeProvider } from './ThemeProvider';
 export type { Theme } from './themes';
 export * from './tokens';
-export { useAppearance, type Appearance } from './useAppearance';
+export { useAppearance } from './useAppearance';
 export { makeStyles, ThemeContext, useTheme } from './useTheme';

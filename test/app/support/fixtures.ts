@@ -1,4 +1,13 @@
-import type { Home, Mode, Notification, Room, RoomFacts, User } from '@roomtide/core/contract';
+import type {
+  Home,
+  Mode,
+  Notification,
+  Room,
+  RoomFacts,
+  Schedule,
+  User,
+} from '@roomtide/core/contract';
+import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { HOUR, toIso } from '@roomtide/core/time';
 
 /** The stand-in server's time when a test starts: Thursday 17:45 in the home's Berlin. */
@@ -117,3 +126,12 @@ export const aNotification = (overrides: Partial<Notification> = {}): Notificati
   read: false,
   ...overrides,
 });
+
+export const everyday: Schedule = {
+  ...DEFAULT_SCHEDULE,
+  id: id(200),
+  homeId: id(10),
+  exceptions: [],
+  roomIds: [id(100), id(101)],
+  revision: 3,
+};

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { http } from '@roomtide/app/src/api/client';
 import { App } from '@roomtide/app/src/App';
 import { navigationRef } from '@roomtide/app/src/navigation/navigation-ref';
@@ -51,7 +52,7 @@ export async function renderApp(options: Options = {}) {
     /** Opens a screen by its route name; a tab is `navigate('Tabs', { screen: 'More' })`. */
     async navigate(name: string, params?: object) {
       await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-      await act(async () => navigationRef.navigate({ name, params } as never));
+      await act(async () => navigationRef.dispatch(CommonActions.navigate(name, params)));
     },
   };
 }

@@ -10,16 +10,19 @@ interface SwitchRowProps extends Pick<
 > {
   value: boolean;
   onChange: (value: boolean) => void;
+  /** Says "On" or "Off" in the switch's place, for someone who may not change it. */
+  readOnly?: boolean;
 }
 
 /** The whole row is the switch, so a thumb cannot miss it and a screen reader meets it once. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, readOnly, ...row }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const slide = {
     transform: [{ translateX: value ? 20 : 0 }],
     transitionProperty: 'transform',
     transitionDuration: useReducedMotion() ? 0 : 140,
   } as const;
+  if (readOnly) return <ListRow {...row} value={value ? 'On' : 'Off'} />;
   return (
     <ListRow
       role="switch"

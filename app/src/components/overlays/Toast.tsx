@@ -43,6 +43,23 @@ export const toast = {
     show({ message, action, tone: 'success', icon: CircleCheck }),
   error: (message: string, action?: ToastContent['action']): void =>
     show({ message, action, tone: 'danger', icon: CircleAlert }),
+  /** For a mutation's `onError`. */
+  failure: ({ message }: Error): void => toast.error(message),
+  /**
+   * Tells how a change went, and resolves to whether it worked. Unlike the callbacks of `mutate`,
+   * this also runs when the change has unmounted the control that asked for it.
+   */
+  outcome: (change: Promise<unknown>, success?: string): Promise<boolean> =>
+    change.then(
+      () => {
+        if (success) toast.success(success);
+        return true;
+      },
+      (error: Error) => {
+        toast.failure(error);
+        return false;
+      },
+    ),
 };
 
 export function Toast(): ReactNode {

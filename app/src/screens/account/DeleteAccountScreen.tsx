@@ -13,10 +13,10 @@ import {
   Notice,
   Screen,
   Section,
+  toast,
 } from '../../components';
 import { formatList, plural } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
-import { showOutcome } from '../household/show-outcome';
 import { OwnedHomeCard } from './OwnedHomeCard';
 
 export function DeleteAccountScreen(): ReactNode {
@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactNode {
       confirmLabel: 'Delete for good',
       destructive: true,
     });
-    if (confirmed) await showOutcome(deletion.mutateAsync(), 'Your account was deleted');
+    if (confirmed) await toast.outcome(deletion.mutateAsync(), 'Your account was deleted');
   }
 
   return (

@@ -50,7 +50,7 @@ export const TimeZoneScreen = withHome(function TimeZone({
           toast.success('Time zone saved');
           navigation.goBack();
         },
-        onError: ({ message }) => toast.error(message),
+        onError: toast.failure,
       },
     );
   }

@@ -28,7 +28,7 @@ export function CodeScreen({
           type('');
           toast.success('A new code is on its way. The old one no longer works.');
         },
-        onError: (error) => toast.error(error.message),
+        onError: toast.failure,
       },
     );
   }

@@ -6,11 +6,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/auth';
 import { useCountMe, useUpdateGeofence } from '../../api/geofence';
-import { Button, confirm, ListGroup, ListRow, Notice, SwitchRow, toast } from '../../components';
+import { Button, confirm, ListGroup, Notice, SwitchRow, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
 import { usePresenceSync } from '../../presence/usePresenceSync';
 import { useServices } from '../../services';
-import { PermissionScreen } from '../location/PermissionScreen';
+import { PermissionExplainer } from '../location/PermissionExplainer';
 import { ObstacleNotice } from './ObstacleNotice';
 import { PERMISSION_STORY } from './permission-story';
 import { countedSides } from './presence-words';
@@ -20,8 +20,6 @@ const PHONE_WORDS: Record<MemberPresence['phone'], string> = {
   this: 'Using this phone’s location',
   other: 'Using another of your phones',
 };
-
-const onError = ({ message }: Error): void => toast.error(message);
 
 function wouldStartAway(
   { members, awayOnLastExit, pausedUntil }: Geofence,
@@ -60,7 +58,7 @@ export function GeofenceSwitches({
       await sync.refetch();
       return null;
     },
-    onError,
+    onError: toast.failure,
     onSettled: () => setExplaining(false),
   });
 
@@ -72,36 +70,33 @@ export function GeofenceSwitches({
         message: 'Everyone else is out, so your home will count as empty.',
         confirmLabel: 'Stop counting me',
       }));
-    if (confirmed) countMe.mutate(false, { onError });
+    if (confirmed) countMe.mutate(false, { onError: toast.failure });
   }
 
   const disabled = !online || update.isPending || countMe.isPending;
   const isReporting = enabled && phone === 'this';
   const obstacle = isReporting ? sync.data : optIn.data;
-  const homeRow = { icon: LocateFixed, title: 'Geofencing' };
-  const purpose = 'Save energy when nobody’s home';
+  const isOwner = home.role === 'owner';
 
   return (
     <>
       <ListGroup>
-        {home.role === 'owner' ? (
-          <SwitchRow
-            {...homeRow}
-            subtitle={purpose}
-            value={enabled || explaining}
-            disabled={disabled}
-            onChange={(on) =>
-              on ? setExplaining(true) : update.mutate({ enabled: false }, { onError })
-            }
-          />
-        ) : (
-          <ListRow
-            {...homeRow}
-            subtitle={enabled ? purpose : 'The home’s owner can turn it on'}
-            value={enabled ? 'On' : 'Off'}
-          />
-        )}
-        {(enabled || (phone !== 'none' && home.role !== 'owner')) && (
+        <SwitchRow
+          icon={LocateFixed}
+          title="Geofencing"
+          subtitle={
+            enabled || isOwner
+              ? 'Save energy when nobody’s home'
+              : 'The home’s owner can turn it on'
+          }
+          value={enabled || explaining}
+          readOnly={!isOwner}
+          disabled={disabled}
+          onChange={(on) =>
+            on ? setExplaining(true) : update.mutate({ enabled: false }, { onError: toast.failure })
+          }
+        />
+        {(enabled || (phone !== 'none' && !isOwner)) && (
           <SwitchRow
             icon={Smartphone}
             title="Count me in"
@@ -131,7 +126,7 @@ export function GeofenceSwitches({
           message="Your home goes by what it last heard. Roomtide keeps trying."
         />
       )}
-      <PermissionScreen
+      <PermissionExplainer
         {...PERMISSION_STORY}
         open={explaining}
         asking={optIn.isPending}

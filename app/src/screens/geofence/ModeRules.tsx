@@ -1,7 +1,7 @@
 import type { Geofence, Home } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useUpdateGeofence } from '../../api/geofence';
-import { ListGroup, ListRow, Section, SwitchRow, Text, toast } from '../../components';
+import { ListGroup, Section, SwitchRow, Text, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
 import { MODES } from '../modes/mode-signs';
 
@@ -17,23 +17,19 @@ export function ModeRules({ home, geofence }: { home: Home; geofence: Geofence }
   return (
     <Section title="What happens">
       <ListGroup>
-        {RULES.map(({ setting, mode, subtitle }) => {
-          const { icon, label } = MODES[mode];
-          const row = { icon, tone: mode, title: `Switch to ${label}`, subtitle };
-          return home.role === 'owner' ? (
-            <SwitchRow
-              key={mode}
-              {...row}
-              value={shown[setting]}
-              disabled={!online}
-              onChange={(on) =>
-                mutate({ [setting]: on }, { onError: ({ message }) => toast.error(message) })
-              }
-            />
-          ) : (
-            <ListRow key={mode} {...row} value={shown[setting] ? 'On' : 'Off'} />
-          );
-        })}
+        {RULES.map(({ setting, mode, subtitle }) => (
+          <SwitchRow
+            key={mode}
+            icon={MODES[mode].icon}
+            tone={mode}
+            title={`Switch to ${MODES[mode].label}`}
+            subtitle={subtitle}
+            value={shown[setting]}
+            readOnly={home.role !== 'owner'}
+            disabled={!online}
+            onChange={(on) => mutate({ [setting]: on }, { onError: toast.failure })}
+          />
+        ))}
       </ListGroup>
       <Text variant="caption" tone="muted">
         Geofencing never ends a holiday. If you come back early, Roomtide asks.

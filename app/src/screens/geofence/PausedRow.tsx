@@ -24,7 +24,7 @@ export function PausedRow({ home, until }: { home: Home; until: string }): React
           size="small"
           disabled={!online}
           loading={pause.isPending}
-          onPress={() => pause.mutate(null, { onError: ({ message }) => toast.error(message) })}
+          onPress={() => pause.mutate(null, { onError: toast.failure })}
         />
       }
     />

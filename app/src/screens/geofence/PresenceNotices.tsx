@@ -34,7 +34,6 @@ function EarlyArrival({ holiday }: { holiday: Mode }): ReactNode {
   const online = useOnline();
   const end = useCancelMode(holiday.homeId);
   const keep = useKeepHoliday(holiday.homeId);
-  const onError = ({ message }: Error): void => toast.error(message);
   const button = { grow: true, size: 'small', disabled: !online } as const;
   return (
     <Notice
@@ -49,14 +48,14 @@ function EarlyArrival({ holiday }: { holiday: Mode }): ReactNode {
           label="Keep holiday"
           variant="outline"
           loading={keep.isPending}
-          onPress={() => keep.mutate(undefined, { onError })}
+          onPress={() => keep.mutate(undefined, { onError: toast.failure })}
         />
         <Button
           {...button}
           label="End holiday"
           tone="holiday"
           loading={end.isPending}
-          onPress={() => end.mutate(holiday.id, { onError })}
+          onPress={() => end.mutate(holiday.id, { onError: toast.failure })}
         />
       </Row>
     </Notice>

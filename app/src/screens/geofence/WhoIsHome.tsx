@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { MODES } from '../modes/mode-signs';
 import { PausedRow } from './PausedRow';
-import { PauseSheet } from './PauseSheet';
+import { SomeonesHomeSheet } from './SomeonesHomeSheet';
 import { lastHeard } from './presence-words';
 
 function SideBadge({ inside }: { inside: boolean | null }): ReactNode {
@@ -46,7 +46,7 @@ export function WhoIsHome({ home, geofence }: { home: Home; geofence: Geofence }
           />
         )}
       </ListGroup>
-      {pausing && <PauseSheet home={home} onClose={() => setPausing(false)} />}
+      {pausing && <SomeonesHomeSheet home={home} onClose={() => setPausing(false)} />}
     </Section>
   );
 }

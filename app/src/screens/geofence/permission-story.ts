@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { Platform } from 'react-native';
-import type { PermissionStory } from '../location/PermissionScreen';
+import type { PermissionStory } from '../location/PermissionExplainer';
 
 /** What the system calls location in the background. */
 export const ALWAYS = Platform.OS === 'android' ? '“Allow all the time”' : '“Always”';

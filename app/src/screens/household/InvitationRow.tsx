@@ -4,10 +4,9 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useInvite, useWithdrawInvitation } from '../../api/household';
-import { Button, ListRow, Sheet, Text } from '../../components';
+import { Button, ListRow, Sheet, Text, toast } from '../../components';
 import { formatDay } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
-import { showOutcome } from './show-outcome';
 
 interface Props {
   home: Home;
@@ -28,7 +27,7 @@ export function InvitationRow({
   const status = `${expired ? 'Expired' : 'Can accept until'} ${formatDay(expiresAt, home.timezone, now)}`;
 
   async function finish(change: Promise<unknown>, success: string): Promise<void> {
-    if (await showOutcome(change, success)) setOpen(false);
+    if (await toast.outcome(change, success)) setOpen(false);
   }
 
   return (

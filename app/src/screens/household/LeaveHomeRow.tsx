@@ -2,9 +2,8 @@ import type { Home } from '@roomtide/core/contract';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactNode } from 'react';
 import { useLeaveHome } from '../../api/household';
-import { confirm, ListRow } from '../../components';
+import { confirm, ListRow, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
-import { showOutcome } from './show-outcome';
 
 export function LeaveHomeRow({ home }: { home: Home }): ReactNode {
   const online = useOnline();
@@ -18,7 +17,7 @@ export function LeaveHomeRow({ home }: { home: Home }): ReactNode {
       confirmLabel: 'Leave home',
       destructive: true,
     });
-    if (confirmed) await showOutcome(leaving.mutateAsync());
+    if (confirmed) await toast.outcome(leaving.mutateAsync());
   }
 
   return (

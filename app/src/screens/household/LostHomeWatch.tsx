@@ -1,10 +1,9 @@
-import { StackActions } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import { useEffect, useRef } from 'react';
 import { useHomes } from '../../api/homes';
 import { toast } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
-import { navigationRef } from '../../navigation/navigation-ref';
+import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import type { StackParams } from '../../navigation/types';
 import { selectHome } from '../../store/preferences';
 
@@ -32,7 +31,7 @@ export function LostHomeWatch(): null {
     });
     const screen = navigationRef.getCurrentRoute()?.name;
     if (NOT_ABOUT_THE_HOME.some((name) => name === screen)) return;
-    navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+    goHome();
   }, [home, homes]);
 
   // Without a choice the oldest home shows, so joining an older one elsewhere would switch homes.

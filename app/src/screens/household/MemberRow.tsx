@@ -5,9 +5,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/auth';
 import { useRemoveMember } from '../../api/household';
-import { Avatar, Badge, Button, confirm, ListRow, Sheet } from '../../components';
+import { Avatar, Badge, Button, confirm, ListRow, Sheet, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
-import { showOutcome } from './show-outcome';
 import { useHandOver } from './useHandOver';
 
 interface Props {
@@ -45,7 +44,7 @@ function ManagedRow({ home, member }: Props): ReactNode {
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (confirmed) await showOutcome(removal.mutateAsync(userId), `${displayName} was removed`);
+    if (confirmed) await toast.outcome(removal.mutateAsync(userId), `${displayName} was removed`);
   }
 
   return (

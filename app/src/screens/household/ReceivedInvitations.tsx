@@ -6,10 +6,9 @@ import {
   useDeclineInvitation,
   useReceivedInvitations,
 } from '../../api/household';
-import { Button, Card, confirm, IconTile, Row, Stack, Text } from '../../components';
+import { Button, Card, confirm, IconTile, Row, Stack, Text, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
 import { navigationRef } from '../../navigation/navigation-ref';
-import { showOutcome } from './show-outcome';
 
 /** The invitations that await an answer, followed by `children`. Nothing while there are none. */
 export function ReceivedInvitations({ children }: PropsWithChildren): ReactNode {
@@ -31,7 +30,7 @@ function InvitationCard({ id, homeName, owner }: ReceivedInvitation): ReactNode 
   const refusal = useDeclineInvitation(id);
 
   async function accept(): Promise<void> {
-    if (await showOutcome(acceptance.mutateAsync(), `You joined ${homeName}`)) {
+    if (await toast.outcome(acceptance.mutateAsync(), `You joined ${homeName}`)) {
       navigationRef.reset({ routes: [{ name: 'Tabs' }] });
     }
   }
@@ -43,7 +42,7 @@ function InvitationCard({ id, homeName, owner }: ReceivedInvitation): ReactNode 
       confirmLabel: 'Decline invitation',
       destructive: true,
     });
-    if (confirmed) await showOutcome(refusal.mutateAsync(), 'Invitation declined');
+    if (confirmed) await toast.outcome(refusal.mutateAsync(), 'Invitation declined');
   }
 
   return (

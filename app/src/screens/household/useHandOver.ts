@@ -1,8 +1,7 @@
 import type { Home, Member } from '@roomtide/core/contract';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTransferHome } from '../../api/household';
-import { confirm } from '../../components';
-import { showOutcome } from './show-outcome';
+import { confirm, toast } from '../../components';
 
 /** Asks, and then makes a member the home's owner. */
 export function useHandOver(home: Home): { to(member: Member): Promise<void>; isPending: boolean } {
@@ -18,7 +17,7 @@ export function useHandOver(home: Home): { to(member: Member): Promise<void>; is
         destructive: true,
       });
       if (confirmed)
-        await showOutcome(transfer.mutateAsync(userId), `${displayName} is now the owner`);
+        await toast.outcome(transfer.mutateAsync(userId), `${displayName} is now the owner`);
     },
   };
 }

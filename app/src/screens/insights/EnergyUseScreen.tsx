@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { EnergyUse, Home, Insights } from '@roomtide/core/contract';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useInsights, useSetEnergyUse } from '../../api/insights';
 import {
@@ -12,13 +11,12 @@ import {
   QueryView,
   Screen,
   Text,
-  toast,
 } from '../../components';
 import { SEASONS } from '../../format';
+import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
 import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../../navigation/withHome';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { energyUseFormSchema } from './energy-use-form';
 
 export const EnergyUseScreen = withHome(function EnergyUseAndPrice({
@@ -36,7 +34,6 @@ export const EnergyUseScreen = withHome(function EnergyUseAndPrice({
 
 function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insights }): ReactNode {
   const { season, energyUse: stored } = insights;
-  const navigation = useNavigation();
   const online = useOnline();
   const saving = useSetEnergyUse(homeId);
   const { control, handleSubmit, formState } = useForm({
@@ -48,16 +45,12 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
     },
   });
 
-  useDiscardPrompt(formState.isDirty && !saving.isSuccess);
-  // Only after the render that lifts the prompt.
-  useEffect(() => {
-    if (saving.isSuccess) navigation.goBack();
-  }, [saving.isSuccess, navigation]);
+  useLeaveOnceSaved(
+    formState.isDirty,
+    saving.isSuccess ? `Energy use ${saving.variables.energyUse ? 'saved' : 'removed'}` : undefined,
+  );
 
-  function save(energyUse: EnergyUse | null): void {
-    const onSuccess = (): void => toast.success(`Energy use ${energyUse ? 'saved' : 'removed'}`);
-    saving.mutate({ season, energyUse }, { onSuccess });
-  }
+  const save = (energyUse: EnergyUse | null): void => saving.mutate({ season, energyUse });
 
   return (
     <>

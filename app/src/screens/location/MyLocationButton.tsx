@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { Button, Notice } from '../../components';
 import { useServices } from '../../services';
-import { PermissionScreen, type PermissionStory } from './PermissionScreen';
+import { PermissionExplainer, type PermissionStory } from './PermissionExplainer';
 
 const STORY: PermissionStory = {
   icon: MapPin,
@@ -77,7 +77,7 @@ export function MyLocationButton({
           message="Check that location is switched on and try again, or type the coordinates."
         />
       )}
-      <PermissionScreen
+      <PermissionExplainer
         {...STORY}
         open={explaining}
         asking={find.isPending}

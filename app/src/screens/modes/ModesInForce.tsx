@@ -57,14 +57,7 @@ function ModeRow({
 
   async function cancel(): Promise<void> {
     if (mode.type === 'holiday' && !(await confirmCancellingHoliday(mode))) return;
-    // Not `mutate`: the socket may remove this row first, and its callbacks would be dropped.
-    await cancelMode.mutateAsync(mode.id).then(
-      () => {
-        toast.success(`${label} cancelled`);
-        onCancelled();
-      },
-      (error: Error) => toast.error(error.message),
-    );
+    if (await toast.outcome(cancelMode.mutateAsync(mode.id), `${label} cancelled`)) onCancelled();
   }
 
   return (

@@ -40,9 +40,7 @@ function TypeSwitch({
       icon={NOTIFICATION_SIGNS[type].icon}
       value={isPending ? variables.enabled : enabled}
       disabled={!online}
-      onChange={(value) =>
-        mutate({ type, enabled: value }, { onError: ({ message }) => toast.error(message) })
-      }
+      onChange={(value) => mutate({ type, enabled: value }, { onError: toast.failure })}
     />
   );
 }

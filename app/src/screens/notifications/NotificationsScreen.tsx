@@ -30,8 +30,6 @@ import { space } from '../../theme';
 import { NotificationCard } from './NotificationCard';
 import { useOpenNotification } from './useOpenNotification';
 
-const showError = ({ message }: Error): void => toast.error(message);
-
 /** At the top, a new notification comes into view; further down, the list holds still. */
 const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40 };
 
@@ -42,7 +40,7 @@ function UnreadLine(): ReactNode {
   const action = {
     label: 'Mark all read',
     disabled: !online || markRead.isPending,
-    onPress: () => markRead.mutate({}, { onError: showError }),
+    onPress: () => markRead.mutate({}, { onError: toast.failure }),
   };
   if (unread === 0) return <Section title="All read" />;
   return <Section title={`${formatNumber(unread)} unread`} action={action} />;
@@ -56,7 +54,10 @@ function Inbox(): ReactNode {
   const online = useOnline();
   const open = useOpenNotification();
   const { mutateAsync } = useDeleteNotification();
-  const remove = useCallback((id: string) => void mutateAsync(id).catch(showError), [mutateAsync]);
+  const remove = useCallback(
+    (id: string) => void mutateAsync(id).catch(toast.failure),
+    [mutateAsync],
+  );
 
   const pages = inbox.data?.pages;
   const notifications = useMemo(

@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import type { Notification, NotificationType } from '@roomtide/core/contract';
 import { useCallback } from 'react';
 import { useHomes } from '../../api/homes';
@@ -6,7 +5,7 @@ import { useMarkRead } from '../../api/notifications';
 import { toast } from '../../components';
 import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { useOnline } from '../../hooks/useOnline';
-import { navigationRef } from '../../navigation/navigation-ref';
+import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import { selectHome } from '../../store/preferences';
 
 /** Home's banners say more about these. */
@@ -15,8 +14,6 @@ const SHOWN_ON_HOME: NotificationType[] = ['stationOffline', 'modeEnded', 'early
 export function leadsSomewhere({ roomId, type }: Notification): boolean {
   return roomId !== null || type === 'supportRequest' || SHOWN_ON_HOME.includes(type);
 }
-
-const goHome = (): void => navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
 
 function showsScreenOfHome(): boolean {
   const names = navigationRef.getRootState()?.routes.map(({ name }) => name) ?? [];
@@ -33,7 +30,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   return useCallback(
     (notification) => {
       const { id, read, homeId, roomId } = notification;
-      if (!read && online) markRead({ id }, { onError: ({ message }) => toast.error(message) });
+      if (!read && online) markRead({ id }, { onError: toast.failure });
       if (!leadsSomewhere(notification)) return;
       if (!homes?.some((home) => home.id === homeId)) {
         return toast.error('You no longer belong to that home');

@@ -20,18 +20,11 @@ export function ChooseScheduleSheet({ home, room, onClose }: ChooseScheduleSheet
   const assign = useAssignSchedule(home.id, room.id);
   const chosenId = assign.isPending ? assign.variables : room.scheduleId;
 
-  function choose(schedule: Schedule | null): void {
+  async function choose(schedule: Schedule | null): Promise<void> {
     const id = schedule?.id ?? null;
     if (id === room.scheduleId) return onClose();
     const done = `${room.name} ${schedule ? `follows ${schedule.name}` : 'keeps a manual target'}`;
-    // As a promise, so that the result is told even if the sheet is swiped away meanwhile.
-    assign.mutateAsync(id).then(
-      () => {
-        toast.success(withStationNote(done, home));
-        onClose();
-      },
-      (error: Error) => toast.error(error.message),
-    );
+    if (await toast.outcome(assign.mutateAsync(id), withStationNote(done, home))) onClose();
   }
 
   function makeOwn(): void {

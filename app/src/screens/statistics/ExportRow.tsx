@@ -21,7 +21,7 @@ export function ExportRow({ home, roomIds, period }: ExportRowProps): ReactNode 
       title={`Export this ${period.range}`}
       subtitle={share.isPending ? 'Preparing the file…' : 'A CSV file for spreadsheets'}
       disabled={!online || share.isPending}
-      onPress={() => share.mutate(undefined, { onError: ({ message }) => toast.error(message) })}
+      onPress={() => share.mutate(undefined, { onError: toast.failure })}
     />
   );
 }

@@ -59,7 +59,7 @@ export function GrantCard({ home, grant }: { home: Home; grant: SupportGrant }):
       confirmLabel: 'Revoke access',
       destructive: true,
     });
-    if (sure) revocation.mutate(undefined, { onError: ({ message }) => toast.error(message) });
+    if (sure) revocation.mutate(undefined, { onError: toast.failure });
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useSwitchPrediction } from '../../api/weather';
-import { ListRow, SwitchRow, toast } from '../../components';
+import { SwitchRow, toast } from '../../components';
 import { useOnline } from '../../hooks/useOnline';
 
 interface PredictionSwitchProps extends Omit<ComponentProps<typeof SwitchRow>, 'onChange'> {
@@ -19,13 +19,13 @@ export function PredictionSwitch({
 }: PredictionSwitchProps): ReactNode {
   const online = useOnline();
   const { mutate, isPending, variables } = useSwitchPrediction(home.id, roomId);
-  if (home.role !== 'owner') return <ListRow {...row} value={value ? 'On' : 'Off'} />;
   return (
     <SwitchRow
       {...row}
       value={isPending ? variables : value}
+      readOnly={home.role !== 'owner'}
       disabled={!online}
-      onChange={(enabled) => mutate(enabled, { onError: ({ message }) => toast.error(message) })}
+      onChange={(enabled) => mutate(enabled, { onError: toast.failure })}
     />
   );
 }

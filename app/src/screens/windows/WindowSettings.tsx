@@ -26,8 +26,7 @@ export function WindowSettings({ home, room }: RoomInHome): ReactNode {
   const { mutate, isPending, variables } = useSetWindowSettings(room);
   const online = useOnline();
   const isOwner = home.role === 'owner';
-  const save: typeof mutate = (body) =>
-    mutate(body, { onError: ({ message }) => toast.error(message) });
+  const save: typeof mutate = (body) => mutate(body, { onError: toast.failure });
   const reset = (
     <Button
       label="Reset"
@@ -43,16 +42,13 @@ export function WindowSettings({ home, room }: RoomInHome): ReactNode {
       <QueryView query={settings} skeleton={<Skeleton height={80} />}>
         {({ autoPause, careful }) => (
           <ListGroup>
-            {isOwner ? (
-              <SwitchRow
-                {...AUTO_PAUSE}
-                value={isPending ? (variables.autoPause ?? autoPause) : autoPause}
-                disabled={!online}
-                onChange={(value) => save({ autoPause: value })}
-              />
-            ) : (
-              <ListRow {...AUTO_PAUSE} value={autoPause ? 'On' : 'Off'} />
-            )}
+            <SwitchRow
+              {...AUTO_PAUSE}
+              value={isPending ? (variables.autoPause ?? autoPause) : autoPause}
+              readOnly={!isOwner}
+              disabled={!online}
+              onChange={(value) => save({ autoPause: value })}
+            />
             {careful && (
               <ListRow
                 title="More careful here"

@@ -21,16 +21,6 @@ export function useWindowControl({ home, room }: RoomInHome): WindowControl {
   return {
     disabled: !online || !home.stationOnline || isPending,
     pending: isPending ? variables.route : null,
-    run: (action, success) =>
-      mutateAsync(action).then(
-        () => {
-          toast.success(success);
-          return true;
-        },
-        (error: Error) => {
-          toast.error(error.message);
-          return false;
-        },
-      ),
+    run: (action, success) => toast.outcome(mutateAsync(action), success),
   };
 }

@@ -13,13 +13,13 @@ const WORDS = {
     title: 'Where the heat goes',
     drift: 'Heat loss',
     driftNote: 'What each room loses in an hour without heating, when it is 15° colder outside.',
-    dampAdvice: 'Air it briefly a few times a day, and do not let it get cold.',
+    dampAdvice: 'Air briefly a few times a day, and keep the heating on.',
   },
   cooling: {
     title: 'Where the cooling goes',
     drift: 'Heat gain',
     driftNote: 'What each room gains in an hour without cooling, when it is 15° warmer outside.',
-    dampAdvice: 'Air it early in the morning, while the air outside is cool.',
+    dampAdvice: 'Air early in the morning, while the air outside is cool.',
   },
 };
 

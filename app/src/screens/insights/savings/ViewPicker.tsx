@@ -1,9 +1,8 @@
 import type { Insights, InsightsView, SystemMode } from '@roomtide/core/contract';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, ListGroup, ListRow, Sheet, Text, Touchable } from '../../../components';
+import { CheckRow, Icon, ListGroup, Sheet, Text, Touchable } from '../../../components';
 import { SEASONS } from '../../../format';
 import { size, space } from '../../../theme';
 import { PERIOD_NAMES } from './period-names';
@@ -22,14 +21,13 @@ export function ViewPicker({ insights, onView }: ViewPickerProps): ReactNode {
     (['month', 'year'] as const).map((period) => {
       const isShown = season === insights.season && period === insights.period;
       return (
-        <ListRow
+        <CheckRow
           key={season + period}
           role="radio"
-          aria-checked={isShown}
+          checked={isShown}
           icon={SEASONS[season].icon}
           tone={season}
           title={`${SEASONS[season].label}, last ${PERIOD_NAMES[period]}`}
-          right={isShown && <Icon icon={Check} tone="primary" />}
           onPress={() => {
             setOpen(false);
             if (!isShown) onView({ season, period });

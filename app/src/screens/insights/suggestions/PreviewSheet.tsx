@@ -30,7 +30,7 @@ export function PreviewSheet({ home, suggestion, change, onClose }: PreviewSheet
       .mutateAsync(suggestion)
       .then(
         ({ id }) => toast.success('Schedule changed', { label: 'Undo', onPress: () => undo(id) }),
-        (error: Error) => toast.error(error.message),
+        toast.failure,
       )
       .finally(onClose);
 

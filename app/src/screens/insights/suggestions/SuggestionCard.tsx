@@ -1,7 +1,7 @@
 import type { Home, Suggestion } from '@roomtide/core/contract';
 import { useState, type ReactNode } from 'react';
 import { useDismissSuggestion } from '../../../api/insights';
-import { Button, Card, Row, Text, toast } from '../../../components';
+import { Button, Card, Row, Stack, Text, toast } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
 import { describeEstimate } from '../estimate-words';
 import { useRoomNames } from '../useRoomNames';
@@ -26,22 +26,23 @@ export function SuggestionCard({
   const decline = schedule ? 'Not now' : 'Got it';
   const canDismiss = home.role === 'owner' && !suggestion.dismissed;
 
-  // Success takes this card away, and with it any callback given to `mutate`.
   const putAside = (): void =>
-    void dismiss.mutateAsync(suggestion).then(
-      () => toast.success('Put aside. You can still find it under all suggestions.'),
-      (error: Error) => toast.error(error.message),
+    void toast.outcome(
+      dismiss.mutateAsync(suggestion),
+      'Put aside. You can still find it under all suggestions.',
     );
 
   return (
     <Card gap="md">
       <AdviceHeading icon={icon} title={title} subtitle={rooms} />
-      <Text variant="small" tone="muted">
+      <Stack gap="none">
         <Text variant="label" tone="primary">
-          {describeEstimate(estimate, season)}.
-        </Text>{' '}
-        {evidence}
-      </Text>
+          {describeEstimate(estimate, season)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {evidence}
+        </Text>
+      </Stack>
       {(canDismiss || schedule) && (
         <Row>
           {canDismiss && (

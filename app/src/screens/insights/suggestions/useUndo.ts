@@ -5,11 +5,7 @@ import { toast } from '../../../components';
 export function useUndo(homeId: string): { undo: (appliedId: string) => void; undoing: boolean } {
   const { mutateAsync, isPending } = useUndoSuggestion(homeId);
   return {
-    undo: (appliedId) =>
-      void mutateAsync(appliedId).then(
-        () => toast.success('Change undone'),
-        (error: Error) => toast.error(error.message),
-      ),
+    undo: (appliedId) => void toast.outcome(mutateAsync(appliedId), 'Change undone'),
     undoing: isPending,
   };
 }

@@ -6,8 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { request } from '../../../api/client';
 import { useInstallerAction } from '../../../api/installer';
-import { Sheet } from '../../../components';
-import { FormCodeField } from '../FormCodeField';
+import { FormCodeField, Sheet } from '../../../components';
 import { closeWith } from './close-with';
 import { SaveButton } from './SaveButton';
 

@@ -31,10 +31,7 @@ export function DeleteSchedule({
       destructive: true,
     });
     if (!confirmed) return;
-    await remove.mutateAsync(schedule.id).then(
-      () => toast.success('Schedule deleted'),
-      (error: Error) => toast.error(error.message),
-    );
+    await toast.outcome(remove.mutateAsync(schedule.id), 'Schedule deleted');
   }
 
   return (

@@ -1,11 +1,11 @@
 import type { ScheduleDraft } from '@roomtide/core/contract';
 import { SCHEDULE_TEMPLATES, unusedName } from '@roomtide/core/schedule';
-import type { ScheduleParams } from '../screens';
+import type { StackParams } from '../../../navigation/types';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 
 /** What the editor opens on. Undefined where the schedule to edit or copy is gone. */
 export function startingDraft(
-  { scheduleId, copyOf, template = 'blank', roomId }: ScheduleParams['ScheduleEditor'],
+  { scheduleId, copyOf, template = 'blank', roomId }: StackParams['ScheduleEditor'],
   { schedules, rooms }: SchedulesAndRooms,
 ): ScheduleDraft | undefined {
   if (scheduleId) return schedules.find(({ id }) => id === scheduleId);

@@ -11,7 +11,13 @@ import { useOnline } from '../../hooks/useOnline';
 import { DurationPicker } from '../modes/DurationPicker';
 import { someonesHomeUntil } from './presence-words';
 
-export function PauseSheet({ home, onClose }: { home: Home; onClose: () => void }): ReactNode {
+export function SomeonesHomeSheet({
+  home,
+  onClose,
+}: {
+  home: Home;
+  onClose: () => void;
+}): ReactNode {
   const now = useNow();
   const online = useOnline();
   const pause = usePauseGeofence(home.id);

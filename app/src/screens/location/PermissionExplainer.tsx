@@ -13,7 +13,7 @@ export interface PermissionStory {
   points: { icon: LucideIcon; title: string; subtitle: string }[];
 }
 
-interface PermissionScreenProps extends PermissionStory {
+interface PermissionExplainerProps extends PermissionStory {
   open: boolean;
   /** The system's own prompt is showing. */
   asking: boolean;
@@ -22,7 +22,7 @@ interface PermissionScreenProps extends PermissionStory {
 }
 
 /** Explains a permission, over the screen that needs it, before the system asks for it. */
-export function PermissionScreen({
+export function PermissionExplainer({
   icon,
   eyebrow,
   title,
@@ -32,7 +32,7 @@ export function PermissionScreen({
   asking,
   onContinue,
   onClose,
-}: PermissionScreenProps): ReactNode {
+}: PermissionExplainerProps): ReactNode {
   const styles = useStyles();
   const footer = (
     <>

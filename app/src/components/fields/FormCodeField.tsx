@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { CodeField } from '../../components';
+import { CodeField } from './CodeField';
 
 interface FormCodeFieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
