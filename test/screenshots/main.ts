@@ -76,7 +76,6 @@ await Promise.all(
 ).finally(() => browser.close());
 
 const seconds = Math.round((performance.now() - started) / 1000);
-console.log(
-  `${views} views, ${views * looks.length} pictures, ${problems.length} problems, ${seconds} s`,
-);
+if (views > 0) console.log(`${views} views in ${views * looks.length} pictures`);
+console.log(`${problems.length} problems, ${seconds} s`);
 process.exitCode = problems.length > 0 ? 1 : 0;

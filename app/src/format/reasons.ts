@@ -27,3 +27,7 @@ export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: To
   eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
   manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },
 };
+
+export function isWarmUp(reason: Reason): boolean {
+  return reason === 'earlyStart' || reason === 'warmOnTime';
+}

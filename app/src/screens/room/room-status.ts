@@ -1,6 +1,7 @@
 import type { Room, SystemMode } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
+import { isWarmUp } from '../../format/reasons';
 
 /** A card's line about the target: "21.0° until 22:00". */
 export function targetSummary(room: Room, zone: string, now: number): string {
@@ -8,6 +9,8 @@ export function targetSummary(room: Room, zone: string, now: number): string {
   const target = formatTarget(room.targetTemp);
   if (why.reason === 'off') return 'Off';
   if (why.reason === 'window') return `${target} while airing`;
+  // Its end changes no temperature, so "until" would mislead.
+  if (isWarmUp(why.reason)) return `Early start to ${target}`;
   if (!next) return `Target ${target}`;
   const soon = Date.parse(next.at) - now < DAY;
   return `${target} until ${soon ? formatTime(next.at, zone) : formatDate(next.at, zone, 'd MMM')}`;

@@ -6,15 +6,14 @@ import { useState, type ReactNode } from 'react';
 import { useSchedules } from '../../api/schedules';
 import { ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, formatTemp } from '../../format';
-import { REASONS } from '../../format/reasons';
+import { isWarmUp, REASONS } from '../../format/reasons';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
 /** To be followed by a temperature. */
 function nameOf(reason: Reason): string {
-  const isWarmUp = reason === 'warmOnTime' || reason === 'earlyStart';
-  return isWarmUp ? 'warm-up to' : REASONS[reason].label.toLowerCase();
+  return isWarmUp(reason) ? 'warm-up to' : REASONS[reason].label.toLowerCase();
 }
 
 function describeNext({ next, why }: Room, zone: string, now: number): string {
