@@ -1,5 +1,5 @@
 import { pointAt, RING_RADIUS } from '@roomtide/app/src/components/dial/geometry';
-import * as badges from '@roomtide/app/src/screens/room/room-badges';
+import { roomBadges } from '@roomtide/app/src/screens/room/room-badges';
 import { NOT_CONFIRMED_MESSAGE, type Hold, type Room } from '@roomtide/core/contract';
 import { HOUR, toIso } from '@roomtide/core/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -7,6 +7,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { aHome, aMode, aRoom, id, NOW } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
+
+// Each card asks for its badges once whenever it is drawn.
+jest.mock('@roomtide/app/src/screens/room/room-badges', () => {
+  const actual = jest.requireActual('@roomtide/app/src/screens/room/room-badges');
+  return { ...actual, roomBadges: jest.fn(actual.roomBadges) };
+});
 
 const homeId = aHome().id;
 const hold: Hold = {
@@ -54,7 +60,7 @@ describe('Home', () => {
     await screen.findByRole('button', {
       name: 'Living room, 19.6°, humidity 46%, 21.0° until 22:00, Heating',
     });
-    const drawn = jest.spyOn(badges, 'roomBadges');
+    const drawn = jest.mocked(roomBadges).mockClear();
     await emit({ type: 'room.update', homeId, room: aRoom({ currentTemp: 19.9 }) });
     await screen.findByText('19.9°');
     expect(drawn.mock.calls.map(([room]) => room.name)).toEqual(['Living room']);

@@ -1,6 +1,6 @@
 import type { AppliedSuggestion } from '@roomtide/core/contract';
 import { screen } from '@testing-library/react-native';
-import { aHome, id } from './support/fixtures';
+import { aHome, everyday, id } from './support/fixtures';
 import { someInsights, suggestion } from './support/insights-fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
@@ -107,10 +107,10 @@ it('shows a member no control that would be refused', async () => {
 
 it('estimates a schedule edit before it is saved', async () => {
   const { api, navigate } = await openInsights({
-    listSchedules: [schedule],
+    listSchedules: [everyday],
     estimateSchedule: { season: 'heating', estimate: { percent: -4, low: -5.4, high: -2.6 } },
   });
-  await navigate('ScheduleEditor', { scheduleId: schedule.id });
+  await navigate('ScheduleEditor', { scheduleId: everyday.id });
   await press(/Heating/);
   await press(/Increase comfort/i);
   await screen.findAllByText('About 4% more heating time in these rooms');
