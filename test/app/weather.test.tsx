@@ -7,7 +7,7 @@ import { screen } from '@testing-library/react-native';
 import { aHome, aMode, id, NOW, someFacts } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
-import { aPrediction, COMFORT_AT, forecast, hours } from './support/weather-fixtures';
+import { aPrediction, COMFORT_AT, forecast } from './support/weather-fixtures';
 
 describe('weather and prediction', () => {
   it('leads from the card on Home to the forecast and the lead that applies in each room', async () => {
@@ -33,7 +33,7 @@ describe('weather and prediction', () => {
   });
 
   it('does not call it the night’s low while it goes on falling', async () => {
-    const getPrediction = aPrediction({ forecast: { ...forecast, low: hours[6] } });
+    const getPrediction = aPrediction({ forecast: { ...forecast, low: forecast.hours[6] } });
     await renderApp({ answers: { getPrediction } });
     expect(await screen.findByText(/^Down to −8° by 23:00\./)).toBeTruthy();
   });
