@@ -109,3 +109,25 @@ test("a new time zone moves the station's plan", async () => {
   await owner.ok('updateHome', { params, body: { timezone: 'Pacific/Auckland' } });
   await expect.poll(() => station.targetOf(room.id)).toBe(17);
 });
+
+test('two rooms cannot share a name, but they can swap theirs', async () => {
+  const server = await startServer();
+  const owner = await server.signIn();
+  const { home, rooms } = (await claim(owner, (await server.addStation(2)).credentials)).body;
+  const params = { id: home.id };
+  const name = (...names) =>
+    owner.call('nameRooms', {
+      params,
+      body: { rooms: names.map((name, index) => ({ id: rooms[index].id, name, icon: 'other' })) },
+    });
+  const taken = 'Another room has this name';
+
+  expect((await name('Bedroom', ' bedroom')).body.fields).toEqual({ 'rooms.1.name': taken });
+  await name('Bedroom', 'Office');
+  await name('Office', 'Bedroom');
+  expect((await name('Bedroom')).body.fields).toEqual({ 'rooms.0.name': taken });
+  expect(await owner.ok('listRooms', { params })).toMatchObject([
+    { name: 'Office' },
+    { name: 'Bedroom' },
+  ]);
+});

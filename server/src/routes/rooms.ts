@@ -4,6 +4,7 @@ import { requireSnapshot } from '../services/home/snapshot';
 import { commandRoom } from '../services/rooms/command-room';
 import { boostChange, targetChange } from '../services/rooms/holds';
 import { roomFacts } from '../services/rooms/room-facts';
+import { requireOwnName } from '../services/rooms/room-names';
 import { listRooms, roomIn } from '../services/rooms/room-view';
 import type { Handlers } from './handler';
 
@@ -15,6 +16,10 @@ export const roomHandlers: Handlers<typeof roomRoutes> = {
         const room = change.room(id);
         change.updateRoom(room, label);
         change.announceRoom(room);
+      }
+      // Only now, so that two rooms can swap names; backwards, so that the repeat is the one marked.
+      for (const [index, { id }] of [...body.rooms.entries()].reverse()) {
+        requireOwnName(change.rooms, change.room(id), `rooms.${index}.name`);
       }
     });
     return listRooms(context, homeId);

@@ -4,6 +4,7 @@ import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
 import { addRoom } from '../rooms/add-room';
+import { requireOwnName } from '../rooms/room-names';
 import { roomName } from '../rooms/room-name';
 import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
@@ -44,6 +45,7 @@ export async function addRoomWithChannel(
   { channelId, ...label }: { name: string; icon: RoomIcon; channelId: string },
 ): Promise<LogEntry | null> {
   const room = await addRoom(change, label);
+  requireOwnName(change.rooms, room, 'name');
   const move = await assignChannel(change, channelId, room.id);
   return move && { ...move, title: `${label.name} added`, did: `added a room and ${move.did}` };
 }
