@@ -10,7 +10,8 @@ test('the workbench signs in, shows mail as text, and opens a window that the ap
   home: _home,
 }) => {
   const workbench = await createWorkbench(world, world.url);
-  await page.goto(`http://127.0.0.1:${await listenOnLoopback(workbench)}`);
+  await page.goto(`http://localhost:${await listenOnLoopback(workbench)}`);
+  expect(new URL(page.url()).hostname).toBe(new URL(world.url).hostname);
   const app = page.frameLocator('iframe');
 
   await page.getByLabel('Sign in as Anna').click();

@@ -32,6 +32,12 @@ export async function createWorkbench(world: World, appUrl: string): Promise<Ser
   app.use((request, response, next) =>
     ['localhost', LOOPBACK].includes(request.hostname) ? next() : response.sendStatus(403),
   );
+  // Browsers may deny storage to a frame from another host, and the app keeps its session there.
+  app.get('/', (request, response, next) => {
+    const { hostname } = new URL(appUrl);
+    if (request.hostname === hostname) next();
+    else response.redirect(`http://${hostname}:${request.socket.localPort}`);
+  });
   for (const file of page.outputFiles) {
     const name = basename(file.path);
     app.get(name === 'index.html' ? '/' : `/${name}`, (_request, response) => {
