@@ -6,6 +6,7 @@ import type { Fill, Theme, Tone } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 type Variant = 'solid' | 'outline' | 'ghost';
 
@@ -47,7 +48,7 @@ export function Button({
   tone,
   size = 'large',
   icon,
-  loading = false,
+  loading,
   grow,
   disabled,
   style,
@@ -56,13 +57,14 @@ export function Button({
   // Its label often says what is still missing, and would vanish on a faded colour.
   const look = disabled && !loading && variant === 'solid' ? 'inert' : variant;
   const { background, foreground, border = background } = paint(useTheme(), look, tone);
+  const sendOnce = useSinglePress(onPress);
   const large = size === 'large';
   return (
     <Touchable
       aria-label={label}
-      aria-busy={loading}
+      aria-busy={loading ?? false}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={loading === undefined ? () => onPress() : sendOnce}
       style={[
         styles.button,
         styles[size],

@@ -37,7 +37,7 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
 
   function submit(): void {
     if (type === 'party')
-      start({ type, durationMinutes: minutes ?? USUAL_PARTY_MINUTES, pauseGeofence });
+      start({ type, durationMinutes: minutes ?? USUAL_PARTY_MINUTES, pauseGeofence, endHolds });
     else start({ type, durationMinutes: minutes, endHolds });
   }
 
@@ -72,7 +72,7 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
           onChange={setPauseGeofence}
         />
       )}
-      {type === 'away' && (
+      {type !== 'home' && (
         <OutrankingHolds home={home} rooms={heldRooms} ending={endHolds} onChange={setEndHolds} />
       )}
       <Button

@@ -30,8 +30,8 @@ import { space } from '../../theme';
 import { NotificationCard } from './NotificationCard';
 import { useOpenNotification } from './useOpenNotification';
 
-/** At the top, a new notification comes into view; further down, the list holds still. */
-const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40 };
+/** Otherwise the list holds on to the cached first card, and newer ones land out of sight above it. */
+const FOLLOW_THE_TOP = { disabled: true };
 
 function UnreadLine(): ReactNode {
   const unread = useUnreadCount();
