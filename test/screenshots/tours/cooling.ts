@@ -1,11 +1,13 @@
 export const cooling = {
   scene: { at: '2027-07-16T16:00:00Z', historyDays: 35 },
   legs: {
-    async summer(phone) {
+    async summer(phone, { home }) {
+      await home.house.setRoom('Living room', { window: 'wide' });
       await phone.signIn();
       await phone.see('Living room');
       await phone.shot('home');
-      await phone.screen('Living room', 'room');
+      await phone.screen('Kitchen', 'room');
+      await phone.screen('Living room', 'window-open');
       await phone.openTab('Insights');
       await phone.shot('savings');
       await phone.tap('Statistics', 'Day');

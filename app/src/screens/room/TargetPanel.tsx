@@ -5,7 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { Button, Row } from '../../components';
 import { Dial } from '../../components/dial/Dial';
-import { formatPercent, formatTemp } from '../../format';
+import { formatPercent, formatTemp, SEASONS } from '../../format';
 import { useOnline } from '../../hooks/useOnline';
 import { HoldChoice } from './HoldChoice';
 import { TargetReason } from './TargetReason';
@@ -34,18 +34,20 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
   const isPaused = room.why.reason === 'window';
   const disabled = !reachable || isOff;
   const asked = askedTarget(pending);
+  const value = isOff ? null : (asked ?? room.targetTemp);
+  const heading = value === null ? SEASONS[home.systemMode].label : HEADINGS[home.systemMode];
   // One tap on + while airing means "a little warmer afterwards", not a hold at 7.5°.
   const usual = isPaused ? (room.hold?.temp ?? room.next?.target) : room.targetTemp;
 
   return (
     <>
       <Dial
-        value={isOff ? null : (asked ?? room.targetTemp)}
+        value={value}
         stepFrom={asked ?? usual ?? levelTemp(null, home.systemMode, 'comfort')}
         min={room.minTarget}
         max={room.maxTarget}
         measured={room.currentTemp}
-        heading={pending ? 'Confirming…' : HEADINGS[home.systemMode]}
+        heading={pending ? 'Confirming…' : heading}
         caption={climate(room, reachable && room.online)}
         tone={isPaused ? 'window' : home.systemMode}
         disabled={disabled}
