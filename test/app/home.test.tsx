@@ -157,6 +157,17 @@ describe('Room Detail', () => {
     await dialShows('23.0°');
   });
 
+  it('does not promise the schedule after a hold while a mode is on', async () => {
+    const { emit } = await openRoom({ targetTemp: 23, hold });
+    await emit({
+      type: 'mode.changed',
+      homeId: aHome().id,
+      modes: { active: aMode(), booked: [] },
+    });
+    await screen.findByRole('button', { name: 'End hold' });
+    expect(screen.queryByText('Resume schedule')).toBeNull();
+  });
+
   it('lets the owner rename the room', async () => {
     await openRoom();
     await press('Rename room');
@@ -193,8 +204,8 @@ describe('modes', () => {
     await press('End holiday');
     await screen.findByText('Party is on');
     expect(api.calls('startMode').map(({ body }) => body)).toEqual([
-      { type: 'party', durationMinutes: 90 },
-      { type: 'party', durationMinutes: 90, replaceHoliday: true },
+      { type: 'party', durationMinutes: 90, endHolds: false },
+      { type: 'party', durationMinutes: 90, endHolds: false, replaceHoliday: true },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { levelTemp } from '@roomtide/core/schedule';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
+import { useModes } from '../../api/modes';
 import { Button, Row } from '../../components';
 import { Dial } from '../../components/dial/Dial';
 import { formatPercent, formatTemp, SEASONS } from '../../format';
@@ -30,6 +31,7 @@ interface TargetPanelProps {
 export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNode {
   const { pending, holdHours, setTarget, setHoldHours, send } = useTargetControl(room);
   const reachable = useOnline() && home.stationOnline;
+  const mode = useModes(home.id).data?.active?.type ?? 'home';
   const isOff = room.why.reason === 'off';
   const isPaused = room.why.reason === 'window';
   const disabled = !reachable || isOff;
@@ -65,7 +67,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
       )}
       {room.hold && (
         <Button
-          label={room.scheduleId ? 'Resume schedule' : 'End hold'}
+          label={room.scheduleId && mode === 'home' ? 'Resume schedule' : 'End hold'}
           icon={Undo2}
           variant="outline"
           tone="primary"
