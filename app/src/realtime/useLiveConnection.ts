@@ -30,6 +30,8 @@ export function useLiveConnection(token: string): void {
         refetch(client);
       },
       onEvent(event) {
+        // What shows as "Last updated" stands still. Everything is fetched once the network is back.
+        if (!link.network) return;
         applyEvent(client, event);
         emitAppEvent(event);
       },

@@ -31,7 +31,7 @@ export function usePhone(): Phone {
     ready: frame !== null,
     settings,
     steer(changes) {
-      setSettings({ ...settings, ...changes });
+      setSettings((current) => ({ ...current, ...changes }));
       tell(frame, changes);
     },
     signIn: (session) => tell(frame, { session }),
