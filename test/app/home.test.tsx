@@ -80,9 +80,11 @@ describe('Home', () => {
   });
 
   it('keeps the rooms but disables the controls while the phone is offline', async () => {
-    const { setOnline } = await renderApp();
+    const { setOnline, emit } = await renderApp();
     await screen.findByText('Living room');
     await setOnline(false);
+    await emit({ type: 'room.update', homeId: aHome().id, room: aRoom({ name: 'Late news' }) });
+    expect(screen.queryByText('Late news')).toBeNull();
     expect(screen.getByText(/Last updated \d\d:\d\d/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Party' })).toBeDisabled();
     await press(/^Living room,/);
