@@ -72,3 +72,12 @@ it('counts calendar days across months, years and leap days', () => {
   expect(daysBetween('2027-03-27', '2027-03-29')).toBe(2);
   expect(weekdayOf('2027-01-10')).toBe(0);
 });
+
+it.each([
+  ['Europe/Kyiv', '14:00'],
+  ['Asia/Kolkata', '17:30'],
+  ['America/Nuuk', '10:00'],
+  ['Pacific/Kanton', '01:00'],
+])('reads the clock of %s under its former name', (zone, time) => {
+  expect(localTime(Date.parse('2027-01-07T12:00Z'), zone)).toBe(time);
+});
