@@ -18,6 +18,10 @@ export function notFound(message = 'This no longer exists'): Refusal {
   return new Refusal(404, 'not_found', message);
 }
 
+export function homeGone(): Refusal {
+  return notFound('This home no longer exists');
+}
+
 export function conflict(code: string, message: string): Refusal {
   return new Refusal(409, code, message);
 }

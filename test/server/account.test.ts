@@ -1,7 +1,7 @@
 import { CLOSE_CODES } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
-import { tablesMentioning, tablesOutliving } from './support/schema-walk';
+import { tablesMentioning, tablesOutliving } from './support/tables';
 import { startServer } from './support/test-server';
 
 /** Leaves alert mail waiting in the outbox. */

@@ -2,7 +2,7 @@ import { CLOSE_CODES, LIMITS, routes, stationMessageSchema } from '@roomtide/cor
 import { expect, test } from 'vitest';
 import { linkedAssistant } from './support/assistant';
 import { nearMisses } from './support/near-misses';
-import { storedRows } from './support/stored-rows';
+import { storedRows } from './support/tables';
 import { startServer } from './support/test-server';
 
 const RUNS = 20;

@@ -4,7 +4,7 @@ import { readAssistant } from '@roomtide/server/config/settings';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient } from './support/api';
 import { CLIENT, homeWithAssistant, REDIRECT_URI, STATE } from './support/assistant';
-import { storedRows } from './support/stored-rows';
+import { storedRows } from './support/tables';
 
 const refusal = ({ status, body }) => [status, body.error];
 

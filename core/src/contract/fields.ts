@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 
-export const idSchema = z.uuid('This is not a valid id');
+export const idSchema = z.uuid('This is not a valid id').toLowerCase();
 export const dateTimeSchema = z.iso.datetime({ offset: true, error: 'Enter a date and time' });
 /** Milliseconds since the epoch, up to the year 2200. */
 export const instantSchema = z.int().min(0).max(7_258_118_400_000);

@@ -70,7 +70,7 @@ export const householdRoutes = defineRoutes({
     path: '/homes/:id/owner',
     access: 'owner',
     summary: 'Make a member the owner. The caller stays as a member',
-    body: z.object({ userId: idSchema.toLowerCase() }),
+    body: z.object({ userId: idSchema }),
     response: householdSchema,
   },
   leaveHome: {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { MINUTE } from '../time';
 import { dateTimeSchema, idSchema, localDateSchema, systemModeSchema } from './fields';
 import { defineRoutes } from './route';
 
+export const READING_SPAN = 5 * MINUTE;
 export const MAX_COMPARED_ROOMS = 4;
 /** Two periods are compared only where readings cover this share of each. */
 export const LEAST_COVERAGE = 0.8;
@@ -61,7 +63,7 @@ const exportQuerySchema = z.object({
   /** Room ids, joined by commas. */
   rooms: z
     .string('Choose a room')
-    .transform((ids) => ids.toLowerCase().split(','))
+    .transform((ids) => ids.split(','))
     .pipe(z.array(idSchema).max(MAX_COMPARED_ROOMS, `Choose at most ${MAX_COMPARED_ROOMS} rooms`)),
 });
 export type ExportQuery = z.output<typeof exportQuerySchema>;

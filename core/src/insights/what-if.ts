@@ -1,6 +1,6 @@
 import type { ScheduleFacts, SystemMode, ThermalModel } from '../contract';
 import { SCHEDULE_STEP_MINUTES } from '../contract';
-import { NO_EARLY_START, WEEKDAYS, timeline } from '../schedule';
+import { newRoomFacts, WEEKDAYS, timeline } from '../schedule';
 import { THERMAL_STEP, simulateRoom } from '../thermal';
 import { driveOf } from '../thermal/model';
 import { DAY, HOUR, MINUTE, MINUTES_PER_DAY, WEEK, minutesOf, weekdayOf } from '../time';
@@ -56,15 +56,11 @@ export function scheduledWeek(
   systemMode: SystemMode,
 ): WeekTargets {
   const facts = {
+    ...newRoomFacts('UTC'),
     ...room,
     systemMode,
-    timezone: 'UTC',
     manualTarget: systemMode === 'heating' ? room.manualHeat : room.manualCool,
     schedule: schedule ? { ...schedule, exceptions: [] } : null,
-    modes: [],
-    hold: null,
-    windowOpenUntil: null,
-    earlyStart: NO_EARLY_START,
   };
   const week: WeekTargets = new Array<null>(WEEK / SLOT);
   for (const { at, target } of timeline(facts, A_SUNDAY, A_SUNDAY + WEEK)) {

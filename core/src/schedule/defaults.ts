@@ -1,4 +1,4 @@
-import type { RoomFacts, ScheduleBlock } from '../contract';
+import { LIMITS, type RoomFacts, type ScheduleBlock } from '../contract';
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
@@ -22,3 +22,21 @@ export const NO_EARLY_START: RoomFacts['earlyStart'] = {
   coldLeadUntil: 0,
   planned: [],
 };
+
+/** A room of a newly claimed home: heating on the default schedule, with nothing over it. */
+export function newRoomFacts(timezone: string): RoomFacts {
+  return {
+    timezone,
+    systemMode: 'heating',
+    minTarget: LIMITS.minTarget,
+    maxTarget: LIMITS.maxTarget,
+    allowHeating: true,
+    allowCooling: true,
+    schedule: { ...DEFAULT_SCHEDULE, exceptions: [] },
+    manualTarget: DEFAULT_SCHEDULE.comfortHeat,
+    modes: [],
+    hold: null,
+    windowOpenUntil: null,
+    earlyStart: NO_EARLY_START,
+  };
+}

@@ -1,9 +1,9 @@
-import type { ReadingRange, ReadingStep } from '../contract';
-import { addDays, dateOfDayNumber, DAY, HOUR, instantOf, MINUTE, weekdayOf } from '../time';
+import { READING_SPAN, type ReadingRange, type ReadingStep } from '../contract';
+import { addDays, dateOfDayNumber, DAY, HOUR, instantOf, weekdayOf } from '../time';
 
 /** Where the clocks change, a day is an hour longer or shorter. */
 export const STEP_LENGTH: Record<ReadingStep, number> = {
-  '5min': 5 * MINUTE,
+  '5min': READING_SPAN,
   hour: HOUR,
   day: DAY,
 };

@@ -2,7 +2,7 @@ import { openSession } from '@roomtide/server/services/auth/sessions';
 import { changeHome } from '@roomtide/server/services/home/change-home';
 import { claimHome } from '@roomtide/server/services/home/claim';
 import { addMember } from '@roomtide/server/services/home/members';
-import { locationChanged } from '@roomtide/server/services/weather/hooks';
+import { locationChanged } from '@roomtide/server/services/weather/cache';
 import { HOUSE_TIMEZONE } from '../house';
 import type { SavedHouse } from '../world/house';
 import type { World } from '../world/world';

@@ -1,6 +1,5 @@
 import type { Reason, RoomFacts, Stretch, SystemMode } from '@roomtide/core/contract';
-import { LIMITS } from '@roomtide/core/contract';
-import { DEFAULT_SCHEDULE, NO_EARLY_START, currentAndNext } from '@roomtide/core/schedule';
+import { currentAndNext, newRoomFacts } from '@roomtide/core/schedule';
 import { MINUTE } from '@roomtide/core/time';
 import { AT_REST, regulate } from '@roomtide/station/regulator';
 import { HOUSE_TIMEZONE, createRoutine, type Happening } from './habits';
@@ -58,21 +57,6 @@ interface RoomRunOptions {
   onSample?: (sample: SimulatedSample, run: RoomRun) => void;
 }
 
-const NEW_ROOM: RoomFacts = {
-  timezone: HOUSE_TIMEZONE,
-  systemMode: 'heating',
-  minTarget: LIMITS.minTarget,
-  maxTarget: LIMITS.maxTarget,
-  allowHeating: true,
-  allowCooling: true,
-  schedule: { ...DEFAULT_SCHEDULE, exceptions: [] },
-  manualTarget: DEFAULT_SCHEDULE.comfortHeat,
-  modes: [],
-  hold: null,
-  windowOpenUntil: null,
-  earlyStart: NO_EARLY_START,
-};
-
 /** One simulated room under the product's own timeline and regulator, in memory. */
 export class RoomRun {
   now: number;
@@ -90,7 +74,7 @@ export class RoomRun {
   constructor(private readonly options: RoomRunOptions) {
     const { room, from, facts, once, startTemp = 20 } = options;
     this.now = from;
-    this.facts = { ...NEW_ROOM, ...facts };
+    this.facts = { ...newRoomFacts(HOUSE_TIMEZONE), ...facts };
     this.state = settledRoom(startTemp);
     this.routine = createRoutine(room.habits, room.seed, once);
     this.stretches = currentAndNext(this.facts, from);

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@roomtide/core/time';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { transaction } from '../database/connection';
 import { mailOutbox } from '../models/notifications';
@@ -18,6 +18,13 @@ export async function queueMail(change: HomeChange, letters: Letter[]): Promise<
     .values(
       letters.map((letter) => ({ homeId: home.id, mail: composeMail(letter), nextAttemptAt: now })),
     );
+}
+
+/** Retries last a day, and must not reach someone whom the home no longer concerns. */
+export async function cancelUnsentMail({ tx, home }: HomeChange, email: string): Promise<void> {
+  await tx
+    .delete(mailOutbox)
+    .where(and(eq(mailOutbox.homeId, home.id), sql`${mailOutbox.mail} ->> 'to' = ${email}`));
 }
 
 /** Books the retry before sending, so that no lock is held while the mail server answers. */

@@ -18,7 +18,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { StoredWatch } from '../services/windows/watch';
+import type { StoredWatch } from '../services/windows/stored-watch';
 import { instant } from './columns';
 import { homes } from './homes';
 import { schedules } from './schedules';

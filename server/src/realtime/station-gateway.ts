@@ -8,7 +8,7 @@ import {
 import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../context';
-import { acknowledgePlan } from '../services/stations/delivery';
+import { acknowledgePlan } from '../services/stations/acknowledge';
 import { loadNewerPlan } from '../services/stations/plans';
 import { takeReports } from '../services/stations/reports';
 import { signInStation } from '../services/stations/sign-in';

@@ -5,7 +5,7 @@ import type { HomeCaller } from '../middleware/access';
 import { geofenceView } from '../services/geofence/geofence-view';
 import { pauseUntil } from '../services/geofence/pause';
 import { optIn, optOut } from '../services/geofence/phones';
-import { takeReports } from '../services/geofence/reports';
+import { takePresenceReports } from '../services/geofence/reports';
 import { updateGeofence } from '../services/geofence/settings';
 import { saveGeofence } from '../services/geofence/store';
 import { changeHome } from '../services/home/change-home';
@@ -38,6 +38,6 @@ export const geofenceHandlers: Handlers<typeof geofenceRoutes> = {
   keepHoliday: (context, call) =>
     changeGeofence(context, call, (change) => saveGeofence(change, { earlyArrivalModeId: null })),
   reportPresence: async (context, { sessionId, body }) => ({
-    regions: await takeReports(context, sessionId, body.reports),
+    regions: await takePresenceReports(context, sessionId, body.reports),
   }),
 };

@@ -17,7 +17,7 @@ import { voiceHandlers } from './voice';
 import { weatherHandlers } from './weather';
 import { windowHandlers } from './windows';
 
-export const handlers: Partial<Handlers<Routes>> = {
+export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...authHandlers,
   ...geofenceHandlers,

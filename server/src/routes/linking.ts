@@ -4,12 +4,12 @@ import helmet from 'helmet';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { toRefusal } from '../middleware/errors';
+import { validate } from '../middleware/validate';
 import { codePage, consentPage, emailPage, problemPage } from '../pages/linking';
 import { Refusal } from '../refusal';
 import { mailSignInCode } from '../services/auth/sign-in-codes';
 import { readTicket, signInToConsent } from '../services/voice/consent';
 import { grantCode, readLinkRequest } from '../services/voice/oauth';
-import { validate } from './router';
 
 const PATH = '/oauth/authorize';
 

@@ -1,11 +1,11 @@
 import type { roomRoutes } from '@roomtide/core/contract';
 import { changeHome } from '../services/home/change-home';
-import { requireSnapshot } from '../services/home/snapshot';
+import { requireSnapshot, roomIn } from '../services/home/snapshot';
 import { commandRoom } from '../services/rooms/command-room';
 import { boostChange, targetChange } from '../services/rooms/holds';
 import { roomFacts } from '../services/rooms/room-facts';
 import { requireOwnName } from '../services/rooms/room-names';
-import { listRooms, roomIn } from '../services/rooms/room-view';
+import { listRooms } from '../services/rooms/room-view';
 import type { Handlers } from './handler';
 
 export const roomHandlers: Handlers<typeof roomRoutes> = {

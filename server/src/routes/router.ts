@@ -1,34 +1,11 @@
-import {
-  fieldErrors,
-  idSchema,
-  LIMITS,
-  type RouteDefinition,
-  type RouteName,
-  routes,
-} from '@roomtide/core/contract';
-import { json, type Request, Router, urlencoded } from 'express';
-import type { z } from 'zod';
+import { LIMITS, type RouteDefinition, type RouteName, routes } from '@roomtide/core/contract';
+import { json, Router, urlencoded } from 'express';
 import type { Context } from '../context';
 import { admit } from '../middleware/access';
-import { invalid, notFound } from '../refusal';
+import { pathIds, validate } from '../middleware/validate';
 import { handlers } from './handlers';
 
 type AnyHandler = (context: Context, call: object) => unknown;
-
-export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
-  if (!result.success) throw invalid(fieldErrors(result.error));
-  return result.data;
-}
-
-function pathIds(request: Request): Record<string, string> {
-  const entries = Object.entries(request.params).map(([name, value]) => {
-    const id = idSchema.safeParse(value).data;
-    if (!id) throw notFound();
-    return [name, id.toLowerCase()] as const;
-  });
-  return Object.fromEntries(entries);
-}
 
 /** Serves every route of the contract: access rule first, then validation, then its handler. */
 export function createRouter(context: Context): Router {

@@ -1,8 +1,7 @@
 import type { windowRoutes } from '@roomtide/core/contract';
 import { dismissWindow, pauseRoom, resumeRoom } from '@roomtide/core/window';
 import { changeHome } from '../services/home/change-home';
-import { requireSnapshot } from '../services/home/snapshot';
-import { roomIn } from '../services/rooms/room-view';
+import { requireSnapshot, roomIn } from '../services/home/snapshot';
 import { actOnWindow, setWindowSettings, windowSettings } from '../services/windows/actions';
 import { loadCurve } from '../services/windows/curve';
 import { loadEpisodePage } from '../services/windows/episodes';

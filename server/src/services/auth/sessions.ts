@@ -1,4 +1,4 @@
-import type { User } from '@roomtide/core/contract';
+import { LIMITS, type User } from '@roomtide/core/contract';
 import { DAY, toIso } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -27,7 +27,7 @@ function nameFromAddress(email: string): string {
     .split(/[._-]+/)
     .filter(Boolean);
   const name = words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
-  return name.slice(0, 60) || 'Someone';
+  return name.slice(0, LIMITS.nameLength) || 'Someone';
 }
 
 /** Signs in whoever has proved to hold the address, creating their account the first time. */

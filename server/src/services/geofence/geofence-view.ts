@@ -3,7 +3,7 @@ import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { homes } from '../../models/homes';
-import { notFound } from '../../refusal';
+import { homeGone } from '../../refusal';
 import { loadMembers } from '../home/members';
 import { loadGeofence, loadPhones } from './store';
 
@@ -17,7 +17,7 @@ export async function geofenceView(
     loadMembers(queries, homeId),
     loadPhones(queries, homeId),
   ]);
-  if (!home) throw notFound('This home no longer exists');
+  if (!home) throw homeGone();
   const { lat, lon } = home;
 
   return {

@@ -25,7 +25,7 @@ export async function applyReport(change: HomeChange, report: PresenceReport): P
 }
 
 /** Takes what is new among a phone's reports, and returns the circles that it should watch. */
-export async function takeReports(
+export async function takePresenceReports(
   context: Context,
   sessionId: string,
   reports: PresenceReport[],

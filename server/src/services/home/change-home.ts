@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { prepared, type Queries, transaction } from '../../database/connection';
 import { type HomeRow, homes } from '../../models/homes';
 import { type StationRow, stations } from '../../models/stations';
-import { notFound } from '../../refusal';
+import { homeGone } from '../../refusal';
 import { issuePlan } from '../stations/plans';
 import { allDuties } from './duties';
 import { HomeChange } from './home-change';
@@ -79,7 +79,7 @@ export async function lockHome(
   homeId: string,
 ): Promise<{ home: HomeRow; station: StationRow }> {
   const locked = await lockById(tx, homeId);
-  if (!locked) throw notFound('This home no longer exists');
+  if (!locked) throw homeGone();
   return locked;
 }
 

@@ -1,6 +1,6 @@
 import type { HomeDetails } from '@roomtide/core/contract';
 import { circleChanged } from '../geofence/circle';
-import { locationChanged } from '../weather/hooks';
+import { locationChanged } from '../weather/cache';
 import type { HomeChange } from './home-change';
 
 export async function updateHomeDetails(

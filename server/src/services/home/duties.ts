@@ -3,7 +3,7 @@ import { insightsDuty } from '../insights/duty';
 import { modesDuty } from '../modes/duty';
 import { commandsDuty } from '../rooms/commands';
 import { holdsDuty } from '../rooms/holds';
-import { deliveryDuty } from '../stations/waiting';
+import { deliveryDuty } from '../stations/delivery';
 import { heartbeatDuty } from '../stations/heartbeat';
 import { supportDuty } from '../support/end-grants';
 import { weatherDuty } from '../weather/duty';

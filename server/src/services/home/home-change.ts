@@ -7,8 +7,8 @@ import { type HomeRow, homes } from '../../models/homes';
 import { type RoomRow, rooms } from '../../models/rooms';
 import { type StationRow, stations } from '../../models/stations';
 import { type Signal, signalStatement } from '../../realtime/signals';
-import { notFound } from '../../refusal';
 import { type DutyName, earliest } from './duty';
+import { roomIn } from './snapshot';
 
 /**
  * A home under its lock. Edit `home`, `station` and `rooms` only through the update methods, which
@@ -36,9 +36,7 @@ export class HomeChange {
   }
 
   room(roomId: string): RoomRow {
-    const room = this.rooms.find(({ id }) => id === roomId);
-    if (!room) throw notFound('This room no longer exists');
-    return room;
+    return roomIn(this, roomId);
   }
 
   updateHome(patch: Partial<HomeRow>): void {

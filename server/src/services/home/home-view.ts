@@ -5,7 +5,7 @@ import type { Queries } from '../../database/connection';
 import { type HomeRow, homes, memberships } from '../../models/homes';
 import { stations } from '../../models/stations';
 import { voiceLinks } from '../../models/voice';
-import { notFound } from '../../refusal';
+import { homeGone } from '../../refusal';
 
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
   const { stationOnline, waitingForStation } = home;
@@ -48,6 +48,6 @@ export async function loadHomeView(
   homeId: string,
 ): Promise<Home> {
   const home = (await listHomes(queries, userId)).find(({ id }) => id === homeId);
-  if (!home) throw notFound('This home no longer exists');
+  if (!home) throw homeGone();
   return home;
 }

@@ -5,7 +5,7 @@ import { type ModeRow, modes } from '../../models/modes';
 import { type RoomRow, rooms } from '../../models/rooms';
 import { type ScheduleRow, schedules } from '../../models/schedules';
 import { stations } from '../../models/stations';
-import { notFound } from '../../refusal';
+import { homeGone, notFound } from '../../refusal';
 
 const homeId = sql.placeholder('homeId');
 
@@ -94,6 +94,12 @@ export async function loadSnapshot(
 
 export async function requireSnapshot(queries: Queries, homeId: string): Promise<HomeSnapshot> {
   const snapshot = await loadSnapshot(queries, homeId);
-  if (!snapshot) throw notFound('This home no longer exists');
+  if (!snapshot) throw homeGone();
   return snapshot;
+}
+
+export function roomIn({ rooms }: { rooms: RoomRow[] }, roomId: string): RoomRow {
+  const room = rooms.find(({ id }) => id === roomId);
+  if (!room) throw notFound('This room no longer exists');
+  return room;
 }

@@ -3,16 +3,15 @@ import { DAY } from '@roomtide/core/time';
 import { and, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Letter } from '../../mail/letter';
-import { queueMail } from '../../mail/outbox';
+import { cancelUnsentMail, queueMail } from '../../mail/outbox';
 import { invitations } from '../../models/invitations';
 import { type UserRow, users } from '../../models/users';
 import { conflict, notFound, Refusal } from '../../refusal';
+import { identify } from '../account/identify';
 import { changeHome } from '../home/change-home';
 import type { HomeChange } from '../home/home-change';
 import { addMember, loadMembers } from '../home/members';
-import { identify } from '../installer/installer-change';
 import { notify } from '../notifications/notify';
-import { cancelUnsentMail } from './unsent-mail';
 
 const KEEP_EXPIRED = 7 * DAY;
 

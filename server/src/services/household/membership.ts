@@ -1,6 +1,7 @@
 import type { Role } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import { cancelUnsentMail } from '../../mail/outbox';
 import { checkRole, type HomeCaller } from '../../middleware/access';
 import { memberships } from '../../models/homes';
 import { installerPins, supportGrants } from '../../models/installer';
@@ -13,7 +14,6 @@ import type { HomeChange } from '../home/home-change';
 import { loadMembers } from '../home/members';
 import { notify } from '../notifications/notify';
 import { endGrants } from '../support/end-grants';
-import { cancelUnsentMail } from './unsent-mail';
 
 /** Call under the home's lock: the home may have changed hands since the request was let in. */
 export async function requireStillOwner(tx: Queries, caller: HomeCaller): Promise<void> {

@@ -6,7 +6,7 @@ import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { channels, type RoomRow } from '../../models/rooms';
 import { type StationRow, stations } from '../../models/stations';
-import { notFound } from '../../refusal';
+import { homeGone } from '../../refusal';
 import { stationStatus } from '../home/home-view';
 import { loadRooms } from '../home/snapshot';
 import { roomName } from '../rooms/room-name';
@@ -54,7 +54,7 @@ export async function loadInstallation(
     loadRooms(db, homeId),
     db.select().from(channels).where(eq(channels.homeId, homeId)).orderBy(channels.number),
   ]);
-  if (!found) throw notFound('This home no longer exists');
+  if (!found) throw homeGone();
   const { home, station } = found;
   return {
     homeId,

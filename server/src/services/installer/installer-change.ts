@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { HomeCaller } from '../../middleware/access';
-import type { UserRow } from '../../models/users';
+import { identify } from '../account/identify';
 import { changeHome } from '../home/change-home';
 import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
@@ -18,11 +18,6 @@ export interface LogEntry {
 
 /** Returns null if nothing changed. */
 export type InstallerEdit = (change: HomeChange) => Promise<LogEntry | null> | LogEntry | null;
-
-/** With the address, since anyone can choose any name. */
-export function identify({ displayName, email }: Pick<UserRow, 'displayName' | 'email'>): string {
-  return `${displayName} (${email})`;
-}
 
 /** The one way for installer mode to change a home, so that no change goes unlogged. */
 export function changeAsInstaller(

@@ -1,8 +1,6 @@
-import type { Report, RoomSample } from '@roomtide/core/contract';
-import { MINUTE, SECOND } from '@roomtide/core/time';
+import { READING_SPAN, type Report, type RoomSample } from '@roomtide/core/contract';
+import { SECOND } from '@roomtide/core/time';
 import type { ReadingRow } from '../../models/readings';
-
-const READING_SPAN = 5 * MINUTE;
 
 function readingStart(instant: number): number {
   return Math.floor(instant / READING_SPAN) * READING_SPAN;

@@ -3,8 +3,7 @@ import { currentAndNext } from '@roomtide/core/schedule';
 import { toIso } from '@roomtide/core/time';
 import type { Context } from '../../context';
 import type { RoomRow } from '../../models/rooms';
-import { notFound } from '../../refusal';
-import { type HomeSnapshot, requireSnapshot } from '../home/snapshot';
+import { type HomeSnapshot, requireSnapshot, roomIn } from '../home/snapshot';
 import { watchView } from '../windows/watch';
 import { roomFacts } from './room-facts';
 import { roomName } from './room-name';
@@ -66,12 +65,6 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
 export async function listRooms({ db, clock }: Context, homeId: string): Promise<Room[]> {
   const snapshot = await requireSnapshot(db, homeId);
   return snapshot.rooms.map((room) => roomView(snapshot, room, clock.now()));
-}
-
-export function roomIn(snapshot: HomeSnapshot, roomId: string): RoomRow {
-  const room = snapshot.rooms.find(({ id }) => id === roomId);
-  if (!room) throw notFound('This room no longer exists');
-  return room;
 }
 
 export async function loadRoomView(

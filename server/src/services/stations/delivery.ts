@@ -1,22 +1,27 @@
-import type { Context } from '../../context';
-import { changeHomeOfStation } from '../home/change-home';
+import type { Duty } from '../home/duty';
 import type { HomeChange } from '../home/home-change';
-import { confirmCommands } from '../rooms/commands';
-import { markDelivered } from './waiting';
 
-/** The station has this plan in force: the commands in it become facts. */
-export async function planInForce(change: HomeChange, version: number): Promise<void> {
-  const { planVersion, ackedVersion } = change.station;
-  if (version > planVersion || version <= ackedVersion) return;
-  change.updateStation({ ackedVersion: version });
-  await confirmCommands(change, version);
-  if (version === planVersion) markDelivered(change);
+function setWaiting(change: HomeChange, waitingForStation: boolean): void {
+  if (change.home.waitingForStation === waitingForStation) return;
+  change.updateHome({ waitingForStation });
+  change.signal({ kind: 'station', homeId: change.home.id });
 }
 
-export async function acknowledgePlan(
-  context: Context,
-  serial: string,
-  version: number,
-): Promise<void> {
-  await changeHomeOfStation(context, serial, (change) => planInForce(change, version));
+/** A station that is online gets a moment to answer, so "Waiting" does not flash at every edit. */
+export function awaitDelivery(change: HomeChange): void {
+  if (change.home.stationOnline)
+    change.wake('delivery', change.now + change.context.options.commandTimeoutMs);
+  else setWaiting(change, true);
 }
+
+export function markDelivered(change: HomeChange): void {
+  change.setDeadline('delivery', null);
+  setWaiting(change, false);
+}
+
+export const deliveryDuty: Duty = {
+  settle(change) {
+    setWaiting(change, change.station.ackedVersion < change.station.planVersion);
+    return null;
+  },
+};

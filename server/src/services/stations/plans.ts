@@ -8,8 +8,8 @@ import type { HomeChange } from '../home/home-change';
 import { loadHomeFacts } from '../home/snapshot';
 import { roomsWithCommands } from '../rooms/commands';
 import { roomFacts } from '../rooms/room-facts';
-import { reviseEarlyStarts } from '../weather/hooks';
-import { awaitDelivery } from './waiting';
+import { reviseEarlyStarts } from '../weather/early-starts';
+import { awaitDelivery } from './delivery';
 
 const { placeholder } = sql;
 

@@ -10,7 +10,7 @@ import { ensurePartitions, retentionStart } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
 import { updateLiveState } from '../rooms/live-state';
-import { outdoorLookup } from '../weather/hooks';
+import { outdoorLookup } from '../weather/outdoor-lookup';
 import { watchRoom } from '../windows/watch';
 import { heardFromStation } from './heartbeat';
 

@@ -9,7 +9,7 @@ import { hashToken } from '../auth/secrets';
 import { changeHomeOfStation } from '../home/change-home';
 import type { HomeChange } from '../home/home-change';
 import { issueDefaultPlan } from './default-plan';
-import { planInForce } from './delivery';
+import { planInForce } from './acknowledge';
 import { heardFromStation } from './heartbeat';
 import { adoptWiring } from './wiring';
 

@@ -3,10 +3,9 @@ import { periodAround, spanOf } from '@roomtide/core/statistics';
 import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Context } from '../../context';
-import { notFound } from '../../refusal';
-import { loadRooms } from '../home/snapshot';
+import { requireSnapshot, roomIn } from '../home/snapshot';
 import { roomName } from '../rooms/room-name';
-import { hundredths, stepFor, zoneOfHome } from './history';
+import { hundredths, stepFor } from './history';
 import { readSteps, type StepRow } from './queries';
 
 const HEADINGS = [
@@ -45,15 +44,14 @@ export async function exportReadings(
   homeId: string,
   query: ExportQuery,
 ): Promise<{ name: string; contents: string }> {
-  const zone = await zoneOfHome(db, homeId);
+  const snapshot = await requireSnapshot(db, homeId);
+  const zone = snapshot.home.timezone;
   const period = periodAround(query.range, query.date ?? localDate(clock.now(), zone));
-  const known = await loadRooms(db, homeId);
 
   // Without the byte order mark, Excel misreads "°" and accented names.
   let contents = stringify([HEADINGS], { ...SAFE_TEXT, bom: true });
   for (const roomId of new Set(query.rooms)) {
-    const room = known.find(({ id }) => id === roomId);
-    if (!room) throw notFound();
+    const room = roomIn(snapshot, roomId);
     const rows = await readSteps(db, { roomId, zone, ...spanOf(period, zone) }, stepFor(query));
     contents += stringify(
       rows.map((row) => [roomName(room), ...cellsOf(row, zone)]),

@@ -18,7 +18,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared, type Queries } from '../../database/connection';
 import { homes } from '../../models/homes';
-import { notFound } from '../../refusal';
+import { homeGone } from '../../refusal';
 import { readActivity, readSteps, type Activity, type StepRow } from './queries';
 
 const zoneQuery = prepared((db) =>
@@ -29,9 +29,9 @@ const zoneQuery = prepared((db) =>
     .prepare('zone_of_home'),
 );
 
-export async function zoneOfHome(db: Queries, homeId: string): Promise<string> {
+async function zoneOfHome(db: Queries, homeId: string): Promise<string> {
   const [home] = await zoneQuery(db).execute({ homeId });
-  if (!home) throw notFound();
+  if (!home) throw homeGone();
   return home.zone;
 }
 

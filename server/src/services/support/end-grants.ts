@@ -4,9 +4,9 @@ import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { supportGrants } from '../../models/installer';
 import { users } from '../../models/users';
 import { notFound } from '../../refusal';
+import { identify } from '../account/identify';
 import { type Duty, earliest } from '../home/duty';
 import type { HomeChange } from '../home/home-change';
-import { identify } from '../installer/installer-change';
 import { notify } from '../notifications/notify';
 
 const KEEP_ENDED = 90 * DAY;

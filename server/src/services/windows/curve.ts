@@ -1,3 +1,4 @@
+import { READING_SPAN } from '@roomtide/core/contract';
 import { DAY, MINUTE } from '@roomtide/core/time';
 import type { Episode } from '@roomtide/core/window';
 import { and, between, eq } from 'drizzle-orm';
@@ -12,7 +13,6 @@ interface Point {
   value: number | null;
 }
 
-const READING_SPAN = 5 * MINUTE;
 const LEAD_IN = 40 * MINUTE;
 const LEAD_OUT = 20 * MINUTE;
 

@@ -16,8 +16,6 @@ import { loadRoomModels } from '../weather/room-models';
 import { heatingNotice, windowNotice } from './notices';
 import { applyWindowState, updateWatch, watchOf } from './stored-watch';
 
-export type { StoredWatch } from './stored-watch';
-
 type LiveSample = RoomSample & { at: number; outdoor: number | null };
 
 async function watchWindow(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {

@@ -8,18 +8,19 @@ async function listTables(db) {
   return rows.map(({ name }) => name);
 }
 
+/** Every stored row as text, by table, leaving out the named tables. */
+export async function storedRows(db, except = []) {
+  const dumps = (await listTables(db))
+    .filter((table) => !except.includes(table))
+    .map((table) => `array(select stored::text from ${table} as stored order by 1) as ${table}`);
+  return (await db.$client.query(`select ${dumps.join(', ')}`)).rows[0];
+}
+
 /** The tables with a row that holds one of the texts, in any column and also inside JSON. */
 export async function tablesMentioning(db, texts) {
-  const found = [];
-  for (const table of await listTables(db)) {
-    const { rowCount } = await db.$client.query(
-      `select from ${table} as stored, unnest($1::text[]) as sought
-       where strpos(stored::text, sought) > 0 limit 1`,
-      [texts],
-    );
-    if (rowCount > 0) found.push(table);
-  }
-  return found;
+  return Object.entries(await storedRows(db))
+    .filter(([, rows]) => rows.some((row) => texts.some((text) => row.includes(text))))
+    .map(([table]) => table);
 }
 
 /** The tables that deleting from `root` does not empty, by a chain of required, cascading keys. */
