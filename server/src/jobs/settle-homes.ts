@@ -4,7 +4,14 @@ import type { Context } from '../context';
 import { prepared, transaction } from '../database/connection';
 import { isDatabaseOutage } from '../database/failures';
 import { homes } from '../models/homes';
-import { changeHomeIn, settleDuties } from '../services/home/change-home';
+import { changeHome, changeHomeIn } from '../services/home/change-home';
+import { dueDuties, settleDuty } from '../services/home/duties';
+import type { DutyName } from '../services/home/duty';
+
+interface DueHome {
+  id: string;
+  failures: number;
+}
 
 const nextDueHome = prepared((tx) =>
   tx
@@ -17,27 +24,42 @@ const nextDueHome = prepared((tx) =>
     .prepare('next_due_home'),
 );
 
-/** Returns false once no home is due. */
+/** Puts off the duty that failed, or else the whole home. */
+async function backOff(
+  context: Context,
+  { id, failures }: DueHome,
+  duty?: DutyName,
+): Promise<void> {
+  const retryAt = context.clock.now() + Math.min(5 * SECOND * 2 ** failures, 10 * MINUTE);
+  await context.db
+    .update(homes)
+    .set({ nextDeadlineAt: retryAt, settleFailures: failures + 1 })
+    .where(eq(homes.id, id));
+  if (duty) await changeHome(context, id, (change) => change.setDeadline(duty, retryAt));
+}
+
+/**
+ * Takes one background duty at a time, so that one that fails holds up no other. Returns false
+ * once no home is due.
+ */
 async function settleNextHome(context: Context): Promise<boolean> {
   const { db, clock, log } = context;
-  let due: { id: string; failures: number } | undefined;
+  let due: DueHome | undefined;
+  let duty: DutyName | undefined;
   try {
     await transaction(db, async (tx) => {
       [due] = await nextDueHome(tx).execute({ now: toIso(clock.now()) });
       if (!due) return;
       await changeHomeIn(context, tx, due.id, async (change) => {
-        await settleDuties(change, true);
+        [duty] = dueDuties(change, 'background');
+        if (duty) await settleDuty(change, duty);
         change.updateHome({ settleFailures: 0 });
       });
     });
   } catch (err) {
     if (!due || isDatabaseOutage(err)) throw err;
-    log.error({ err, homeId: due.id }, 'home not settled');
-    const nextDeadlineAt = clock.now() + Math.min(5 * SECOND * 2 ** due.failures, 10 * MINUTE);
-    await db
-      .update(homes)
-      .set({ nextDeadlineAt, settleFailures: due.failures + 1 })
-      .where(eq(homes.id, due.id));
+    log.error({ err, homeId: due.id, duty }, 'home not settled');
+    await backOff(context, due, duty);
   }
   return due !== undefined;
 }

@@ -5,7 +5,7 @@ import { type HomeRow, homes } from '../../models/homes';
 import { type StationRow, stations } from '../../models/stations';
 import { homeGone } from '../../refusal';
 import { issuePlan } from '../stations/plans';
-import { allDuties } from './duties';
+import { dueDuties, settleDuty } from './duties';
 import { HomeChange } from './home-change';
 import { loadRooms } from './snapshot';
 
@@ -34,18 +34,8 @@ const lockBySerial = lockWhere(
   eq(homes.stationSerial, sql.placeholder('key')),
 );
 
-export async function settleDuties(change: HomeChange, background: boolean): Promise<void> {
-  const { planIsAwaited } = change;
-  for (const [name, duty] of allDuties()) {
-    const due = (change.home.deadlines[name] ?? Infinity) <= change.now;
-    if (!due || Boolean(duty.background) !== background) continue;
-    change.setDeadline(name, null);
-    const next = await duty.settle(change);
-    // A deadline that is already due again would spin the ticker.
-    if (next !== null) change.wake(name, Math.max(next, change.now + 1));
-  }
-  // What falls due is nobody's change: the station's plan foresaw it.
-  change.planIsAwaited = planIsAwaited;
+async function settleDuties(change: HomeChange): Promise<void> {
+  for (const name of dueDuties(change, 'foreground')) await settleDuty(change, name);
 }
 
 async function run<Result>(
@@ -56,9 +46,9 @@ async function run<Result>(
 ): Promise<Result> {
   const change = new HomeChange(context, tx, home, station, await loadRooms(tx, home.id));
   // Also before the change, so that a mode past its end has ended and is not cancelled by the next.
-  await settleDuties(change, false);
+  await settleDuties(change);
   const result = await apply(change);
-  await settleDuties(change, false);
+  await settleDuties(change);
   if (change.planIsStale) await issuePlan(change);
   await change.save();
   return result;
