@@ -51,6 +51,18 @@ test.each(['Asia/Kolkata', 'IST', 'CNT'])(
   },
 );
 
+test('a move to a zone whose hours start at half past counts no heating twice', async () => {
+  const { server, owner, params, report, rowsOf } = await furnished();
+  await server.advance(10 * MINUTE);
+  await report({ activeSeconds: 600 });
+  await owner.ok('updateHome', { params, body: { timezone: 'Asia/Kolkata' } });
+  await report({});
+
+  expect(await rowsOf('hourly_readings')).toMatchObject([
+    { at: new Date('2027-01-13T10:30:00Z'), heating_seconds: 600 },
+  ]);
+});
+
 test('a late sample fills history but changes no live state and raises nothing', async () => {
   const { server, owner, report, readRoom, rowsOf } = await furnished();
   await report({ temp: 21 });

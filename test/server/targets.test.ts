@@ -75,6 +75,18 @@ test('acknowledging a later plan confirms every command in it', async () => {
   expect((await Promise.all(answers)).map((room) => room.targetTemp)).toEqual([24, 24]);
 });
 
+test('Away that ends the holds also withdraws one that is still being confirmed', async () => {
+  const { owner, params, station, room, setTarget, readRoom } = await furnished();
+  station.acknowledges = false;
+  const answer = setTarget(25).then(({ status }) => status);
+  await expect.poll(() => station.targetOf(room.id)).toBe(25);
+
+  station.acknowledges = true;
+  await owner.ok('startMode', { params, body: { type: 'away', endHolds: true } });
+
+  expect([await answer, (await readRoom()).targetTemp]).toEqual([504, 17]);
+});
+
 test('of two one-hour holds 25 s apart, the schedule resumes after the second', async () => {
   const { server, station, room, setTarget, readRoom } = await furnished();
   await setTarget(23, 1);

@@ -1,5 +1,7 @@
 import type { HomeDetails } from '@roomtide/core/contract';
+import { localHourStart } from '@roomtide/core/time';
 import { circleChanged } from '../geofence/circle';
+import { recutHours } from '../readings/store';
 import { locationChanged } from '../weather/cache';
 import type { HomeChange } from './home-change';
 
@@ -8,7 +10,9 @@ export async function updateHomeDetails(
   { name, timezone, location }: HomeDetails,
 ): Promise<void> {
   if (timezone && timezone !== change.home.timezone) change.replan();
+  const hourStart = localHourStart(change.now, change.home.timezone);
   change.updateHome({ name, timezone });
+  if (localHourStart(change.now, change.home.timezone) !== hourStart) await recutHours(change);
   if (location !== undefined) {
     const { lat, lon } = location ?? { lat: null, lon: null };
     const moved = lat !== change.home.lat || lon !== change.home.lon;

@@ -18,11 +18,7 @@ export async function removeRoom(
   if ((await tx.$count(channels, eq(channels.roomId, roomId))) > 0) {
     throw conflict('room_in_use', 'Move its channels out of this room first');
   }
-  const pending = await tx.select().from(commands).where(eq(commands.roomId, roomId));
-  await withdrawCommands(
-    change,
-    pending.map(({ id }) => id),
-  );
+  await withdrawCommands(change, eq(commands.roomId, roomId));
   await tx
     .update(notifications)
     .set({ roomId: null })

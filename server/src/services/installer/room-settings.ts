@@ -1,7 +1,10 @@
 import type { RoomSettings } from '@roomtide/core/contract';
 import { mayRun } from '@roomtide/core/schedule';
+import { eq } from 'drizzle-orm';
+import { commands } from '../../models/rooms';
 import { invalid } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
+import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { roomName } from '../rooms/room-name';
 import type { LogEntry } from './installer-change';
@@ -19,11 +22,11 @@ function inWords(value: RoomSettings[keyof RoomSettings]): string {
   return typeof value === 'number' ? `${value} °C` : value;
 }
 
-export function setRoomSettings(
+export async function setRoomSettings(
   change: HomeChange,
   roomId: string,
   settings: Partial<RoomSettings>,
-): LogEntry | null {
+): Promise<LogEntry | null> {
   const room = change.room(roomId);
   const after = { ...room, ...settings };
   if (after.minTarget > after.maxTarget) {
@@ -38,7 +41,10 @@ export function setRoomSettings(
   if (differences.length === 0) return null;
 
   change.updateRoom(room, settings);
-  if (!mayRun(room, change.home.systemMode)) endHolds(change, [room]);
+  if (!mayRun(room, change.home.systemMode)) {
+    await withdrawCommands(change, eq(commands.roomId, roomId));
+    endHolds(change, [room]);
+  }
   change.replan([room]);
   change.announce('insights');
   return {

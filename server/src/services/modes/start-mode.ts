@@ -10,6 +10,7 @@ import { type ModeRow, modes } from '../../models/modes';
 import { conflict, invalid } from '../../refusal';
 import type { HomeChange } from '../home/home-change';
 import { loadOpenModes } from '../home/snapshot';
+import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { modesChanged, setModeState } from './mode-state';
 
@@ -75,6 +76,7 @@ export async function startMode(
     }
     await setModeState(change, active, 'cancelled');
   }
+  if (request.endHolds && startsNow) await withdrawCommands(change);
   if (request.endHolds)
     endHolds(
       change,

@@ -1,7 +1,9 @@
 import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
+import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
-import type { ReadingRow } from '../../models/readings';
-import { ensurePartitions } from './partitions';
+import { hourlyReadings, type ReadingRow } from '../../models/readings';
+import type { HomeChange } from '../home/home-change';
+import { ensurePartitions, retentionStart } from './partitions';
 
 const IMPORT_BATCH = 20_000;
 
@@ -49,7 +51,11 @@ const ROLL_UP_HOURS = `
   group by 1, 2
   on conflict (room_id, at) do update set ${hourlyNames.map((name) => `${name} = excluded.${name}`).join(', ')}`;
 
-async function rollUpHours(queries: Queries, timezone: string, added: ReadingRow[]): Promise<void> {
+async function rollUpHours(
+  queries: Queries,
+  timezone: string,
+  added: Pick<ReadingRow, 'roomId' | 'at'>[],
+): Promise<void> {
   const hours = added.map(({ at }) => localHourStart(at, timezone));
   const roomIds = [...new Set(added.map(({ roomId }) => roomId))];
   await runNamed(queries, {
@@ -57,6 +63,15 @@ async function rollUpHours(queries: Queries, timezone: string, added: ReadingRow
     text: ROLL_UP_HOURS,
     values: [roomIds, toIso(Math.min(...hours)), toIso(Math.max(...hours) + HOUR)],
   });
+}
+
+/** For a home whose new time zone starts its hours at another minute. */
+export async function recutHours({ tx, home, rooms, now }: HomeChange): Promise<void> {
+  for (const { id: roomId } of rooms) {
+    await tx.delete(hourlyReadings).where(eq(hourlyReadings.roomId, roomId));
+    const edges = [retentionStart(now), now + HOUR].map((at) => ({ roomId, at }));
+    await rollUpHours(tx, home.timezone, edges);
+  }
 }
 
 /** Adds to the 5-minute readings, and brings their hours up to date. */

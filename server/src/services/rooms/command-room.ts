@@ -42,7 +42,7 @@ async function place(
 
 /** Withdraws the command, unless the station's acknowledgement got the home's lock first. */
 async function confirmedInTime(change: HomeChange, id: string): Promise<boolean> {
-  await withdrawCommands(change, [id]);
+  await withdrawCommands(change, eq(commands.id, id));
   return (await change.tx.$count(commands, eq(commands.id, id))) > 0;
 }
 

@@ -1,5 +1,5 @@
 import { MINUTE } from '@roomtide/core/time';
-import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
+import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../database/connection';
 import { commands, type RoomRow } from '../../models/rooms';
 import { type Duty, earliest } from '../home/duty';
@@ -50,17 +50,11 @@ export async function confirmCommands(change: HomeChange, version: number): Prom
   }
 }
 
-/** Withdraws the given pending commands, or all of the home's. */
-export async function withdrawCommands(change: HomeChange, ids?: string[]): Promise<void> {
+/** Withdraws the pending commands that match, or all of the home's. */
+export async function withdrawCommands(change: HomeChange, which?: SQL): Promise<void> {
   const withdrawn = await change.tx
     .delete(commands)
-    .where(
-      and(
-        eq(commands.homeId, change.home.id),
-        not(commands.confirmed),
-        ids && inArray(commands.id, ids),
-      ),
-    )
+    .where(and(eq(commands.homeId, change.home.id), not(commands.confirmed), which))
     .returning({ id: commands.id });
   for (const { id } of withdrawn) {
     change.signal({ kind: 'command', commandId: id, confirmed: false });
@@ -76,17 +70,10 @@ export const commandsDuty: Duty = {
     await tx
       .delete(commands)
       .where(and(ofHome, commands.confirmed, lte(commands.deadline, now - KEEP_CONFIRMED)));
+    await withdrawCommands(change, lte(commands.deadline, now));
     const remaining = await tx.select().from(commands).where(ofHome);
-    const late = remaining.filter(({ confirmed, deadline }) => !confirmed && deadline <= now);
-    if (late.length > 0)
-      await withdrawCommands(
-        change,
-        late.map(({ id }) => id),
-      );
     return earliest(
-      remaining
-        .map(({ confirmed, deadline }) => deadline + (confirmed ? KEEP_CONFIRMED : 0))
-        .filter((at) => at > now),
+      remaining.map(({ confirmed, deadline }) => deadline + (confirmed ? KEEP_CONFIRMED : 0)),
     );
   },
 };
