@@ -9,10 +9,11 @@ import { useStartUp } from './hooks/useStartUp';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services';
 import { useSession } from './store/session';
-import { ThemeProvider } from './theme';
+import { ThemeProvider, useFontsReady } from './theme';
 
 export function App({ services }: { services: Services }): ReactNode {
   const ready = useStartUp(services);
+  const fontsReady = useFontsReady();
   const userId = useSession((state) => state.session?.user.id);
 
   function onCrash(error: Error): void {
@@ -30,7 +31,8 @@ export function App({ services }: { services: Services }): ReactNode {
               <ErrorBoundary onCrash={onCrash}>
                 {ready && (
                   <CacheProvider key={userId} userId={userId}>
-                    <RootNavigator />
+                    {/* The cache is read while the fonts load. */}
+                    {fontsReady && <RootNavigator />}
                   </CacheProvider>
                 )}
               </ErrorBoundary>

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '../../theme';
 
 interface StackProps extends ViewProps {
@@ -13,16 +13,38 @@ interface StackProps extends ViewProps {
 
 /** Children below one another. */
 export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: StackProps): ReactNode {
-  const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View style={[layout, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[layout(gap, { align, justify, grow }), style]} {...rest} />;
 }
 
 /** Children side by side. */
-export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactNode {
-  const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <Stack gap="sm" align="center" style={[layout, style]} {...rest} />;
+export function Row({
+  gap = 'sm',
+  align,
+  justify,
+  grow,
+  wrap,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean }): ReactNode {
+  const look = [styles.row, wrap && styles.wrap, layout(gap, { align, justify, grow }), style];
+  return <View style={look} {...rest} />;
 }
+
+/** From the sheet where it can be: a style made while rendering is converted anew for each view. */
+function layout(gap: Space | 'none', { align, justify, grow }: StackProps): StyleProp<ViewStyle> {
+  return [
+    gap !== 'none' && gaps[gap],
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    grow && styles.grow,
+  ];
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

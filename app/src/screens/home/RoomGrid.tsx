@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Home, Room } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRooms } from '../../api/rooms';
 import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
@@ -13,6 +13,8 @@ import { RoomCard } from './RoomCard';
 
 const NARROWEST_CARD = 160;
 const GUTTER = 10;
+/** A phone shows no more cards than this until it is scrolled. The rest follow the first frame. */
+const CARDS_AT_FIRST = 6;
 
 const skeleton = [0, 1].map((row) => (
   <Row key={row}>
@@ -36,6 +38,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const available = Math.min(width, size.content) - 2 * space.lg;
   const columns = Math.max(1, Math.floor(available / (NARROWEST_CARD * Math.max(1, fontScale))));
+  const drawn = useDeferredValue(Infinity, CARDS_AT_FIRST);
   const compare = { label: 'Compare', onPress: () => navigation.navigate('Statistics', {}) };
 
   return (
@@ -51,7 +54,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
         />
       )}
       <View style={styles.grid}>
-        {rooms.map((room) => (
+        {rooms.slice(0, drawn).map((room) => (
           <View
             key={room.id}
             style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
