@@ -1,7 +1,7 @@
 import { LIMITS } from '@roomtide/core/contract';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,50 +10,42 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { formatTarget } from '../../format';
 import { useServices } from '../../services';
 import { radius, useTheme, type Tone } from '../../theme';
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
 import { DialFace } from './DialFace';
+import { DialReadout, type DialReading, type ShowDragged } from './DialReadout';
 import { CENTRE, DIAL_SIZE, pointAt, RING_RADIUS, snap, tempAt } from './geometry';
 import { useDialDrag } from './useDialDrag';
 
 const GRIP_RADIUS = 30;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface DialProps {
-  /** Null is off. */
-  value: number | null;
+interface DialProps extends DialReading {
   /** Where − and + count from. */
   stepFrom: number;
-  min: number;
-  max: number;
   /** Marked on the ring. */
   measured: number | null;
-  heading: string;
-  caption: string;
   tone: Tone;
-  disabled: boolean;
   onChange: (value: number) => void;
 }
 
 export function Dial(props: DialProps): ReactNode {
-  const { value, stepFrom, min, max, measured, heading, caption, tone, disabled, onChange } = props;
+  const { value, stepFrom, min, max, measured, tone, disabled, onChange } = props;
   const { haptics } = useServices();
   const color = useTheme().colors[disabled ? 'muted' : tone];
-  const [dragged, setDragged] = useState<number | null>(null);
+  const [turning, setTurning] = useState(false);
+  const showDragged = useRef<ShowDragged>(null);
   const position = useSharedValue(value ?? min);
-  const shown = dragged ?? value;
 
   useEffect(() => {
-    if (dragged === null) position.set(withTiming(value ?? min, { duration: 180 }));
-  }, [dragged, min, position, value]);
+    if (!turning) position.set(withTiming(value ?? min, { duration: 180 }));
+  }, [min, position, turning, value]);
 
   const onNotch = useCallback(
     (temp: number) => {
-      setDragged(temp);
+      setTurning(true);
+      showDragged.current?.(temp);
       if (temp === min || temp === max) haptics.limit();
       else haptics.step();
     },
@@ -61,7 +53,8 @@ export function Dial(props: DialProps): ReactNode {
   );
   const onRelease = useCallback(
     (temp: number | null) => {
-      setDragged(null);
+      setTurning(false);
+      showDragged.current?.(null);
       if (temp !== null) onChange(temp);
     },
     [onChange],
@@ -93,35 +86,10 @@ export function Dial(props: DialProps): ReactNode {
   return (
     <View style={styles.dial}>
       <GestureDetector gesture={tapOnRing} touchAction="pan-y">
-        <View
-          accessible
-          // Unlike role="slider", this gives VoiceOver its swipe up and down.
-          accessibilityRole="adjustable"
-          aria-label="Target temperature"
-          aria-disabled={disabled}
-          // Native views take only whole numbers here; the text is what is spoken.
-          aria-valuemin={Math.floor(min)}
-          aria-valuemax={Math.ceil(max)}
-          aria-valuenow={Math.round(shown ?? min)}
-          aria-valuetext={formatTarget(shown)}
-          accessibilityHint={caption}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-            if (!disabled) step(actionName === 'increment' ? 1 : -1);
-          }}
-        >
-          <DialFace position={position} min={min} max={max} measured={measured} color={color} />
-          <View style={[StyleSheet.absoluteFill, styles.centred, styles.readout]}>
-            <Text variant="eyebrow" tone="muted" maxFontSizeMultiplier={1.3}>
-              {dragged === min || dragged === max ? 'Room limit' : heading}
-            </Text>
-            <Text variant="display" maxFontSizeMultiplier={1.1}>
-              {formatTarget(shown)}
-            </Text>
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-              {caption}
-            </Text>
-          </View>
+        <View collapsable={false}>
+          <DialReadout {...props} ref={showDragged} onStep={step}>
+            <DialFace position={position} min={min} max={max} measured={measured} color={color} />
+          </DialReadout>
         </View>
       </GestureDetector>
       <GestureDetector gesture={drag}>
@@ -151,7 +119,6 @@ const styles = StyleSheet.create({
   // The ring is open at the bottom, so what follows may move up into its square.
   dial: { width: DIAL_SIZE, alignSelf: 'center', marginBottom: -30 },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  readout: { paddingBottom: 14 },
   grip: {
     position: 'absolute',
     top: -GRIP_RADIUS,

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName, type Tone } from '../../theme';
+
+// Both are memoised, because each stroke of an icon is a component of its own.
 
 interface IconProps {
   icon: LucideIcon;
@@ -12,14 +14,19 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: a label always goes with it. */
-export function Icon({ icon: Glyph, size = 20, tone = 'text', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'text',
+  color,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={color ?? colors[tone]} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -27,7 +34,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'primary',
+  size = 36,
+}: IconTileProps) {
   const { tint } = useTheme();
   return (
     <View
@@ -43,4 +54,4 @@ export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps): 
       <Icon icon={icon} tone={tone} size={Math.round(size / 2)} />
     </View>
   );
-}
+});

@@ -1,11 +1,11 @@
 import type { Notification } from '@roomtide/core/contract';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Card, Icon, IconButton, IconTile, Stack, Text, Touchable } from '../../components';
-import { makeStyles, radius, space } from '../../theme';
+import { Card, IconButton, IconTile, Stack, Text, Touchable } from '../../components';
+import { makeStyles, space } from '../../theme';
 import { NOTIFICATION_SIGNS } from './signs';
+import { SwipeToDelete } from './SwipeToDelete';
 
 interface NotificationCardProps {
   notification: Notification;
@@ -16,22 +16,6 @@ interface NotificationCardProps {
   onDelete: (id: string) => void;
 }
 
-const SWIPE_TO_DELETE = 110;
-
-function Underlay(): ReactNode {
-  return (
-    <View aria-hidden style={useStyles().underlay}>
-      <Icon icon={Trash} tone="danger" size={18} />
-      <Text variant="label" tone="danger">
-        Delete
-      </Text>
-    </View>
-  );
-}
-
-const underlay = <Underlay />;
-const renderUnderlay = (): ReactNode => underlay;
-
 export const NotificationCard = memo(function NotificationCard({
   notification,
   footnote,
@@ -41,26 +25,10 @@ export const NotificationCard = memo(function NotificationCard({
 }: NotificationCardProps): ReactNode {
   const { id, type, title, body, read } = notification;
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
   const swiped = useRef(false);
 
-  // The list reuses a card that was swiped away for another notification.
-  useLayoutEffect(() => {
-    if (swiped.current) swipeable.current?.reset();
-    swiped.current = false;
-  }, [id]);
-
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={canDelete}
-      rightThreshold={SWIPE_TO_DELETE}
-      renderRightActions={renderUnderlay}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
-      onSwipeableClose={() => (swiped.current = false)}
-      onSwipeableOpen={() => swiped.current && onDelete(id)}
-      containerStyle={styles.spaced}
-    >
+    <SwipeToDelete id={id} enabled={canDelete} swipedRef={swiped} onDelete={onDelete}>
       <Card padded={false} gap="none" style={styles.card}>
         <View style={[styles.edge, !read && styles.unread]} />
         <Touchable
@@ -90,12 +58,11 @@ export const NotificationCard = memo(function NotificationCard({
           onPress={() => onDelete(id)}
         />
       </Card>
-    </Swipeable>
+    </SwipeToDelete>
   );
 });
 
-const useStyles = makeStyles(({ colors, tint }) => ({
-  spaced: { marginBottom: space.sm },
+const useStyles = makeStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   edge: { width: 4, alignSelf: 'stretch' },
   unread: { backgroundColor: colors.primary },
@@ -107,14 +74,4 @@ const useStyles = makeStyles(({ colors, tint }) => ({
     paddingLeft: 10,
   },
   footnote: { marginTop: space.xs },
-  underlay: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    paddingRight: space.lg,
-    borderRadius: radius.card,
-    backgroundColor: tint('danger'),
-  },
 }));
