@@ -66,6 +66,15 @@ describe('Home', () => {
     expect(drawn.mock.calls.map(([room]) => room.name)).toEqual(['Living room']);
   });
 
+  it('shows the rooms beyond the first screenful too', async () => {
+    const listRooms = Array.from({ length: 12 }, (_, index) =>
+      aRoom({ id: id(200 + index), name: `Room ${index + 1}` }),
+    );
+    await renderApp({ answers: { listRooms } });
+    await screen.findByText('Room 12');
+    expect(screen.getAllByText(/^Room \d+$/)).toHaveLength(12);
+  });
+
   it('switches to another home', async () => {
     await renderApp({
       answers: {
