@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
       '{core,station,server,dev}/src/**/*.test.ts',
       'test/{server,station,system}/**/*.test.ts',
     ],
+    // Uses both of two cores, and stays within PostgreSQL's default of 100 connections on many.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },

@@ -41,4 +41,4 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: 2 };

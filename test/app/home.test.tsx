@@ -179,6 +179,17 @@ describe('Room Detail', () => {
     expect(screen.queryByText('Resume schedule')).toBeNull();
   });
 
+  it('promises a room without a schedule a lasting target only while no mode is on', async () => {
+    const { emit } = await openRoom({ scheduleId: null });
+    await screen.findByRole('radio', { name: 'Until I change it' });
+    await emit({
+      type: 'mode.changed',
+      homeId: aHome().id,
+      modes: { active: aMode(), booked: [] },
+    });
+    expect(await screen.findByRole('radio', { name: 'For a day' })).toBeChecked();
+  });
+
   it('lets the owner rename the room', async () => {
     await openRoom();
     await press('Rename room');

@@ -47,7 +47,12 @@ export async function renderApp(options: Options = {}) {
     services,
     socket,
     /** Sends events from the server. */
-    emit: (...events: AppEvent[]) => act(async () => socket.emit(...events)),
+    emit(...events: AppEvent[]) {
+      // The app refetches if news overtakes a request, and a server would answer with the news.
+      for (const event of events)
+        if (event.type === 'mode.changed') api.answer('getModes', event.modes);
+      return act(async () => socket.emit(...events));
+    },
     setOnline: (connected: boolean) => act(async () => services.setNetwork(connected)),
     /** Opens a screen by its route name; a tab is `navigate('Tabs', { screen: 'More' })`. */
     async navigate(name: string, params?: object) {

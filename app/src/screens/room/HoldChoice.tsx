@@ -8,6 +8,8 @@ const USUAL_HOURS = 2;
 interface HoldChoiceProps {
   hours: number | null;
   hasSchedule: boolean;
+  /** A mode outranks a room's own target, so a change there is a hold and has an end. */
+  underMode: boolean;
   holding: boolean;
   disabled: boolean;
   onChange: (hours: number | null) => void;
@@ -16,17 +18,19 @@ interface HoldChoiceProps {
 export function HoldChoice({
   hours,
   hasSchedule,
+  underMode,
   holding,
   disabled,
   onChange,
 }: HoldChoiceProps): ReactNode {
   const offered = hours ?? USUAL_HOURS;
+  const unscheduled = underMode ? 'For a day' : 'Until I change it';
   return (
     <>
       <Chips
         label="How long a change lasts"
         options={[
-          { value: null, label: hasSchedule ? 'Until next schedule' : 'Until I change it' },
+          { value: null, label: hasSchedule ? 'Until next schedule' : unscheduled },
           { value: offered, label: `For ${plural(offered, 'hour')}` },
         ]}
         value={hours}

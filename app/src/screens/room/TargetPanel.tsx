@@ -60,6 +60,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
         <HoldChoice
           hours={holdHours}
           hasSchedule={room.scheduleId !== null}
+          underMode={mode !== 'home'}
           holding={room.hold !== null || asked !== undefined}
           disabled={disabled}
           onChange={setHoldHours}
