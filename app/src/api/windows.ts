@@ -68,7 +68,7 @@ export function useEpisodeHistory({
   });
 }
 
-/** Enough to shade a month's chart. Nothing is fetched without a room. */
+/** Enough to shade a week's chart. Nothing is fetched without a room. */
 export function useLatestEpisodes(
   homeId: string,
   id: string | undefined,
