@@ -116,3 +116,47 @@ test('a server that was down across a party and a whole holiday reports each end
   expect(await modes()).toEqual({ active: null, booked: [] });
   expect(await endings()).toEqual(['Holiday ended', 'Party ended']);
 });
+
+test('holidays keep their times on the clock when the home changes its time zone', async () => {
+  const { server, owner, params, start, modes, readRoom } = await furnished();
+  const running = (await start(holiday('2027-01-13', '2027-01-15'))).body;
+  await start(holiday('2027-01-20', '2027-07-01'));
+  const phone = await owner.listen();
+
+  await owner.ok('updateHome', { params, body: { timezone: 'Asia/Tokyo' } });
+
+  expect(await modes()).toMatchObject({
+    active: { startAt: running.startAt, endAt: '2027-01-14T23:00:00.000Z' },
+    booked: [{ startAt: '2027-01-19T23:00:00.000Z', endAt: '2027-06-30T23:00:00.000Z' }],
+  });
+  await phone.next('mode.changed');
+  await server.advanceTo('2027-01-19T23:00:00.000Z');
+  expect(await modes()).toMatchObject({ active: { type: 'holiday' }, booked: [] });
+  expect((await readRoom()).targetTemp).toBe(16);
+});
+
+test('a booked holiday whose start has passed on the new clock starts at once', async () => {
+  const { owner, params, start, modes } = await furnished();
+  await start(holiday('', '2027-01-15', { startAt: { date: '2027-01-13', time: '18:00' } }));
+
+  await owner.ok('updateHome', { params, body: { timezone: 'Asia/Tokyo' } });
+
+  expect((await modes()).active).toMatchObject({
+    startAt: '2027-01-13T11:00:00.000Z',
+    endAt: '2027-01-14T23:00:00.000Z',
+  });
+});
+
+test('a holiday that would be over on the new clock stays, and the next waits for it', async () => {
+  const { owner, params, start, modes } = await furnished();
+  const evening = { date: '2027-01-13', time: '18:00' };
+  await start(holiday('2027-01-13', '', { endAt: evening }));
+  await start(holiday('', '2027-01-15', { startAt: evening }));
+
+  await owner.ok('updateHome', { params, body: { timezone: 'Asia/Tokyo' } });
+
+  expect(await modes()).toMatchObject({
+    active: { endAt: '2027-01-13T17:00:00.000Z' },
+    booked: [{ startAt: '2027-01-13T17:00:00.000Z', endAt: '2027-01-14T23:00:00.000Z' }],
+  });
+});

@@ -39,7 +39,7 @@ export const TimeZoneScreen = withHome(function TimeZone({
     const confirmed = await confirm({
       icon: Globe,
       title: `Use ${title} time?`,
-      message: `It is ${formatTime(now, zone)} there. The schedules and charts of ${home.name} will follow that clock.`,
+      message: `It is ${formatTime(now, zone)} there. The schedules, holidays and charts of ${home.name} will follow that clock.`,
       confirmLabel: 'Change time zone',
     });
     if (!confirmed) return;

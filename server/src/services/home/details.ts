@@ -1,6 +1,7 @@
 import type { HomeDetails } from '@roomtide/core/contract';
 import { localHourStart } from '@roomtide/core/time';
 import { circleChanged } from '../geofence/circle';
+import { moveHolidays } from '../modes/move-holidays';
 import { recutHours } from '../readings/store';
 import { locationChanged } from '../weather/cache';
 import type { HomeChange } from './home-change';
@@ -9,9 +10,13 @@ export async function updateHomeDetails(
   change: HomeChange,
   { name, timezone, location }: HomeDetails,
 ): Promise<void> {
-  if (timezone && timezone !== change.home.timezone) change.replan();
-  const hourStart = localHourStart(change.now, change.home.timezone);
+  const oldZone = change.home.timezone;
+  const hourStart = localHourStart(change.now, oldZone);
   change.updateHome({ name, timezone });
+  if (change.home.timezone !== oldZone) {
+    change.replan();
+    await moveHolidays(change, oldZone);
+  }
   if (localHourStart(change.now, change.home.timezone) !== hourStart) await recutHours(change);
   if (location !== undefined) {
     const { lat, lon } = location ?? { lat: null, lon: null };
