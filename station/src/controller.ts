@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@roomtide/core/time';
 import type { Devices } from './devices';
 import { DialTurns } from './dial-turns';
 import type { Disk } from './disk';
+import { KnownFaults } from './known-faults';
 import { startingPlan } from './program';
 import { AT_REST, regulate, type Regulation } from './regulator';
 import type { ReportLog } from './report-log';
@@ -30,6 +31,7 @@ export class Controller {
   private constructor(
     private readonly parts: Parts,
     private readonly turns: DialTurns,
+    private readonly faults: KnownFaults,
     private plan: Plan,
   ) {
     this.savedVersion = plan.version;
@@ -38,7 +40,8 @@ export class Controller {
   static async open(parts: Parts): Promise<Controller> {
     const plan = await parts.disk.load(PLAN_FILE, planSchema);
     const turns = await DialTurns.open(parts.disk);
-    return new Controller(parts, turns, plan ?? startingPlan(parts.devices.channels));
+    const faults = await KnownFaults.open(parts.disk, parts.devices);
+    return new Controller(parts, turns, faults, plan ?? startingPlan(parts.devices.channels));
   }
 
   /** Moves the valves before it returns; resolves once a report that was due is written. */
@@ -58,6 +61,7 @@ export class Controller {
       const { state, target } = room ?? AT_REST;
       devices.drive(number, { state, target, systemMode });
     }
+    this.faults.note(rooms, channels);
 
     const due = !this.reported || now - this.reported.at >= REPORT_INTERVAL;
     if (!mustReport && !due && !rooms.some((room) => this.isNews(room))) return Promise.resolve();
@@ -103,7 +107,8 @@ export class Controller {
 
   private regulateRoom(room: RoomPlan, channels: Sensed[], now: number): RoomSample {
     const { roomId } = room;
-    const climate = climateOf(channels.filter(({ number }) => room.channels.includes(number)));
+    const ofRoom = channels.filter(({ number }) => room.channels.includes(number));
+    const climate = climateOf(ofRoom, this.faults.isLost(roomId));
     const { target, reason } = this.turns.targetOf(room, now);
     const before = this.regulations.get(roomId) ?? AT_REST;
     const after = regulate(before, now, climate.temp, target, this.plan.systemMode);

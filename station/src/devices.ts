@@ -32,6 +32,8 @@ export type DeviceEvent =
 export interface Devices {
   readonly channels: readonly WiredChannel[];
   read(channel: number): ChannelReading;
+  /** For devices that are slow to speak after a start: this battery was low before it. */
+  recallLowBattery?(channel: number): void;
   /** Called for every channel on every tick, also when nothing has changed. */
   drive(channel: number, demand: Demand): void;
   /** Returns the function that stops listening. */

@@ -35,8 +35,8 @@ export function statusOf(channel: Sensed): ChannelStatus {
   return { number, online, batteryLow, signalPct: Math.round(signalPct), lastSeen };
 }
 
-/** What the channels of one room say together. */
-export function climateOf(channels: Sensed[]): Climate {
+/** What the channels of one room say together. A lost room is back only once it has a temperature. */
+export function climateOf(channels: Sensed[], wasLost: boolean): Climate {
   const working = channels
     .filter(({ online }) => online)
     .sort((a, b) => TRUST.indexOf(a.type) - TRUST.indexOf(b.type) || a.number - b.number);
@@ -47,7 +47,7 @@ export function climateOf(channels: Sensed[]): Climate {
     measuredAt: thermometer?.measuredAt ?? null,
     humidity: hundredths(working.find(({ humidity }) => humidity !== null)?.humidity),
     contactOpen: contacts.length > 0 ? contacts.includes(true) : null,
-    sensorLost: !thermometer && !working.some(({ asleep }) => asleep),
+    sensorLost: !thermometer && (wasLost || !working.some(({ asleep }) => asleep)),
     batteryLow: channels.some(({ batteryLow }) => batteryLow),
   };
 }

@@ -10,6 +10,7 @@ function isLost(kinds, now) {
   const typeOf = (kind) => (kind === 'valve' || kind === 'relay' ? 'actuator' : 'sensor');
   return climateOf(
     kinds.map((kind, number) => ({ ...device(kind).read(now), number, type: typeOf(kind) })),
+    false,
   ).sensorLost;
 }
 

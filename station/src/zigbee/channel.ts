@@ -30,6 +30,7 @@ export class ZigbeeChannel {
   /** The newest `last_seen`, which is by Zigbee2MQTT's clock. */
   private stamp: number | null = null;
   private parked = false;
+  private hasBattery = false;
 
   constructor(
     readonly settings: ChannelSettings,
@@ -61,6 +62,10 @@ export class ZigbeeChannel {
       value = Math.round(target / settings.step) * settings.step;
     }
     return this.output.set(value, now) ? { [settings.property]: value } : null;
+  }
+
+  recallLowBattery(): void {
+    if (!this.hasBattery) this.last.batteryLow = true;
   }
 
   resend(): void {
@@ -127,6 +132,10 @@ export class ZigbeeChannel {
     if (battery !== undefined || batteryLow !== undefined) {
       const limit = last.batteryLow ? NEW_BATTERY_PCT : LOW_BATTERY_PCT;
       last.batteryLow = batteryLow === true || (battery ?? 100) <= limit;
+      this.hasBattery = true;
+    } else if (!this.hasBattery && at - this.startedAt > DEVICE_SILENCE) {
+      // A recalled low battery was that of a device which this one has replaced.
+      last.batteryLow = false;
     }
     if (measuresRoom) last.humidity = state.humidity ?? last.humidity;
     if (measuresRoom && temp !== undefined) {

@@ -130,6 +130,7 @@ export function createZigbeeDevices(
       const cutOff = downSince !== null && now() - downSince > OUTAGE_GRACE;
       return cutOff ? { ...reading, online: false } : reading;
     },
+    recallLowBattery: (number) => channelAt(number).recallLowBattery(),
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
