@@ -87,6 +87,18 @@ describe('Statistics', () => {
     await screen.findByText(/as soon as your phone is connected/);
   });
 
+  it('promises no humidity or target chart where readings came without one', async () => {
+    const without = { humidity: null, target: null };
+    const readings = [aReading(MONDAY, without), aReading(MONDAY + HOUR, without)];
+    await openStatistics({ readings });
+    await press(/change what the chart shows/);
+    await press('Humidity', 'radio');
+    await screen.findByText('No humidity readings');
+    await press(/change what the chart shows/);
+    await press('Target', 'radio');
+    await screen.findByText('No target to show');
+  });
+
   it('hands the export to the share sheet', async () => {
     const file = { name: 'roomtide-week-2027-01-04.csv', contents: '"Room"' };
     const { api, services } = await openStatistics({}, { answers: { exportReadings: file } });

@@ -87,6 +87,13 @@ function Statistics({ home, roomId, rooms }: StatisticsPanelProps & { rooms: Roo
       return <EmptyState icon={ListChecks} title="No room chosen" message="Choose rooms below." />;
     }
     if (!histories.some((history) => hasLine(history, metric.measure))) {
+      const recorded = histories.some((history) => hasLine(history, 'temp'));
+      const measured = histories.some(({ readings }) =>
+        readings.some((reading) => reading[metric.measure] !== null),
+      );
+      if (recorded && !measured && 'absent' in metric) {
+        return <EmptyState icon={metric.icon} {...metric.absent} />;
+      }
       return <NotEnoughData past={!running} />;
     }
     return (
