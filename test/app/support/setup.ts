@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -30,3 +31,5 @@ setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
+// The library's own clean-up first waits a turn, in which the tab bar's timer can fire outside act.
+afterEach(() => cleanupAsync());
