@@ -1,3 +1,5 @@
+import { http } from '@roomtide/app/src/api/client';
+import { queueSignOut, startSendingSignOuts } from '@roomtide/app/src/api/sign-outs';
 import {
   confirm,
   OverlayProvider,
@@ -9,15 +11,18 @@ import {
 import { usePlot } from '@roomtide/app/src/components/charts/usePlot';
 import { parseTypedTime } from '@roomtide/app/src/components/fields/parse-typed-time';
 import * as words from '@roomtide/app/src/format';
+import { storeSession } from '@roomtide/app/src/store/session';
 import { TONES } from '@roomtide/app/src/theme/palettes';
 import { installerThemes, themes } from '@roomtide/app/src/theme/themes';
-import { DAY, HOUR } from '@roomtide/core/time';
+import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
-import { NOW } from './support/fixtures';
+import { createFakeServices } from './support/fake-services';
+import { NOW, TOKEN, user } from './support/fixtures';
 import { renderApp } from './support/render-app';
+import { createStandInApi } from './support/stand-in-api';
 import { press, type } from './support/user';
 
 const BERLIN = 'Europe/Berlin';
@@ -190,5 +195,65 @@ describe('More', () => {
     await press('Sign out');
     await press('Yes, sign out');
     await screen.findByLabelText('E-mail address');
+  });
+});
+
+describe('signing out without reaching the server', () => {
+  const told = (api) => api.calls('signOut').map(({ token }) => token);
+  const waiting = ({ secureStore }) => secureStore.get('sign-outs');
+
+  async function signOut(prepare) {
+    const app = await renderApp({ prepare });
+    await app.navigate('Tabs', { screen: 'More' });
+    await press('Sign out');
+    await press('Yes, sign out');
+    await screen.findByLabelText('E-mail address');
+    await waitFor(() => expect(told(app.api)).toEqual([TOKEN]));
+    return app;
+  }
+
+  it('tells it once the network is back', async () => {
+    const { api, services, setOnline } = await signOut((api) => api.drop('signOut'));
+    await setOnline(false);
+    api.restore('signOut');
+    await setOnline(true);
+    expect(told(api)).toEqual([TOKEN, TOKEN]);
+    expect(await waiting(services)).toBeNull();
+  });
+
+  it('tries a failing server again each minute, until it answers', async () => {
+    const api = createStandInApi({ signOut: { ok: true } });
+    http.defaults.adapter = api.adapter;
+    api.refuse('signOut', 503, { code: 'unavailable', message: 'Try again' });
+    const services = createFakeServices();
+    await queueSignOut(services.secureStore, TOKEN);
+
+    jest.useFakeTimers();
+    const stop = startSendingSignOuts(services);
+    await jest.advanceTimersByTimeAsync(1.5 * MINUTE);
+    api.restore('signOut');
+    await jest.advanceTimersByTimeAsync(HOUR);
+    stop();
+    jest.useRealTimers();
+
+    expect(told(api)).toEqual([TOKEN, TOKEN, TOKEN]);
+    expect(await waiting(services)).toBeNull();
+  });
+
+  it('tells it after a restart, and leaves the next person signed in', async () => {
+    const { services } = await signOut((api) => api.delay('signOut'));
+    screen.unmount();
+    const { secureStore } = services;
+
+    const { api } = await renderApp({
+      services: { secureStore },
+      prepare(api) {
+        void storeSession(secureStore, { token: 'next-person', user });
+        api.refuse('signOut', 401, { code: 'signed_out', message: 'Sign in again' });
+      },
+    });
+    await screen.findByText('Living room');
+    expect(told(api)).toEqual([TOKEN]);
+    expect(await waiting(services)).toBeNull();
   });
 });

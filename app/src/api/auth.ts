@@ -1,9 +1,10 @@
 import type { User } from '@roomtide/core/contract';
-import { SECOND } from '@roomtide/core/time';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useServices } from '../services';
 import { setSession, useSession, type Session } from '../store/session';
 import { request, type Body } from './client';
 import { accessKey } from './keys';
+import { queueSignOut } from './sign-outs';
 
 export function useMe(): User | undefined {
   const signedInAs = useSession((state) => state.session?.user);
@@ -23,10 +24,12 @@ export function useVerifyCode(): UseMutationResult<Session, Error, Body<'verifyC
   });
 }
 
-/** The phone forgets the session even when the server cannot be told. */
-export function useSignOut(): UseMutationResult<unknown, Error, void> {
-  return useMutation({
-    mutationFn: () => request('signOut', { timeout: 5 * SECOND }),
-    onSettled: () => setSession(null),
-  });
+/** Signs out on this phone at once. The server is told as soon as it can be reached. */
+export function useSignOut(): () => Promise<void> {
+  const { crashReporter, secureStore } = useServices();
+  return async () => {
+    const token = useSession.getState().session?.token;
+    if (token) await queueSignOut(secureStore, token).catch(crashReporter.record);
+    setSession(null);
+  };
 }

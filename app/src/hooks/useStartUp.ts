@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { http } from '../api/client';
+import { startSendingSignOuts } from '../api/sign-outs';
 import { clearStoredCache } from '../api/stored-cache';
 import { untilForeground } from '../foreground';
 import { stopPresenceReports } from '../presence/reporter';
@@ -10,7 +11,8 @@ import { usePreferences } from '../store/preferences';
 import { readStoredSession, setSession, storeSession, useSession } from '../store/session';
 
 /** Reads what the phone remembers, and keeps it in step with the session. True once read. */
-export function useStartUp({ apiUrl, crashReporter, geofencing, secureStore }: Services): boolean {
+export function useStartUp(services: Services): boolean {
+  const { apiUrl, connectivity, crashReporter, geofencing, secureStore } = services;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -37,6 +39,11 @@ export function useStartUp({ apiUrl, crashReporter, geofencing, secureStore }: S
       forgetInstallerSecrets(secureStore).catch(crashReporter.record);
     });
   }, [crashReporter, geofencing, ready, secureStore]);
+
+  useEffect(() => {
+    if (!ready) return;
+    return startSendingSignOuts({ connectivity, crashReporter, secureStore });
+  }, [connectivity, crashReporter, ready, secureStore]);
 
   return ready;
 }

@@ -14,17 +14,10 @@ export function SignOutButton(): ReactNode {
       confirmLabel: 'Yes, sign out',
       destructive: true,
     });
-    if (confirmed) signOut.mutate();
+    if (confirmed) await signOut();
   }
 
   return (
-    <Button
-      label="Sign out"
-      icon={LogOut}
-      variant="outline"
-      tone="danger"
-      loading={signOut.isPending}
-      onPress={askFirst}
-    />
+    <Button label="Sign out" icon={LogOut} variant="outline" tone="danger" onPress={askFirst} />
   );
 }
