@@ -20,7 +20,16 @@ export function replayWindows(text: string): [ReplayedEpisode[]] {
   for (const { at, temp, humidity, target, outdoor } of parseRecording(text)) {
     const step = observeWindow(
       state,
-      { at, temp, measuredAt: at, humidity, contactOpen: null, target, reason: 'manual', state: 'idle' },
+      {
+        at,
+        temp,
+        measuredAt: at,
+        humidity,
+        contactOpen: null,
+        target,
+        reason: 'manual',
+        state: 'idle',
+      },
       { systemMode: 'heating', sensitivity: 'medium', autoPause: false, outdoor },
     );
     state = step.state;
