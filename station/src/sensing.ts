@@ -1,4 +1,5 @@
 import type { ChannelStatus, ChannelType, RoomSample } from '@roomtide/core/contract';
+import { roundTo } from '@roomtide/core/rounding';
 import type { ChannelReading, Devices } from './devices';
 import { shiftInstant } from './station-time';
 
@@ -13,7 +14,7 @@ export interface Sensed extends ChannelReading {
 type Climate = Omit<RoomSample, 'roomId' | 'target' | 'reason' | 'state' | 'activeSeconds'>;
 
 function hundredths(value: number | null | undefined): number | null {
-  return typeof value === 'number' ? Math.round(value * 100) / 100 : null;
+  return typeof value === 'number' ? roundTo(value, 2) : null;
 }
 
 /** Reads every channel, with its times moved by the clock's correction. */

@@ -4,7 +4,8 @@ import { isNearlyComplete, runtimeOf } from './demand';
 import { withRange } from './estimate';
 import { daysBefore, within, type DateSpan, type RoomHistory } from './history';
 import type { LearnedRoom } from './learned-room';
-import { meanOfKnown, roundTo, sumBy } from './numbers';
+import { roundTo } from '../rounding';
+import { meanOfKnown, sumBy } from './numbers';
 import type { RoomDay } from './room-day';
 import { dailyMinutes, livedWeek, typicalWeather } from './what-if';
 

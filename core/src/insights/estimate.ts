@@ -1,5 +1,5 @@
 import type { Estimate } from '../contract';
-import { roundTo } from './numbers';
+import { roundTo } from '../rounding';
 
 export function withRange(percent: number, below: number, above = below): Estimate {
   return {

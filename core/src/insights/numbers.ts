@@ -1,8 +1,3 @@
-export function roundTo(value: number, decimals: number): number {
-  // Adding zero turns −0 into 0.
-  return Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
-}
-
 export function sumBy<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
   let total = 0;
   for (const item of items) total += amountOf(item);

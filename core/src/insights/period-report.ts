@@ -5,7 +5,8 @@ import { runtimeOf } from './demand';
 import { comparePeriods } from './compare-periods';
 import { isTooSmallToTell } from './estimate';
 import { PERIOD_DAYS, dampPercent, daysBefore } from './history';
-import { roundTo, sumBy } from './numbers';
+import { roundTo } from '../rounding';
+import { sumBy } from './numbers';
 import { homeSavings, savedByDay } from './savings';
 import type { RoomPeriod, SeasonStudy } from './study';
 

@@ -3,7 +3,8 @@ import { THERMAL_STEP, type ThermalReading } from '../thermal';
 import { MINUTE, dateOfDayNumber, localDayNumber, localMinutes } from '../time';
 import { energySign } from './demand';
 import type { HourlyTemps, RuntimeDay } from './fill-gaps';
-import { meanOfKnown, roundTo, sumBy } from './numbers';
+import { roundTo } from '../rounding';
+import { meanOfKnown, sumBy } from './numbers';
 
 export const READING_MINUTES = THERMAL_STEP / MINUTE;
 /** These follow the weather or a window, so they say nothing about what the household chose. */

@@ -21,7 +21,7 @@ export const upkeepDuty: Duty = {
       .delete(notifications)
       .where(and(eq(notifications.homeId, home.id), lt(notifications.createdAt, cutoff)));
     await forgetEpisodes(tx, roomIds, cutoff);
-    // Past modes would add up to a record of when the house stands empty.
+    // Past geofence modes would add up to a record of when the house stands empty.
     await tx
       .delete(modes)
       .where(

@@ -1,4 +1,5 @@
 import type { RoomSample } from '@roomtide/core/contract';
+import { roundTo } from '@roomtide/core/rounding';
 import { eq } from 'drizzle-orm';
 import { channels, type RoomLive, type RoomRow } from '../../models/rooms';
 import type { HomeChange } from '../home/home-change';
@@ -46,7 +47,7 @@ export async function updateLiveState(
 ): Promise<void> {
   const before = room.live;
   const live: RoomLive = {
-    temp: sample.temp === null ? (before?.temp ?? null) : Math.round(sample.temp * 10) / 10,
+    temp: sample.temp === null ? (before?.temp ?? null) : roundTo(sample.temp, 1),
     humidity: sample.humidity === null ? (before?.humidity ?? null) : Math.round(sample.humidity),
     measuredAt: sample.temp === null ? (before?.measuredAt ?? null) : sample.measuredAt,
     sensorLost: sample.sensorLost,

@@ -1,4 +1,5 @@
 import type { Report, RoomSample } from '@roomtide/core/contract';
+import { roundTo } from '@roomtide/core/rounding';
 import { MINUTE } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -19,7 +20,7 @@ const LIVE_AGE = 5 * MINUTE;
 const MAX_AHEAD = 2 * MINUTE;
 
 function within(value: number | null, low: number, high: number): number | null {
-  return value !== null && value >= low && value <= high ? Math.round(value * 100) / 100 : null;
+  return value !== null && value >= low && value <= high ? roundTo(value, 2) : null;
 }
 
 function plausible(sample: RoomSample, now: number): RoomSample {

@@ -1,4 +1,5 @@
 import { LEAST_COVERAGE } from '@roomtide/core/contract';
+import { roundTo } from '@roomtide/core/rounding';
 import type {
   ActiveTotal,
   HistoryQuery,
@@ -40,7 +41,7 @@ export function stepFor({ range, thin }: HistoryQuery): ReadingStep {
 }
 
 export const hundredths = (value: number | null): number | null =>
-  value === null ? null : Math.round(value * 100) / 100;
+  value === null ? null : roundTo(value, 2);
 
 function toReading(row: StepRow): Reading {
   return {

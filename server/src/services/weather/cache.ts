@@ -1,3 +1,4 @@
+import { roundTo } from '@roomtide/core/rounding';
 import { FORECAST_MAX_AGE, type Forecast, type OutdoorPoint } from '@roomtide/core/thermal';
 import { DAY, HOUR, WEEK } from '@roomtide/core/time';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -77,7 +78,7 @@ export async function locationChanged(change: HomeChange): Promise<void> {
   const { tx, home, now } = change;
   // About a kilometre: enough for weather, too little to find the house.
   const [lat, lon] = [home.lat, home.lon].map((degrees) =>
-    degrees === null ? undefined : Math.round(degrees * 100) / 100,
+    degrees === null ? undefined : roundTo(degrees, 2),
   );
   const cached = await loadWeather(tx, home.id);
   if (cached?.lat === lat && cached?.lon === lon) return;

@@ -1,3 +1,4 @@
+import { roundTo } from '@roomtide/core/rounding';
 import { outdoorReader } from '@roomtide/core/thermal';
 import { HOUR } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
@@ -19,6 +20,6 @@ export async function outdoorLookup(
   const hours = [...(cached?.past ?? []), ...home.outdoor];
   return (instant) => {
     const around = hours.filter(({ at }) => Math.abs(at - instant) < HOUR);
-    return around.length === 0 ? null : Math.round(outdoorReader(around)(instant) * 10) / 10;
+    return around.length === 0 ? null : roundTo(outdoorReader(around)(instant), 1);
   };
 }
