@@ -1,6 +1,6 @@
 import { planSchema, type Plan, type RoomPlan, type RoomSample } from '@roomtide/core/contract';
 import { MINUTE, SECOND } from '@roomtide/core/time';
-import type { Devices } from './devices';
+import type { ChannelDevices } from './channel-devices';
 import { DialTurns } from './dial-turns';
 import type { Disk } from './disk';
 import { KnownFaults } from './known-faults';
@@ -14,7 +14,7 @@ const PLAN_FILE = 'plan.json';
 const REPORT_INTERVAL = MINUTE;
 
 interface Parts {
-  devices: Devices;
+  devices: ChannelDevices;
   disk: Disk;
   reports: ReportLog;
   time: StationTime;

@@ -1,41 +1,34 @@
-import type { ActiveState, SystemMode, WiredChannel } from '@roomtide/core/contract';
-
-/** What a channel last said. Times are by the clock handed to the station; null is "has none". */
-export interface ChannelReading {
-  online: boolean;
-  batteryLow: boolean;
-  /** 0–100. */
-  signalPct: number;
-  lastSeen: number | null;
-  temp: number | null;
-  measuredAt: number | null;
-  humidity: number | null;
-  contactOpen: boolean | null;
-  /** A thermometer that has said nothing since the station started, and is not overdue yet. */
-  asleep?: boolean;
-}
-
-export interface Demand {
-  /** A valve or relay is open unless this is `idle`. */
-  state: ActiveState;
-  /** For a dial to show. Null is off. */
-  target: number | null;
-  systemMode: SystemMode;
-}
+import type { DeviceDemand, DeviceReading, FoundDevice } from '@roomtide/core/contract';
 
 export type DeviceEvent =
-  | { type: 'contact'; channel: number }
-  /** A person turned a dial. Never sent for a device's echo of a demand. */
-  | { type: 'dial'; channel: number; target: number };
+  /** The list, or `networkOpenUntil`, has changed. */
+  | { type: 'network' }
+  /** A contact has moved, or an actuator says that it has opened or shut. */
+  | { type: 'change'; deviceId: string }
+  /** A person turned a dial, and wants this of the room. */
+  | { type: 'dial'; deviceId: string; target: number };
 
-/** The sensors and valves of one house. */
+/** The sensors and valves of one house. Times are by the clock handed to the station. */
 export interface Devices {
-  readonly channels: readonly WiredChannel[];
-  read(channel: number): ChannelReading;
+  /** The same array until something in it changes. */
+  list(): readonly FoundDevice[];
+  /** Until the network has listed its devices, `list` holds only those of the settings file. */
+  isListComplete(): boolean;
+  /** Any id can be read. One that a complete list lacks is offline. */
+  read(deviceId: string): DeviceReading;
   /** For devices that are slow to speak after a start: this battery was low before it. */
-  recallLowBattery?(channel: number): void;
-  /** Called for every channel on every tick, also when nothing has changed. */
-  drive(channel: number, demand: Demand): void;
+  recallLowBattery(deviceId: string): void;
+  /**
+   * Called on every tick, also when nothing has changed. A device that drops out of the demands is
+   * shut once and then left alone, as is any that was never in them.
+   */
+  drive(demands: ReadonlyMap<string, DeviceDemand>): void;
+  /** Lets new devices join; 0 seconds closes the network. False if it cannot be reached. */
+  openNetwork(seconds: number): boolean;
+  /** As the network has confirmed it. Null while it is closed. */
+  networkOpenUntil(): number | null;
+  /** Takes the device's whole unit off the network. False if the network cannot be reached. */
+  remove(deviceId: string): boolean;
   /** Returns the function that stops listening. */
   listen(listener: (event: DeviceEvent) => void): () => void;
 }

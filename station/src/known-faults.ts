@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RoomSample } from '@roomtide/core/contract';
 import { z } from 'zod';
-import type { Devices } from './devices';
+import type { ChannelDevices } from './channel-devices';
 import type { Disk } from './disk';
 import type { Sensed } from './sensing';
 
@@ -17,7 +17,7 @@ export class KnownFaults {
     private faults: Faults,
   ) {}
 
-  static async open(disk: Disk, devices: Devices): Promise<KnownFaults> {
+  static async open(disk: Disk, devices: ChannelDevices): Promise<KnownFaults> {
     const stored = await disk.load(FAULTS_FILE, faultsSchema);
     for (const { number } of devices.channels) {
       if (stored?.lowBatteries.includes(number)) devices.recallLowBattery?.(number);

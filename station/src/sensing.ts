@@ -1,6 +1,6 @@
 import type { ChannelStatus, ChannelType, RoomSample } from '@roomtide/core/contract';
 import { roundTo } from '@roomtide/core/rounding';
-import type { ChannelReading, Devices } from './devices';
+import type { ChannelReading, ChannelDevices } from './channel-devices';
 import { shiftInstant } from './station-time';
 
 /** A valve's own thermometer sits on the radiator, so it is the last resort. */
@@ -18,7 +18,7 @@ function hundredths(value: number | null | undefined): number | null {
 }
 
 /** Reads every channel, with its times moved by the clock's correction. */
-export function senseChannels(devices: Devices, clockOffset: number): Sensed[] {
+export function senseChannels(devices: ChannelDevices, clockOffset: number): Sensed[] {
   return devices.channels.map(({ number, type }) => {
     const reading = devices.read(number);
     return {

@@ -3,7 +3,7 @@ import type { Plan, ServerMessage } from '@roomtide/core/contract';
 import type { Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
 import { Controller } from './controller';
-import type { Devices } from './devices';
+import type { ChannelDevices } from './channel-devices';
 import { Disk } from './disk';
 import { Link } from './link';
 import { ReportLog } from './report-log';
@@ -11,7 +11,7 @@ import { StationTime } from './station-time';
 import type { StationStorage } from './storage';
 
 export interface StationOptions {
-  devices: Devices;
+  devices: ChannelDevices;
   clock: Clock;
   storage: StationStorage;
   /** The server's HTTP address. */

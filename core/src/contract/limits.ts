@@ -2,6 +2,7 @@ export const LIMITS = {
   messageBytes: 256 * 1024,
   nameLength: 60,
   channelsPerHome: 12,
+  devicesPerHome: 64,
   roomsPerHome: 12,
   schedulesPerHome: 50,
   membersPerHome: 20,

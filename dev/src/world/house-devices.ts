@@ -1,5 +1,5 @@
 import type { WiredChannel } from '@roomtide/core/contract';
-import type { ChannelReading, Demand, DeviceEvent, Devices } from '@roomtide/station';
+import type { ChannelReading, Demand, ChannelEvent, ChannelDevices } from '@roomtide/station';
 import type { FittedRoom, LiveRoom } from './live-room';
 
 export function wallChannel(roomIndex: number): number {
@@ -16,9 +16,9 @@ export function wiringOf(rooms: FittedRoom[]): WiredChannel[] {
   ]);
 }
 
-export class HouseDevices implements Devices {
+export class HouseDevices implements ChannelDevices {
   readonly channels: WiredChannel[];
-  private readonly listeners = new Set<(event: DeviceEvent) => void>();
+  private readonly listeners = new Set<(event: ChannelEvent) => void>();
 
   constructor(private readonly rooms: LiveRoom[]) {
     this.channels = wiringOf(rooms.map(({ saved }) => saved.fitted));
@@ -35,12 +35,12 @@ export class HouseDevices implements Devices {
     else room.setValve(state);
   }
 
-  listen(listener: (event: DeviceEvent) => void): () => void {
+  listen(listener: (event: ChannelEvent) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
 
-  emit(event: DeviceEvent): void {
+  emit(event: ChannelEvent): void {
     for (const listener of this.listeners) listener(event);
   }
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
-import type { ChannelReading, Demand, DeviceEvent } from '../devices';
+import type { ChannelReading, Demand, ChannelEvent } from '../channel-devices';
 import type { ChannelSettings } from '../settings';
 import { shiftInstant } from '../station-time';
 import { Output, type OutputValue } from './output';
@@ -83,12 +83,12 @@ export class ZigbeeChannel {
     this.available = available;
   }
 
-  hearState(state: DeviceState, retained: boolean, now: number): DeviceEvent[] {
+  hearState(state: DeviceState, retained: boolean, now: number): ChannelEvent[] {
     // Without `last_seen`, a retained message may be from last winter.
     if (retained && state.last_seen === undefined) return [];
     const { settings, last } = this;
     const channel = settings.number;
-    const events: DeviceEvent[] = [];
+    const events: ChannelEvent[] = [];
 
     const seenAt = this.timeOf(state, retained, now);
     if (seenAt !== null) this.measure(state, seenAt);

@@ -2,7 +2,7 @@ import { LIMITS, type ChannelType } from '@roomtide/core/contract';
 import { MINUTE, type Clock } from '@roomtide/core/time';
 import mqtt from 'mqtt';
 import type { Logger } from 'pino';
-import type { Demand, DeviceEvent, Devices } from '../devices';
+import type { Demand, ChannelEvent, ChannelDevices } from '../channel-devices';
 import { parseJson } from '../json';
 import type { ChannelSettings, Settings } from '../settings';
 import { isClockJump, shiftInstant } from '../station-time';
@@ -20,7 +20,7 @@ const CHANNEL_TYPES: Record<ChannelSettings['kind'], ChannelType> = {
   valve: 'actuator',
 };
 
-export interface ZigbeeDevices extends Devices {
+export interface ZigbeeDevices extends ChannelDevices {
   /** Closes what the relays feed, since nothing would regulate it any more. */
   close(): Promise<void>;
 }
@@ -33,7 +33,7 @@ export function createZigbeeDevices(
 ): ZigbeeDevices {
   const { url, baseTopic, username, password } = settings.mqtt;
   const channels = settings.channels.map((channel) => new ZigbeeChannel(channel, clock.now()));
-  const listeners = new Set<(event: DeviceEvent) => void>();
+  const listeners = new Set<(event: ChannelEvent) => void>();
   const bridgeTopic = `${baseTopic}/bridge/state`;
   const stateTopic = (channel: ZigbeeChannel): string => `${baseTopic}/${channel.settings.device}`;
   const availabilityTopic = (channel: ZigbeeChannel): string =>
