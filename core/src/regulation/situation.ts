@@ -1,0 +1,33 @@
+import type { SystemMode } from '../contract';
+import { HOUR } from '../time';
+
+/** How far ahead the regulator wants to know the targets. */
+export const LOOKAHEAD = 12 * HOUR;
+
+/** All that a room's regulator is told at one step. */
+export interface Situation {
+  now: number;
+  systemMode: SystemMode;
+  /** Null without a thermometer that can be believed. */
+  temp: number | null;
+  /** Moves only with a new measurement. */
+  measuredAt: number | null;
+  /** Names the thermometer, since a change to another one is no change of the room. */
+  thermometer: string | null;
+  /** Null is off. */
+  target: number | null;
+  /** The changes of target, oldest first. Those that are past or beyond `LOOKAHEAD` are ignored. */
+  coming: readonly (readonly [at: number, target: number | null, ...rest: unknown[]])[];
+  /** Nothing is learned while it is, or for a while after. */
+  windowOpen: boolean;
+  /** The share of full flow that the room really got since the last step. Null where unknown. */
+  delivered: number | null;
+  /** From the house's own sensor. Without it the outlook stands in, and then the last known value. */
+  outdoor: number | null;
+  /** The hourly forecast, oldest first. It may be empty or have run out. */
+  outlook: readonly { at: number; tempC: number; sunWm2?: number | undefined }[];
+  /** The first guess at the room's lag, where the household has said which it has. */
+  emitter: 'radiator' | 'floor' | null;
+  /** Another room called for the boiler at the last step, so one that is nearly due joins that run. */
+  othersCalling: boolean;
+}
