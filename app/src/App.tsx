@@ -5,9 +5,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CacheProvider } from './api/CacheProvider';
 import { clearStoredCache } from './api/stored-cache';
 import { ErrorBoundary } from './ErrorBoundary';
-import { useStartUp } from './hooks/useStartUp';
-import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services';
+import { RootNavigator } from './shell/RootNavigator';
+import { useStartUp } from './shell/useStartUp';
 import { useSession } from './store/session';
 import { ThemeProvider, useFontsReady } from './theme';
 

@@ -2,6 +2,7 @@ import { SECOND } from '@roomtide/core/time';
 import { createLog } from '@roomtide/server';
 import { OWNER } from './demo/people';
 import { addUnclaimedHouse, seedDemoHome } from './demo/seed';
+import { listenOnLoopback } from './listen';
 import { Obstacle } from './obstacle';
 import { requireDatabase, requireFreePort } from './preflight';
 import { readSettings } from './settings';
@@ -9,7 +10,6 @@ import { WEB_EXPORT, exportWebApp } from './web/export';
 import { startMetro } from './web/metro';
 import { createWorkbench } from './workbench/server';
 import { databaseUrl } from './world/database';
-import { listenOnLoopback } from './world/listen';
 import { World, type WorldOptions } from './world/world';
 
 const SAVE_INTERVAL = 5 * SECOND;

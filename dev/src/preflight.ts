@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
+import { closeNow, listenOnLoopback } from './listen';
 import { Obstacle } from './obstacle';
 import { createDatabaseIfMissing, databaseUrl } from './world/database';
-import { closeNow, listenOnLoopback } from './world/listen';
 
 export async function requireFreePort(port: number): Promise<void> {
   const probe = createServer();

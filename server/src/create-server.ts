@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { createServer as createHttpServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { DEFAULT_OPTIONS, type ServerOptions } from './config/options';
-import type { Context } from './context';
+import type { Context } from './foundation/context';
 import { createHttpApp } from './http-app';
 import { startJobs } from './jobs';
 import { attachRealtime } from './realtime';
-import { SignalListener } from './realtime/signal-listener';
+import { SignalListener } from './signals/listener';
 
 /** How long requests in flight get to finish at shutdown. */
 const SHUTDOWN_GRACE_MS = 5000;

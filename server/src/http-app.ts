@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import type { Context } from './context';
+import type { Context } from './foundation/context';
 import { answerErrors } from './middleware/errors';
 import { logRequests } from './middleware/request-log';
 import { notFound } from './refusal';

@@ -1,5 +1,5 @@
 export { createLog } from './config/log';
-export type { Context } from './context';
+export type { Context } from './foundation/context';
 export { createServer, type RoomtideServer } from './create-server';
 export { connectDatabase, type Database } from './database/connection';
 export { migrateDatabase } from './database/migrate';

@@ -4,8 +4,8 @@ import { readAssistant, readSettings, settingsSchema } from './config/settings';
 import { createServer } from './create-server';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { createHttpWeatherFeed } from './feeds/weather-feed';
 import { createSmtpMailer } from './mail/mailer';
-import { createHttpWeatherFeed } from './services/weather/feed';
 
 await runCommand('Roomtide cannot start', async () => {
   const settings = readSettings(settingsSchema);

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-import { emitAppEvent } from '@roomtide/app/src/realtime/app-events';
+import { emitAppEvent } from '@roomtide/app/src/app-events';
 import { openSocket } from '@roomtide/app/src/realtime/socket';
 import { createPhoneServices } from '@roomtide/app/src/services/phone-services';
 import { CLOSE_CODES } from '@roomtide/core/contract';

@@ -1,6 +1,6 @@
 import { OverlayProvider, Sheet, Stepper } from '@roomtide/app/src/components';
-import { useNow } from '@roomtide/app/src/hooks/useNow';
-import { stackScreens } from '@roomtide/app/src/navigation/stack-screens';
+import { useNow } from '@roomtide/app/src/store/useNow';
+import { stackScreens } from '@roomtide/app/src/shell/stack-screens';
 import { mutableTypeSchema } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';

@@ -1,5 +1,5 @@
 import { createWorkbench } from '@roomtide/dev/workbench/server';
-import { closeNow, listenOnLoopback } from '@roomtide/dev/world/listen';
+import { closeNow, listenOnLoopback } from '@roomtide/dev/listen';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1440, height: 900 } });

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
 import { RoomRun, createWeather, randomRoom } from '@roomtide/dev/house/index';
 import { refreshWeather } from '@roomtide/server/jobs/refresh-weather';
 import { readings } from '@roomtide/server/models/readings';
-import { createHttpWeatherFeed } from '@roomtide/server/services/weather/feed';
+import { createHttpWeatherFeed } from '@roomtide/server/feeds/weather-feed';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from './support/test-server';
 

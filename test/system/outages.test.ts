@@ -1,5 +1,5 @@
 import { connectDatabase, createSmtpMailer } from '@roomtide/server';
-import { sendSignals } from '@roomtide/server/realtime/signals';
+import { sendSignals } from '@roomtide/server/signals/signal';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer, testDatabaseUrl } from '../server/support/test-server';
 import { databaseRelay, serveTcp } from './support/tcp';

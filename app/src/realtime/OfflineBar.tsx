@@ -1,11 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { useOnline } from '../api/useOnline';
 import { Icon, Row, Text } from '../components';
 import { formatWhen } from '../format';
 import { phoneZone } from '../format/phone-zone';
-import { useNow } from '../hooks/useNow';
-import { useOnline } from '../hooks/useOnline';
 import { useConnection } from '../store/connection';
+import { useNow } from '../store/useNow';
 import { makeStyles, space } from '../theme';
 
 export function OfflineBar(): ReactNode {

@@ -1,9 +1,9 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { emitAppEvent } from '../app-events';
 import { onForeground } from '../foreground';
 import { useServices } from '../services';
 import { setSession } from '../store/session';
-import { emitAppEvent } from './app-events';
 import { applyEvent, refetch } from './apply-event';
 import { openSocket } from './socket';
 

@@ -1,5 +1,5 @@
 import type { Notification } from '@roomtide/core/contract';
-import { onAppEvent } from '../realtime/app-events';
+import { onAppEvent } from '../app-events';
 
 export interface PushGateway {
   /** Starts delivery for the session that `token` belongs to. */

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { routes, type TokenReply } from '@roomtide/core/contract';
 import type { Assistant } from '@roomtide/server/config/options';
 import express, { type Express } from 'express';
-import { LOOPBACK, closeNow, listenOnLoopback } from '../world/listen';
+import { LOOPBACK, closeNow, listenOnLoopback } from '../listen';
 import { Apology, respond } from './conversation';
 import { donePage, downPage, NAME, startPage } from './pages';
 

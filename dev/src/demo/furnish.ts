@@ -1,7 +1,7 @@
 import { openSession } from '@roomtide/server/services/auth/sessions';
-import { changeHome } from '@roomtide/server/services/home/change-home';
+import { changeHome } from '@roomtide/server/foundation/run-change';
 import { claimHome } from '@roomtide/server/services/home/claim';
-import { addMember } from '@roomtide/server/services/home/members';
+import { addMember } from '@roomtide/server/foundation/members';
 import { locationChanged } from '@roomtide/server/services/weather/cache';
 import { HOUSE_TIMEZONE } from '../house';
 import type { SavedHouse } from '../world/house';

@@ -4,7 +4,7 @@ import { findSession, openSession } from '@roomtide/server/services/auth/session
 import { optIn } from '@roomtide/server/services/geofence/phones';
 import { applyReport } from '@roomtide/server/services/geofence/reports';
 import { loadPhones } from '@roomtide/server/services/geofence/store';
-import { changeHome } from '@roomtide/server/services/home/change-home';
+import { changeHome } from '@roomtide/server/foundation/run-change';
 import { and, eq } from 'drizzle-orm';
 import type { World } from '../world/world';
 import { MEMBER } from './people';

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { build } from 'esbuild';
 import express, { type ErrorRequestHandler } from 'express';
 import { z } from 'zod';
-import { LOOPBACK } from '../world/listen';
+import { LOOPBACK } from '../listen';
 import type { World } from '../world/world';
 import { actions } from './actions';
 import { describeWorld } from './state';

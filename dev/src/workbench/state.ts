@@ -1,6 +1,6 @@
 import type { ActiveState } from '@roomtide/core/contract';
 import type { StationCredentials } from '@roomtide/server';
-import { roomName } from '@roomtide/server/services/rooms/room-name';
+import { roomName } from '@roomtide/server/foundation/room-name';
 import { TEST_LOGINS } from '../demo/people';
 import { HOUSE_TIMEZONE, type RoomParameters, type WindowPosition } from '../house';
 import { findClaimedHome } from '../world/claimed-home';

@@ -1,6 +1,6 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { LOOPBACK, listenOnLoopback } from './listen';
+import { LOOPBACK, listenOnLoopback } from '../listen';
 
 export interface CaughtMail {
   id: number;

@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import type { ForecastHour } from '@roomtide/core/contract';
 import { toIso, type Clock } from '@roomtide/core/time';
 import { createWeather, steadyWeather, type Outdoors, type Weather } from '../house';
-import { LOOPBACK, closeNow, listenOnLoopback } from './listen';
+import { LOOPBACK, closeNow, listenOnLoopback } from '../listen';
 
 export interface SkySettings {
   /** Holds the outdoor temperature and its forecast. Null is the simulated climate. */

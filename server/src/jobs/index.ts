@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@roomtide/core/time';
 import pLimit from 'p-limit';
-import type { Context } from '../context';
-import { deliverMail } from '../mail/outbox';
+import type { Context } from '../foundation/context';
+import { deliverMail } from '../services/notifications/outbox';
 import { refreshWeather } from './refresh-weather';
 import { anyHomeDue, settleHomes } from './settle-homes';
 import { sweep } from './sweep';

@@ -1,14 +1,14 @@
 import { outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
 import { MINUTE } from '@roomtide/core/time';
 import { eq, lte } from 'drizzle-orm';
-import type { Context } from '../context';
 import { isDatabaseOutage } from '../database/failures';
+import type { WeatherFeed } from '../feeds/weather-feed';
+import type { Context } from '../foundation/context';
+import { changeHome } from '../foundation/run-change';
 import { weatherCache } from '../models/weather';
 import { Refusal } from '../refusal';
-import { changeHome } from '../services/home/change-home';
 import { noteFeedFailure, storeForecast, type ForecastPlace } from '../services/weather/cache';
 import { keepEarlyStartsCurrent } from '../services/weather/early-starts';
-import type { WeatherFeed } from '../services/weather/feed';
 
 const AT_ONCE = 16;
 const RETRY_AFTER = 10 * MINUTE;

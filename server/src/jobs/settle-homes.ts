@@ -1,12 +1,12 @@
 import { MINUTE, SECOND, toIso } from '@roomtide/core/time';
 import { eq, lte, sql } from 'drizzle-orm';
-import type { Context } from '../context';
 import { prepared, transaction } from '../database/connection';
 import { isDatabaseOutage } from '../database/failures';
+import type { Context } from '../foundation/context';
+import type { DutyName } from '../foundation/duty';
+import { changeHome, changeHomeIn } from '../foundation/run-change';
 import { homes } from '../models/homes';
-import { changeHome, changeHomeIn } from '../services/home/change-home';
-import { dueDuties, settleDuty } from '../services/home/duties';
-import type { DutyName } from '../services/home/duty';
+import { dueDuties, settleDuty } from '../services/home/rules';
 
 interface DueHome {
   id: string;

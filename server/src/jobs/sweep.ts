@@ -1,5 +1,5 @@
 import { lt } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
 import { forgetOldInvitations } from '../services/household/invitations';
 import { dropOldPartitions } from '../services/readings/partitions';

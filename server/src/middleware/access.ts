@@ -1,7 +1,7 @@
 import type { HomeAccess, Role, RouteDefinition } from '@roomtide/core/contract';
 import type { Request } from 'express';
-import type { Context } from '../context';
 import { runNamed } from '../database/connection';
+import type { Context } from '../foundation/context';
 import { notFound, Refusal } from '../refusal';
 import { findSession, type Session } from '../services/auth/sessions';
 import { requireInstallerMode } from '../services/installer/session';

@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { DutyName } from '../services/home/duty';
+import type { DutyName } from '../foundation/duty';
 import { instant } from './columns';
 import { stations } from './stations';
 import { users } from './users';

@@ -1,10 +1,10 @@
 import type { AppEvent } from '@roomtide/core/contract';
-import type { Context } from '../context';
-import { stationStatus } from '../services/home/home-view';
-import { loadSnapshot } from '../services/home/snapshot';
+import type { Context } from '../foundation/context';
+import { stationStatus } from '../foundation/home-view';
+import { loadSnapshot } from '../foundation/snapshot';
 import { modesView } from '../services/modes/mode-view';
 import { roomView } from '../services/rooms/room-view';
-import type { Signal } from './signals';
+import type { Signal } from '../signals/signal';
 
 export type HomeSignal = Extract<Signal, { kind: 'rooms' | 'modes' | 'station' | 'topic' }>;
 

@@ -1,6 +1,6 @@
 import type { Server } from 'node:http';
 import { STATION_SOCKET_PATH } from '@roomtide/core/contract';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { PhoneHub } from './phone-hub';
 import { createSocketServer } from './socket-server';
 import { StationGateway } from './station-gateway';

@@ -1,12 +1,12 @@
 import { type AppEvent, CLOSE_CODES } from '@roomtide/core/contract';
 import type { WebSocket } from 'ws';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
+import { homeIdsOf } from '../foundation/members';
 import { findSession } from '../services/auth/sessions';
-import { homeIdsOf } from '../services/home/members';
 import { loadNotification } from '../services/notifications/inbox';
+import type { Signal } from '../signals/signal';
 import { homeEvents, type HomeSignal } from './home-events';
 import { OrderedTasks } from './ordered-tasks';
-import type { Signal } from './signals';
 import { sendText, TRY_AGAIN_LATER } from './socket-server';
 
 interface Phone {

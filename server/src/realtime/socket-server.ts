@@ -1,6 +1,6 @@
 import { LIMITS } from '@roomtide/core/contract';
 import { type WebSocket, WebSocketServer } from 'ws';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 
 const MAX_UNSENT_BYTES = 4 * LIMITS.messageBytes;
 

@@ -7,7 +7,7 @@ import {
 } from '@roomtide/core/contract';
 import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { acknowledgePlan } from '../services/stations/acknowledge';
 import { loadNewerPlan } from '../services/stations/plans';
 import { takeReports } from '../services/stations/reports';

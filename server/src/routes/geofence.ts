@@ -1,6 +1,8 @@
 import type { Geofence, geofenceRoutes } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
+import type { HomeChange } from '../foundation/home-change';
+import { changeHome } from '../foundation/run-change';
 import type { HomeCaller } from '../middleware/access';
 import { geofenceView } from '../services/geofence/geofence-view';
 import { pauseUntil } from '../services/geofence/pause';
@@ -8,8 +10,6 @@ import { optIn, optOut } from '../services/geofence/phones';
 import { takePresenceReports } from '../services/geofence/reports';
 import { updateGeofence } from '../services/geofence/settings';
 import { saveGeofence } from '../services/geofence/store';
-import { changeHome } from '../services/home/change-home';
-import type { HomeChange } from '../services/home/home-change';
 import type { Handlers } from './handler';
 
 async function changeGeofence(

@@ -7,7 +7,7 @@ import type {
   RouteTable,
 } from '@roomtide/core/contract';
 import type { Request, Response } from 'express';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import type { HomeCaller } from '../middleware/access';
 import type { Session } from '../services/auth/sessions';
 import type { Speaker } from '../services/voice/links';

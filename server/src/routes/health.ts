@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { Router } from 'express';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { Refusal } from '../refusal';
 
 /** `/health` says that the process lives, `/ready` that it can serve. */

@@ -1,10 +1,10 @@
 import type { homeRoutes } from '@roomtide/core/contract';
+import { listHomes, loadHomeView } from '../foundation/home-view';
+import { changeHome } from '../foundation/run-change';
 import { throttle } from '../services/auth/throttle';
-import { changeHome } from '../services/home/change-home';
 import { claimHome } from '../services/home/claim';
 import { deleteHome } from '../services/home/delete-home';
 import { updateHomeDetails } from '../services/home/details';
-import { listHomes, loadHomeView } from '../services/home/home-view';
 import { listRooms } from '../services/rooms/room-view';
 import { done, type Handlers } from './handler';
 

@@ -1,10 +1,10 @@
 import type { Household, householdRoutes } from '@roomtide/core/contract';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
+import type { HomeChange } from '../foundation/home-change';
+import { loadHomeView } from '../foundation/home-view';
+import { changeHome } from '../foundation/run-change';
 import type { HomeCaller } from '../middleware/access';
 import { throttle } from '../services/auth/throttle';
-import { changeHome } from '../services/home/change-home';
-import type { HomeChange } from '../services/home/home-change';
-import { loadHomeView } from '../services/home/home-view';
 import { listInvitations, loadHousehold } from '../services/household/household-view';
 import { answerInvitation, invite, withdrawInvitation } from '../services/household/invitations';
 import {

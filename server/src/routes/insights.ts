@@ -1,6 +1,6 @@
 import type { insightRoutes } from '@roomtide/core/contract';
 import { estimateDraft, studySeason } from '@roomtide/core/insights';
-import { changeHome } from '../services/home/change-home';
+import { changeHome } from '../foundation/run-change';
 import {
   applySuggestion,
   dismissSuggestion,

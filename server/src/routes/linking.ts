@@ -2,7 +2,7 @@ import { LIMITS, routes } from '@roomtide/core/contract';
 import { type ErrorRequestHandler, Router, urlencoded } from 'express';
 import helmet from 'helmet';
 import { z } from 'zod';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { toRefusal } from '../middleware/errors';
 import { validate } from '../middleware/validate';
 import { codePage, consentPage, emailPage, problemPage } from '../pages/linking';

@@ -1,7 +1,7 @@
 import type { modeRoutes } from '@roomtide/core/contract';
+import { changeHome } from '../foundation/run-change';
+import { requireSnapshot } from '../foundation/snapshot';
 import { extendPause } from '../services/geofence/pause';
-import { changeHome } from '../services/home/change-home';
-import { requireSnapshot } from '../services/home/snapshot';
 import { cancelMode } from '../services/modes/mode-state';
 import { modesView, modeView } from '../services/modes/mode-view';
 import { startMode } from '../services/modes/start-mode';

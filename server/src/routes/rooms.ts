@@ -1,9 +1,9 @@
 import type { roomRoutes } from '@roomtide/core/contract';
-import { changeHome } from '../services/home/change-home';
-import { requireSnapshot, roomIn } from '../services/home/snapshot';
+import { roomFacts } from '../foundation/room-facts';
+import { changeHome } from '../foundation/run-change';
+import { requireSnapshot, roomIn } from '../foundation/snapshot';
 import { commandRoom } from '../services/rooms/command-room';
 import { boostChange, targetChange } from '../services/rooms/holds';
-import { roomFacts } from '../services/rooms/room-facts';
 import { requireOwnName } from '../services/rooms/room-names';
 import { listRooms } from '../services/rooms/room-view';
 import type { Handlers } from './handler';

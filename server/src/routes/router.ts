@@ -1,6 +1,6 @@
 import { LIMITS, type RouteDefinition, type RouteName, routes } from '@roomtide/core/contract';
 import { json, Router, urlencoded } from 'express';
-import type { Context } from '../context';
+import type { Context } from '../foundation/context';
 import { admit } from '../middleware/access';
 import { pathIds, validate } from '../middleware/validate';
 import { handlers } from './handlers';

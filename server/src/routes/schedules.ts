@@ -1,5 +1,5 @@
 import type { scheduleRoutes } from '@roomtide/core/contract';
-import { changeHome } from '../services/home/change-home';
+import { changeHome } from '../foundation/run-change';
 import { assignSchedule } from '../services/schedules/assign-rooms';
 import { deleteSchedule } from '../services/schedules/delete-schedule';
 import { createSchedule, saveSchedule } from '../services/schedules/save-schedule';

@@ -1,6 +1,6 @@
 import type { supportRoutes } from '@roomtide/core/contract';
+import { changeHome } from '../foundation/run-change';
 import { throttle } from '../services/auth/throttle';
-import { changeHome } from '../services/home/change-home';
 import { loadInstallation } from '../services/installer/installation-view';
 import { acceptGrant } from '../services/support/accept-grant';
 import { revokeGrant } from '../services/support/end-grants';

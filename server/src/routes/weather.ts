@@ -1,5 +1,5 @@
 import type { weatherRoutes } from '@roomtide/core/contract';
-import { changeHome } from '../services/home/change-home';
+import { changeHome } from '../foundation/run-change';
 import { loadForecastView, loadPrediction } from '../services/weather/prediction-view';
 import type { Handlers } from './handler';
 

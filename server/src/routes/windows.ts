@@ -1,7 +1,7 @@
 import type { windowRoutes } from '@roomtide/core/contract';
 import { dismissWindow, pauseRoom, resumeRoom } from '@roomtide/core/window';
-import { changeHome } from '../services/home/change-home';
-import { requireSnapshot, roomIn } from '../services/home/snapshot';
+import { changeHome } from '../foundation/run-change';
+import { requireSnapshot, roomIn } from '../foundation/snapshot';
 import { actOnWindow, setWindowSettings, windowSettings } from '../services/windows/actions';
 import { loadCurve } from '../services/windows/curve';
 import { loadEpisodePage } from '../services/windows/episodes';

@@ -6,7 +6,7 @@ import { createScratchDatabase } from '@roomtide/dev/world/database';
 import { World } from '@roomtide/dev/world/world';
 import { createLog } from '@roomtide/server';
 import { openSession } from '@roomtide/server/services/auth/sessions';
-import { changeHome } from '@roomtide/server/services/home/change-home';
+import { changeHome } from '@roomtide/server/foundation/run-change';
 import { apiClient } from '../../server/support/api';
 
 /** A Wednesday, 12:00 in Berlin. */

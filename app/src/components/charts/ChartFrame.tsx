@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { makeStyles, radius, space } from '../../theme';
+import { Row, Stack } from '../base/Stack';
 import { Text } from '../display/Text';
-import { Row, Stack } from '../layout/Stack';
 import { Legend, Swatch, type LegendEntry } from './Legend';
 import type { Plot } from './usePlot';
 

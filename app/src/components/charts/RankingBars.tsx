@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, useTheme } from '../../theme';
+import { Row } from '../base/Stack';
 import { Text } from '../display/Text';
-import { Row } from '../layout/Stack';
 import { colorOf, type Paint } from './paint';
 
 interface RankingRow extends Paint {

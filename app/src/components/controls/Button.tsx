@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, size as sizes, space, useTheme } from '../../theme';
 import type { Fill, Theme, Tone } from '../../theme';
+import { Touchable, type TouchableProps } from '../base/Touchable';
+import { useSinglePress } from '../base/useSinglePress';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable, type TouchableProps } from './Touchable';
-import { useSinglePress } from './useSinglePress';
 
 type Variant = 'solid' | 'outline' | 'ghost';
 

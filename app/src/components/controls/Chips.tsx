@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
+import { Touchable } from '../base/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable } from './Touchable';
 
 type ChipValue = string | number | boolean | null;
 

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, size, type Tone } from '../../theme';
+import { Touchable, type TouchableProps } from '../base/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Pick<TouchableProps, 'disabled' | 'style' | 'testID'> {
   icon: LucideIcon;

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
+import { Row } from '../base/Stack';
+import { useChangeAnnouncement } from '../base/useAnnouncement';
 import { ListRow, type ListRowProps } from '../display/ListRow';
 import { Text } from '../display/Text';
-import { Row } from '../layout/Stack';
-import { useChangeAnnouncement } from '../states/useAnnouncement';
 import { IconButton } from './IconButton';
 
 interface StepperProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'tone'> {

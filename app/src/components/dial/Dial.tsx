@@ -12,8 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useServices } from '../../services';
 import { radius, useTheme, type Tone } from '../../theme';
+import { Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
-import { Row } from '../layout/Stack';
 import { DialFace } from './DialFace';
 import { DialReadout, type DialReading, type ShowDragged } from './DialReadout';
 import { CENTRE, DIAL_SIZE, pointAt, RING_RADIUS, snap, tempAt } from './geometry';

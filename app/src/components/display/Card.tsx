@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles, radius, size, space, useTheme, type Space, type Tone } from '../../theme';
-import { Touchable } from '../controls/Touchable';
+import { Touchable } from '../base/Touchable';
 
 interface CardProps extends Pick<
   ViewProps,

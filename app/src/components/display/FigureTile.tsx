@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme';
-import { Row } from '../layout/Stack';
+import { Row } from '../base/Stack';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';

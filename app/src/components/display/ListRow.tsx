@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space, type Tone } from '../../theme';
-import { Touchable, type TouchableProps } from '../controls/Touchable';
+import { Touchable, type TouchableProps } from '../base/Touchable';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';

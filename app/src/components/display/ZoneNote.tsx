@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { zoneLabel } from '../../format';
-import { Row } from '../layout/Stack';
+import { Row } from '../base/Stack';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import { Row, Stack } from '../base/Stack';
+import { useAnnouncement } from '../base/useAnnouncement';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Row, Stack } from '../layout/Stack';
-import { useAnnouncement } from '../states/useAnnouncement';
 
 /** Why an input was refused. Renders nothing without a message. */
 export function FieldError({ message }: { message?: string | null }): ReactNode {

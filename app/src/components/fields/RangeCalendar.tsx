@@ -7,11 +7,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, useTheme, type Tone } from '../../theme';
+import { Row, Stack } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
+import { useChangeAnnouncement } from '../base/useAnnouncement';
 import { IconButton } from '../controls/IconButton';
-import { Touchable } from '../controls/Touchable';
 import { Text } from '../display/Text';
-import { Row, Stack } from '../layout/Stack';
-import { useChangeAnnouncement } from '../states/useAnnouncement';
 
 /** Dates as "YYYY-MM-DD". `to` is null between the first and the second tap. */
 export interface DateRange {

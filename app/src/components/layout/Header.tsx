@@ -4,10 +4,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space, ThemeContext, useTheme } from '../../theme';
+import { Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { column } from './column';
-import { Row } from './Stack';
 
 function HeaderBar({ children }: PropsWithChildren): ReactNode {
   const theme = useTheme();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, size, space } from '../../theme';
-import { Touchable } from '../controls/Touchable';
+import { Row, Stack } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
 import { Text } from '../display/Text';
-import { Row, Stack } from './Stack';
 
 interface SectionProps {
   title: string;

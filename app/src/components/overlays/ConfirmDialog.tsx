@@ -3,11 +3,11 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { makeStyles, radius, space } from '../../theme';
+import { Stack } from '../base/Stack';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { FadeIn } from '../layout/FadeIn';
-import { Stack } from '../layout/Stack';
 
 interface Question {
   title: string;

@@ -9,14 +9,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, space, ThemeContext, type Tone } from '../../theme';
 import { themes } from '../../theme/themes';
+import { Row, Stack } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
+import { useAnnouncement } from '../base/useAnnouncement';
 import { Button } from '../controls/Button';
-import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
 import { FadeIn } from '../layout/FadeIn';
-import { Row, Stack } from '../layout/Stack';
-import { useAnnouncement } from '../states/useAnnouncement';
 
 interface ToastContent {
   message: string;

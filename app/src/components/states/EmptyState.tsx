@@ -4,10 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, type Tone } from '../../theme';
+import { Stack } from '../base/Stack';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Stack } from '../layout/Stack';
 
 interface EmptyStateProps {
   icon: LucideIcon;

@@ -5,11 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme';
+import { Row, Stack } from '../base/Stack';
+import { useAnnouncement } from '../base/useAnnouncement';
 import { Card } from '../display/Card';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Row, Stack } from '../layout/Stack';
-import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   danger: CircleAlert,

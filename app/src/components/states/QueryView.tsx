@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { Stack } from '../layout/Stack';
+import { Stack } from '../base/Stack';
 import { EmptyState, ErrorState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 

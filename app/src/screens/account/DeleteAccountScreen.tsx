@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useDeleteAccount } from '../../api/account';
 import { useHomes } from '../../api/homes';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   Button,
@@ -16,7 +17,6 @@ import {
   toast,
 } from '../../components';
 import { formatList, plural } from '../../format';
-import { useOnline } from '../../hooks/useOnline';
 import { OwnedHomeCard } from './OwnedHomeCard';
 
 export function DeleteAccountScreen(): ReactNode {

@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useDeleteHome } from '../../api/homes';
+import { useOnline } from '../../api/useOnline';
 import { Button, CheckRow, ListGroup, ListRow, Notice, Sheet } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 /** It needs no closing on success: it goes with the home. */
 export function DeleteHomeSheet({ home, onClose }: { home: Home; onClose: () => void }): ReactNode {

@@ -4,8 +4,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useOnline } from '../../api/useOnline';
 import { Button, FormTextField, ListRow, Sheet, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 const formSchema = z.object({ name: nameSchema });
 

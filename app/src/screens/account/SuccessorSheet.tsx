@@ -3,8 +3,8 @@ import Crown from 'lucide-react-native/icons/crown';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useHousehold } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { Avatar, ListGroup, ListRow, Notice, QueryView, Sheet, Skeleton } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { useHandOver } from '../household/useHandOver';
 
 export function SuccessorSheet({ home, onClose }: { home: Home; onClose: () => void }): ReactNode {

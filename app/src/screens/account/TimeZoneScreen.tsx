@@ -3,6 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useUpdateHome } from '../../api/homes';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   CheckRow,
@@ -16,10 +17,9 @@ import {
 } from '../../components';
 import { formatTime } from '../../format';
 import { phoneZone } from '../../format/phone-zone';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useNow } from '../../store/useNow';
+import { withHome } from '../no-home/withHome';
 import { describeZone, findZones, type ZoneChoice } from './time-zones';
 
 export const TimeZoneScreen = withHome(function TimeZone({

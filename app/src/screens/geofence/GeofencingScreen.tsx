@@ -12,9 +12,9 @@ import {
   Section,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
-import { StationNotice } from '../home/StationNotice';
 import { formatCoordinates } from '../location/coordinates';
+import { withHome } from '../no-home/withHome';
+import { StationNotice } from '../station/StationNotice';
 import { GeofenceSwitches } from './GeofenceSwitches';
 import { AreaMap } from './map/AreaMap';
 import { ModeRules } from './ModeRules';

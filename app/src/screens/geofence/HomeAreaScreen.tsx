@@ -2,15 +2,15 @@ import type { Home } from '@roomtide/core/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useUpdateGeofence } from '../../api/geofence';
+import { useOnline } from '../../api/useOnline';
 import { BackHeader, Button, ListGroup, Notice, Screen, Stepper, Text } from '../../components';
-import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
 import { CoordinateFields } from '../location/CoordinateFields';
 import { typedLocationSchema } from '../location/coordinates';
 import { MyLocationButton } from '../location/MyLocationButton';
 import { useLocationForm } from '../location/useLocationForm';
+import { withHome } from '../no-home/withHome';
 import { AreaMap } from './map/AreaMap';
 import { formatDistance } from './presence-words';
 

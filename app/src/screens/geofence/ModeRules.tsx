@@ -1,8 +1,8 @@
 import type { Geofence, Home } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useUpdateGeofence } from '../../api/geofence';
+import { useOnline } from '../../api/useOnline';
 import { ListGroup, Section, SwitchRow, Text, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { MODES } from '../modes/mode-signs';
 
 const RULES = [

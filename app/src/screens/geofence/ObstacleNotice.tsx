@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button, Notice } from '../../components';
-import { useAnnouncement } from '../../components/states/useAnnouncement';
+import { useAnnouncement } from '../../components/base/useAnnouncement';
 import { useServices } from '../../services';
 import type { Obstacle } from '../../services/geofencing';
 import { ALWAYS } from './permission-story';

@@ -2,9 +2,9 @@ import type { Home } from '@roomtide/core/contract';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
 import { usePauseGeofence } from '../../api/geofence';
+import { useOnline } from '../../api/useOnline';
 import { Button, ListRow, toast } from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { someonesHomeUntil } from './presence-words';
 
 export function PausedRow({ home, until }: { home: Home; until: string }): ReactNode {

@@ -4,10 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactNode } from 'react';
 import { usePauseGeofence } from '../../api/geofence';
+import { useOnline } from '../../api/useOnline';
 import { Button, FieldError, ListGroup, ListRow, Sheet } from '../../components';
 import { zoneLabel } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { DurationPicker } from '../modes/DurationPicker';
 import { someonesHomeUntil } from './presence-words';
 

@@ -3,13 +3,13 @@ import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/auth';
+import { useOnline } from '../../api/useOnline';
 import { Avatar, Badge, ListGroup, ListRow, Section } from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { MODES } from '../modes/mode-signs';
 import { PausedRow } from './PausedRow';
-import { SomeonesHomeSheet } from './SomeonesHomeSheet';
 import { lastHeard } from './presence-words';
+import { SomeonesHomeSheet } from './SomeonesHomeSheet';
 
 function SideBadge({ inside }: { inside: boolean | null }): ReactNode {
   if (inside === null) return <Badge icon={CircleHelp} tone="warning" label="Unknown" />;

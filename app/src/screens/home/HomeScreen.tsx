@@ -2,17 +2,17 @@ import type { Home } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useRooms } from '../../api/rooms';
+import { useCurrentHome } from '../../api/useCurrentHome';
 import { BrandHeader, QueryView, Screen } from '../../components';
-import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { PresenceNotices } from '../geofence/PresenceNotices';
-import { ReceivedInvitations } from '../household/ReceivedInvitations';
+import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
 import { ModePanel } from '../modes/ModePanel';
+import { NoHomeState } from '../no-home/NoHomeScreen';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { NoHomeState } from '../setup/NoHomeScreen';
+import { StationNotice } from '../station/StationNotice';
 import { WeatherCard } from '../weather/WeatherCard';
 import { HomeSwitcher } from './HomeSwitcher';
 import { RoomGrid } from './RoomGrid';
-import { StationNotice } from './StationNotice';
 
 /** With no rooms to show, one message and one retry stand for all of Home's parts. */
 function UnlessUnreachable({ home, children }: PropsWithChildren<{ home: Home }>): ReactNode {

@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../../components';
 import { formatPercent, formatTemp, formatWhen, ROOM_ICONS } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { roomBadges } from '../room/room-badges';
 import { targetSummary } from '../room/room-status';
 

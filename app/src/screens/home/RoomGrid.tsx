@@ -6,7 +6,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRooms } from '../../api/rooms';
 import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { size, space } from '../../theme';
 import { NoRoomsReported } from '../setup/NoRoomsReported';
 import { RoomCard } from './RoomCard';

@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useHousehold } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   Button,
@@ -14,10 +15,9 @@ import {
   Screen,
   Section,
 } from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useNow } from '../../store/useNow';
+import { withHome } from '../no-home/withHome';
 import { InvitationRow } from './InvitationRow';
 import { InviteSheet } from './InviteSheet';
 import { LeaveHomeRow } from './LeaveHomeRow';

@@ -4,9 +4,9 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useInvite, useWithdrawInvitation } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { Button, ListRow, Sheet, Text, toast } from '../../components';
 import { formatDay } from '../../format';
-import { useOnline } from '../../hooks/useOnline';
 
 interface Props {
   home: Home;

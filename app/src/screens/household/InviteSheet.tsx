@@ -5,8 +5,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useInvite } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { Button, FormTextField, Sheet, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 export function InviteSheet({ home, onClose }: { home: Home; onClose: () => void }): ReactNode {
   const online = useOnline();

@@ -2,8 +2,8 @@ import type { Home } from '@roomtide/core/contract';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactNode } from 'react';
 import { useLeaveHome } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { confirm, ListRow, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 export function LeaveHomeRow({ home }: { home: Home }): ReactNode {
   const online = useOnline();

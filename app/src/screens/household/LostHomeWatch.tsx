@@ -1,8 +1,8 @@
 import House from 'lucide-react-native/icons/house';
 import { useEffect, useRef } from 'react';
 import { useHomes } from '../../api/homes';
+import { useCurrentHome } from '../../api/useCurrentHome';
 import { toast } from '../../components';
-import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import type { StackParams } from '../../navigation/types';
 import { selectHome } from '../../store/preferences';

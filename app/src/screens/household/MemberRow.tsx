@@ -5,8 +5,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../api/auth';
 import { useRemoveMember } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { Avatar, Badge, Button, confirm, ListRow, Sheet, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { useHandOver } from './useHandOver';
 
 interface Props {

@@ -3,6 +3,7 @@ import type { EnergyUse, Home, Insights } from '@roomtide/core/contract';
 import { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useInsights, useSetEnergyUse } from '../../api/insights';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   Button,
@@ -13,10 +14,9 @@ import {
   Text,
 } from '../../components';
 import { SEASONS } from '../../format';
-import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
+import { withHome } from '../no-home/withHome';
 import { energyUseFormSchema } from './energy-use-form';
 
 export const EnergyUseScreen = withHome(function EnergyUseAndPrice({

@@ -1,7 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import { useState } from 'react';
 import { Chips, Screen, TabHeader } from '../../components';
-import { withHome } from '../../navigation/withHome';
+import { withHome } from '../no-home/withHome';
 import { StatisticsPanel } from '../statistics/StatisticsPanel';
 import { SavingsPanel } from './SavingsPanel';
 

@@ -2,7 +2,7 @@ import type { Home } from '@roomtide/core/contract';
 import { useInsights } from '../../api/insights';
 import { BackHeader, QueryView, Screen, Section } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { withHome } from '../no-home/withHome';
 import { AppliedCard } from './suggestions/AppliedCard';
 import { SuggestionCard } from './suggestions/SuggestionCard';
 import { SuggestionList } from './suggestions/SuggestionList';

@@ -9,7 +9,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, EmptyState, ListGroup, ListRow, Stack, Text } from '../../components';
 import { formatAge, formatPercent } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { makeStyles, radius } from '../../theme';
 import { CHANNEL_TYPES } from './channel-words';
 import type { PartProps } from './InstallationPanel';

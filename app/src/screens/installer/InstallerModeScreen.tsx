@@ -7,9 +7,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../api/errors';
 import { isShutOut, useExitInstallerMode, useInstallation } from '../../api/installer';
 import { EmptyState, IconButton, QueryView, Screen, TabHeader } from '../../components';
-import { useAnnouncement } from '../../components/states/useAnnouncement';
-import { useAppEvent } from '../../hooks/useAppEvent';
+import { useAnnouncement } from '../../components/base/useAnnouncement';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppEvent } from '../../realtime/useAppEvent';
 import { InstallerTheme } from '../../theme';
 import { InstallationPanel } from './InstallationPanel';
 

@@ -7,7 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { Badge, Card, IconTile, Notice, Row, Stack, Text } from '../../components';
 import { formatAge, inGroups, SEASONS } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { timeLeft } from '../support/grant-words';
 
 export function StationCard({ installation }: { installation: Installation }): ReactNode {

@@ -1,11 +1,11 @@
 import type { Home } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useUpdateHome } from '../../api/homes';
+import { useOnline } from '../../api/useOnline';
 import { BackHeader, Button, confirm, Notice, Screen, Stack, Text } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
-import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
+import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
+import { withHome } from '../no-home/withHome';
 import { CoordinateFields } from './CoordinateFields';
 import { MyLocationButton } from './MyLocationButton';
 import { useLocationForm } from './useLocationForm';

@@ -2,6 +2,7 @@ import { LIMITS, MAX_HOLIDAY_DAYS, PROPOSED_SETBACK, type Home } from '@roomtide
 import { addDays, instantOf, localDate, localTime } from '@roomtide/core/time';
 import { useState, type ReactNode } from 'react';
 import { useSchedules } from '../../api/schedules';
+import { useOnline } from '../../api/useOnline';
 import {
   Button,
   FieldError,
@@ -15,8 +16,7 @@ import {
 } from '../../components';
 import { parseTypedTime } from '../../components/fields/parse-typed-time';
 import { formatLocalDate, formatTemp } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { confirmSetback } from './confirm-setback';
 import { OutrankingHolds, useHeldRooms } from './OutrankingHolds';
 import { useModeStarter } from './useModeStarter';

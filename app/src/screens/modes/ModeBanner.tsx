@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Stack, Text, Touchable } from '../../components';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { radius, space, useTheme } from '../../theme';
 import { bookingTitle, MODES, modeSummary } from './mode-signs';
 

@@ -1,10 +1,10 @@
 import type { Home, HomeModes, Mode } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useCancelMode } from '../../api/modes';
+import { useOnline } from '../../api/useOnline';
 import { Button, confirm, ListGroup, ListRow, toast } from '../../components';
 import { formatTemp, formatWhen } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { bookingTitle, MODES, modeSummary } from './mode-signs';
 
 interface ModesInForceProps {

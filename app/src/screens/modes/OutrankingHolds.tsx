@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRooms } from '../../api/rooms';
 import { ListGroup, ListRow, Section, SwitchRow } from '../../components';
 import { formatTemp, formatWhen } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 
 interface HeldRoom {
   id: string;

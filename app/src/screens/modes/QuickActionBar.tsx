@@ -1,8 +1,8 @@
 import { modeTypeSchema, type ModeType } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../api/useOnline';
 import { Card, Icon, Row, Text } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { space } from '../../theme';
 import { MODES } from './mode-signs';
 

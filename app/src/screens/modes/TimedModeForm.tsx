@@ -2,13 +2,13 @@ import type { Home, ModeType } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
+import { useOnline } from '../../api/useOnline';
 import { Button, FieldError, ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, zoneLabel } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
-import { PartyPause } from '../geofence/PartyPause';
+import { useNow } from '../../store/useNow';
 import { DurationPicker, type DurationChoices } from './DurationPicker';
 import { OutrankingHolds, useHeldRooms } from './OutrankingHolds';
+import { PartyPause } from './PartyPause';
 import { useModeStarter } from './useModeStarter';
 
 const PARTY: DurationChoices = { presets: [120, 240, 360], customUnits: ['Hours', 'Minutes'] };

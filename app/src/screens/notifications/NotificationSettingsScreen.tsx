@@ -1,6 +1,7 @@
 import { mutableTypeSchema, type MutableNotificationType } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useNotificationSettings, useSetNotificationSetting } from '../../api/notifications';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   ListGroup,
@@ -12,7 +13,6 @@ import {
   Text,
   toast,
 } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { NOTIFICATION_SIGNS } from './signs';
 
 const WORDS: Record<MutableNotificationType, { title: string; subtitle: string }> = {

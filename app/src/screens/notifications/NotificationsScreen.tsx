@@ -12,6 +12,7 @@ import {
   useMarkRead,
   useUnreadCount,
 } from '../../api/notifications';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   EmptyState,
@@ -23,9 +24,8 @@ import {
 } from '../../components';
 import { loadMore, PageFooter } from '../../components/states/PageFooter';
 import { formatAge, formatNumber } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
+import { useNow } from '../../store/useNow';
 import { space } from '../../theme';
 import { NotificationCard } from './NotificationCard';
 import { useOpenNotification } from './useOpenNotification';

@@ -2,9 +2,9 @@ import type { Notification, NotificationType } from '@roomtide/core/contract';
 import { useCallback } from 'react';
 import { useHomes } from '../../api/homes';
 import { useMarkRead } from '../../api/notifications';
+import { useCurrentHome } from '../../api/useCurrentHome';
+import { useOnline } from '../../api/useOnline';
 import { toast } from '../../components';
-import { useCurrentHome } from '../../hooks/useCurrentHome';
-import { useOnline } from '../../hooks/useOnline';
 import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import { selectHome } from '../../store/preferences';
 

@@ -1,8 +1,8 @@
 import type { Room } from '@roomtide/core/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { useOnline } from '../../api/useOnline';
 import { Button, FieldError, IconButton, Sheet } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { RoomNameFields } from '../setup/RoomNameFields';
 import { useRoomNamesForm } from '../setup/useRoomNamesForm';
 

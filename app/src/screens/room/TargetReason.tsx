@@ -2,7 +2,7 @@ import type { Home, Room } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { Badge, Row, Stack, Text } from '../../components';
 import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { activityBadge } from './room-badges';
 import { targetReason } from './room-status';
 

@@ -5,8 +5,8 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useRoomCommand, type RoomCommand } from '../../api/rooms';
 import { toast } from '../../components';
-import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services';
+import { useNow } from '../../store/useNow';
 
 /** Several taps on − or + become one command. */
 const SETTLE_MS = 500;

@@ -7,7 +7,7 @@ import { useRoomFacts } from '../../api/rooms';
 import { Badge, Card, IconTile, QueryView, Row, Stack, Text, ZoneNote } from '../../components';
 import { formatLocalDate, formatTarget, formatTempShort } from '../../format';
 import { REASONS } from '../../format/reasons';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { makeStyles, useTheme } from '../../theme';
 import { placeOnDay } from './week/day-geometry';
 import { HourAxis } from './week/HourAxis';

@@ -2,8 +2,8 @@ import type { Home } from '@roomtide/core/contract';
 import { useRoom } from '../../api/rooms';
 import { BackHeader, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
-import { StationNotice } from '../home/StationNotice';
+import { withHome } from '../no-home/withHome';
+import { StationNotice } from '../station/StationNotice';
 import { ComingDays } from './ComingDays';
 
 export const ComingUpScreen = withHome(function ComingUp({

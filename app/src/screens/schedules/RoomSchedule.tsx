@@ -4,11 +4,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useSchedules } from '../../api/schedules';
+import { useOnline } from '../../api/useOnline';
 import { ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, formatTemp } from '../../format';
 import { isWarmUp, REASONS } from '../../format/reasons';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
+import { useNow } from '../../store/useNow';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
 /** To be followed by a temperature. */

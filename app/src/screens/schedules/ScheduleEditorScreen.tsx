@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { withHome } from '../no-home/withHome';
 import { Editor } from './editor/Editor';
 import { startingDraft } from './editor/starting-draft';
 import { useSchedulesAndRooms } from './useSchedulesAndRooms';

@@ -4,6 +4,7 @@ import { localDate } from '@roomtide/core/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { useOnline } from '../../api/useOnline';
 import {
   EmptyState,
   IconButton,
@@ -17,10 +18,9 @@ import {
   toast,
 } from '../../components';
 import { ROOM_ICONS } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
-import { withHome } from '../../navigation/withHome';
-import { StationNotice } from '../home/StationNotice';
+import { useNow } from '../../store/useNow';
+import { withHome } from '../no-home/withHome';
+import { StationNotice } from '../station/StationNotice';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 import { ScheduleCard } from './ScheduleCard';
 import { TemplateSheet } from './TemplateSheet';

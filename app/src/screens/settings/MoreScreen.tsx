@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { useMe } from '../../api/auth';
+import { useCurrentHome } from '../../api/useCurrentHome';
 import {
   Avatar,
   Badge,
@@ -19,7 +20,6 @@ import {
   TabHeader,
   Text,
 } from '../../components';
-import { useCurrentHome } from '../../hooks/useCurrentHome';
 import { space } from '../../theme';
 import { menuFor } from './more-menu';
 import { SignOutButton } from './SignOutButton';

@@ -21,9 +21,9 @@ import {
   TabHeader,
 } from '../../components';
 import { phoneZone } from '../../format/phone-zone';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
-import { ReceivedInvitations } from '../household/ReceivedInvitations';
+import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
 
 const ADVICE_BY_STATUS: Record<number, string> = {
   404: 'Check both the serial and the pairing code against the label.',

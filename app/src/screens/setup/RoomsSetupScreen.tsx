@@ -1,12 +1,12 @@
 import type { Home, Room } from '@roomtide/core/contract';
 import { useEffect, useState } from 'react';
 import { useRooms } from '../../api/rooms';
+import { useOnline } from '../../api/useOnline';
 import { BackHeader, Button, Card, FieldError, QueryView, Screen, Text } from '../../components';
 import { formatTemp, plural } from '../../format';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { withHome } from '../no-home/withHome';
 import { NoRoomsReported } from './NoRoomsReported';
 import { RoomNameFields } from './RoomNameFields';
 import { useRoomNamesForm } from './useRoomNamesForm';

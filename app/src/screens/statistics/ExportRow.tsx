@@ -3,8 +3,8 @@ import type { Period } from '@roomtide/core/statistics';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useShareReadings } from '../../api/readings';
+import { useOnline } from '../../api/useOnline';
 import { ListRow, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 interface ExportRowProps {
   home: Home;

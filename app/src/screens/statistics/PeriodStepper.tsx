@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text } from '../../components';
-import { useChangeAnnouncement } from '../../components/states/useAnnouncement';
+import { useChangeAnnouncement } from '../../components/base/useAnnouncement';
 import { formatDateRange, formatLocalDate } from '../../format';
 import { space } from '../../theme';
 

@@ -22,7 +22,7 @@ import {
 } from '../../components';
 import { RankingBars } from '../../components/charts';
 import { formatHours } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { space, useTheme } from '../../theme';
 import { hasLine, type ChartedRoom } from './chart-data';
 import { CHART_HEIGHT, ComparisonChart } from './ComparisonChart';

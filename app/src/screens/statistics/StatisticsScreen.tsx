@@ -1,7 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import { BackHeader, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { withHome } from '../no-home/withHome';
 import { StatisticsPanel } from './StatisticsPanel';
 
 export const StatisticsScreen = withHome(function Statistics({

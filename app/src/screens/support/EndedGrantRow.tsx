@@ -5,7 +5,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components';
 import { formatDayAt } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 
 const ENDINGS = {
   expired: { icon: TimerOff, words: 'Expired' },

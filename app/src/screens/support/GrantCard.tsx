@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useRevokeGrant } from '../../api/support';
+import { useOnline } from '../../api/useOnline';
 import {
   Avatar,
   Badge,
@@ -18,10 +19,9 @@ import {
   toast,
 } from '../../components';
 import { formatDate, formatTime, formatWhen, inGroups, zoneCity } from '../../format';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
 import { useServices } from '../../services';
 import { useInstallerSecrets } from '../../store/installer-secrets';
+import { useNow } from '../../store/useNow';
 import { makeStyles, radius, space } from '../../theme';
 import { timeLeft } from './grant-words';
 

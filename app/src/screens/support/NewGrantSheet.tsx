@@ -4,6 +4,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { useCreateGrant } from '../../api/support';
+import { useOnline } from '../../api/useOnline';
 import {
   Button,
   Chips,
@@ -14,7 +15,6 @@ import {
   Sheet,
   Stepper,
 } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 const inHours = (hours: number): string => `${hours} h`;
 const PRESETS = [2, 8, 24, MAX_GRANT_HOURS].map((value) => ({ value, label: inHours(value) }));

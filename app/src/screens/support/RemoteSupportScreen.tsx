@@ -3,6 +3,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useGrants } from '../../api/support';
+import { useOnline } from '../../api/useOnline';
 import {
   BackHeader,
   Button,
@@ -14,10 +15,9 @@ import {
   Section,
   ZoneNote,
 } from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { useOnline } from '../../hooks/useOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useNow } from '../../store/useNow';
+import { withHome } from '../no-home/withHome';
 import { EndedGrantRow } from './EndedGrantRow';
 import { GrantCard } from './GrantCard';
 import { NewGrantSheet } from './NewGrantSheet';

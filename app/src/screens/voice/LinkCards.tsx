@@ -5,6 +5,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
+import { useOnline } from '../../api/useOnline';
 import { useLinkVoice, useUnlinkVoice, type LinkOutcome } from '../../api/voice';
 import {
   Badge,
@@ -17,7 +18,6 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 const PROBLEMS: Partial<Record<LinkOutcome, string>> = {
   unfinished: 'Linking didn’t finish. The assistant’s page was closed or couldn’t be reached.',

@@ -11,9 +11,9 @@ import {
   Section,
 } from '../../components';
 import { formatAge } from '../../format';
-import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useNow } from '../../store/useNow';
+import { withHome } from '../no-home/withHome';
 import { LinkedCard, UnlinkedCard } from './LinkCards';
 import { ThingsToSay } from './ThingsToSay';
 

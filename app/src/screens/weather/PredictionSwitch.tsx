@@ -1,8 +1,8 @@
 import type { Home } from '@roomtide/core/contract';
 import type { ComponentProps, ReactNode } from 'react';
+import { useOnline } from '../../api/useOnline';
 import { useSwitchPrediction } from '../../api/weather';
 import { SwitchRow, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 interface PredictionSwitchProps extends Omit<ComponentProps<typeof SwitchRow>, 'onChange'> {
   home: Home;

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useRoomFacts } from '../../api/rooms';
 import { usePrediction } from '../../api/weather';
 import { ListGroup, ListRow } from '../../components';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { PredictionSwitch } from './PredictionSwitch';
 import { roomLead } from './weather-words';
 

@@ -8,7 +8,7 @@ import { useModes } from '../../api/modes';
 import { usePrediction } from '../../api/weather';
 import { Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
 import { formatTemp } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { makeStyles } from '../../theme';
 import { advice, freshForecast, headline, outsideNow } from './weather-words';
 

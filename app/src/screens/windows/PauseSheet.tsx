@@ -4,7 +4,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Chips, Icon, Row, Section, Sheet, Text } from '../../components';
 import { formatDuration, formatTime, SEASONS } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { useWindowControl, type RoomInHome } from './useWindowControl';
 
 const PURPOSES = {

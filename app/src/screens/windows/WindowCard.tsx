@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { WindowAction } from '../../api/windows';
 import { Button, Notice, Row } from '../../components';
 import { SEASONS } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 import { NOTIFICATION_SIGNS } from '../notifications/signs';
 import { explainEpisode } from './episode-words';
 import { PauseSheet } from './PauseSheet';

@@ -18,10 +18,10 @@ import {
 } from '../../components';
 import { loadMore, PageFooter } from '../../components/states/PageFooter';
 import { capitalise, formatDay, formatTime } from '../../format';
-import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
-import { withHome } from '../../navigation/withHome';
+import { useNow } from '../../store/useNow';
 import { space } from '../../theme';
+import { withHome } from '../no-home/withHome';
 import { NOTIFICATION_SIGNS } from '../notifications/signs';
 import { episodeCost, episodeKind, episodeLength, episodeSummary } from './episode-words';
 import { EpisodeCurve } from './EpisodeCurve';

@@ -1,5 +1,6 @@
 import { suddenDropSize } from '@roomtide/core/window';
 import type { ReactNode } from 'react';
+import { useOnline } from '../../api/useOnline';
 import { useSetWindowSettings, useWindowSettings } from '../../api/windows';
 import {
   Button,
@@ -13,7 +14,6 @@ import {
   toast,
 } from '../../components';
 import { formatTempShort } from '../../format';
-import { useOnline } from '../../hooks/useOnline';
 import type { RoomInHome } from './useWindowControl';
 
 const AUTO_PAUSE = {

@@ -1,7 +1,7 @@
 import type { Home, Room } from '@roomtide/core/contract';
+import { useOnline } from '../../api/useOnline';
 import { useWindowAction, type WindowAction } from '../../api/windows';
 import { toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 
 export interface RoomInHome {
   home: Home;

@@ -1,11 +1,11 @@
 import type { User } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
 import { type Database, transaction } from '../../database/connection';
+import { homeIdsOf } from '../../foundation/members';
 import { users } from '../../models/users';
-import { sendSignals } from '../../realtime/signals';
 import { notFound } from '../../refusal';
+import { sendSignals } from '../../signals/signal';
 import { userView } from '../auth/sessions';
-import { homeIdsOf } from '../home/members';
 import { memberSignals } from '../household/membership';
 
 export function renameUser(db: Database, userId: string, displayName: string): Promise<User> {

@@ -1,10 +1,10 @@
 import { LIMITS, type User } from '@roomtide/core/contract';
 import { DAY, toIso } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { only, prepared } from '../../database/connection';
+import type { Context } from '../../foundation/context';
 import { sessions, type UserRow, users } from '../../models/users';
-import { sendSignals } from '../../realtime/signals';
+import { sendSignals } from '../../signals/signal';
 import { hashToken, randomToken } from './secrets';
 
 /** Counted from the last use. It outlasts the longest holiday. */

@@ -1,6 +1,6 @@
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import { composeMail } from '../../mail/letter';
 import { signInCodes } from '../../models/users';
 import { Refusal } from '../../refusal';

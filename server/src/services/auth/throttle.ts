@@ -1,6 +1,6 @@
 import { MINUTE } from '@roomtide/core/time';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import { Refusal } from '../../refusal';
 import { hashToken } from './secrets';
 

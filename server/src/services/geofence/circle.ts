@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
 import { geofencePhones } from '../../models/geofence';
 import { memberships } from '../../models/homes';
-import type { HomeChange } from '../home/home-change';
 import { pauseUntil } from './pause';
 import { setInside } from './store';
 

@@ -2,9 +2,9 @@ import type { Geofence, MemberPresence } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import { loadMembers } from '../../foundation/members';
 import { homes } from '../../models/homes';
 import { homeGone } from '../../refusal';
-import { loadMembers } from '../home/members';
 import { loadGeofence, loadPhones } from './store';
 
 export async function geofenceView(

@@ -1,5 +1,5 @@
-import type { Duty } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
+import type { Duty } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { reviewPresence } from './review';
 import { loadGeofence, saveGeofence } from './store';
 

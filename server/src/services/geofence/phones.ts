@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHome } from '../../foundation/run-change';
 import { geofencePhones } from '../../models/geofence';
 import { memberships } from '../../models/homes';
 import { conflict } from '../../refusal';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
 import { reviewPresence } from './review';
 import { isPhoneOf, setInside } from './store';
 

@@ -1,10 +1,10 @@
 import type { PresenceReport, Region } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHome } from '../../foundation/run-change';
 import { type GeofencePhoneRow, geofencePhones } from '../../models/geofence';
 import { homes, memberships } from '../../models/homes';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
 import { reviewPresence } from './review';
 import { isPhoneOf, loadPhones, setInside } from './store';
 

@@ -1,7 +1,7 @@
 import { presenceEvent } from '@roomtide/core/presence';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import type { ModeRow } from '../../models/modes';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
 import { setModeState } from '../modes/mode-state';
 import { startMode } from '../modes/start-mode';
 import { notify } from '../notifications/notify';

@@ -1,7 +1,7 @@
 import type { GeofenceSettings } from '@roomtide/core/contract';
+import type { HomeChange } from '../../foundation/home-change';
 import { conflict } from '../../refusal';
 import { updateHomeDetails } from '../home/details';
-import type { HomeChange } from '../home/home-change';
 import { circleChanged } from './circle';
 import { saveGeofence } from './store';
 

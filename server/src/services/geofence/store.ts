@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import {
   type GeofencePhoneRow,
   geofencePhones,
@@ -7,7 +8,6 @@ import {
   geofences,
 } from '../../models/geofence';
 import { memberships } from '../../models/homes';
-import type { HomeChange } from '../home/home-change';
 
 const UNTOUCHED: Omit<GeofenceRow, 'homeId'> = {
   awayOnLastExit: true,

@@ -2,8 +2,12 @@ import type { ClaimHome } from '@roomtide/core/contract';
 import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { DAY } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import { nextStaggered } from '../../foundation/duty';
+import { listHomes } from '../../foundation/home-view';
+import { addMember } from '../../foundation/members';
+import { changeHomeIn } from '../../foundation/run-change';
 import { homes } from '../../models/homes';
 import { schedules } from '../../models/schedules';
 import { stations } from '../../models/stations';
@@ -11,10 +15,6 @@ import { conflict, Refusal } from '../../refusal';
 import { codeMatches } from '../auth/secrets';
 import { OFFLINE_AFTER } from '../stations/heartbeat';
 import { adoptWiring } from '../stations/wiring';
-import { changeHomeIn } from './change-home';
-import { nextStaggered } from './duty';
-import { listHomes } from './home-view';
-import { addMember } from './members';
 
 /** Makes a home of a station, and returns its id. */
 export async function claimHome(

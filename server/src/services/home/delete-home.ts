@@ -1,17 +1,17 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import { loadMembers } from '../../foundation/members';
+import { lockHome } from '../../foundation/run-change';
 import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { supportGrants } from '../../models/installer';
 import { invitations } from '../../models/invitations';
 import { users } from '../../models/users';
-import { sendSignals, type Signal } from '../../realtime/signals';
+import { sendSignals, type Signal } from '../../signals/signal';
 import { requireStillOwner } from '../household/membership';
 import { issueDefaultPlan } from '../stations/default-plan';
 import { isOpenIn } from '../support/end-grants';
-import { lockHome } from './change-home';
-import { loadMembers } from './members';
 
 /** Every table that refers to a home or its rooms cascades, so one DELETE leaves nothing behind. */
 export function deleteHome({ db, clock }: Context, caller: HomeCaller): Promise<void> {

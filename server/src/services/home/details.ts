@@ -1,10 +1,10 @@
 import type { HomeDetails } from '@roomtide/core/contract';
 import { localHourStart } from '@roomtide/core/time';
+import type { HomeChange } from '../../foundation/home-change';
 import { circleChanged } from '../geofence/circle';
 import { moveHolidays } from '../modes/move-holidays';
 import { recutHours } from '../readings/store';
 import { locationChanged } from '../weather/cache';
-import type { HomeChange } from './home-change';
 
 export async function updateHomeDetails(
   change: HomeChange,

@@ -1,11 +1,11 @@
 import { DAY } from '@roomtide/core/time';
 import { and, eq, inArray, lt } from 'drizzle-orm';
+import { type Duty, nextStaggered } from '../../foundation/duty';
 import { modes } from '../../models/modes';
 import { notifications } from '../../models/notifications';
 import { hourlyReadings } from '../../models/readings';
 import { retentionStart } from '../readings/partitions';
 import { forgetEpisodes } from '../windows/episodes';
-import { type Duty, nextStaggered } from './duty';
 
 /** Once a day: extend the station's plan, and forget what is too old to keep. */
 export const upkeepDuty: Duty = {

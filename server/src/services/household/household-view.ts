@@ -1,12 +1,12 @@
 import type { Household, ReceivedInvitation } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Context } from '../../context';
 import type { Queries } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import { loadMembers } from '../../foundation/members';
 import { homes, memberships } from '../../models/homes';
 import { invitations } from '../../models/invitations';
 import { users } from '../../models/users';
-import { loadMembers } from '../home/members';
 
 export async function loadHousehold(queries: Queries, homeId: string): Promise<Household> {
   const members = await loadMembers(queries, homeId);

@@ -1,17 +1,17 @@
 import { INVITATION_DAYS, LIMITS } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { and, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { identify } from '../../foundation/identify';
+import { addMember, loadMembers } from '../../foundation/members';
+import { changeHome } from '../../foundation/run-change';
 import type { Letter } from '../../mail/letter';
-import { cancelUnsentMail, queueMail } from '../../mail/outbox';
 import { invitations } from '../../models/invitations';
 import { type UserRow, users } from '../../models/users';
 import { conflict, notFound, Refusal } from '../../refusal';
-import { identify } from '../account/identify';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { addMember, loadMembers } from '../home/members';
 import { notify } from '../notifications/notify';
+import { cancelUnsentMail, queueMail } from '../notifications/outbox';
 
 const KEEP_EXPIRED = 7 * DAY;
 

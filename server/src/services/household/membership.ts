@@ -1,18 +1,18 @@
 import type { Role } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
-import { cancelUnsentMail } from '../../mail/outbox';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadMembers } from '../../foundation/members';
 import { checkRole, type HomeCaller } from '../../middleware/access';
 import { memberships } from '../../models/homes';
 import { installerPins, supportGrants } from '../../models/installer';
 import { notifications } from '../../models/notifications';
 import type { UserRow } from '../../models/users';
-import type { Signal } from '../../realtime/signals';
 import { conflict, notFound } from '../../refusal';
+import type { Signal } from '../../signals/signal';
 import { reviewPresence } from '../geofence/review';
-import type { HomeChange } from '../home/home-change';
-import { loadMembers } from '../home/members';
 import { notify } from '../notifications/notify';
+import { cancelUnsentMail } from '../notifications/outbox';
 import { endGrants } from '../support/end-grants';
 
 /** Call under the home's lock: the home may have changed hands since the request was let in. */

@@ -1,13 +1,13 @@
 import { saveScheduleSchema, type Schedule, type SuggestionChoice } from '@roomtide/core/contract';
 import { studySeason, suggest, undoneSchedule, type OpenSuggestion } from '@roomtide/core/insights';
 import { and, eq } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { only } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHome } from '../../foundation/run-change';
+import { loadHomeFacts } from '../../foundation/snapshot';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { conflict, invalid, notFound } from '../../refusal';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
 import { saveSchedule } from '../schedules/save-schedule';
 import { scheduleView } from '../schedules/schedule-view';
 import { loadHistory } from './home-history';

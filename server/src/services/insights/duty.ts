@@ -1,7 +1,7 @@
 import { DAY, localDate } from '@roomtide/core/time';
 import { and, eq, inArray, lt } from 'drizzle-orm';
+import { nextStaggered, type Duty } from '../../foundation/duty';
 import { roomDays, suggestionAnswers } from '../../models/insights';
-import { nextStaggered, type Duty } from '../home/duty';
 import { retentionStart } from '../readings/partitions';
 import { closeFinishedDays } from './room-days';
 

@@ -1,8 +1,8 @@
 import type { EnergyUse, SystemMode } from '@roomtide/core/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import { energyUses } from '../../models/insights';
-import type { HomeChange } from '../home/home-change';
 
 function isOf(homeId: string, season: SystemMode): SQL | undefined {
   return and(eq(energyUses.homeId, homeId), eq(energyUses.season, season));

@@ -1,9 +1,9 @@
 import type { Schedule } from '@roomtide/core/contract';
 import { PERIOD_DAYS, daysBefore, type RoomHistory } from '@roomtide/core/insights';
 import { localDate } from '@roomtide/core/time';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { requireSnapshot } from '../../foundation/snapshot';
 import type { HomeRow } from '../../models/homes';
-import { requireSnapshot } from '../home/snapshot';
 import { scheduleView } from '../schedules/schedule-view';
 import { loadRoomModels } from '../weather/room-models';
 import { closeFinishedDays, loadDays } from './room-days';

@@ -11,7 +11,7 @@ import {
 } from '@roomtide/core/insights';
 import { DAY, localDate, toIso } from '@roomtide/core/time';
 import { desc, eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { loadEnergyUse } from './energy-use';
 import { addYearBefore, loadHistory, type HomeHistory } from './home-history';

@@ -1,9 +1,9 @@
 import { PROPOSED_SETBACK, type SystemMode, type Topic } from '@roomtide/core/contract';
 import { resumeRoom, runningEpisode, type WindowState } from '@roomtide/core/window';
 import { inArray } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { modes } from '../../models/modes';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
 import { modesChanged } from '../modes/mode-state';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';

@@ -1,11 +1,11 @@
 import type { RoomIcon } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomName } from '../../foundation/room-name';
 import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 import { addRoom } from '../rooms/add-room';
 import { requireOwnName } from '../rooms/room-names';
-import { roomName } from '../rooms/room-name';
 import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
 

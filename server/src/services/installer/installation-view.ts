@@ -1,15 +1,15 @@
 import type { Channel, Installation, InstalledRoom } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { stationStatus } from '../../foundation/home-view';
+import { roomName } from '../../foundation/room-name';
+import { loadRooms } from '../../foundation/snapshot';
 import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { channels, type RoomRow } from '../../models/rooms';
 import { type StationRow, stations } from '../../models/stations';
 import { homeGone } from '../../refusal';
-import { stationStatus } from '../home/home-view';
-import { loadRooms } from '../home/snapshot';
-import { roomName } from '../rooms/room-name';
 import { requireInstallerMode } from './session';
 
 function installedRoom(room: RoomRow): InstalledRoom {

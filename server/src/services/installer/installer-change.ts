@@ -1,8 +1,8 @@
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { identify } from '../../foundation/identify';
+import { changeHome } from '../../foundation/run-change';
 import type { HomeCaller } from '../../middleware/access';
-import { identify } from '../account/identify';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
 import { noteActivity, requireInstallerMode } from './session';
 

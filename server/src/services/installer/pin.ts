@@ -1,13 +1,13 @@
 import { MAX_INSTALLER_TRIES } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHome } from '../../foundation/run-change';
 import type { HomeCaller } from '../../middleware/access';
 import { installerPins, type PinRow } from '../../models/installer';
 import { Refusal } from '../../refusal';
 import { codeMatches, hashCode } from '../auth/secrets';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
 import { changeAsInstaller } from './installer-change';
 import { openInstallerMode } from './session';
 

@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomName } from '../../foundation/room-name';
 import { notifications } from '../../models/notifications';
 import { channels, commands, rooms } from '../../models/rooms';
 import type { UserRow } from '../../models/users';
 import { conflict } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
 import { withdrawCommands } from '../rooms/commands';
-import { roomName } from '../rooms/room-name';
 
 export async function removeRoom(
   change: HomeChange,

@@ -1,12 +1,12 @@
 import type { RoomSettings } from '@roomtide/core/contract';
 import { mayRun } from '@roomtide/core/schedule';
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomName } from '../../foundation/room-name';
 import { commands } from '../../models/rooms';
 import { invalid } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
-import { roomName } from '../rooms/room-name';
 import type { LogEntry } from './installer-change';
 
 const LABELS: [keyof RoomSettings, string][] = [

@@ -2,10 +2,10 @@ import { ACCESS_ENDED_MESSAGE, INSTALLER_IDLE_MINUTES } from '@roomtide/core/con
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import type { HomeCaller } from '../../middleware/access';
 import { type GrantRow, installerSessions, supportGrants } from '../../models/installer';
 import { notFound, Refusal } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 
 /** A phone is in installer mode for one home at a time. */
 export async function openInstallerMode(

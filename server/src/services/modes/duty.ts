@@ -1,6 +1,6 @@
 import type { ModeType } from '@roomtide/core/contract';
-import { type Duty, earliest } from '../home/duty';
-import { loadOpenModes } from '../home/snapshot';
+import { type Duty, earliest } from '../../foundation/duty';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { notify } from '../notifications/notify';
 import { setModeState } from './mode-state';
 

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { type ModeRow, modes } from '../../models/modes';
 import { notFound } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
 
 export function modesChanged(change: HomeChange): void {
   change.signal({ kind: 'modes', homeId: change.home.id });

@@ -1,7 +1,7 @@
 import type { HomeModes, Mode } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
+import type { HomeSnapshot } from '../../foundation/snapshot';
 import type { ModeRow } from '../../models/modes';
-import type { HomeSnapshot } from '../home/snapshot';
 
 export function modeView(mode: ModeRow, author: string | null): Mode {
   return { ...mode, startAt: toIso(mode.startAt), endAt: toIso(mode.endAt), author };

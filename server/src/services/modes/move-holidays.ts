@@ -1,8 +1,8 @@
 import { instantOf, localDate, localTime } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { modes } from '../../models/modes';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
 import { modesChanged } from './mode-state';
 
 /**

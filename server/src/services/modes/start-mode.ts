@@ -6,10 +6,10 @@ import {
 } from '@roomtide/core/contract';
 import { DAY, instantOf, MINUTE } from '@roomtide/core/time';
 import { only } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { type ModeRow, modes } from '../../models/modes';
 import { conflict, invalid } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { modesChanged, setModeState } from './mode-state';

@@ -1,8 +1,8 @@
 import type { NotificationType } from '@roomtide/core/contract';
-import { queueMail } from '../../mail/outbox';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadMembers } from '../../foundation/members';
 import { notifications } from '../../models/notifications';
-import type { HomeChange } from '../home/home-change';
-import { loadMembers } from '../home/members';
+import { queueMail } from './outbox';
 
 /** A closed app gets no push, so what cannot wait also goes by mail. */
 const MAILED_TYPES: NotificationType[] = ['frost', 'stationOffline'];

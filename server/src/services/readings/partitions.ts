@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { type Database, transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
 
 const RETENTION_YEARS = 2;
 const knownMonths = new WeakMap<Database, Set<number>>();

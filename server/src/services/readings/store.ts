@@ -1,8 +1,8 @@
 import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import { hourlyReadings, type ReadingRow } from '../../models/readings';
-import type { HomeChange } from '../home/home-change';
 import { ensurePartitions, retentionStart } from './partitions';
 
 const IMPORT_BATCH = 20_000;

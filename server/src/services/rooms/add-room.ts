@@ -1,10 +1,10 @@
 import { LIMITS } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
 import { only } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import { type RoomRow, rooms } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 import { markRoomsChanged } from '../schedules/assign-rooms';
 
 /** A new room joins the first room's schedule, or else any that the home has. */

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { NOT_CONFIRMED_MESSAGE, type Room, type RoomFacts } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomFacts } from '../../foundation/room-facts';
+import { changeHome } from '../../foundation/run-change';
+import { loadHomeFacts } from '../../foundation/snapshot';
 import { commands, type TargetChange } from '../../models/rooms';
-import type { Signal } from '../../realtime/signals';
 import { conflict, Refusal } from '../../refusal';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
+import type { Signal } from '../../signals/signal';
 import { withdrawCommands } from './commands';
-import { roomFacts } from './room-facts';
 import { loadRoomView } from './room-view';
 
 interface RoomCommand {

@@ -1,9 +1,9 @@
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../database/connection';
+import { type Duty, earliest } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { commands, type RoomRow } from '../../models/rooms';
-import { type Duty, earliest } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
 import { applyTargetChange } from './holds';
 
 /** A confirmed command stays this long, for a waiting request that missed the signal. */

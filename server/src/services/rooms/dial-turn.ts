@@ -1,10 +1,10 @@
 import type { Report } from '@roomtide/core/contract';
 import { mayRun, roundTarget } from '@roomtide/core/schedule';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomFacts } from '../../foundation/room-facts';
+import { loadHomeFacts } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
 import { applyTargetChange, targetChange } from './holds';
-import { roomFacts } from './room-facts';
 
 export async function takeDialTurn(
   change: HomeChange,

@@ -1,10 +1,10 @@
 import type { RoomFacts, SetTarget } from '@roomtide/core/contract';
 import { boostTarget, clampTarget, mayRun, nextLevelChange } from '@roomtide/core/schedule';
 import { HOUR } from '@roomtide/core/time';
+import { type Duty, earliest } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import type { RoomRow, StoredHold, TargetChange } from '../../models/rooms';
 import { conflict } from '../../refusal';
-import { type Duty, earliest } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
 
 type HoldOrigin = Pick<StoredHold, 'source' | 'authorId'>;
 

@@ -1,10 +1,10 @@
 import type { RoomSample } from '@roomtide/core/contract';
 import { roundTo } from '@roomtide/core/rounding';
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomName } from '../../foundation/room-name';
 import { channels, type RoomLive, type RoomRow } from '../../models/rooms';
-import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
-import { roomName } from './room-name';
 
 const SHOWN_FIELDS = [
   'temp',

@@ -1,12 +1,12 @@
 import type { Reason, Room } from '@roomtide/core/contract';
 import { currentAndNext } from '@roomtide/core/schedule';
 import { toIso } from '@roomtide/core/time';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { roomFacts } from '../../foundation/room-facts';
+import { roomName } from '../../foundation/room-name';
+import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
-import { type HomeSnapshot, requireSnapshot, roomIn } from '../home/snapshot';
 import { watchView } from '../windows/watch';
-import { roomFacts } from './room-facts';
-import { roomName } from './room-name';
 
 function origin(
   snapshot: HomeSnapshot,

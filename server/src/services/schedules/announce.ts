@@ -1,4 +1,4 @@
-import type { HomeChange } from '../home/home-change';
+import type { HomeChange } from '../../foundation/home-change';
 
 export function announceSchedules(change: HomeChange): void {
   change.announce('schedules');

@@ -1,10 +1,10 @@
 import { levelTemp, scheduledLevel } from '@roomtide/core/schedule';
 import { inArray, sql } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomFacts } from '../../foundation/room-facts';
+import { type HomeFacts, loadHomeFacts } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
-import type { HomeChange } from '../home/home-change';
-import { type HomeFacts, loadHomeFacts } from '../home/snapshot';
-import { roomFacts } from '../rooms/room-facts';
 import { announceSchedules } from './announce';
 import { scheduleIn } from './schedule-view';
 

@@ -1,10 +1,10 @@
 import { deletionObstacle } from '@roomtide/core/schedule';
 import { localDate } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadHomeFacts } from '../../foundation/snapshot';
 import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
 import { announceSchedules } from './announce';
 import { scheduleIn, scheduleView } from './schedule-view';
 

@@ -9,10 +9,10 @@ import {
 } from '@roomtide/core/contract';
 import { comingExceptions } from '@roomtide/core/schedule';
 import { localDate } from '@roomtide/core/time';
+import type { HomeChange } from '../../foundation/home-change';
+import { type HomeFacts, loadHomeFacts } from '../../foundation/snapshot';
 import { type ScheduleRow, schedules } from '../../models/schedules';
 import { conflict, invalid } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
-import { type HomeFacts, loadHomeFacts } from '../home/snapshot';
 import { announceSchedules } from './announce';
 import { markRoomsChanged, takeOffSchedule } from './assign-rooms';
 import { scheduleIn, scheduleView } from './schedule-view';

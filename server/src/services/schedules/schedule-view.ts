@@ -1,9 +1,9 @@
 import type { Schedule } from '@roomtide/core/contract';
 import type { Queries } from '../../database/connection';
+import { type HomeFacts, requireSnapshot } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
 import type { ScheduleRow } from '../../models/schedules';
 import { notFound } from '../../refusal';
-import { type HomeFacts, requireSnapshot } from '../home/snapshot';
 
 export function scheduleView(schedule: ScheduleRow, rooms: RoomRow[]): Schedule {
   const followers = rooms.filter(({ scheduleId }) => scheduleId === schedule.id);

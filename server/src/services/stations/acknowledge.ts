@@ -1,6 +1,6 @@
-import type { Context } from '../../context';
-import { changeHomeOfStation } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHomeOfStation } from '../../foundation/run-change';
 import { confirmCommands } from '../rooms/commands';
 import { markDelivered } from './delivery';
 

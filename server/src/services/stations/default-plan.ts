@@ -3,7 +3,7 @@ import { newRoomFacts, roomProgram } from '@roomtide/core/schedule';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { type StationRow, stations } from '../../models/stations';
-import { sendSignals } from '../../realtime/signals';
+import { sendSignals } from '../../signals/signal';
 import { storePlan } from './plans';
 
 /** Puts a station without a home on the default schedule, so that its house stays warm. */

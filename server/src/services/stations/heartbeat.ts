@@ -1,6 +1,6 @@
 import { MINUTE } from '@roomtide/core/time';
-import type { Duty } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
+import type { Duty } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { notify } from '../notifications/notify';
 
 export const OFFLINE_AFTER = 10 * MINUTE;

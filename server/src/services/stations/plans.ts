@@ -2,12 +2,12 @@ import type { Plan, ServerMessage } from '@roomtide/core/contract';
 import { roomProgram } from '@roomtide/core/schedule';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { prepared, type Queries } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomFacts } from '../../foundation/room-facts';
+import { loadHomeFacts } from '../../foundation/snapshot';
 import { channels } from '../../models/rooms';
 import { stationPlans } from '../../models/stations';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts } from '../home/snapshot';
 import { roomsWithCommands } from '../rooms/commands';
-import { roomFacts } from '../rooms/room-facts';
 import { reviseEarlyStarts } from '../weather/early-starts';
 import { awaitDelivery } from './delivery';
 

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Hello } from '@roomtide/core/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { only, prepared, transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHomeOfStation } from '../../foundation/run-change';
 import { homes } from '../../models/homes';
 import { type StationRow, stations } from '../../models/stations';
 import { hashToken } from '../auth/secrets';
-import { changeHomeOfStation } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { issueDefaultPlan } from './default-plan';
 import { planInForce } from './acknowledge';
+import { issueDefaultPlan } from './default-plan';
 import { heardFromStation } from './heartbeat';
 import { adoptWiring } from './wiring';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@roomtide/core/contract';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
 import { channels } from '../../models/rooms';
-import type { HomeChange } from '../home/home-change';
 import { addRoom } from '../rooms/add-room';
 
 async function firstRoomId(change: HomeChange, wiredRoom: number | null): Promise<string | null> {

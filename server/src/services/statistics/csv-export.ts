@@ -2,9 +2,9 @@ import type { ExportQuery } from '@roomtide/core/contract';
 import { periodAround, spanOf } from '@roomtide/core/statistics';
 import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
 import { stringify, type Options } from 'csv-stringify/sync';
-import type { Context } from '../../context';
-import { requireSnapshot, roomIn } from '../home/snapshot';
-import { roomName } from '../rooms/room-name';
+import type { Context } from '../../foundation/context';
+import { roomName } from '../../foundation/room-name';
+import { requireSnapshot, roomIn } from '../../foundation/snapshot';
 import { hundredths, stepFor } from './history';
 import { readSteps, type StepRow } from './queries';
 

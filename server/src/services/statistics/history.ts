@@ -16,8 +16,8 @@ import {
 } from '@roomtide/core/statistics';
 import { DAY, localDate, toIso } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { prepared, type Queries } from '../../database/connection';
+import type { Context } from '../../foundation/context';
 import { homes } from '../../models/homes';
 import { homeGone } from '../../refusal';
 import { readActivity, readSteps, type Activity, type StepRow } from './queries';

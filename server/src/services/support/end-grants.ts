@@ -1,12 +1,12 @@
 import { MAX_INSTALLER_TRIES } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { type Duty, earliest } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
+import { identify } from '../../foundation/identify';
 import { supportGrants } from '../../models/installer';
 import { users } from '../../models/users';
 import { notFound } from '../../refusal';
-import { identify } from '../account/identify';
-import { type Duty, earliest } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
 
 const KEEP_ENDED = 90 * DAY;

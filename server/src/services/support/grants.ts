@@ -1,13 +1,13 @@
 import { MAX_OPEN_GRANTS, type SupportGrant } from '@roomtide/core/contract';
 import { HOUR, toIso } from '@roomtide/core/time';
 import { desc, eq } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { only, type Queries } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import { changeHome } from '../../foundation/run-change';
 import { type GrantRow, supportGrants } from '../../models/installer';
 import { users } from '../../models/users';
 import { conflict } from '../../refusal';
 import { hashCode, randomCode } from '../auth/secrets';
-import { changeHome } from '../home/change-home';
 import { isOpenIn } from './end-grants';
 
 const LISTED = 20;

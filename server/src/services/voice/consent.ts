@@ -1,14 +1,14 @@
 import type { Home } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { listHomes } from '../../foundation/home-view';
+import { homeIdsOf } from '../../foundation/members';
 import { users } from '../../models/users';
 import { voiceTickets } from '../../models/voice';
 import { Refusal } from '../../refusal';
 import { hashToken, randomToken } from '../auth/secrets';
 import { spendSignInCode } from '../auth/sign-in-codes';
-import { listHomes } from '../home/home-view';
-import { homeIdsOf } from '../home/members';
 import type { Speaker } from './links';
 
 const TICKET_LIFETIME = 10 * MINUTE;

@@ -1,7 +1,7 @@
 import type { DeviceCommand, Execution, IntentReply, IntentRequest } from '@roomtide/core/contract';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { requireSnapshot } from '../../foundation/snapshot';
 import { Refusal } from '../../refusal';
-import { requireSnapshot } from '../home/snapshot';
 import { roomView } from '../rooms/room-view';
 import {
   type Device,

@@ -1,14 +1,14 @@
 import type { VoiceStatus } from '@roomtide/core/contract';
 import { HOUR, toIso } from '@roomtide/core/time';
 import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { only, type Queries, transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { homeIdsOf } from '../../foundation/members';
+import { changeHome } from '../../foundation/run-change';
 import { users } from '../../models/users';
 import { voiceCodes, voiceLinks, voiceTickets, voiceTokens } from '../../models/voice';
 import { hashToken } from '../auth/secrets';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { homeIdsOf } from '../home/members';
 
 export const ACCESS_LIFETIME = HOUR;
 

@@ -5,7 +5,7 @@ import { MINUTE, SECOND } from '@roomtide/core/time';
 import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Assistant } from '../../config/options';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import { voiceCodes } from '../../models/voice';
 import { Refusal } from '../../refusal';
 import { hashToken } from '../auth/secrets';

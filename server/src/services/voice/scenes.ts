@@ -1,9 +1,9 @@
 import { type StartMode, VOICE_PARTY_HOURS } from '@roomtide/core/contract';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { changeHome } from '../home/change-home';
-import type { HomeChange } from '../home/home-change';
-import { loadOpenModes } from '../home/snapshot';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { changeHome } from '../../foundation/run-change';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { cancelMode } from '../modes/mode-state';
 import { startMode } from '../modes/start-mode';
 import { type Device, DeviceError } from './device';

@@ -1,7 +1,7 @@
 import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
 import { clampTarget, currentAndNext, roundTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import type { HomeRow } from '../../models/homes';
 import { commandRoom } from '../rooms/command-room';
 import { targetChange } from '../rooms/holds';

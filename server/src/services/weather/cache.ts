@@ -3,9 +3,9 @@ import { FORECAST_MAX_AGE, type Forecast, type OutdoorPoint } from '@roomtide/co
 import { DAY, HOUR, WEEK } from '@roomtide/core/time';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Queries } from '../../database/connection';
+import { nextStaggered } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { weatherCache, type WeatherRow } from '../../models/weather';
-import { nextStaggered } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
 
 export type ForecastPlace = Pick<WeatherRow, 'homeId' | 'lat' | 'lon'>;
 

@@ -1,8 +1,8 @@
 import { DAY } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import { nextStaggered, type Duty } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { weatherCache } from '../../models/weather';
-import { nextStaggered, type Duty } from '../home/duty';
-import type { HomeChange } from '../home/home-change';
 import { loadWeather } from './cache';
 import { keepEarlyStartsCurrent } from './early-starts';
 import { fitRoomModels } from './room-models';

@@ -7,9 +7,9 @@ import {
   planEarlyStart,
 } from '@roomtide/core/thermal';
 import { DAY } from '@roomtide/core/time';
-import type { HomeChange } from '../home/home-change';
-import { loadHomeFacts, type HomeFacts } from '../home/snapshot';
-import { roomFacts } from '../rooms/room-facts';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomFacts } from '../../foundation/room-facts';
+import { loadHomeFacts, type HomeFacts } from '../../foundation/snapshot';
 import { loadForecast } from './cache';
 import { currentState, loadRoomModels } from './room-models';
 

@@ -2,8 +2,8 @@ import { roundTo } from '@roomtide/core/rounding';
 import { outdoorReader } from '@roomtide/core/thermal';
 import { HOUR } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import type { HomeChange } from '../../foundation/home-change';
 import { weatherCache } from '../../models/weather';
-import type { HomeChange } from '../home/home-change';
 
 /** The outdoor temperature for reports made from `since` on, or null where no forecast was fresh. */
 export async function outdoorLookup(

@@ -5,10 +5,10 @@ import {
 } from '@roomtide/core/contract';
 import { describeWarmUp, outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
 import { toIso } from '@roomtide/core/time';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
+import { roomFacts } from '../../foundation/room-facts';
+import { requireSnapshot } from '../../foundation/snapshot';
 import { Refusal } from '../../refusal';
-import { requireSnapshot } from '../home/snapshot';
-import { roomFacts } from '../rooms/room-facts';
 import { loadForecast, loadWeather } from './cache';
 import { loadRoomModels } from './room-models';
 

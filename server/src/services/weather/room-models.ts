@@ -9,8 +9,8 @@ import {
 import { DAY, toIso } from '@roomtide/core/time';
 import { and, eq, inArray } from 'drizzle-orm';
 import { runNamed, type Queries } from '../../database/connection';
+import type { HomeChange } from '../../foundation/home-change';
 import { thermalModels } from '../../models/weather';
-import type { HomeChange } from '../home/home-change';
 
 // Plain SQL: mapping a fortnight's rows and dates through the ORM costs more than fitting them.
 const READINGS_OF_ROOM = `

@@ -1,8 +1,8 @@
 import type { WindowSettings } from '@roomtide/core/contract';
 import type { WindowState } from '@roomtide/core/window';
+import type { HomeChange } from '../../foundation/home-change';
 import type { RoomRow } from '../../models/rooms';
 import { conflict } from '../../refusal';
-import type { HomeChange } from '../home/home-change';
 import { stepWindow, updateWatch, watchOf } from './stored-watch';
 import { watchView } from './watch';
 

@@ -2,7 +2,7 @@ import { READING_SPAN } from '@roomtide/core/contract';
 import { DAY, MINUTE } from '@roomtide/core/time';
 import type { Episode } from '@roomtide/core/window';
 import { and, between, eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context } from '../../foundation/context';
 import { readings } from '../../models/readings';
 import { rooms } from '../../models/rooms';
 import { windowEpisodes } from '../../models/windows';

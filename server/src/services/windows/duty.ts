@@ -1,5 +1,5 @@
 import { runningEpisode, settleWindow } from '@roomtide/core/window';
-import { type Duty, earliest } from '../home/duty';
+import { type Duty, earliest } from '../../foundation/duty';
 import { stepWindow, watchOf } from './stored-watch';
 
 /** Ends the episodes whose time is up, whether or not the station still reports. */

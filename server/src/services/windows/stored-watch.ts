@@ -7,8 +7,8 @@ import {
   type HeatingState,
   type WindowState,
 } from '@roomtide/core/window';
+import type { HomeChange } from '../../foundation/home-change';
 import type { RoomRow } from '../../models/rooms';
-import type { HomeChange } from '../home/home-change';
 import { saveEpisode } from './episodes';
 
 export interface StoredWatch {

@@ -8,10 +8,10 @@ import {
   settleWindow,
   type Episode,
 } from '@roomtide/core/window';
+import type { HomeChange } from '../../foundation/home-change';
+import { roomName } from '../../foundation/room-name';
 import type { RoomRow } from '../../models/rooms';
-import type { HomeChange } from '../home/home-change';
 import { notify } from '../notifications/notify';
-import { roomName } from '../rooms/room-name';
 import { loadRoomModels } from '../weather/room-models';
 import { heatingNotice, windowNotice } from './notices';
 import { applyWindowState, updateWatch, watchOf } from './stored-watch';

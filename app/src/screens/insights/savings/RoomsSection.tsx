@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Card, Chips, ListGroup, ListRow, Notice, Section, Text } from '../../../components';
 import { RankingBars } from '../../../components/charts';
 import { formatHours, formatPercent, formatTemp } from '../../../format';
-import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../estimate-words';
+import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../../estimates/estimate-words';
 import { useRoomNames } from '../useRoomNames';
 
 const WORDS = {

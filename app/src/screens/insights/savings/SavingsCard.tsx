@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { Button, Card, Row, Stack, Text } from '../../../components';
 import { BarChart } from '../../../components/charts';
 import { SEASONS, formatHours, formatLocalDate, formatNumber } from '../../../format';
-import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../estimate-words';
+import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../../estimates/estimate-words';
 import { ViewPicker } from './ViewPicker';
 
 interface SavingsCardProps {

@@ -1,10 +1,10 @@
 import type { Home, Suggestion } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useApplySuggestion } from '../../../api/insights';
+import { useOnline } from '../../../api/useOnline';
 import { Button, Card, Notice, Sheet, Stack, Text, toast } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
+import { describeEstimate, rangeOf } from '../../estimates/estimate-words';
 import { WeekThumbnail } from '../../schedules/week/WeekThumbnail';
-import { describeEstimate, rangeOf } from '../estimate-words';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
 import { differencesOf, type ScheduleChange } from './schedule-differences';

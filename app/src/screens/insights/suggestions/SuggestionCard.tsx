@@ -1,9 +1,9 @@
 import type { Home, Suggestion } from '@roomtide/core/contract';
 import { useState, type ReactNode } from 'react';
 import { useDismissSuggestion } from '../../../api/insights';
+import { useOnline } from '../../../api/useOnline';
 import { Button, Card, Row, Stack, Text, toast } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
-import { describeEstimate } from '../estimate-words';
+import { describeEstimate } from '../../estimates/estimate-words';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
 import { AdviceHeading } from './AdviceHeading';

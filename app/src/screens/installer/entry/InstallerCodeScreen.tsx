@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { showRefusal } from '../../../api/form-errors';
 import { useEnterInstallerMode } from '../../../api/installer';
+import { useOnline } from '../../../api/useOnline';
 import { Button, FormCodeField, FormTextField, Notice } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
 import { EntryFrame } from './EntryFrame';
 import { useShowInstallerMode } from './useShowInstallerMode';
 

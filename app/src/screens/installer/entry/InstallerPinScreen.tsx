@@ -3,10 +3,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/errors';
 import { useEnterInstallerMode } from '../../../api/installer';
+import { useOnline } from '../../../api/useOnline';
 import { Button, CodeField, Text } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
 import type { ScreenProps } from '../../../navigation/types';
-import { withHome } from '../../../navigation/withHome';
+import { withHome } from '../../no-home/withHome';
 import { EntryFrame } from './EntryFrame';
 import { useShowInstallerMode } from './useShowInstallerMode';
 

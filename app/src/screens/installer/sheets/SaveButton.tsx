@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
+import { useOnline } from '../../../api/useOnline';
 import { Button, Notice } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
 
 interface SaveButtonProps extends ComponentProps<typeof Button> {
   action: Pick<UseMutationResult, 'error' | 'isPending'>;

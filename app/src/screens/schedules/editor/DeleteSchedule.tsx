@@ -3,8 +3,8 @@ import { deletionObstacle } from '@roomtide/core/schedule';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { useDeleteSchedule } from '../../../api/schedules';
+import { useOnline } from '../../../api/useOnline';
 import { Button, Stack, Text, confirm, toast } from '../../../components';
-import { useOnline } from '../../../hooks/useOnline';
 
 interface DeleteScheduleProps {
   schedule: Schedule;

@@ -9,6 +9,7 @@ import { localDate, weekdayOf } from '@roomtide/core/time';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useDeleteSchedule, useSaveSchedule } from '../../../api/schedules';
+import { useOnline } from '../../../api/useOnline';
 import {
   BackHeader,
   IconButton,
@@ -20,10 +21,9 @@ import {
   ZoneNote,
   toast,
 } from '../../../components';
-import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
-import { useNow } from '../../../hooks/useNow';
-import { useOnline } from '../../../hooks/useOnline';
-import { DraftEstimate } from '../../insights/DraftEstimate';
+import { useDiscardPrompt } from '../../../navigation/useDiscardPrompt';
+import { useNow } from '../../../store/useNow';
+import { DraftEstimate } from '../../estimates/DraftEstimate';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 import { withStationNote } from '../wording';
 import { DeleteSchedule } from './DeleteSchedule';

@@ -1,3 +1,5 @@
+import type { Duty, DutyName } from '../../foundation/duty';
+import type { HomeChange } from '../../foundation/home-change';
 import { geofenceDuty } from '../geofence/pause';
 import { insightsDuty } from '../insights/duty';
 import { modesDuty } from '../modes/duty';
@@ -8,8 +10,6 @@ import { heartbeatDuty } from '../stations/heartbeat';
 import { supportDuty } from '../support/end-grants';
 import { weatherDuty } from '../weather/duty';
 import { windowsDuty } from '../windows/duty';
-import type { Duty, DutyName } from './duty';
-import type { HomeChange } from './home-change';
 import { upkeepDuty } from './upkeep';
 
 /** In the order they run. A function, since some of these modules import `changeHome` in turn. */

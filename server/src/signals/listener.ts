@@ -3,7 +3,7 @@ import type { Clock } from '@roomtide/core/time';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../database/connection';
-import { type Signal, SIGNAL_CHANNEL } from './signals';
+import { type Signal, SIGNAL_CHANNEL } from './signal';
 
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;

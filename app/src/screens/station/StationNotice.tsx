@@ -4,7 +4,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components';
 import { formatDayAt } from '../../format';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../store/useNow';
 
 export function StationNotice({ home }: { home: Home }): ReactNode {
   const now = useNow();

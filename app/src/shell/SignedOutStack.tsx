@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import type { SignedOutParams } from '../navigation/types';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { usePreferences } from '../store/preferences';
-import type { SignedOutParams } from './types';
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
 

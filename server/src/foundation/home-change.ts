@@ -1,12 +1,12 @@
 import type { Topic } from '@roomtide/core/contract';
-import type { Context } from '../../context';
-import type { Queries } from '../../database/connection';
-import { RowWriter } from '../../database/row-writer';
-import { runTogether } from '../../database/statements';
-import { type HomeRow, homes } from '../../models/homes';
-import { type RoomRow, rooms } from '../../models/rooms';
-import { type StationRow, stations } from '../../models/stations';
-import { type Signal, signalStatement } from '../../realtime/signals';
+import type { Queries } from '../database/connection';
+import { RowWriter } from '../database/row-writer';
+import { runTogether } from '../database/statements';
+import { type HomeRow, homes } from '../models/homes';
+import { type RoomRow, rooms } from '../models/rooms';
+import { type StationRow, stations } from '../models/stations';
+import { type Signal, signalStatement } from '../signals/signal';
+import type { Context } from './context';
 import { type DutyName, earliest } from './duty';
 import { roomIn } from './snapshot';
 

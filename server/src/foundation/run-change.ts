@@ -1,11 +1,11 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { prepared, type Queries, transaction } from '../../database/connection';
-import { type HomeRow, homes } from '../../models/homes';
-import { type StationRow, stations } from '../../models/stations';
-import { homeGone } from '../../refusal';
-import { issuePlan } from '../stations/plans';
-import { dueDuties, settleDuty } from './duties';
+import { prepared, type Queries, transaction } from '../database/connection';
+import { type HomeRow, homes } from '../models/homes';
+import { type StationRow, stations } from '../models/stations';
+import { homeGone } from '../refusal';
+import { dueDuties, settleDuty } from '../services/home/rules';
+import { issuePlan } from '../services/stations/plans';
+import type { Context } from './context';
 import { HomeChange } from './home-change';
 import { loadRooms } from './snapshot';
 

@@ -6,12 +6,12 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
+import type { TabParams } from '../navigation/types';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ScheduleListScreen } from '../screens/schedules/ScheduleListScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { size, typography, useTheme } from '../theme';
-import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const ICONS = { Home: House, Schedules: CalendarDays, Insights: Leaf, More: LayoutGrid };

@@ -2,8 +2,8 @@ import type { Home } from '@roomtide/core/contract';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
 import { ListGroup, SwitchRow } from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { someonesHomeUntil } from './presence-words';
+import { useNow } from '../../store/useNow';
+import { someonesHomeUntil } from '../geofence/presence-words';
 
 interface PartyPauseProps {
   home: Home;

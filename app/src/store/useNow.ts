@@ -1,7 +1,7 @@
 import { MINUTE } from '@roomtide/core/time';
 import { useEffect, useState } from 'react';
 import { onForeground } from '../foreground';
-import { serverNow, useConnection } from '../store/connection';
+import { serverNow, useConnection } from './connection';
 
 /** The time on the server's clock, renewed as each step begins and when the clock is corrected. */
 export function useNow(step: number = MINUTE): number {

@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { prepared, type Queries } from '../../database/connection';
-import { type HomeRow, homes } from '../../models/homes';
-import { type ModeRow, modes } from '../../models/modes';
-import { type RoomRow, rooms } from '../../models/rooms';
-import { type ScheduleRow, schedules } from '../../models/schedules';
-import { stations } from '../../models/stations';
-import { homeGone, notFound } from '../../refusal';
+import { prepared, type Queries } from '../database/connection';
+import { type HomeRow, homes } from '../models/homes';
+import { type ModeRow, modes } from '../models/modes';
+import { type RoomRow, rooms } from '../models/rooms';
+import { type ScheduleRow, schedules } from '../models/schedules';
+import { stations } from '../models/stations';
+import { homeGone, notFound } from '../refusal';
 
 const homeId = sql.placeholder('homeId');
 

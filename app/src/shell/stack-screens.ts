@@ -1,3 +1,4 @@
+import type { ScreenList } from '../navigation/types';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DataKeptScreen } from '../screens/account/DataKeptScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
@@ -24,7 +25,6 @@ import { RemoteSupportScreen } from '../screens/support/RemoteSupportScreen';
 import { VoiceScreen } from '../screens/voice/VoiceScreen';
 import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { WindowHistoryScreen } from '../screens/windows/WindowHistoryScreen';
-import type { ScreenList } from './types';
 
 export const stackScreens: ScreenList = {
   Account: AccountScreen,

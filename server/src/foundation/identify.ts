@@ -1,4 +1,4 @@
-import type { UserRow } from '../../models/users';
+import type { UserRow } from '../models/users';
 
 /** With the address, since anyone can choose any name. */
 export function identify({ displayName, email }: Pick<UserRow, 'displayName' | 'email'>): string {

@@ -1,11 +1,11 @@
 import type { Home, StationStatus } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
-import type { Queries } from '../../database/connection';
-import { type HomeRow, homes, memberships } from '../../models/homes';
-import { stations } from '../../models/stations';
-import { voiceLinks } from '../../models/voice';
-import { homeGone } from '../../refusal';
+import type { Queries } from '../database/connection';
+import { type HomeRow, homes, memberships } from '../models/homes';
+import { stations } from '../models/stations';
+import { voiceLinks } from '../models/voice';
+import { homeGone } from '../refusal';
 
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
   const { stationOnline, waitingForStation } = home;

@@ -1,9 +1,9 @@
 import { LIMITS, type Role } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
-import type { Queries } from '../../database/connection';
-import { memberships } from '../../models/homes';
-import { type UserRow, users } from '../../models/users';
-import { conflict, notFound } from '../../refusal';
+import type { Queries } from '../database/connection';
+import { memberships } from '../models/homes';
+import { type UserRow, users } from '../models/users';
+import { conflict, notFound } from '../refusal';
 import type { HomeChange } from './home-change';
 
 export function loadMembers(

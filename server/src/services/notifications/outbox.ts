@@ -1,10 +1,10 @@
 import { HOUR, MINUTE } from '@roomtide/core/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import type { Context } from '../context';
-import { transaction } from '../database/connection';
-import { mailOutbox } from '../models/notifications';
-import type { HomeChange } from '../services/home/home-change';
-import { composeMail, type Letter } from './letter';
+import { transaction } from '../../database/connection';
+import type { Context } from '../../foundation/context';
+import type { HomeChange } from '../../foundation/home-change';
+import { composeMail, type Letter } from '../../mail/letter';
+import { mailOutbox } from '../../models/notifications';
 
 /** With waits that double up to an hour, this keeps trying for about a day. */
 const MAX_ATTEMPTS = 30;

@@ -3,6 +3,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
 import { useHomes } from '../api/homes';
 import { BrandHeader, QueryView, Screen, ScreenBannerContext } from '../components';
+import type { StackParams } from '../navigation/types';
 import { PresenceSync } from '../presence/PresenceSync';
 import { OfflineBar } from '../realtime/OfflineBar';
 import { useLiveConnection } from '../realtime/useLiveConnection';
@@ -10,7 +11,6 @@ import { LostHomeWatch } from '../screens/household/LostHomeWatch';
 import { IncomingNotifications } from '../screens/notifications/IncomingNotifications';
 import { stackScreens } from './stack-screens';
 import { Tabs } from './Tabs';
-import type { StackParams } from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const screens = Object.entries(stackScreens) as [keyof StackParams, ComponentType][];

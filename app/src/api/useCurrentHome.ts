@@ -1,6 +1,6 @@
 import type { Home } from '@roomtide/core/contract';
-import { useHomes } from '../api/homes';
 import { usePreferences } from '../store/preferences';
+import { useHomes } from './homes';
 
 /** The home on show, with the user's `role` in it. Undefined for a user who has none. */
 export function useCurrentHome(): Home | undefined {

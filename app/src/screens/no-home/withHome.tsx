@@ -1,7 +1,7 @@
 import type { Home } from '@roomtide/core/contract';
 import type { ComponentType } from 'react';
-import { useCurrentHome } from '../hooks/useCurrentHome';
-import { NoHomeScreen } from '../screens/setup/NoHomeScreen';
+import { useCurrentHome } from '../../api/useCurrentHome';
+import { NoHomeScreen } from './NoHomeScreen';
 
 /** Hands a screen the current home, and starts it afresh when the user switches to another. */
 export function withHome<Props extends object>(

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { OverlayProvider } from '../components';
+import { navigationRef } from '../navigation/navigation-ref';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme';
-import { navigationRef } from './navigation-ref';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 

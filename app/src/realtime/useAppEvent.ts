@@ -1,6 +1,6 @@
 import type { AppEvent } from '@roomtide/core/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { onAppEvent, type EventOf } from '../realtime/app-events';
+import { onAppEvent, type EventOf } from '../app-events';
 
 /** Calls the handler for each such event from the server, after the cache has taken it in. */
 export function useAppEvent<Type extends AppEvent['type']>(

@@ -6,8 +6,8 @@ import {
   useDeclineInvitation,
   useReceivedInvitations,
 } from '../../api/household';
+import { useOnline } from '../../api/useOnline';
 import { Button, Card, confirm, IconTile, Row, Stack, Text, toast } from '../../components';
-import { useOnline } from '../../hooks/useOnline';
 import { navigationRef } from '../../navigation/navigation-ref';
 
 /** The invitations that await an answer, followed by `children`. Nothing while there are none. */

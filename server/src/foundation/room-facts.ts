@@ -1,7 +1,7 @@
 import type { RoomFacts } from '@roomtide/core/contract';
 import { scheduleFacts } from '@roomtide/core/schedule';
-import type { RoomRow } from '../../models/rooms';
-import type { HomeFacts } from '../home/snapshot';
+import type { RoomRow } from '../models/rooms';
+import type { HomeFacts } from './snapshot';
 
 export function roomFacts({ home, schedules, modes }: HomeFacts, room: RoomRow): RoomFacts {
   const schedule = schedules.find(({ id }) => id === room.scheduleId);

@@ -1,10 +1,10 @@
 import type { Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
-import type { ServerOptions } from './config/options';
-import type { Database } from './database/connection';
-import type { Mailer } from './mail/mailer';
-import type { SignalListener } from './realtime/signal-listener';
-import type { WeatherFeed } from './services/weather/feed';
+import type { ServerOptions } from '../config/options';
+import type { Database } from '../database/connection';
+import type { WeatherFeed } from '../feeds/weather-feed';
+import type { Mailer } from '../mail/mailer';
+import type { SignalListener } from '../signals/listener';
 
 /** What every service is handed. */
 export interface Context {
