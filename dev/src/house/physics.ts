@@ -1,4 +1,5 @@
 import type { ActiveState } from '@roomtide/core/contract';
+import { EMITTER_KINDS, fullPower, type Emitter } from './emitters';
 import { saturationMoisture } from './moisture';
 import { noiseAt } from './random';
 import type { Outdoors } from './weather';
@@ -25,12 +26,7 @@ export interface RoomParameters {
   airToMass: number;
   airToOutside: number;
   massToOutside: number;
-  emitter: 'radiator' | 'floor';
-  emitterLag: number;
-  /** Into a room at 20 °C. */
-  heatingPower: number;
-  /** Out of a room at 26 °C. */
-  coolingPower: number;
+  emitters: Emitter[];
   /** m² of glass, less what frames, coatings and curtains keep out. */
   sunAperture: number;
   /** Degrees from south; east is positive. */
@@ -51,8 +47,8 @@ export interface RoomState {
   air: number;
   mass: number;
   sensor: number;
-  /** The emitter's output, from −1 (full cooling) to 1 (full heating). */
-  output: number;
+  /** Of each emitter, from −1 (full cooling) to 1 (full heating). */
+  outputs: number[];
   /** g/m³ */
   moisture: number;
   /** The moisture at which plaster and fabrics would neither take up nor give off water. */
@@ -61,6 +57,7 @@ export interface RoomState {
   emitted: number;
   gained: number;
   lost: number;
+  fromNeighbours: number;
 }
 
 type Drive = -1 | 0 | 1;
@@ -70,27 +67,23 @@ export const DRIVES: Record<ActiveState, Drive> = { cooling: -1, idle: 0, heatin
 export const MAX_STEP_SECONDS = 60;
 
 const AIR_HEAT_PER_M3 = 1200;
-const EMITTERS = {
-  radiator: { flowTemp: 55, shareToAir: 0.65 },
-  floor: { flowTemp: 38, shareToAir: 0.45 },
-};
-const COOLING_FLOW_TEMP = 14;
 const TILTED_SHARE = 0.14;
 const SORPTION_PER_SECOND = 1.2 / 3600;
 const MOISTURE_STORE_RATIO = 25;
 
-export function settledRoom(temp: number): RoomState {
+export function settledRoom({ emitters }: RoomParameters, temp: number): RoomState {
   const moisture = 0.45 * saturationMoisture(temp);
   return {
     air: temp,
     mass: temp,
     sensor: temp,
-    output: 0,
+    outputs: emitters.map(() => 0),
     moisture,
     storedMoisture: moisture,
     emitted: 0,
     gained: 0,
     lost: 0,
+    fromNeighbours: 0,
   };
 }
 
@@ -108,22 +101,29 @@ function sunGain(room: RoomParameters, outdoors: Outdoors): number {
   return room.sunAperture * (Math.max(0, direct) + outdoors.daylight);
 }
 
-/** Moves `state` forward in place, by at most `MAX_STEP_SECONDS`. */
+/**
+ * Moves `state` forward in place, by at most `MAX_STEP_SECONDS`. `supplies` are the outputs that
+ * the emitters would settle at on the water that they get.
+ */
 export function stepRoom(
   room: RoomParameters,
   state: RoomState,
   seconds: number,
-  drive: Drive,
+  supplies: readonly number[],
   outdoors: Outdoors,
   activity: Activity,
 ): void {
-  const { flowTemp, shareToAir } = EMITTERS[room.emitter];
-  state.output += ((drive - state.output) * seconds) / room.emitterLag;
-  const fullPower =
-    state.output >= 0
-      ? (room.heatingPower * (flowTemp - state.air)) / (flowTemp - 20)
-      : (room.coolingPower * (state.air - COOLING_FLOW_TEMP)) / (26 - COOLING_FLOW_TEMP);
-  const emitted = state.output * fullPower;
+  let emitted = 0;
+  let convected = 0;
+  room.emitters.forEach((emitter, index) => {
+    const before = state.outputs[index]!;
+    const output = before + ((supplies[index]! - before) * seconds) / emitter.lag;
+    // Left to fade for weeks, it would become a denormal number, which is slow to work with.
+    state.outputs[index] = Math.abs(output) < 1e-12 ? 0 : output;
+    const power = output * fullPower(emitter, output, state.air);
+    emitted += power;
+    convected += power * EMITTER_KINDS[emitter.kind].shareToAir;
+  });
   const gained = sunGain(room, outdoors) + activity.heat;
 
   const difference = state.air - outdoors.temp;
@@ -131,7 +131,7 @@ export function stepRoom(
   const airLoss = (room.airToOutside + airflow * AIR_HEAT_PER_M3) * difference;
   const massLoss = room.massToOutside * (state.mass - outdoors.temp);
   const intoMass = room.airToMass * (state.air - state.mass);
-  const intoAir = emitted * shareToAir + gained * 0.4;
+  const intoAir = convected + gained * 0.4;
 
   state.air += ((intoAir - intoMass - airLoss) * seconds) / room.airCapacity;
   state.mass += ((emitted + gained - intoAir + intoMass - massLoss) * seconds) / room.massCapacity;

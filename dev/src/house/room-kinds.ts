@@ -8,8 +8,9 @@ const people = (count: number): Pick<Habit, 'heat' | 'moisture'> => ({
 });
 
 /** The usual floor area in m², and the usual life, of each kind of room. */
-export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
+export const ROOM_KINDS: Record<RoomKind, { name: string; area: number; habits: Habit[] }> = {
   living: {
+    name: 'Living room',
     area: 28,
     habits: [
       { hour: 0, minutes: 1440, jitter: 0, heat: 30, moisture: 70 },
@@ -19,6 +20,7 @@ export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
     ],
   },
   kitchen: {
+    name: 'Kitchen',
     area: 14,
     habits: [
       { hour: 0, minutes: 1440, jitter: 0, heat: 40, moisture: 35 },
@@ -29,6 +31,7 @@ export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
     ],
   },
   bedroom: {
+    name: 'Bedroom',
     area: 17,
     habits: [
       { hour: 22.75, minutes: 460, ...people(2) },
@@ -37,6 +40,7 @@ export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
     ],
   },
   bathroom: {
+    name: 'Bathroom',
     area: 8,
     habits: [
       { hour: 0, minutes: 1440, jitter: 0, moisture: 25 },
@@ -46,6 +50,7 @@ export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
     ],
   },
   office: {
+    name: 'Office',
     area: 12,
     habits: [
       { hour: 0, minutes: 1440, jitter: 0, heat: 10, moisture: 30 },
@@ -54,6 +59,7 @@ export const ROOM_KINDS: Record<RoomKind, { area: number; habits: Habit[] }> = {
     ],
   },
   child: {
+    name: 'Nursery',
     area: 13,
     habits: [
       { hour: 0, minutes: 1440, jitter: 0, moisture: 25 },

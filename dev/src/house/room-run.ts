@@ -75,7 +75,7 @@ export class RoomRun {
     const { room, from, facts, once, startTemp = 20 } = options;
     this.now = from;
     this.facts = { ...newRoomFacts(HOUSE_TIMEZONE), ...facts };
-    this.state = settledRoom(startTemp);
+    this.state = settledRoom(room.parameters, startTemp);
     this.routine = createRoutine(room.habits, room.seed, once);
     this.stretches = currentAndNext(this.facts, from);
   }
@@ -116,7 +116,7 @@ export class RoomRun {
     const { target } = this.stretches.current;
     this.regulation = regulate(this.regulation, at, temp, target, this.facts.systemMode);
     const drive = DRIVES[this.regulation.state];
-    stepRoom(room.parameters, this.state, 60, drive, outdoors, activity);
+    stepRoom(room.parameters, this.state, 60, [drive], outdoors, activity);
 
     const activeSeconds = drive === 0 ? 0 : 60;
     this.activeSeconds += activeSeconds;

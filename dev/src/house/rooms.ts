@@ -1,19 +1,28 @@
+import type { Emitter, EmitterKind } from './emitters';
 import type { Habit } from './habits';
 import type { RoomParameters } from './physics';
 import { createDraw, deriveSeed } from './random';
 import { ROOM_KINDS, type RoomKind } from './room-kinds';
 
 export interface SimulatedRoom {
+  name: string;
   kind: RoomKind;
   /** Decides the sensor's noise, and when the habits happen. */
   seed: number;
+  /** m² */
+  area: number;
   parameters: RoomParameters;
   habits: Habit[];
+  /** A thermostat has a dial; a plain sensor has none. */
+  wallUnit: 'thermostat' | 'sensor' | null;
+  /** The wall unit reports a change of this many degrees, and otherwise once an hour. */
+  sensorStep: number;
+  hasContact: boolean;
 }
 
 /** What the rooms of one building share, per m² of floor. */
 export interface Construction {
-  emitter: RoomParameters['emitter'];
+  emitter: EmitterKind;
   /** W/K */
   heatLoss: number;
   /** kJ/K */
@@ -22,9 +31,9 @@ export interface Construction {
 
 /** Heating is sized for 20 °C inside at −14 °C outside, plus a margin. */
 const DESIGN_DIFFERENCE = 34;
-const CEILING_HEIGHT = 2.6;
+export const CEILING_HEIGHT = 2.6;
 
-function randomConstruction(seed: number, given: Partial<Construction>): Construction {
+export function randomConstruction(seed: number, given: Partial<Construction>): Construction {
   const draw = createDraw(deriveSeed(seed, 100));
   const drawnEmitter = draw(0, 1) < 0.35 ? 'floor' : 'radiator';
   const emitter = given.emitter ?? drawnEmitter;
@@ -33,6 +42,7 @@ function randomConstruction(seed: number, given: Partial<Construction>): Constru
   return { emitter, heatLoss: given.heatLoss ?? heatLoss, mass: given.mass ?? draw(90, 240) };
 }
 
+/** With one emitter on a thermal actuator, and a sensor that reports every tenth of a degree. */
 export function randomRoom(
   seed: number,
   kind: RoomKind = 'living',
@@ -47,9 +57,14 @@ export function randomRoom(
   const isFloor = emitter === 'floor';
 
   return {
+    name: ROOM_KINDS[kind].name,
     kind,
     seed,
+    area,
     habits: ROOM_KINDS[kind].habits,
+    wallUnit: 'sensor',
+    sensorStep: 0.1,
+    hasContact: false,
     parameters: {
       volume,
       airCapacity: volume * 1200 * draw(3, 5),
@@ -57,10 +72,15 @@ export function randomRoom(
       airToMass: area * draw(12, 20),
       airToOutside: loss * lossFromAir,
       massToOutside: loss * (1 - lossFromAir),
-      emitter,
-      emitterLag: 60 * (isFloor ? draw(80, 170) : draw(10, 25)),
-      heatingPower: loss * DESIGN_DIFFERENCE * (isFloor ? draw(1.5, 2) : draw(1.4, 2.1)),
-      coolingPower: area * (isFloor ? draw(28, 38) : draw(40, 60)),
+      emitters: [
+        {
+          kind: emitter,
+          lag: 60 * (isFloor ? draw(80, 170) : draw(10, 25)),
+          heatingPower: loss * DESIGN_DIFFERENCE * (isFloor ? draw(1.5, 2) : draw(1.4, 2.1)),
+          coolingPower: area * (isFloor ? draw(28, 38) : draw(40, 60)),
+          valve: null,
+        },
+      ],
       sunAperture: area * draw(0.025, 0.06),
       facing: draw(-180, 180),
       windowArea: Math.sqrt(area) * draw(0.28, 0.42),
@@ -70,11 +90,4 @@ export function randomRoom(
       sensorNoise: draw(0.01, 0.04),
     },
   };
-}
-
-/** One room of each kind, in a building drawn from the seed. */
-export function randomHouse(seed: number, given: Partial<Construction> = {}): SimulatedRoom[] {
-  const construction = randomConstruction(seed, given);
-  const kinds = Object.keys(ROOM_KINDS) as RoomKind[];
-  return kinds.map((kind, index) => randomRoom(deriveSeed(seed, index), kind, construction));
 }

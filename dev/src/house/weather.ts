@@ -1,3 +1,4 @@
+import { roundTo } from '@roomtide/core/rounding';
 import { DAY, HOUR } from '@roomtide/core/time';
 import { saturationMoisture } from './moisture';
 import { deriveSeed, driftAt } from './random';
@@ -11,11 +12,14 @@ export interface Outdoors {
   sunSouth: number;
   /** Scattered light on any wall, in W/m². */
   daylight: number;
+  /** All the light on level ground, in W/m², as a weather service gives it. */
+  sunshine: number;
 }
 
 export interface ForecastHour {
   at: number;
-  temp: number;
+  tempC: number;
+  sunWm2: number;
 }
 
 export interface Weather {
@@ -29,13 +33,19 @@ const SOLAR_NOON_UTC = 11.1;
 const WARMEST_HOUR_UTC = 14;
 const COLDEST_DAY_OF_YEAR = 17;
 const DAYS_PER_YEAR = 365.2422;
+const BRIGHTEST = 1000;
 const TURN = 2 * Math.PI;
+
+/** From −1 at the height of summer to 1 in the depth of winter. */
+export function winterAt(instant: number): number {
+  return Math.cos((TURN * (instant / DAY - COLDEST_DAY_OF_YEAR)) / DAYS_PER_YEAR);
+}
 
 function outdoorsAtHour(seed: number, hour: number): Outdoors {
   const day = (hour * HOUR) / DAY;
   const drift = (stream: number, days: number): number =>
     driftAt(deriveSeed(seed, stream), day / days);
-  const winter = Math.cos((TURN * (day - COLDEST_DAY_OF_YEAR)) / DAYS_PER_YEAR);
+  const winter = winterAt(hour * HOUR);
   const clearSky = Math.min(1, Math.max(0, 0.38 - 0.17 * winter + 0.38 * drift(0, 0.9)));
 
   const coldSpell = 7 * Math.max(0, winter) ** 2 * Math.max(0, drift(1, 6) - 0.6);
@@ -57,6 +67,7 @@ function outdoorsAtHour(seed: number, hour: number): Outdoors {
     sunEast: -beam * Math.cos(declination) * Math.sin(hourAngle),
     sunSouth: beam * south,
     daylight: 160 * Math.max(0, up),
+    sunshine: (beam + 280) * Math.max(0, up),
   };
 }
 
@@ -82,6 +93,7 @@ export function createWeather(seed: number): Weather {
         sunEast: from.sunEast + (to.sunEast - from.sunEast) * share,
         sunSouth: from.sunSouth + (to.sunSouth - from.sunSouth) * share,
         daylight: from.daylight + (to.daylight - from.daylight) * share,
+        sunshine: from.sunshine + (to.sunshine - from.sunshine) * share,
       };
     },
     forecast(madeAt, length = 48) {
@@ -91,7 +103,13 @@ export function createWeather(seed: number): Weather {
       return Array.from({ length }, (_, ahead) => {
         const hour = first + ahead;
         const error = 0.28 * Math.sqrt(ahead) * driftAt(run, hour / 9);
-        return { at: hour * HOUR, temp: Math.round((atHour(hour).temp + error) * 10) / 10 };
+        const sunError = 0.08 * Math.sqrt(ahead) * driftAt(~run, hour / 9);
+        const { temp, sunshine } = atHour(hour);
+        return {
+          at: hour * HOUR,
+          tempC: roundTo(temp + error, 1),
+          sunWm2: Math.round(Math.min(BRIGHTEST, sunshine * Math.max(0.2, 1 + sunError))),
+        };
       });
     },
   };
@@ -101,11 +119,12 @@ export function createWeather(seed: number): Weather {
 export function steadyWeather(temp: number): Weather {
   const moisture = Math.min(12, 0.8 * saturationMoisture(temp));
   return {
-    at: () => ({ temp, moisture, sunEast: 0, sunSouth: 0, daylight: 0 }),
+    at: () => ({ temp, moisture, sunEast: 0, sunSouth: 0, daylight: 0, sunshine: 0 }),
     forecast: (madeAt, length = 48) =>
       Array.from({ length }, (_, ahead) => ({
         at: (Math.floor(madeAt / HOUR) + ahead) * HOUR,
-        temp,
+        tempC: temp,
+        sunWm2: 0,
       })),
   };
 }

@@ -2,7 +2,7 @@ import type { ActiveState } from '@roomtide/core/contract';
 import type { StationCredentials } from '@roomtide/server';
 import { roomName } from '@roomtide/server/foundation/room-name';
 import { TEST_LOGINS } from '../demo/people';
-import { HOUSE_TIMEZONE, type RoomParameters, type WindowPosition } from '../house';
+import { HOUSE_TIMEZONE, type EmitterKind, type WindowPosition } from '../house';
 import { findClaimedHome } from '../world/claimed-home';
 import type { House } from '../world/house';
 import type { RoomControls } from '../world/live-room';
@@ -17,7 +17,7 @@ export interface RoomView {
   key: string;
   name: string;
   airTemp: number;
-  emitter: RoomParameters['emitter'];
+  emitter: EmitterKind;
   output: number;
   valve: ActiveState;
   hasDial: boolean;
@@ -56,8 +56,8 @@ async function describeHouse({ db }: World, house: House): Promise<HouseView> {
       key: fitted.name,
       name: inApp ? roomName(inApp) : 'Not assigned',
       airTemp: state.air,
-      emitter: fitted.parameters.emitter,
-      output: state.output,
+      emitter: fitted.parameters.emitters[0]!.kind,
+      output: state.outputs[0]!,
       valve,
       hasDial: fitted.wallUnit === 'thermostat',
       shownTarget,

@@ -52,7 +52,7 @@ export function newRoom(fitted: FittedRoom, at: number): SavedRoom {
     batteryLow: false,
     valveStuck: false,
   };
-  return { fitted, controls, state: settledRoom(21), at };
+  return { fitted, controls, state: settledRoom(fitted.parameters, 21), at };
 }
 
 /** A room that keeps pace with a clock, for a real station to measure and heat. */
@@ -128,7 +128,7 @@ export class LiveRoom {
     while (saved.at < now) {
       const span = Math.min(now - saved.at, MAX_STEP_SECONDS * SECOND);
       const [outdoors, activity] = [this.weather.at(saved.at), this.activityAt(saved.at)];
-      stepRoom(saved.fitted.parameters, saved.state, span / SECOND, drive, outdoors, activity);
+      stepRoom(saved.fitted.parameters, saved.state, span / SECOND, [drive], outdoors, activity);
       saved.at += span;
     }
   }

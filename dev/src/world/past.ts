@@ -19,7 +19,7 @@ interface Past {
 export type RoomPast = Pick<RoomRun, 'readings'> & Omit<WindowWatch, 'onSample'>;
 
 function coldStart(weather: Weather, at: number): RoomFacts['earlyStart'] {
-  const low = Math.min(...weather.forecast(at, COLD_LOOKAHEAD / HOUR).map(({ temp }) => temp));
+  const low = Math.min(...weather.forecast(at, COLD_LOOKAHEAD / HOUR).map(({ tempC }) => tempC));
   return { coldLeadMinutes: coldLeadMinutes(low), coldLeadUntil: at + COLD_LOOKAHEAD, planned: [] };
 }
 

@@ -33,7 +33,7 @@ export class Sky implements Weather {
 }
 
 function feedHours(weather: Weather, now: number): ForecastHour[] {
-  return weather.forecast(now).map(({ at, temp }) => ({ time: toIso(at), tempC: temp }));
+  return weather.forecast(now).map(({ at, ...hour }) => ({ time: toIso(at), ...hour }));
 }
 
 /** Stands in for the operator's weather feed. Every place has the same sky. */
