@@ -1,0 +1,1 @@
+export { checkThermometer, trustSchema, UNTRIED, type Trust, type Verdict } from './trust';
