@@ -1,5 +1,6 @@
 export * from './account';
 export * from './auth';
+export * from './blocks';
 export * from './devices';
 export * from './errors';
 export * from './events';

@@ -8,7 +8,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
-import { reasonSchema, roomFactsSchema } from './timeline';
+import { holdKindSchema, reasonSchema, roomFactsSchema } from './timeline';
 import { roomWatchSchema } from './windows';
 
 export const roomIconSchema = z.enum(
@@ -36,7 +36,7 @@ export type WindowSensitivity = z.infer<typeof windowSensitivitySchema>;
 const holdSchema = z.object({
   temp: z.number(),
   until: dateTimeSchema,
-  kind: z.enum(['nextSchedule', 'hours', 'boost']),
+  kind: holdKindSchema,
   source: z.enum(['app', 'wallDial', 'voice']),
   author: z.string().nullable(),
   /** An open window outranks it for now. */
@@ -93,6 +93,8 @@ export const setTargetSchema = z.object({
     .max(LIMITS.maxHoldHours, HOLD_RANGE)
     .nullable()
     .default(null),
+  /** Where a hold is running, changes only its temperature. */
+  keepEnd: z.boolean().optional(),
 });
 export type SetTarget = z.output<typeof setTargetSchema>;
 
@@ -131,7 +133,7 @@ export const roomRoutes = defineRoutes({
     method: 'post',
     path: '/rooms/:id/boost',
     access: 'household',
-    summary: 'Hold 2 °C past comfort for an hour, confirmed like a target',
+    summary: 'Hold 2 °C past comfort or the present target for an hour, confirmed like a target',
     response: roomSchema,
   },
   resumeSchedule: {

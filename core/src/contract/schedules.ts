@@ -1,82 +1,14 @@
 import { z } from 'zod';
 import { daysBetween } from '../time';
+import { scheduleBlocksSchema, weekdayName, weekdaySchema } from './blocks';
 import { doneSchema, idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
-import type { ScheduleBlock } from './timeline';
 
-export const SCHEDULE_STEP_MINUTES = 15;
-/** Keeps the plan of a full home within one message to its station. */
-export const MAX_BLOCKS_PER_DAY = 10;
 const MAX_EXCEPTIONS = 50;
 const MAX_EXCEPTION_DAYS = 366;
 
 export const TOO_MANY_SCHEDULES = `A home can have at most ${LIMITS.schedulesPerHome} schedules`;
-
-const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
-
-export function weekdayName(weekday: number): string {
-  return WEEKDAY_NAMES[weekday] ?? '';
-}
-
-const WEEKDAY = 'Choose a day of the week';
-const weekdaySchema = z.int(WEEKDAY).min(0, WEEKDAY).max(6, WEEKDAY);
-
-const TIME = 'Enter a time like 06:30';
-const blockTimeSchema = z
-  .string(TIME)
-  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, { error: TIME, abort: true })
-  .regex(/(00|15|30|45)$/, `Use steps of ${SCHEDULE_STEP_MINUTES} minutes`);
-
-export const scheduleBlockSchema = z
-  .object({
-    weekday: weekdaySchema,
-    start: blockTimeSchema,
-    end: blockTimeSchema,
-    level: z.enum(['comfort', 'eco'], 'Choose comfort or eco'),
-  })
-  .refine(({ start, end }) => start < end, { path: ['end'], error: 'End after the start' });
-
-export interface BlockProblem {
-  /** The block that cannot stay as it is. */
-  index: number;
-  message: string;
-}
-
-/** What is wrong between the blocks of a week: overlaps, and days with too many. */
-export function blockProblems(blocks: readonly ScheduleBlock[]): BlockProblem[] {
-  return blocks.flatMap(({ weekday, start, end }, index) => {
-    const day = weekdayName(weekday);
-    const earlier = blocks.slice(0, index).filter((other) => other.weekday === weekday);
-    const hit = earlier.find((other) => other.start < end && start < other.end);
-    if (hit) {
-      return { index, message: `${day}: ${start}–${end} overlaps ${hit.start}–${hit.end}` };
-    }
-    return earlier.length === MAX_BLOCKS_PER_DAY
-      ? { index, message: `${day}: use at most ${MAX_BLOCKS_PER_DAY} blocks a day` }
-      : [];
-  });
-}
-
-const blocksSchema = z
-  .array(scheduleBlockSchema, 'List the blocks')
-  .max(7 * MAX_BLOCKS_PER_DAY, {
-    error: `Use at most ${MAX_BLOCKS_PER_DAY} blocks a day`,
-    abort: true,
-  })
-  .superRefine((blocks, context) => {
-    for (const { index, message } of blockProblems(blocks)) {
-      context.addIssue({ code: 'custom', path: [index], message });
-    }
-  });
 
 /** On the local dates `from` to `to`, both included, follow the times of another day. */
 const scheduleExceptionSchema = z
@@ -118,7 +50,7 @@ export type ScheduleTemps = z.infer<typeof scheduleTempsSchema>;
 
 const contentSchema = scheduleTempsSchema.extend({
   name: nameSchema,
-  blocks: blocksSchema,
+  blocks: scheduleBlocksSchema,
   exceptions: scheduleExceptionsSchema,
   /** Exactly these rooms follow it. One that is left out keeps its target as a manual one. */
   roomIds: z.array(idSchema, 'List the rooms').max(LIMITS.roomsPerHome),
@@ -133,6 +65,16 @@ export const scheduleDraftSchema = contentSchema
   .refine(({ ecoCool, comfortCool }) => ecoCool >= comfortCool, {
     path: ['ecoCool'],
     error: 'For cooling, eco cannot be cooler than comfort',
+  })
+  .superRefine(({ blocks, ecoHeat, ecoCool }, context) => {
+    blocks.forEach(({ weekday, start, comfortHeat = ecoHeat, comfortCool = ecoCool }, index) => {
+      const refuse = (field: string, rule: string): void => {
+        const message = `${weekdayName(weekday)}: the block from ${start} cannot be ${rule}`;
+        context.addIssue({ code: 'custom', path: ['blocks', index, field], message });
+      };
+      if (comfortHeat < ecoHeat) refuse('comfortHeat', 'cooler than eco for heating');
+      if (comfortCool > ecoCool) refuse('comfortCool', 'warmer than eco for cooling');
+    });
   });
 export type ScheduleDraft = z.output<typeof scheduleDraftSchema>;
 

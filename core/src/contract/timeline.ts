@@ -7,6 +7,8 @@ export type Level = z.infer<typeof levelSchema>;
 export const modeTypeSchema = z.enum(['home', 'away', 'party', 'holiday']);
 export type ModeType = z.infer<typeof modeTypeSchema>;
 
+export const holdKindSchema = z.enum(['nextSchedule', 'hours', 'boost']);
+
 /** Why a target is what it is. `off`: the room may not heat or cool in this season. */
 export const reasonSchema = z.enum([
   'off',
@@ -32,7 +34,14 @@ export interface Stretch {
   limitedFrom?: number;
 }
 
-const dayBlockSchema = z.object({ start: z.string(), end: z.string(), level: levelSchema });
+const dayBlockSchema = z.object({
+  start: z.string(),
+  end: z.string(),
+  level: levelSchema,
+  /** A comfort block's own temperatures, in place of its schedule's. */
+  comfortHeat: z.number().optional(),
+  comfortCool: z.number().optional(),
+});
 export type DayBlock = z.infer<typeof dayBlockSchema>;
 
 const plannedStartSchema = z.object({
@@ -58,9 +67,16 @@ export const roomFactsSchema = z.object({
       comfortCool: z.number(),
       ecoCool: z.number(),
       blocks: z.array(dayBlockSchema.extend({ weekday: z.int() })),
-      /** On the local dates `from` to `to`, both included, these blocks replace the weekday's. */
+      /**
+       * On the local dates `from` to `to`, both included, these blocks replace those that start on
+       * the weekday. One that ends before its start runs overnight; one with a weekday, only then.
+       */
       exceptions: z.array(
-        z.object({ from: z.string(), to: z.string(), blocks: z.array(dayBlockSchema) }),
+        z.object({
+          from: z.string(),
+          to: z.string(),
+          blocks: z.array(dayBlockSchema.extend({ weekday: z.int().optional() })),
+        }),
       ),
     })
     .nullable(),
@@ -73,9 +89,13 @@ export const roomFactsSchema = z.object({
       startAt: instantSchema,
       endAt: instantSchema.nullable(),
       setbackTemp: z.number().nullable(),
+      /** "Warm when we're back": the rooms are ready by its end. */
+      warmOnReturn: z.boolean().optional(),
     }),
   ),
-  hold: z.object({ temp: z.number(), until: instantSchema }).nullable(),
+  hold: z
+    .object({ temp: z.number(), until: instantSchema, kind: holdKindSchema.optional() })
+    .nullable(),
   windowOpenUntil: instantSchema.nullable(),
   /** The earlier of the two starts applies, never their sum. */
   earlyStart: z.object({

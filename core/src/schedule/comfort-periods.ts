@@ -1,84 +1,49 @@
-import type { DayBlock, Level, RoomFacts } from '../contract';
-import {
-  DAY,
-  MINUTE,
-  MINUTES_PER_DAY,
-  WEEK,
-  dayNumber,
-  instantOnDay,
-  localDayNumber,
-  minutesOf,
-  weekdayOfDayNumber,
-} from '../time';
-import { WEEKDAYS } from './defaults';
+import type { RoomFacts } from '../contract';
+import { DAY, MINUTE, WEEK, instantOnDay, localDayNumber } from '../time';
+import { type ComfortPeriod, comfortCalendar } from './comfort-calendar';
+import { levelTemp } from './temperatures';
 
-export interface Period {
-  start: number;
-  end: number;
-}
+type ScheduledRoom = Pick<RoomFacts, 'schedule' | 'timezone' | 'systemMode'>;
 
-type ScheduledRoom = Pick<RoomFacts, 'schedule' | 'timezone'>;
-
-function comfortMinutes(blocks: DayBlock[]): Period[] {
-  return blocks
-    .filter(({ level }) => level === 'comfort')
-    .map(({ start, end }) => ({ start: minutesOf(start), end: minutesOf(end) }))
-    .sort((a, b) => a.start - b.start);
-}
-
-function onDay(day: number, minutes: Period[], zone: string): Period[] {
+function onDay(day: number, minutes: ComfortPeriod[], zone: string): ComfortPeriod[] {
   const midnight = instantOnDay(day, 0, zone);
   // Asking the zone about every edge is the slow part, and only a clock change needs it.
   const clocksChange = instantOnDay(day + 1, 0, zone) - midnight !== DAY;
   const at = (minute: number): number =>
     clocksChange ? instantOnDay(day, minute, zone) : midnight + minute * MINUTE;
-  return minutes.map(({ start, end }) => ({ start: at(start), end: at(end) }));
+  return minutes.map(({ start, end, temp }) => ({ start: at(start), end: at(end), temp }));
 }
 
 /**
- * Scheduled comfort in order, with touching blocks joined, for the local days from just before
- * `from` through `to`. Its edges are exact within that span. `to` may be Infinity.
+ * Scheduled comfort in order, with touching blocks of one temperature joined, for the local days
+ * from just before `from` through `to`. Its edges are exact within that span. `to` may be Infinity.
  */
 export function* comfortPeriods(
-  { schedule, timezone }: ScheduledRoom,
+  { schedule, timezone, systemMode }: ScheduledRoom,
   from: number,
   to: number,
-): Generator<Period> {
+): Generator<ComfortPeriod> {
   if (!schedule) return;
-  const week = WEEKDAYS.map((weekday) =>
-    comfortMinutes(schedule.blocks.filter((block) => block.weekday === weekday)),
-  );
-  const weeklyComfort = week.flat().reduce((sum, { start, end }) => sum + end - start, 0);
-  const weekNeverChanges = weeklyComfort === 0 || weeklyComfort === 7 * MINUTES_PER_DAY;
-  const exceptions = schedule.exceptions.map((exception) => ({
-    first: dayNumber(exception.from),
-    last: dayNumber(exception.to),
-    blocks: exception.blocks,
-  }));
+  const calendar = comfortCalendar(schedule, systemMode);
   const lastDay = to === Infinity ? to : localDayNumber(to, timezone);
 
-  let open: Period | null = null;
+  let open: ComfortPeriod | null = null;
   let day = localDayNumber(from - 1, timezone);
   while (day <= lastDay && day !== Infinity) {
-    const today = day;
-    const exception = exceptions.find(({ first, last }) => first <= today && today <= last);
-    const minutes = exception ? comfortMinutes(exception.blocks) : week[weekdayOfDayNumber(today)];
-    for (const { start, end } of onDay(today, minutes ?? [], timezone)) {
-      if (open && start <= open.end) {
-        open.end = Math.max(open.end, end);
-      } else if (start < end) {
+    const periods = onDay(day, calendar.minutesOn(day), timezone);
+    for (const period of periods) {
+      if (open && period.start <= open.end && period.temp === open.temp) {
+        open.end = Math.max(open.end, period.end);
+      } else if (period.start < period.end) {
         if (open) yield open;
-        open = { start, end };
+        open = period;
       }
     }
 
-    // A week of one level has nothing to find before the next exception, however far off.
-    const skips = weekNeverChanges && !exception;
-    day = skips
-      ? Math.min(...exceptions.map(({ first }) => first).filter((first) => first > today))
-      : today + 1;
+    const tomorrow = day + 1;
+    day = calendar.nextDayToLookAt(day);
     const midnight = day === Infinity ? day : instantOnDay(day, 0, timezone);
-    if (open && skips && weeklyComfort > 0) open.end = midnight;
+    if (open && day > tomorrow && periods.length > 0) open.end = midnight;
     if (open && open.end < midnight) {
       yield open;
       open = null;
@@ -87,7 +52,10 @@ export function* comfortPeriods(
   if (open) yield open;
 }
 
-/** Where comfort is scheduled to start, from `from` and before `to`, ahead of any early start. */
+/**
+ * Where comfort, or another comfort temperature, is scheduled to start: from `from` and before
+ * `to`, ahead of any early start.
+ */
 export function comfortStarts(facts: ScheduledRoom, from: number, to: number): number[] {
   return Array.from(comfortPeriods(facts, from, to), ({ start }) => start).filter(
     (start) => from <= start && start < to,
@@ -95,8 +63,9 @@ export function comfortStarts(facts: ScheduledRoom, from: number, to: number): n
 }
 
 /**
- * Where an "until next schedule" hold ends: at the schedule's next change of level, or after 24 h
- * where the coming week has none, so that an exception months away cannot keep a hold alive.
+ * Where an "until next schedule" hold ends: at the schedule's next change of level or temperature,
+ * or after 24 h where the coming week has none, so that an exception months away cannot keep a
+ * hold alive.
  */
 export function nextLevelChange(facts: ScheduledRoom, now: number): number {
   const horizon = now + WEEK;
@@ -107,8 +76,14 @@ export function nextLevelChange(facts: ScheduledRoom, now: number): number {
   return now + DAY;
 }
 
-/** The level that the schedule asks for, whatever may outrank it. */
-export function scheduledLevel(facts: ScheduledRoom, at: number): Level {
+/** The temperature that the schedule asks for, whatever may outrank it. */
+export function scheduledTemp(facts: ScheduledRoom, at: number): number {
+  const periods = Array.from(comfortPeriods(facts, at, at));
+  const comfort = periods.find(({ start, end }) => start <= at && at < end);
+  return comfort?.temp ?? levelTemp(facts.schedule, facts.systemMode, 'eco');
+}
+
+export function scheduledLevel(facts: ScheduledRoom, at: number): 'comfort' | 'eco' {
   const periods = Array.from(comfortPeriods(facts, at, at));
   return periods.some(({ start, end }) => start <= at && at < end) ? 'comfort' : 'eco';
 }

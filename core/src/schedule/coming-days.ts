@@ -10,11 +10,16 @@ export interface ComingDay {
   stretches: (Stretch & { start: string; end: string })[];
 }
 
-/** The timeline cut into the home's days: the rest of today, and `days` more. */
-export function comingDays(facts: RoomFacts, now: number, days: number): ComingDay[] {
+/** The timeline cut into the home's days: the rest of today or all of `first`, and `days` more. */
+export function comingDays(
+  facts: RoomFacts,
+  now: number,
+  days: number,
+  first = localDate(now, facts.timezone),
+): ComingDay[] {
   const { timezone, schedule } = facts;
   return Array.from({ length: days + 1 }, (_, ahead) => {
-    const date = addDays(localDate(now, timezone), ahead);
+    const date = addDays(first, ahead);
     const dayStart = Math.max(now, instantOf(date, '00:00', timezone));
     const stretches = timeline(facts, dayStart, instantOf(date, '24:00', timezone))
       .map((stretch) => ({ ...stretch, start: localTime(stretch.at, timezone) }))

@@ -1,5 +1,6 @@
-import { LIMITS, type ScheduleBlock } from '../contract';
-import { minutesOf, timeOf } from '../time';
+import { LIMITS, blockMinutes, storedBlocks, type ScheduleBlock } from '../contract';
+import { MINUTES_PER_DAY, minutesOf, timeOf } from '../time';
+import type { Period } from './comfort-calendar';
 
 const PROPOSED_MINUTES = 120;
 const PROPOSED_START = minutesOf('07:00');
@@ -14,16 +15,25 @@ export function blocksOn(blocks: readonly ScheduleBlock[], weekday: number): Sch
   return sortBlocks(blocks.filter((block) => block.weekday === weekday));
 }
 
-/** 22:00–06:00 becomes 22:00–24:00 and 00:00–06:00 of the next day. */
-export function splitOverMidnight(block: ScheduleBlock): ScheduleBlock[] {
-  if (block.start < block.end) return [block];
-  return [
-    { ...block, end: '24:00' },
-    { ...block, weekday: (block.weekday + 1) % 7, start: '00:00' },
-  ].filter(({ start, end }) => start < end);
+/** The whole blocks of a weekday and the days beside it, in minutes from that weekday's start. */
+export function placedAround(
+  week: readonly ScheduleBlock[],
+  weekday: number,
+): (Period & { block: ScheduleBlock })[] {
+  return [-1, 0, 1].flatMap((days) =>
+    blocksOn(week, (weekday + days + 7) % 7).map((block) => {
+      const { start, end } = blockMinutes(block);
+      return { block, start: start + days * MINUTES_PER_DAY, end: end + days * MINUTES_PER_DAY };
+    }),
+  );
 }
 
-/** Replaces whatever the other days had. */
+/** 22:00–06:00 becomes 22:00–24:00 and 00:00–06:00 of the next day. */
+export function splitOverMidnight(block: ScheduleBlock): ScheduleBlock[] {
+  return storedBlocks([{ ...block, end: block.end === '00:00' ? '24:00' : block.end }]);
+}
+
+/** Replaces the whole blocks that start on the other days. */
 export function copyDay(
   blocks: readonly ScheduleBlock[],
   from: number,
@@ -42,9 +52,12 @@ export function freeSlot(
   weekday: number,
   from = PROPOSED_START,
 ): { start: string; end: string } | null {
-  const day = blocksOn(blocks, weekday);
-  const gaps = [0, ...day.map(({ end }) => minutesOf(end))]
-    .map((start, index) => ({ start, end: minutesOf(day[index]?.start ?? '24:00') }))
+  const taken = placedAround(blocks, weekday).filter(({ end }) => end > 0);
+  const gaps = [0, ...taken.map(({ end }) => end)]
+    .map((start, index) => ({
+      start,
+      end: Math.min(taken[index]?.start ?? Infinity, MINUTES_PER_DAY),
+    }))
     .filter(({ start, end }) => start < end);
   const gap =
     gaps

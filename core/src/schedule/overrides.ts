@@ -1,6 +1,8 @@
-import type { Reason, RoomFacts } from '../contract';
-import type { Period } from './comfort-periods';
-import { FROST_FLOOR, levelTemp, mayRun } from './temperatures';
+import { MAX_PARTY_MINUTES, type Reason, type RoomFacts, type ScheduleTemps } from '../contract';
+import { MINUTE } from '../time';
+import type { Period } from './comfort-calendar';
+import { comfortPeriods } from './comfort-periods';
+import { FROST_FLOOR, asksMore, leastAsking, levelTemp, mayRun } from './temperatures';
 
 /** Something that outranks the schedule for a time. */
 export interface Override extends Period {
@@ -23,9 +25,41 @@ export function modeRuns(modes: RoomFacts['modes']): ModeRun[] {
     }));
 }
 
+/** Eco, but never more than a room with no schedule is kept at. */
+export function awayTemp({
+  schedule,
+  systemMode,
+  manualTarget,
+}: Pick<RoomFacts, 'systemMode' | 'manualTarget'> & { schedule: ScheduleTemps | null }): number {
+  const eco = levelTemp(schedule, systemMode, 'eco');
+  return schedule ? eco : leastAsking(systemMode, [eco, manualTarget]);
+}
+
+/** Comfort throughout, and a block's own temperature where that asks for more. */
+function partyOverrides(facts: RoomFacts, { start, end }: Period): Override[] {
+  const comfort = levelTemp(facts.schedule, facts.systemMode, 'comfort');
+  const latestEnd = Math.min(end, start + MAX_PARTY_MINUTES * MINUTE);
+  return [...comfortPeriods(facts, start, latestEnd)]
+    .filter(({ temp }) => asksMore(facts.systemMode, temp, comfort))
+    .map((block) => ({
+      start: Math.max(start, block.start),
+      end: Math.min(latestEnd, block.end),
+      target: block.temp,
+    }))
+    .concat({ start, end, target: comfort })
+    .map((part) => ({ ...part, reason: 'party' }));
+}
+
+function modeOverrides(facts: RoomFacts, { mode, start, end }: ModeRun): Override[] {
+  if (mode.type === 'home') return [];
+  if (mode.type === 'party') return partyOverrides(facts, { start, end });
+  const setback = mode.type === 'holiday' ? mode.setbackTemp : null;
+  return [{ start, end, target: setback ?? awayTemp(facts), reason: mode.type }];
+}
+
 /** Everything that outranks the room's schedule, highest priority first. */
 export function overridesOf(facts: RoomFacts): Override[] {
-  const { schedule, systemMode, hold, windowOpenUntil } = facts;
+  const { systemMode, hold, windowOpenUntil } = facts;
   const resting = systemMode === 'heating' ? FROST_FLOOR : null;
   const overrides: Override[] = [];
 
@@ -38,11 +72,5 @@ export function overridesOf(facts: RoomFacts): Override[] {
   if (hold) {
     overrides.push({ start: -Infinity, end: hold.until, target: hold.temp, reason: 'hold' });
   }
-  for (const { mode, start, end } of modeRuns(facts.modes)) {
-    if (mode.type === 'home') continue;
-    const usual = levelTemp(schedule, systemMode, mode.type === 'party' ? 'comfort' : 'eco');
-    const target = mode.type === 'holiday' ? (mode.setbackTemp ?? usual) : usual;
-    overrides.push({ start, end, target, reason: mode.type });
-  }
-  return overrides;
+  return overrides.concat(modeRuns(facts.modes).flatMap((run) => modeOverrides(facts, run)));
 }

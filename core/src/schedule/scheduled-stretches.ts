@@ -1,8 +1,9 @@
 import type { PlannedStart, RoomFacts, Stretch } from '../contract';
 import { MINUTE } from '../time';
+import type { ComfortPeriod } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
 import { NO_EARLY_START } from './defaults';
-import { levelTemp } from './temperatures';
+import { asksMore, levelTemp } from './temperatures';
 
 type EarlyStart = RoomFacts['earlyStart'];
 
@@ -22,35 +23,45 @@ function earliestStart(earlyStart: EarlyStart, comfortAt: number): PlannedStart 
   );
 }
 
+type Phase = Omit<Stretch, 'at'> & { until: number };
+
+/** The schedule's phases in order. One that ends no later than the one before it does not happen. */
+function* phases(facts: RoomFacts, from: number, to: number): Generator<Phase> {
+  const { schedule, systemMode } = facts;
+  const eco = { target: levelTemp(schedule, systemMode, 'eco'), reason: 'eco' } as const;
+  const earlyStart = systemMode === 'heating' ? facts.earlyStart : NO_EARLY_START;
+
+  let before: ComfortPeriod | undefined;
+  for (const period of comfortPeriods(facts, from, to + longestLead(earlyStart))) {
+    const early = earliestStart(earlyStart, period.start);
+    if (before) {
+      // A warm-up cuts into the comfort before it only to ask for more.
+      const cutAt = asksMore(systemMode, period.temp, before.temp) ? early.startAt : Infinity;
+      yield { until: Math.min(before.end, cutAt), target: before.temp, reason: 'comfort' };
+    }
+    yield { until: early.startAt, ...eco };
+    yield { until: period.start, target: period.temp, reason: early.reason };
+    before = period;
+  }
+  if (before) yield { until: before.end, target: before.temp, reason: 'comfort' };
+  yield { until: Infinity, ...eco };
+}
+
 /** What the room does while nothing outranks its schedule, before its limits are applied. */
 export function* scheduledStretches(
   facts: RoomFacts,
   from: number,
   to: number,
 ): Generator<Stretch> {
-  const { schedule, systemMode } = facts;
-  if (!schedule) {
+  if (!facts.schedule) {
     yield { at: from, target: facts.manualTarget, reason: 'manual' };
     return;
   }
-  const comfort = levelTemp(schedule, systemMode, 'comfort');
-  const eco = levelTemp(schedule, systemMode, 'eco');
-  const earlyStart = systemMode === 'heating' ? facts.earlyStart : NO_EARLY_START;
-
   let at = from;
-  for (const { start, end } of comfortPeriods(facts, from, to + longestLead(earlyStart))) {
-    const early = earliestStart(earlyStart, start);
-    const phases = [
-      { until: early.startAt, target: eco, reason: 'eco' },
-      { until: start, target: comfort, reason: early.reason },
-      { until: end, target: comfort, reason: 'comfort' },
-    ] as const;
-    for (const { until, target, reason } of phases) {
-      if (until <= at) continue;
-      yield { at, target, reason };
-      if (until >= to) return;
-      at = until;
-    }
+  for (const { until, target, reason } of phases(facts, from, to)) {
+    if (until <= at) continue;
+    yield { at, target, reason };
+    if (until >= to) return;
+    at = until;
   }
-  yield { at, target: eco, reason: 'eco' };
 }

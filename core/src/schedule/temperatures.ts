@@ -1,4 +1,5 @@
 import {
+  type DayBlock,
   type Level,
   LIMITS,
   type RoomFacts,
@@ -8,7 +9,9 @@ import {
 import { DEFAULT_SCHEDULE } from './defaults';
 
 export const FROST_FLOOR = 7;
-const BOOST_DEGREES = 2;
+
+/** The field that holds a season's comfort temperature, in a schedule and in a block. */
+export const COMFORT_FIELD = { heating: 'comfortHeat', cooling: 'comfortCool' } as const;
 
 export function levelTemp(
   schedule: ScheduleTemps | null,
@@ -18,6 +21,15 @@ export function levelTemp(
   const temps = schedule ?? DEFAULT_SCHEDULE;
   if (systemMode === 'heating') return level === 'comfort' ? temps.comfortHeat : temps.ecoHeat;
   return level === 'comfort' ? temps.comfortCool : temps.ecoCool;
+}
+
+/** A comfort block's own temperature where it has one, and otherwise its level's. */
+export function blockTemp(
+  schedule: ScheduleTemps,
+  systemMode: SystemMode,
+  block: DayBlock,
+): number {
+  return block[COMFORT_FIELD[systemMode]] ?? levelTemp(schedule, systemMode, block.level);
 }
 
 export function clampTarget(
@@ -38,16 +50,17 @@ export function mayRun(
   return systemMode === 'heating' ? room.allowHeating : room.allowCooling;
 }
 
-/** Without a schedule it counts from the manual target, where that asks for more than comfort. */
-export function boostTarget(facts: RoomFacts): number {
-  const { schedule, systemMode, manualTarget } = facts;
-  const comfort = levelTemp(schedule, systemMode, 'comfort');
-  const usual = schedule ? comfort : manualTarget;
-  const boosted =
-    systemMode === 'heating'
-      ? Math.max(comfort, usual) + BOOST_DEGREES
-      : Math.min(comfort, usual) - BOOST_DEGREES;
-  return clampTarget(boosted, facts);
+/** Whether the first temperature takes more energy than the second. */
+export function asksMore(systemMode: SystemMode, temp: number, than: number): boolean {
+  return systemMode === 'heating' ? temp > than : temp < than;
+}
+
+export function mostAsking(systemMode: SystemMode, temps: number[]): number {
+  return systemMode === 'heating' ? Math.max(...temps) : Math.min(...temps);
+}
+
+export function leastAsking(systemMode: SystemMode, temps: number[]): number {
+  return systemMode === 'heating' ? Math.min(...temps) : Math.max(...temps);
 }
 
 /** Sets one temperature of a season, and takes the other along so that eco never uses more energy. */
@@ -65,4 +78,16 @@ export function withLevelTemp(
   return level === 'comfort'
     ? { comfortCool: temp, ecoCool: Math.max(ecoCool, temp) }
     : { comfortCool: Math.min(comfortCool, temp), ecoCool: temp };
+}
+
+/** Takes along the blocks whose own temperature eco has passed. */
+export function blocksPastEco<Block extends DayBlock>(
+  blocks: readonly Block[],
+  { ecoHeat, ecoCool }: Pick<ScheduleTemps, 'ecoHeat' | 'ecoCool'>,
+): Block[] {
+  return blocks.map((block) => ({
+    ...block,
+    ...((block.comfortHeat ?? ecoHeat) < ecoHeat && { comfortHeat: ecoHeat }),
+    ...((block.comfortCool ?? ecoCool) > ecoCool && { comfortCool: ecoCool }),
+  }));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import type { RoomFacts, Stretch } from '../contract';
+import { wholeBlocks, type RoomFacts, type Stretch } from '../contract';
 import { DAY, HOUR, MINUTE, addDays, timeOf, toIso, zoneOffset } from '../time';
 import { WEEKDAYS, currentAndNext, nextLevelChange, timeline } from '.';
 
@@ -22,19 +22,29 @@ const CLOCK_CHANGES = [
 
 const temp = fc.integer({ min: 10, max: 60 }).map((halves) => halves / 2);
 const level = fc.constantFrom('comfort' as const, 'eco' as const);
+const ownTemps = fc.record({ comfortHeat: temp, comfortCool: temp }, { requiredKeys: [] });
 const orNull = <T>(value: fc.Arbitrary<T>) => fc.option(value, { freq: 2 });
 const mostlyTrue = fc.nat(9).map((roll) => roll !== 5);
 
 /** Edges crowd around midnight and the small hours, where clocks change. */
 const quarter = fc.oneof(fc.nat(16), fc.integer({ min: 90, max: 96 }), fc.nat(96));
 const dayBlocks = fc
-  .uniqueArray(fc.tuple(quarter, level), { maxLength: 8, selector: ([edge]) => edge })
+  .uniqueArray(fc.tuple(quarter, level, ownTemps), { maxLength: 8, selector: ([edge]) => edge })
   .map((edges) =>
     edges
       .sort(([a], [b]) => a - b)
-      .flatMap(([edge, level], index, all) => {
+      .flatMap(([edge, level, temps], index, all) => {
         const next = all[index + 1];
-        return next ? [{ start: timeOf(edge * 15), end: timeOf(next[0] * 15), level }] : [];
+        return next
+          ? [
+              {
+                start: timeOf(edge * 15),
+                end: timeOf(next[0] * 15),
+                level,
+                ...(level === 'comfort' && temps),
+              },
+            ]
+          : [];
       }),
   );
 const weekBlocks = fc
@@ -98,23 +108,30 @@ const cases = fc
   });
 
 /** The rules said another way: walk the clock, and never let its face go backwards. */
-function comfortSteps({ schedule, timezone }: RoomFacts, from: number, to: number) {
-  const steps = new Set<number>();
+function comfortSteps({ schedule, timezone, systemMode }: RoomFacts, from: number, to: number) {
+  const steps = new Map<number, number>();
+  const field = systemMode === 'heating' ? 'comfortHeat' : 'comfortCool';
+  const week = wholeBlocks(schedule?.blocks ?? []);
+  const startingOn = (date: string) =>
+    schedule?.exceptions.find((one) => one.from <= date && date <= one.to)?.blocks ??
+    week.filter(({ weekday }) => weekday === new Date(date).getUTCDay());
   let face = -Infinity;
   for (let at = from - 3 * HOUR; at < to + 2 * HOUR; at += STEP) {
     face = Math.max(face, at + zoneOffset(at, timezone));
     const [date, time] = toIso(face).slice(0, 16).split('T') as [string, string];
-    const weekday = new Date(face).getUTCDay();
-    const blocks =
-      schedule?.exceptions.find((one) => one.from <= date && date <= one.to)?.blocks ??
-      schedule?.blocks.filter((block) => block.weekday === weekday);
-    if (blocks?.some((b) => b.level === 'comfort' && b.start <= time && time < b.end))
-      steps.add(at);
+    const block =
+      startingOn(date).find((b) => b.start <= time && (time < b.end || b.end < b.start)) ??
+      startingOn(addDays(date, -1)).find((b) => b.end < b.start && time < b.end);
+    if (schedule && block?.level === 'comfort') steps.set(at, block[field] ?? schedule[field]);
   }
   return steps;
 }
 
-function wanted(facts: RoomFacts, comfortAt: Set<number>, at: number): [number | null, string] {
+function wanted(
+  facts: RoomFacts,
+  comfortAt: Map<number, number>,
+  at: number,
+): [number | null, string] {
   const heating = facts.systemMode === 'heating';
   const { comfortHeat = 21, ecoHeat = 17, comfortCool = 24, ecoCool = 27 } = facts.schedule ?? {};
   const [comfort, eco, resting] = heating
@@ -125,15 +142,21 @@ function wanted(facts: RoomFacts, comfortAt: Set<number>, at: number): [number |
   if (facts.hold && at < facts.hold.until) return [facts.hold.temp, 'hold'];
   const [mode] = facts.modes.filter((m) => m.startAt <= at).sort((a, b) => b.startAt - a.startAt);
   if (mode && mode.type !== 'home' && at < (mode.endAt ?? Infinity)) {
-    return [{ holiday: mode.setbackTemp, away: eco, party: comfort }[mode.type], mode.type];
+    const [most, least] = heating ? [Math.max, Math.min] : [Math.min, Math.max];
+    const away = facts.schedule ? eco : least(eco, facts.manualTarget);
+    const party = most(comfort, (at < mode.startAt + DAY && comfortAt.get(at)) || comfort);
+    return [{ holiday: mode.setbackTemp, away, party }[mode.type], mode.type];
   }
   if (!facts.schedule) return [facts.manualTarget, 'manual'];
-  if (comfortAt.has(at)) return [comfort, 'comfort'];
+  const present = comfortAt.get(at);
   const { coldLeadMinutes, coldLeadUntil } = facts.earlyStart;
-  for (let soon = at; heating && soon <= at + coldLeadMinutes * MINUTE; soon += STEP) {
-    if (comfortAt.has(soon) && soon < coldLeadUntil) return [comfort, 'earlyStart'];
+  for (let soon = at + STEP; heating && soon <= at + coldLeadMinutes * MINUTE; soon += STEP) {
+    const coming = comfortAt.get(soon);
+    if (!coming || coming === comfortAt.get(soon - STEP)) continue;
+    if (soon < coldLeadUntil && coming > (present ?? 0)) return [coming, 'earlyStart'];
+    break;
   }
-  return [eco, 'eco'];
+  return present ? [present, 'comfort'] : [eco, 'eco'];
 }
 
 it('agrees with walking the clock, through priority, limits and clock changes', () => {
@@ -169,12 +192,12 @@ it('gives the same answer whenever it is asked', () => {
   );
 });
 
-it('ends an "until next schedule" hold at the first change of level, or after 24 h', () => {
+it('ends an "until next schedule" hold at the first scheduled change, or after 24 h', () => {
   fc.assert(
     fc.property(cases, ({ facts, from }) => {
       const comfortAt = comfortSteps(facts, from, from + 7 * DAY);
       const steps = Array.from({ length: 7 * 96 + 1 }, (_, step) => from + step * STEP);
-      const change = steps.find((at) => comfortAt.has(at) !== comfortAt.has(from));
+      const change = steps.find((at) => comfortAt.get(at) !== comfortAt.get(from));
       expect(nextLevelChange(facts, from)).toBe(change ?? from + DAY);
     }),
     { ...RUNS, numRuns: 100 },

@@ -1,0 +1,90 @@
+import {
+  blockMinutes,
+  wholeBlocks,
+  type DayBlock,
+  type ScheduleFacts,
+  type SystemMode,
+} from '../contract';
+import { MINUTES_PER_DAY, dayNumber, weekdayOfDayNumber } from '../time';
+import { WEEKDAYS } from './defaults';
+import { blockTemp } from './temperatures';
+
+export interface Period {
+  start: number;
+  end: number;
+}
+
+export interface ComfortPeriod extends Period {
+  temp: number;
+}
+
+/** A schedule with its exceptions, by day number. */
+interface ComfortCalendar {
+  /** A day's comfort in order, in minutes after midnight. */
+  minutesOn(day: number): ComfortPeriod[];
+  /** Tomorrow, unless the days before a later one (or Infinity) are as even as this one. */
+  nextDayToLookAt(day: number): number;
+}
+
+type Span = ComfortPeriod & Pick<DayBlock, 'level'>;
+
+function around(span: Span, hole: Period): Span[] {
+  return [
+    { ...span, end: Math.min(span.end, hole.start) },
+    { ...span, start: Math.max(span.start, hole.end) },
+  ].filter(({ start, end }) => start < end);
+}
+
+/** Only at an exception's edge can last night's block meet the day's own, which then come first. */
+function comfortOf(today: Span[], yesterday: Span[]): ComfortPeriod[] {
+  const lastNight = yesterday
+    .filter(({ end }) => end > MINUTES_PER_DAY)
+    .map((span) => ({ ...span, start: 0, end: span.end - MINUTES_PER_DAY }));
+  return today
+    .reduce((rest, own) => rest.flatMap((span) => around(span, own)), lastNight)
+    .concat(today)
+    .filter(({ level }) => level === 'comfort')
+    .map(({ start, end, temp }) => ({ start, end: Math.min(end, MINUTES_PER_DAY), temp }))
+    .sort((a, b) => a.start - b.start);
+}
+
+function neverChanges(week: ComfortPeriod[]): boolean {
+  const minutes = week.reduce((sum, { start, end }) => sum + end - start, 0);
+  const even = week.every(({ temp }) => temp === week[0]?.temp);
+  return minutes === 0 || (even && minutes === 7 * MINUTES_PER_DAY);
+}
+
+export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): ComfortCalendar {
+  const spansOn = (blocks: (DayBlock & { weekday?: number })[], weekday: number): Span[] =>
+    blocks
+      .filter((block) => (block.weekday ?? weekday) === weekday)
+      .map((block) => {
+        const { start, end } = blockMinutes(block);
+        return { start, end, level: block.level, temp: blockTemp(schedule, season, block) };
+      });
+  const week = WEEKDAYS.map((weekday) => comfortOf(spansOn(schedule.blocks, weekday), []));
+  const weekIsEven = neverChanges(week.flat());
+
+  const exceptions = schedule.exceptions.map(({ from, to, blocks }) => ({
+    first: dayNumber(from),
+    last: dayNumber(to),
+    blocks,
+  }));
+  const exceptionOn = (day: number): (typeof exceptions)[number] | undefined =>
+    exceptions.find(({ first, last }) => first <= day && day <= last);
+  const isUsual = (day: number): boolean => !exceptionOn(day) && !exceptionOn(day - 1);
+  // An overnight block belongs to the day on which it starts.
+  const startingOn = (day: number): Span[] =>
+    spansOn(exceptionOn(day)?.blocks ?? wholeBlocks(schedule.blocks), weekdayOfDayNumber(day));
+
+  return {
+    minutesOn: (day) =>
+      isUsual(day)
+        ? (week[weekdayOfDayNumber(day)] ?? [])
+        : comfortOf(startingOn(day), startingOn(day - 1)),
+    nextDayToLookAt: (day) =>
+      weekIsEven && isUsual(day)
+        ? Math.min(...exceptions.map(({ first }) => first).filter((first) => first > day))
+        : day + 1,
+  };
+}
