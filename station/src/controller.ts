@@ -118,7 +118,16 @@ export class Controller {
     const activeFrom = before.state === 'idle' ? now : (this.reported?.at ?? now);
     const activeSeconds = Math.round(now / SECOND) - Math.round(activeFrom / SECOND);
     const dial = this.turns.toReport(roomId, this.nextSeq);
-    return { roomId, ...climate, target, reason, state: after.state, activeSeconds, dial };
+    return {
+      roomId,
+      ...climate,
+      target,
+      reason,
+      state: after.state,
+      activeSeconds,
+      estimated: true,
+      dial,
+    };
   }
 
   private isNews({ roomId, state, contactOpen, dial }: RoomSample): boolean {

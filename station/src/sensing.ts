@@ -11,7 +11,10 @@ export interface Sensed extends ChannelReading {
   type: ChannelType;
 }
 
-type Climate = Omit<RoomSample, 'roomId' | 'target' | 'reason' | 'state' | 'activeSeconds'>;
+type Climate = Omit<
+  RoomSample,
+  'roomId' | 'target' | 'reason' | 'state' | 'activeSeconds' | 'estimated'
+>;
 
 function hundredths(value: number | null | undefined): number | null {
   return typeof value === 'number' ? roundTo(value, 2) : null;

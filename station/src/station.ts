@@ -97,6 +97,7 @@ export async function createStation(options: StationOptions): Promise<Station> {
     timeNotBefore = clock.now();
     link.send({
       type: 'hello',
+      protocol: 1,
       serial,
       secret,
       logId: reports.id,

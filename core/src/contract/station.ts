@@ -1,89 +1,25 @@
 import { z } from 'zod';
+import { foundDeviceSchema, MAX_FOUND_DEVICES } from './devices';
 import {
-  activeStateSchema,
   channelNumberSchema,
   channelTypeSchema,
   idSchema,
   instantSchema,
   serialSchema,
-  systemModeSchema,
 } from './fields';
 import { LIMITS } from './limits';
-import { reasonSchema } from './timeline';
+import { planSchema } from './station-plan';
+import { reportSchema } from './station-report';
+
+export * from './station-plan';
+export * from './station-report';
 
 export const STATION_SOCKET_PATH = '/station';
+/** Rises when plans gain something that a station must not ignore. */
+export const STATION_PROTOCOL = 2;
 export const MAX_REPORTS_PER_MESSAGE = 40;
 
-/** `[at, target, reason]`. The station only echoes the reason, so that history says what really ran. */
-const segmentSchema = z.tuple([instantSchema, z.number().nullable(), reasonSchema]);
-export type Segment = z.infer<typeof segmentSchema>;
-
-const roomProgramSchema = z.object({
-  /** In order. The first also covers the time before it. */
-  segments: z.array(segmentSchema).min(1),
-  fallbackFrom: instantSchema,
-  /** Repeats from `fallbackFrom`; its times are offsets into the week, the first being 0. */
-  fallbackWeek: z.array(segmentSchema).min(1),
-});
-export type RoomProgram = z.infer<typeof roomProgramSchema>;
-
-const roomPlanSchema = roomProgramSchema.extend({
-  roomId: idSchema,
-  channels: z.array(channelNumberSchema),
-  /** For clamping a turn of a wall dial. */
-  minTarget: z.number(),
-  maxTarget: z.number(),
-});
-export type RoomPlan = z.infer<typeof roomPlanSchema>;
-
-export const planSchema = z.object({
-  version: z.int().min(1),
-  /** The last report taken into account. A dial turn reported later still stands over this plan. */
-  afterSeq: z.int().min(0),
-  systemMode: systemModeSchema,
-  rooms: z.array(roomPlanSchema),
-});
-export type Plan = z.infer<typeof planSchema>;
-
-const roomSampleSchema = z.object({
-  roomId: idSchema,
-  temp: z.number().nullable(),
-  /** When `temp` was measured, which for a sleeping sensor is before the report. */
-  measuredAt: instantSchema.nullable(),
-  humidity: z.number().nullable(),
-  /** Null without a working contact. */
-  contactOpen: z.boolean().nullable(),
-  sensorLost: z.boolean(),
-  batteryLow: z.boolean(),
-  target: z.number().min(LIMITS.minTarget).max(LIMITS.maxTarget).nullable(),
-  reason: reasonSchema,
-  state: activeStateSchema,
-  /** How long the room has heated or cooled since the previous report, ending at this one. */
-  activeSeconds: z.int().min(0).max(3600),
-  /** Present once, when a person turned a wall dial to this value. */
-  dial: z.number().optional(),
-});
-export type RoomSample = z.infer<typeof roomSampleSchema>;
-
-const channelStatusSchema = z.object({
-  number: channelNumberSchema,
-  online: z.boolean(),
-  batteryLow: z.boolean(),
-  signalPct: z.int().min(0).max(100),
-  lastSeen: instantSchema.nullable(),
-});
-export type ChannelStatus = z.infer<typeof channelStatusSchema>;
-
-export const reportSchema = z.object({
-  seq: z.int().min(1),
-  at: instantSchema,
-  systemMode: systemModeSchema,
-  rooms: z.array(roomSampleSchema).max(LIMITS.roomsPerHome),
-  channels: z.array(channelStatusSchema).max(LIMITS.channelsPerHome),
-});
-export type Report = z.infer<typeof reportSchema>;
-
-const wiredChannelSchema = z.object({
+export const wiredChannelSchema = z.object({
   number: channelNumberSchema,
   type: channelTypeSchema,
   /** Channels with the same number start out in one room; null starts unassigned. */
@@ -93,6 +29,7 @@ export type WiredChannel = z.infer<typeof wiredChannelSchema>;
 
 const helloSchema = z.object({
   type: z.literal('hello'),
+  protocol: z.int().min(1).max(1000).default(1),
   serial: serialSchema,
   secret: z.string().max(200),
   /** Names the run of sequence numbers. A station that lost its disk starts a new one. */
@@ -102,17 +39,29 @@ const helloSchema = z.object({
     .int()
     .min(0)
     .max(2 ** 48),
+  /** What protocol 1 sends in place of a `devices` message. */
   channels: z
     .array(wiredChannelSchema)
     .refine(
       (channels) => new Set(channels.map(({ number }) => number)).size === channels.length,
       'Each channel is named once',
-    ),
+    )
+    .default([]),
 });
 export type Hello = z.infer<typeof helloSchema>;
 
+/** The whole network, on signing in and at each change. Never sent before the network has listed it. */
+const networkSchema = z.object({
+  type: z.literal('devices'),
+  devices: z.array(foundDeviceSchema).max(MAX_FOUND_DEVICES),
+  /** Until when the network is really open to new devices. */
+  pairingUntil: instantSchema.nullable(),
+});
+export type Network = z.infer<typeof networkSchema>;
+
 export const stationMessageSchema = z.discriminatedUnion('type', [
   helloSchema,
+  networkSchema,
   /** Oldest first, and one message at a time: the next follows `reports.ack`. */
   z.object({
     type: z.literal('reports'),

@@ -100,7 +100,7 @@ export class World {
   async buildHouse(rooms: FittedRoom[]): Promise<SavedHouse> {
     const label = await registerStation(this.db);
     const hello = { ...label, logId: randomUUID(), planVersion: 0, channels: wiringOf(rooms) };
-    await signInStation(this.context, { type: 'hello', ...hello });
+    await signInStation(this.context, { type: 'hello', protocol: 1, ...hello });
     const built = rooms.map((room) => newRoom(room, this.clock.now()));
     const house = { label, rooms: built, files: {}, unplugged: false };
     this.saved.houses.push(house);

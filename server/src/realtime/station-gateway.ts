@@ -81,6 +81,7 @@ export class StationGateway {
     if (message.type === 'hello' || !serial)
       return socket.close(CLOSE_CODES.badMessage, 'Say hello first, and once');
     if (message.type === 'plan.ack') return acknowledgePlan(this.context, serial, message.version);
+    if (message.type === 'devices') return;
     return this.inBulk(link, async () => {
       const seq = await takeReports(this.context, serial, message.reports);
       this.send(link, { type: 'reports.ack', seq });
