@@ -61,7 +61,7 @@ export const deviceAbilitySchema = z.enum([
   /** It takes the room's temperature in place of its own. */
   'room_sensor',
   'child_lock',
-  /** Its ON expires unless it is renewed. */
+  /** Its ON is sent with an expiry. */
   'timed_on',
 ]);
 export type DeviceAbility = z.infer<typeof deviceAbilitySchema>;
@@ -135,9 +135,11 @@ export interface DeviceDemand {
   state: ActiveState;
   /** What the room is regulated by, with its offset. Null leaves a valve to its own thermometer. */
   roomTemp: number | null;
+  /** The device that `roomTemp` comes from, so that no valve is fed a valve's reading. */
+  thermometer?: string | null;
   /** Left as it is on the device unless given. */
   childLock?: boolean;
-  /** Opens it fully in either season, so that it does not seize. */
+  /** Opens a valve or relay fully in either season, so that it does not seize. */
   exercise?: boolean;
   /** For a relay whose actuator shuts when powered. The default is the settings file's. */
   normallyOpen?: boolean;
