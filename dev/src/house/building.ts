@@ -2,6 +2,7 @@ import { SECOND } from '@roomtide/core/time';
 import { fullPower, powerAtOpening } from './emitters';
 import { createRoutine, type Happening } from './habits';
 import type { SimulatedHouse } from './houses';
+import { itemAt } from './item-at';
 import {
   settledRoom,
   stepRoom,
@@ -77,7 +78,7 @@ export class Building {
     once?: (room: SimulatedRoom) => Happening[],
   ) {
     this.rooms = house.rooms.map(
-      (room, index) => new BuiltRoom(room, state.rooms[index]!, once?.(room)),
+      (room, index) => new BuiltRoom(room, itemAt(state.rooms, index), once?.(room)),
     );
     this.outdoors = weather.at(state.at);
   }
@@ -112,7 +113,8 @@ export class Building {
     let load = 0;
     for (const { design, state } of this.rooms) {
       design.parameters.emitters.forEach((emitter, index) => {
-        load += powerAtOpening(state.openings[index]!) * fullPower(emitter, direction, state.air);
+        load +=
+          powerAtOpening(itemAt(state.openings, index)) * fullPower(emitter, direction, state.air);
       });
     }
     return Math.max(0, load);
@@ -120,8 +122,8 @@ export class Building {
 
   private passHeatBetweenRooms(seconds: number): void {
     for (const { between, conductance } of this.house.walls) {
-      const from = this.rooms[between[0]]!;
-      const to = this.rooms[between[1]]!;
+      const from = itemAt(this.rooms, between[0]);
+      const to = itemAt(this.rooms, between[1]);
       const byAir = conductance * THROUGH_DOOR * (from.state.air - to.state.air) * seconds;
       const byWall = conductance * (1 - THROUGH_DOOR) * (from.state.mass - to.state.mass) * seconds;
       receiveHeat(from, -byAir, -byWall);

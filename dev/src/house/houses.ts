@@ -1,4 +1,5 @@
 import { VALVE_MAKES, type FittedValve, type ValveMake } from './emitters';
+import { itemAt } from './item-at';
 import { randomPlant, type Plant } from './plant';
 import { createDraw, deriveSeed } from './random';
 import { ROOM_KINDS, type RoomKind } from './room-kinds';
@@ -76,9 +77,11 @@ export function randomHouse(seed: number, options: HouseOptions = {}): Simulated
   const draw = createDraw(deriveSeed(seed, 104));
   const rooms = kinds.map((kind, index) => {
     const room = randomRoom(deriveSeed(seed, index), kind, construction);
-    room.sensorStep = options.sensorStep ?? SENSOR_STEPS[Math.floor(draw(0, SENSOR_STEPS.length))]!;
+    room.sensorStep =
+      options.sensorStep ?? itemAt(SENSOR_STEPS, Math.floor(draw(0, SENSOR_STEPS.length)));
     if (construction.emitter === 'floor' || valves === 'actuators') return room;
-    const make = valves === 'mixed' ? VALVE_MAKES[(seed + index) % VALVE_MAKES.length]! : valves;
+    const make =
+      valves === 'mixed' ? itemAt(VALVE_MAKES, (seed + index) % VALVE_MAKES.length) : valves;
     for (const emitter of room.parameters.emitters) emitter.valve = randomValve(room.seed, make);
     return room;
   });

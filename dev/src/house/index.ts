@@ -2,6 +2,7 @@ export * from './building';
 export * from './emitters';
 export * from './habits';
 export * from './houses';
+export * from './item-at';
 export * from './physics';
 export * from './plant';
 export * from './random';

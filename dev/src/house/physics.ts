@@ -1,5 +1,6 @@
 import type { ActiveState } from '@roomtide/core/contract';
 import { EMITTER_KINDS, fullPower, type Emitter } from './emitters';
+import { itemAt } from './item-at';
 import { saturationMoisture } from './moisture';
 import { noiseAt } from './random';
 import type { Outdoors } from './weather';
@@ -116,8 +117,8 @@ export function stepRoom(
   let emitted = 0;
   let convected = 0;
   room.emitters.forEach((emitter, index) => {
-    const before = state.outputs[index]!;
-    const output = before + ((supplies[index]! - before) * seconds) / emitter.lag;
+    const before = itemAt(state.outputs, index);
+    const output = before + ((itemAt(supplies, index) - before) * seconds) / emitter.lag;
     // Left to fade for weeks, it would become a denormal number, which is slow to work with.
     state.outputs[index] = Math.abs(output) < 1e-12 ? 0 : output;
     const power = output * fullPower(emitter, output, state.air);

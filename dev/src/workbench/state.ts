@@ -57,7 +57,7 @@ async function describeHouse({ db }: World, house: House): Promise<HouseView> {
       name: inApp ? roomName(inApp) : 'Not assigned',
       airTemp: state.air,
       emitter: fitted.parameters.emitters[0]!.kind,
-      output: state.outputs[0]!,
+      output: state.outputs[0] ?? 0,
       valve,
       hasDial: fitted.wallUnit === 'thermostat',
       shownTarget,
