@@ -54,12 +54,15 @@ it('believes 0° only of a room that was nearly there', () => {
   expect(believed(everyMinute(0, 19))).toEqual([null, 19]);
 });
 
-it('believes a cold house after a long silence', () => {
-  const afterPowerCut = [
+it('believes a cold house after ten hours without power, but not after ten hours at 21°', () => {
+  const { trust } = checkThermometer(UNTRIED, { temp: 21, measuredAt: 0 }, 0);
+  const cold = { temp: 3, measuredAt: 600 * MINUTE };
+  expect(checkThermometer(trust, cold, cold.measuredAt).believed).toEqual(cold);
+  const still = [
     [0, 21],
     [600, 3],
   ];
-  expect(believed(afterPowerCut).at(-1)).toBe(3);
+  expect(believed(still).at(-1)).toBe(21);
 });
 
 it('gives up on a thermometer that stays at 0°, until it makes sense again', () => {

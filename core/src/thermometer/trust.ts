@@ -7,6 +7,8 @@ type Measurement = z.infer<typeof measurementSchema>;
 /** What is remembered of one thermometer. */
 export const trustSchema = z.object({
   believed: measurementSchema.nullable(),
+  /** When it last stood by that. In a still room this is hours after it was measured. */
+  heldAt: z.number(),
   /** What it has leapt to, until it either comes back or bears that out. */
   doubted: measurementSchema.nullable(),
   /** When its latest leaps began that were not borne out, oldest first. */
@@ -14,7 +16,7 @@ export const trustSchema = z.object({
 });
 export type Trust = z.infer<typeof trustSchema>;
 
-export const UNTRIED: Trust = { believed: null, doubted: null, leaps: [] };
+export const UNTRIED: Trust = { believed: null, heldAt: 0, doubted: null, leaps: [] };
 
 export interface Verdict {
   trust: Trust;
@@ -29,20 +31,24 @@ const HOTTEST_ROOM = 60;
 /** Failing thermometers say exactly 0, so that is believed only of a room that was nearly there. */
 const STEP_TO_ZERO = 1.5;
 const BORNE_OUT_AFTER = 10 * MINUTE;
-/** Long enough for a thermometer that speaks hourly to correct itself. */
-const LONGEST_DOUBT = 75 * MINUTE;
+const LONGEST_SLEEP = HOUR;
+/** Long enough for the sleepiest thermometer to correct itself. */
+const LONGEST_DOUBT = LONGEST_SLEEP + 15 * MINUTE;
 const LEAPS_A_DAY = 3;
 const MENDED_AFTER = 6 * HOUR;
 
 /** 6° in a minute and 12° in an hour. The steepest step in recordings of real rooms is 3.2°. */
 function largestStep(elapsed: number): number {
-  return 5 + 7 * Math.sqrt(Math.max(0, elapsed) / HOUR);
+  return 5 + 7 * Math.sqrt(elapsed / HOUR);
 }
 
-function couldFollow(earlier: Measurement | null, { temp, measuredAt }: Measurement): boolean {
+/** `unseenFor`: how long the room has gone without a temperature that could be believed. */
+function couldFollow(earlier: Measurement | null, next: Measurement, unseenFor = 0): boolean {
+  const { temp, measuredAt } = next;
   if (temp < COLDEST_ROOM || temp > HOTTEST_ROOM) return false;
   if (!earlier) return temp !== 0;
-  const limit = temp === 0 ? STEP_TO_ZERO : largestStep(measuredAt - earlier.measuredAt);
+  const sleptFor = Math.min(measuredAt - earlier.measuredAt, LONGEST_SLEEP);
+  const limit = temp === 0 ? STEP_TO_ZERO : largestStep(Math.max(0, sleptFor, unseenFor));
   return Math.abs(temp - earlier.temp) <= limit;
 }
 
@@ -59,12 +65,11 @@ function bearsOut({ doubted, leaps }: Trust, next: Measurement, now: number): bo
 }
 
 function follow(before: Trust, next: Measurement, now: number): Trust {
-  const { believed, doubted, leaps } = before;
-  if (couldFollow(believed, next)) return { believed: next, doubted: null, leaps };
-  if (bearsOut(before, next, now)) {
-    return { believed: next, doubted: null, leaps: leaps.slice(0, -1) };
-  }
-  if (!doubted) return { believed, doubted: next, leaps: [...leaps, now].slice(-LEAPS_A_DAY) };
+  const { believed, heldAt, doubted, leaps } = before;
+  const taken = { believed: next, heldAt: now, doubted: null };
+  if (couldFollow(believed, next, now - heldAt)) return { ...taken, leaps };
+  if (bearsOut(before, next, now)) return { ...taken, leaps: leaps.slice(0, -1) };
+  if (!doubted) return { ...before, doubted: next, leaps: [...leaps, now].slice(-LEAPS_A_DAY) };
   return doubted.temp === next.temp ? before : { ...before, doubted: next };
 }
 
