@@ -20,16 +20,26 @@ export const channelTypeSchema = z.enum(['thermostat', 'sensor', 'actuator']);
 export type ChannelType = z.infer<typeof channelTypeSchema>;
 export const channelNumberSchema = z.int().min(1).max(LIMITS.channelsPerHome);
 
+/** Joiners and the like draw nothing, but emoji and several scripts need them. */
+const UNSEEN = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/gu;
+/** PostgreSQL stores neither NUL nor half a surrogate pair, and an override reverses what follows. */
+const FORBIDDEN = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u;
+
+/** Equal for names that a person could not tell apart. */
+export function nameKey(name: string): string {
+  return name.replace(UNSEEN, '').normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
 export const nameSchema = z
   .string('Enter a name')
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-  .min(1, 'Enter a name')
+  .min(1, { error: 'Enter a name', abort: true })
+  .refine((text) => /[^\s\p{M}]/u.test(nameKey(text)), 'Enter a name that can be seen')
   .refine(
     (text) => [...text].length <= LIMITS.nameLength,
     `Use at most ${LIMITS.nameLength} characters`,
   )
-  // PostgreSQL stores neither NUL nor half a surrogate pair.
-  .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'Remove the invisible characters');
+  .refine((text) => !FORBIDDEN.test(text), 'Remove the invisible characters');
 
 export const emailSchema = z
   .string('Enter your e-mail address')

@@ -1,4 +1,4 @@
-import { LIMITS, blockMinutes, storedBlocks, type ScheduleBlock } from '../contract';
+import { LIMITS, blockMinutes, nameKey, storedBlocks, type ScheduleBlock } from '../contract';
 import { MINUTES_PER_DAY, minutesOf, timeOf } from '../time';
 import type { Period } from './comfort-calendar';
 
@@ -69,11 +69,11 @@ export function freeSlot(
 
 /** The name itself, or "Name 2" and so on where it is taken, within the length limit. */
 export function unusedName(name: string, taken: readonly string[]): string {
-  const used = new Set(taken.map((other) => other.toLowerCase()));
+  const used = new Set(taken.map(nameKey));
   for (let count = 1; ; count += 1) {
     const suffix = count === 1 ? '' : ` ${count}`;
     const stem = [...name].slice(0, LIMITS.nameLength - suffix.length).join('');
     const candidate = stem.trimEnd() + suffix;
-    if (!used.has(candidate.toLowerCase())) return candidate;
+    if (!used.has(nameKey(candidate))) return candidate;
   }
 }
