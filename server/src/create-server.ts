@@ -6,12 +6,13 @@ import type { Context } from './foundation/context';
 import { createHttpApp } from './http-app';
 import { startJobs } from './jobs';
 import { attachRealtime } from './realtime';
+import { HOME_RULES } from './services/home/rules';
 import { SignalListener } from './signals/listener';
 
 /** How long requests in flight get to finish at shutdown. */
 const SHUTDOWN_GRACE_MS = 5000;
 
-export interface ServerParts extends Omit<Context, 'options' | 'signals'> {
+export interface ServerParts extends Omit<Context, 'options' | 'signals' | 'rules'> {
   options?: Partial<ServerOptions>;
 }
 
@@ -30,7 +31,12 @@ export interface RoomtideServer {
 
 export async function createServer({ options, ...parts }: ServerParts): Promise<RoomtideServer> {
   const signals = new SignalListener(parts.db, parts.clock, parts.log);
-  const context: Context = { ...parts, signals, options: { ...DEFAULT_OPTIONS, ...options } };
+  const context: Context = {
+    ...parts,
+    signals,
+    rules: HOME_RULES,
+    options: { ...DEFAULT_OPTIONS, ...options },
+  };
   await signals.start();
   // Longer than a proxy's usual 60 s, or the proxy reuses a connection just as it closes.
   const http = createHttpServer({ keepAliveTimeout: 65_000 }, createHttpApp(context));

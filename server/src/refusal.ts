@@ -1,8 +1,10 @@
+import type { ErrorCode } from '@roomtide/core/contract';
+
 /** An answer that a person can act on. Anything else that is thrown is the server's own fault. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly fields?: Record<string, string>,
   ) {
@@ -22,6 +24,6 @@ export function homeGone(): Refusal {
   return notFound('This home no longer exists');
 }
 
-export function conflict(code: string, message: string): Refusal {
+export function conflict(code: ErrorCode, message: string): Refusal {
   return new Refusal(409, code, message);
 }

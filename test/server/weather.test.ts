@@ -220,7 +220,6 @@ test('a floor is learned overnight and starts hours early, except while away or 
 
   await server.change(home.id, (change) => {
     change.updateHome({ systemMode: 'cooling' });
-    change.replan();
   });
   expect(await prediction()).toMatchObject({
     leadMinutes: 0,

@@ -1,4 +1,4 @@
-import { apiErrorSchema, type ApiErrorBody } from '@roomtide/core/contract';
+import { apiErrorSchema, type ApiErrorBody, type ErrorCode } from '@roomtide/core/contract';
 import { AxiosError } from 'axios';
 
 /** A failed request. Its message can be shown as it is. */
@@ -33,6 +33,9 @@ export function toApiError({ code, response }: AxiosError): ApiError {
   return new ApiError(response.status, apiErrorSchema.safeParse(response.data).data ?? UNAVAILABLE);
 }
 
-export function hasErrorCode(error: unknown, code: string): error is ApiError {
+export function hasErrorCode(
+  error: unknown,
+  code: ErrorCode | 'offline' | 'timeout',
+): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

@@ -45,6 +45,10 @@ export function cacheNotification(client: QueryClient, notification: Notificatio
   );
 }
 
+export function refreshInbox(client: QueryClient): void {
+  for (const queryKey of [inboxKey, unreadKey]) void client.invalidateQueries({ queryKey });
+}
+
 export function forgetNotificationsOf(client: QueryClient, homeId: string): void {
   const others = (items: Notification[]): Notification[] =>
     items.filter((item) => item.homeId !== homeId);

@@ -1,7 +1,51 @@
 import { z } from 'zod';
 
+export type ErrorCode =
+  | 'access_ended'
+  | 'already_claimed'
+  | 'already_member'
+  | 'code_expired'
+  | 'contact_open'
+  | 'geofence_off'
+  | 'holiday_overlap'
+  | 'holiday_running'
+  | 'homes_changed'
+  | 'installer_idle'
+  | 'installer_only'
+  | 'invalid'
+  | 'limit'
+  | 'mail_unavailable'
+  | 'malformed'
+  | 'no_home'
+  | 'no_location'
+  | 'not_confirmed'
+  | 'not_found'
+  | 'not_linked'
+  | 'owner_only'
+  | 'owns_home'
+  | 'pin_locked'
+  | 'room_in_use'
+  | 'room_off'
+  | 'schedule_changed'
+  | 'schedule_in_use'
+  | 'serial_not_found'
+  | 'server_error'
+  | 'signed_out'
+  | 'station_offline'
+  | 'suggestion_changed'
+  | 'ticket_expired'
+  | 'too_busy'
+  | 'too_large'
+  | 'too_many_schedules'
+  | 'too_many_tries'
+  | 'unavailable'
+  | 'voice_not_set_up'
+  | 'weather_unavailable'
+  | 'wrong_code'
+  | 'wrong_pin';
+
 export const apiErrorSchema = z.object({
-  /** A stable snake_case word for programs; `message` is for people. */
+  /** An `ErrorCode`, or one that a later server adds. `message` is for people. */
   code: z.string(),
   message: z.string(),
   /** One message per refused field, keyed by its dotted path. */

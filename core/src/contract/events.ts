@@ -31,6 +31,8 @@ export const appEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('home.changed'), homeId: idSchema, topic: topicSchema }),
   /** The user's list of homes or invitations changed. */
   z.object({ type: z.literal('access.changed') }),
+  /** Notifications were read or deleted, perhaps on another phone. */
+  z.object({ type: z.literal('inbox.changed') }),
   /** Sent on connecting and as a heartbeat; the app corrects its clock by it. */
   z.object({ type: z.literal('server.time'), now: instantSchema }),
 ]);

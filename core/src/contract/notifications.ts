@@ -1,27 +1,9 @@
 import { z } from 'zod';
 import { dateTimeSchema, doneSchema, idSchema } from './fields';
+import { mutableTypeSchema, notificationTypeSchema } from './notification-kinds';
 import { defineRoutes } from './route';
 
-/** The types that have a toggle. Frost alerts and installer changes have none. */
-export const mutableTypeSchema = z.enum([
-  'windowOpen',
-  'roomOffline',
-  'stationOffline',
-  'modeEnded',
-  'lowBattery',
-  'supportRequest',
-  'notWarming',
-]);
-export type MutableNotificationType = z.infer<typeof mutableTypeSchema>;
-
-export const notificationTypeSchema = z.enum([
-  ...mutableTypeSchema.options,
-  'frost',
-  'installerChange',
-  'household',
-  'earlyArrival',
-]);
-export type NotificationType = z.infer<typeof notificationTypeSchema>;
+export * from './notification-kinds';
 
 export const notificationSchema = z.object({
   id: idSchema,

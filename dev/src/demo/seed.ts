@@ -53,7 +53,6 @@ export async function seedHome(world: World, seed: HomeSeed): Promise<SeededHome
   await changeHome(world.context, id, async (change) => {
     change.updateHome({ createdAt });
     await seed.setUp(change);
-    change.replan();
   });
   // The server must not sum up a history that is only half there.
   await world.stopServer();

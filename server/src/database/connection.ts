@@ -1,8 +1,10 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { watchWrites, type WriteWatcher } from './write-watcher';
 
 /** Runs queries, on the pool or inside a transaction. */
 export type Queries = NodePgDatabase;
+export type Transaction = Queries & { $client: WriteWatcher };
 export type Database = Queries & { $client: pg.Pool };
 
 const CASING = { casing: 'snake_case' } as const;
@@ -25,16 +27,16 @@ export function connectDatabase(connectionString: string): Database {
   return drizzle(pool, CASING);
 }
 
-const queriesByClient = new WeakMap<pg.PoolClient, Queries>();
+const transactions = new WeakMap<pg.PoolClient, Transaction>();
 
 /** Unlike drizzle's own, this keeps one `Queries` per connection, so `prepared` works inside it. */
 export async function transaction<Result>(
   db: Database,
-  work: (tx: Queries) => Promise<Result>,
+  work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
-  const tx = queriesByClient.get(client) ?? drizzle(client, CASING);
-  queriesByClient.set(client, tx);
+  const tx = transactions.get(client) ?? drizzle(watchWrites(client), CASING);
+  transactions.set(client, tx);
   let broken = false;
   try {
     await client.query('begin');
@@ -45,6 +47,7 @@ export async function transaction<Result>(
     await client.query('rollback').catch(() => (broken = true));
     throw error;
   } finally {
+    tx.$client.onWrite = undefined;
     client.release(broken);
   }
 }

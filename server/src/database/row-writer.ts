@@ -55,8 +55,8 @@ export class RowWriter<
       const record: Record<string, unknown> = {};
       for (const { field, name, column } of written) {
         const value = row[field];
-        record[name] =
-          value !== null && column?.dataType === 'custom' ? column.mapToDriverValue(value) : value;
+        const isMapped = column?.dataType === 'custom' && column.getSQLType() !== 'json';
+        record[name] = value !== null && isMapped ? column.mapToDriverValue(value) : value;
       }
       return record;
     });

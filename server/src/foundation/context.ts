@@ -4,7 +4,17 @@ import type { ServerOptions } from '../config/options';
 import type { Database } from '../database/connection';
 import type { WeatherFeed } from '../feeds/weather-feed';
 import type { Mailer } from '../mail/mailer';
+import type { DutyName } from '../models/homes';
 import type { SignalListener } from '../signals/listener';
+import type { Duty } from './duty';
+import type { HomeChange } from './home-change';
+
+/** The work that every change of a home ends with. The services supply it. */
+export interface HomeRules {
+  /** In the order they run. */
+  duties: Record<DutyName, Duty>;
+  issuePlan(change: HomeChange): Promise<void>;
+}
 
 /** What every service is handed. */
 export interface Context {
@@ -16,4 +26,5 @@ export interface Context {
   log: Logger;
   options: ServerOptions;
   signals: SignalListener;
+  rules: HomeRules;
 }

@@ -1,17 +1,5 @@
+import type { DutyName } from '../models/homes';
 import type { HomeChange } from './home-change';
-
-export type DutyName =
-  | 'modes'
-  | 'holds'
-  | 'commands'
-  | 'delivery'
-  | 'heartbeat'
-  | 'windows'
-  | 'geofence'
-  | 'support'
-  | 'weather'
-  | 'insights'
-  | 'upkeep';
 
 /** Work that a home owes at a deadline. `HomeChange.wake` sets the deadline. */
 export interface Duty {
@@ -30,4 +18,24 @@ export function earliest(instants: (number | null | undefined)[]): number | null
 export function nextStaggered(homeId: string, period: number, now: number): number {
   const offset = Number.parseInt(homeId.slice(-12), 16) % period;
   return (Math.floor((now - offset) / period) + 1) * period + offset;
+}
+
+export function dueDuties(
+  { context, home, now }: HomeChange,
+  kind: 'foreground' | 'background',
+): DutyName[] {
+  const all = context.rules.duties;
+  return (Object.keys(all) as DutyName[])
+    .filter((name) => (home.deadlines[name] ?? Infinity) <= now)
+    .filter((name) => Boolean(all[name].background) === (kind === 'background'));
+}
+
+export async function settleDuty(change: HomeChange, name: DutyName): Promise<void> {
+  const { planIsAwaited } = change;
+  change.setDeadline(name, null);
+  const next = await change.context.rules.duties[name].settle(change);
+  // A deadline that is already due again would spin the ticker.
+  if (next !== null) change.wake(name, Math.max(next, change.now + 1));
+  // What falls due is nobody's change: the station's plan foresaw it.
+  change.planIsAwaited = planIsAwaited;
 }

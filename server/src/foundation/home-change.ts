@@ -1,18 +1,19 @@
-import type { Topic } from '@roomtide/core/contract';
-import type { Queries } from '../database/connection';
+import type { Transaction } from '../database/connection';
 import { RowWriter } from '../database/row-writer';
 import { runTogether } from '../database/statements';
-import { type HomeRow, homes } from '../models/homes';
-import { type RoomRow, rooms } from '../models/rooms';
-import { type StationRow, stations } from '../models/stations';
-import { type Signal, signalStatement } from '../signals/signal';
+import { type Effect, effectsOfPatch, effectsOfTable } from '../models/effects';
+import { type DutyName, HOME_EFFECTS, type HomeRow, homes } from '../models/homes';
+import { ROOM_EFFECTS, type RoomRow, rooms } from '../models/rooms';
+import { STATION_EFFECTS, type StationRow, stations } from '../models/stations';
+import { homeSignals, type Signal, signalStatement } from '../signals/signal';
 import type { Context } from './context';
-import { type DutyName, earliest } from './duty';
+import { earliest } from './duty';
 import { roomIn } from './snapshot';
 
 /**
  * A home under its lock. Edit `home`, `station` and `rooms` only through the update methods, which
- * show at once and are written at the end; write other tables directly with `tx`.
+ * show at once and are written at the end; write other tables directly with `tx`. Either way,
+ * a new plan and what the phones are told follow from the effects that the models declare.
  */
 export class HomeChange {
   readonly now: number;
@@ -23,16 +24,18 @@ export class HomeChange {
   private readonly stationWriter = new RowWriter(stations, 'serial');
   private readonly roomWriter = new RowWriter(rooms, 'id');
   private readonly changedRoomIds = new Set<string>();
+  private readonly effects = new Set<Effect>();
   private readonly signals: Signal[] = [];
 
   constructor(
     readonly context: Context,
-    readonly tx: Queries,
+    readonly tx: Transaction,
     readonly home: HomeRow,
     readonly station: StationRow,
     readonly rooms: RoomRow[],
   ) {
     this.now = context.clock.now();
+    tx.$client.onWrite = (table) => this.affect(effectsOfTable(table));
   }
 
   room(roomId: string): RoomRow {
@@ -40,38 +43,28 @@ export class HomeChange {
   }
 
   updateHome(patch: Partial<HomeRow>): void {
+    this.affect(effectsOfPatch(HOME_EFFECTS, this.home, patch));
     this.homeWriter.update(this.home, patch);
   }
 
   updateStation(patch: Partial<StationRow>): void {
+    this.affect(effectsOfPatch(STATION_EFFECTS, this.station, patch));
     this.stationWriter.update(this.station, patch);
   }
 
   updateRoom(room: RoomRow, patch: Partial<RoomRow>): void {
+    const effects = effectsOfPatch(ROOM_EFFECTS, room, patch);
+    if (effects.includes('room')) this.changedRoomIds.add(room.id);
+    this.affect(effects);
     this.roomWriter.update(room, patch);
   }
 
-  /** Call after changing anything that targets are derived from. Tells the station and the phones. */
-  replan(affected: RoomRow[] = this.rooms): void {
-    this.renewPlan();
-    this.planIsAwaited = true;
-    for (const room of affected) this.announceRoom(room);
-  }
-
-  /** Sends the station a new plan that nobody waits for, and the phones nothing. */
+  /** For a plan that is due although no fact has changed. Nobody waits for it. */
   renewPlan(): void {
     this.planIsStale = true;
   }
 
-  announceRoom({ id }: RoomRow): void {
-    this.changedRoomIds.add(id);
-  }
-
-  /** Tells the household's phones to refetch one part of the home. */
-  announce(topic: Topic): void {
-    this.signal({ kind: 'topic', homeId: this.home.id, topic });
-  }
-
+  /** Sends a message that is meant for one user, station or request. */
   signal(signal: Signal): void {
     this.signals.push(signal);
   }
@@ -89,14 +82,24 @@ export class HomeChange {
   }
 
   async save(): Promise<void> {
-    if (this.changedRoomIds.size > 0) {
-      this.signal({ kind: 'rooms', homeId: this.home.id, roomIds: [...this.changedRoomIds] });
-    }
+    const homeId = this.home.id;
+    const roomIds = this.rooms
+      .map(({ id }) => id)
+      .filter((id) => this.effects.has('everyRoom') || this.changedRoomIds.has(id));
+    for (const effect of this.effects) this.signals.push(...homeSignals(homeId, effect));
+    if (roomIds.length > 0) this.signal({ kind: 'rooms', homeId, roomIds });
+    // These edits have had their effects, column by column.
+    this.tx.$client.onWrite = undefined;
     await runTogether(this.tx, [
       this.homeWriter.statement(),
       this.stationWriter.statement(),
       this.roomWriter.statement(),
       signalStatement(this.signals),
     ]);
+  }
+
+  private affect(effects: Effect[]): void {
+    for (const effect of effects) this.effects.add(effect);
+    if (effects.includes('plan')) this.planIsStale = this.planIsAwaited = true;
   }
 }

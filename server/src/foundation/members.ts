@@ -39,5 +39,4 @@ export async function addMember(change: HomeChange, userId: string, role: Role):
   }
   await tx.insert(memberships).values({ homeId: home.id, userId, role, updatedAt: now });
   change.signal({ kind: 'access', userId });
-  change.announce('household');
 }

@@ -1,11 +1,10 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
-import { prepared, type Queries, transaction } from '../database/connection';
+import { prepared, type Queries, type Transaction, transaction } from '../database/connection';
 import { type HomeRow, homes } from '../models/homes';
 import { type StationRow, stations } from '../models/stations';
 import { homeGone } from '../refusal';
-import { dueDuties, settleDuty } from '../services/home/rules';
-import { issuePlan } from '../services/stations/plans';
 import type { Context } from './context';
+import { dueDuties, settleDuty } from './duty';
 import { HomeChange } from './home-change';
 import { loadRooms } from './snapshot';
 
@@ -40,7 +39,7 @@ async function settleDuties(change: HomeChange): Promise<void> {
 
 async function run<Result>(
   context: Context,
-  tx: Queries,
+  tx: Transaction,
   { home, station }: { home: HomeRow; station: StationRow },
   apply: Apply<Result>,
 ): Promise<Result> {
@@ -49,7 +48,7 @@ async function run<Result>(
   await settleDuties(change);
   const result = await apply(change);
   await settleDuties(change);
-  if (change.planIsStale) await issuePlan(change);
+  if (change.planIsStale) await context.rules.issuePlan(change);
   await change.save();
   return result;
 }
@@ -57,7 +56,7 @@ async function run<Result>(
 /** `changeHome` within a transaction that is already open. */
 export async function changeHomeIn<Result>(
   context: Context,
-  tx: Queries,
+  tx: Transaction,
   homeId: string,
   apply: Apply<Result>,
 ): Promise<Result> {

@@ -3,10 +3,9 @@ import { eq, lte, sql } from 'drizzle-orm';
 import { prepared, transaction } from '../database/connection';
 import { isDatabaseOutage } from '../database/failures';
 import type { Context } from '../foundation/context';
-import type { DutyName } from '../foundation/duty';
+import { dueDuties, settleDuty } from '../foundation/duty';
 import { changeHome, changeHomeIn } from '../foundation/run-change';
-import { homes } from '../models/homes';
-import { dueDuties, settleDuty } from '../services/home/rules';
+import { type DutyName, homes } from '../models/homes';
 
 interface DueHome {
   id: string;

@@ -1,17 +1,12 @@
-import type { HomeAccess, Role, RouteDefinition } from '@roomtide/core/contract';
+import type { RouteDefinition } from '@roomtide/core/contract';
 import type { Request } from 'express';
 import { runNamed } from '../database/connection';
+import { checkRole, type HomeCaller, type Session } from '../foundation/caller';
 import type { Context } from '../foundation/context';
 import { notFound, Refusal } from '../refusal';
-import { findSession, type Session } from '../services/auth/sessions';
+import { findSession } from '../services/auth/sessions';
 import { requireInstallerMode } from '../services/installer/session';
 import { findSpeaker, type Speaker } from '../services/voice/links';
-
-export interface HomeCaller extends Session {
-  homeId: string;
-  /** Null for an installer who is not of the household. */
-  role: Role | null;
-}
 
 /** The column that leads from a path's `:id` to its home, by the path's first word. */
 const HOME_COLUMN = { homes: 'id', rooms: 'home_id', schedules: 'home_id' };
@@ -50,13 +45,6 @@ async function findStanding(
     values: [id, userId],
   });
   return rows[0];
-}
-
-export function checkRole(access: HomeAccess, { role }: HomeCaller): void {
-  // To a stranger, someone else's home looks like none at all.
-  if (!role) throw notFound();
-  if (access === 'owner' && role !== 'owner')
-    throw new Refusal(403, 'owner_only', "Only the home's owner can do this");
 }
 
 /** Enforces a route's access rule, and returns who is calling. */

@@ -1,5 +1,6 @@
 import { bigint, boolean, foreignKey, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes, memberships } from './homes';
 import { modes } from './modes';
 import { sessions } from './users';
@@ -19,6 +20,7 @@ export const geofences = pgTable(
   },
   (table) => [index().on(table.earlyArrivalModeId)],
 );
+affects(geofences, ['geofence']);
 export type GeofenceRow = typeof geofences.$inferSelect;
 
 /** The one phone that a member opted in on. What it last said is the membership's `insideGeofence`. */
@@ -45,4 +47,5 @@ export const geofencePhones = pgTable(
     index().on(table.sessionId),
   ],
 );
+affects(geofencePhones, ['geofence']);
 export type GeofencePhoneRow = typeof geofencePhones.$inferSelect;

@@ -4,16 +4,30 @@ import {
   doublePrecision,
   index,
   integer,
-  json,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { DutyName } from '../foundation/duty';
-import { instant } from './columns';
+import { z } from 'zod';
+import { instant, outdoorPointSchema, parsedJson } from './columns';
+import { affects, type ColumnEffects } from './effects';
 import { stations } from './stations';
 import { users } from './users';
+
+/** The kinds of timed work that a home can owe. */
+export type DutyName =
+  | 'modes'
+  | 'holds'
+  | 'commands'
+  | 'delivery'
+  | 'heartbeat'
+  | 'windows'
+  | 'geofence'
+  | 'support'
+  | 'weather'
+  | 'insights'
+  | 'upkeep';
 
 export const homes = pgTable(
   'homes',
@@ -32,12 +46,14 @@ export const homes = pgTable(
     coldLeadMinutes: integer().notNull().default(0),
     coldLeadUntil: instant(),
     /** The next few hours of forecast, kept here so that a report needs no further query. */
-    outdoor: json().$type<{ at: number; tempC: number }[]>().notNull().default([]),
+    outdoor: parsedJson(z.array(outdoorPointSchema)).notNull().default([]),
     geofenceEnabled: boolean().notNull().default(false),
     geofenceRadiusM: integer().notNull().default(500),
     stationOnline: boolean().notNull(),
     waitingForStation: boolean().notNull().default(false),
-    deadlines: json().$type<Partial<Record<DutyName, number>>>().notNull().default({}),
+    deadlines: parsedJson<Partial<Record<DutyName, number>>>(z.record(z.string(), z.number()))
+      .notNull()
+      .default({}),
     /** The earliest of `deadlines`, or later while the home backs off after a failure. */
     nextDeadlineAt: instant(),
     settleFailures: integer().notNull().default(0),
@@ -45,7 +61,40 @@ export const homes = pgTable(
   },
   (table) => [index().on(table.nextDeadlineAt)],
 );
+affects(homes, []);
 export type HomeRow = typeof homes.$inferSelect;
+
+export const HOME_EFFECTS: ColumnEffects<HomeRow> = {
+  id: [],
+  name: ['home', 'installer'],
+  stationSerial: ['plan', 'home', 'installer'],
+  lat: ['home', 'geofence'],
+  lon: ['home', 'geofence'],
+  timezone: ['plan', 'everyRoom', 'home'],
+  systemMode: [
+    'plan',
+    'everyRoom',
+    'modes',
+    'home',
+    'schedules',
+    'weather',
+    'windows',
+    'insights',
+    'installer',
+  ],
+  predictionEnabled: ['plan', 'home', 'weather'],
+  coldLeadMinutes: ['plan', 'everyRoom', 'weather'],
+  coldLeadUntil: ['plan', 'everyRoom', 'weather'],
+  outdoor: [],
+  geofenceEnabled: ['home', 'geofence'],
+  geofenceRadiusM: ['home', 'geofence'],
+  stationOnline: ['station'],
+  waitingForStation: ['station'],
+  deadlines: [],
+  nextDeadlineAt: [],
+  settleFailures: [],
+  createdAt: [],
+};
 
 export const memberships = pgTable(
   'memberships',
@@ -62,3 +111,4 @@ export const memberships = pgTable(
   },
   (table) => [primaryKey({ columns: [table.homeId, table.userId] }), index().on(table.userId)],
 );
+affects(memberships, ['household', 'geofence', 'voice', 'home', 'rooms', 'modes', 'installer']);

@@ -2,6 +2,7 @@ import type { EnergyUse, SystemMode } from '@roomtide/core/contract';
 import type { OpenSuggestion, RoomDay } from '@roomtide/core/insights';
 import { date, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 import { rooms } from './rooms';
 
@@ -17,6 +18,7 @@ export const roomDays = pgTable(
   },
   (table) => [primaryKey({ columns: [table.roomId, table.date] })],
 );
+affects(roomDays, ['insights']);
 
 export const energyUses = pgTable(
   'energy_uses',
@@ -29,6 +31,7 @@ export const energyUses = pgTable(
   },
   (table) => [primaryKey({ columns: [table.homeId, table.season] })],
 );
+affects(energyUses, ['insights']);
 
 /** A suggestion as it stood when the owner applied it or put it aside. Undoing deletes the row. */
 export const suggestionAnswers = pgTable(
@@ -44,4 +47,5 @@ export const suggestionAnswers = pgTable(
   },
   (table) => [index().on(table.homeId)],
 );
+affects(suggestionAnswers, ['insights']);
 export type SuggestionAnswerRow = typeof suggestionAnswers.$inferSelect;

@@ -1,6 +1,7 @@
 import type { SupportGrant } from '@roomtide/core/contract';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 import { sessions, users } from './users';
 
@@ -23,6 +24,7 @@ export const supportGrants = pgTable(
   },
   (table) => [index().on(table.homeId), index().on(table.installerUserId)],
 );
+affects(supportGrants, ['support']);
 export type GrantRow = typeof supportGrants.$inferSelect;
 
 /** Kept with the home and not the station, so that the next owner starts with the printed PIN. */
@@ -36,6 +38,7 @@ export const installerPins = pgTable('installer_pins', {
   tries: integer().notNull().default(0),
   lockedUntil: instant(),
 });
+affects(installerPins, []);
 export type PinRow = typeof installerPins.$inferSelect;
 
 /** A signed-in phone in installer mode. The row outlasts the access, to tell why that ended. */
@@ -54,3 +57,4 @@ export const installerSessions = pgTable(
   },
   (table) => [index().on(table.homeId), index().on(table.grantId)],
 );
+affects(installerSessions, []);

@@ -1,5 +1,6 @@
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 
 /** Bound to an address, which need not have an account yet. Answering deletes the row. */
@@ -18,3 +19,4 @@ export const invitations = pgTable(
     index().on(table.email),
   ],
 );
+affects(invitations, ['household']);

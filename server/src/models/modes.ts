@@ -1,6 +1,7 @@
 import type { Mode, ModeSource, ModeType } from '@roomtide/core/contract';
 import { index, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 import { users } from './users';
 
@@ -21,4 +22,5 @@ export const modes = pgTable(
   },
   (table) => [index().on(table.homeId, table.state)],
 );
+affects(modes, ['plan', 'modes', 'everyRoom']);
 export type ModeRow = typeof modes.$inferSelect;

@@ -2,6 +2,7 @@ import type { NotificationType } from '@roomtide/core/contract';
 import { bigserial, boolean, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Mail } from '../mail/mailer';
 import { instant } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 import { users } from './users';
 
@@ -26,6 +27,7 @@ export const notifications = pgTable(
   },
   (table) => [index().on(table.userId, table.sequence), index().on(table.homeId)],
 );
+affects(notifications, ['inbox']);
 export type NotificationRow = typeof notifications.$inferSelect;
 
 export const mailOutbox = pgTable(
@@ -41,3 +43,4 @@ export const mailOutbox = pgTable(
   },
   (table) => [index().on(table.nextAttemptAt)],
 );
+affects(mailOutbox, []);

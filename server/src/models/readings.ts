@@ -1,6 +1,7 @@
 import type { Reason, SystemMode } from '@roomtide/core/contract';
 import { integer, pgTable, primaryKey, real, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { rooms } from './rooms';
 
 /**
@@ -26,6 +27,7 @@ export const readings = pgTable(
   },
   (table) => [primaryKey({ columns: [table.roomId, table.at] })],
 );
+affects(readings, []);
 export type ReadingRow = typeof readings.$inferSelect;
 
 /** The readings of one hour of the home's clock, from `at` on. The counts are of readings, 0 to 12. */
@@ -47,3 +49,4 @@ export const hourlyReadings = pgTable(
   },
   (table) => [primaryKey({ columns: [table.roomId, table.at] })],
 );
+affects(hourlyReadings, []);

@@ -6,6 +6,7 @@ import type {
   RoomSample,
   WindowSensitivity,
 } from '@roomtide/core/contract';
+import type { HeatingState, WindowState } from '@roomtide/core/window';
 import {
   bigint,
   boolean,
@@ -18,8 +19,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { StoredWatch } from '../services/windows/stored-watch';
 import { instant } from './columns';
+import { affects, type ColumnEffects } from './effects';
 import { homes } from './homes';
 import { schedules } from './schedules';
 
@@ -33,6 +34,13 @@ export type RoomLive = Pick<
   RoomSample,
   'temp' | 'humidity' | 'measuredAt' | 'sensorLost' | 'batteryLow' | 'state' | 'target' | 'reason'
 >;
+
+export interface StoredWatch {
+  window: WindowState;
+  heating: HeatingState;
+  autoPause: boolean;
+  contactOpen: boolean;
+}
 
 export const rooms = pgTable(
   'rooms',
@@ -64,7 +72,47 @@ export const rooms = pgTable(
   },
   (table) => [index().on(table.homeId), index().on(table.scheduleId)],
 );
+affects(rooms, ['plan', 'rooms', 'schedules', 'insights', 'installer']);
 export type RoomRow = typeof rooms.$inferSelect;
+
+export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
+  id: [],
+  homeId: [],
+  position: ['rooms', 'installer'],
+  wiredRoom: [],
+  name: ['room', 'installer'],
+  icon: ['room', 'installer'],
+  minTarget: ['plan', 'room', 'insights', 'installer'],
+  maxTarget: ['plan', 'room', 'insights', 'installer'],
+  allowHeating: ['plan', 'room', 'insights', 'installer'],
+  allowCooling: ['plan', 'room', 'insights', 'installer'],
+  scheduleId: ['plan', 'room', 'schedules', 'insights'],
+  manualHeat: ['plan', 'room'],
+  manualCool: ['plan', 'room'],
+  hold: ['plan', 'room'],
+  live: { parts: [{ of: (live) => ({ ...live, measuredAt: null }), effects: ['room'] }] },
+  windowSensitivity: ['room', 'installer'],
+  windowOpenUntil: ['plan', 'room'],
+  watch: {
+    parts: [
+      {
+        of: (watch) => [
+          watch?.window.episode,
+          watch?.contactOpen,
+          watch?.heating.frost,
+          watch?.heating.notWarming,
+        ],
+        effects: ['room'],
+      },
+      {
+        of: (watch) => [watch?.autoPause ?? false, watch?.window.caution ?? 0],
+        effects: ['windows'],
+      },
+    ],
+  },
+  warmOnTime: ['plan', 'room', 'weather'],
+  plannedStarts: ['plan', 'room', 'weather'],
+};
 
 /** What a target command does to its room. */
 export type TargetChange = Pick<RoomRow, 'hold'> &
@@ -86,6 +134,7 @@ export const commands = pgTable(
   },
   (table) => [index().on(table.homeId)],
 );
+affects(commands, []);
 
 export const channels = pgTable(
   'channels',
@@ -103,3 +152,4 @@ export const channels = pgTable(
     index().on(table.roomId),
   ],
 );
+affects(channels, ['plan', 'installer']);

@@ -1,5 +1,6 @@
 import type { ScheduleBlock, ScheduleException } from '@roomtide/core/contract';
 import { index, integer, json, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { affects } from './effects';
 import { homes } from './homes';
 
 export const schedules = pgTable(
@@ -20,4 +21,6 @@ export const schedules = pgTable(
   },
   (table) => [index().on(table.homeId)],
 );
+// Every room, since another schedule's exception may follow a day of this one.
+affects(schedules, ['plan', 'everyRoom', 'schedules', 'insights']);
 export type ScheduleRow = typeof schedules.$inferSelect;

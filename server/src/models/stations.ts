@@ -1,6 +1,7 @@
 import type { ChannelStatus, WiredChannel } from '@roomtide/core/contract';
 import { bigint, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects, type ColumnEffects } from './effects';
 
 export const stations = pgTable('stations', {
   serial: text().primaryKey(),
@@ -16,7 +17,22 @@ export const stations = pgTable('stations', {
   ackedVersion: bigint({ mode: 'number' }).notNull().default(0),
   lastSeen: instant(),
 });
+affects(stations, []);
 export type StationRow = typeof stations.$inferSelect;
+
+export const STATION_EFFECTS: ColumnEffects<StationRow> = {
+  serial: [],
+  secretHash: [],
+  pairingCodeHash: [],
+  installerPinHash: [],
+  wiring: [],
+  channelStatus: [],
+  logId: [],
+  lastSeq: [],
+  planVersion: [],
+  ackedVersion: [],
+  lastSeen: [],
+};
 
 /** Apart from `stations`, so that the row read with every report stays small. */
 export const stationPlans = pgTable('station_plans', {
@@ -27,3 +43,4 @@ export const stationPlans = pgTable('station_plans', {
   /** The `plan` message as it is sent. */
   message: text().notNull(),
 });
+affects(stationPlans, []);

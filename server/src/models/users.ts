@@ -1,14 +1,17 @@
-import type { MutableNotificationType } from '@roomtide/core/contract';
-import { bigint, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { mutableTypeSchema } from '@roomtide/core/contract';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { instant, parsedJson } from './columns';
+import { affects } from './effects';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   displayName: text().notNull(),
-  mutedTypes: json().$type<MutableNotificationType[]>().notNull().default([]),
+  mutedTypes: parsedJson(z.array(mutableTypeSchema)).notNull().default([]),
   createdAt: instant().notNull(),
 });
+affects(users, ['access', 'household', 'rooms', 'geofence', 'voice', 'support', 'modes']);
 export type UserRow = typeof users.$inferSelect;
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -17,6 +20,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   tries: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+affects(signInCodes, []);
 
 export const sessions = pgTable(
   'sessions',
@@ -30,6 +34,7 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+affects(sessions, ['access']);
 
 /** The layout that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
@@ -37,3 +42,4 @@ export const rateLimits = pgTable('rate_limits', {
   points: integer().notNull().default(0),
   expire: bigint({ mode: 'number' }),
 });
+affects(rateLimits, []);

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { memberships } from './homes';
 import { users } from './users';
 
@@ -31,6 +32,7 @@ export const voiceTickets = pgTable('voice_tickets', {
     .references(() => users.id, { onDelete: 'cascade' }),
   expiresAt: instant().notNull(),
 });
+affects(voiceTickets, []);
 
 /** A consent that the assistant has yet to trade for tokens. */
 export const voiceCodes = pgTable(
@@ -45,6 +47,7 @@ export const voiceCodes = pgTable(
   },
   (table) => [endsWithMembership('voice_codes_membership_fk', table)],
 );
+affects(voiceCodes, []);
 
 export const voiceLinks = pgTable(
   'voice_links',
@@ -60,6 +63,7 @@ export const voiceLinks = pgTable(
     unique('voice_links_membership_unique').on(table.homeId, table.userId),
   ],
 );
+affects(voiceLinks, ['voice', 'home']);
 
 export const voiceTokens = pgTable(
   'voice_tokens',
@@ -72,3 +76,4 @@ export const voiceTokens = pgTable(
   },
   (table) => [index().on(table.linkId)],
 );
+affects(voiceTokens, []);

@@ -1,5 +1,4 @@
 import type { SystemMode, ThermalModel } from '@roomtide/core/contract';
-import type { OutdoorPoint } from '@roomtide/core/thermal';
 import {
   boolean,
   doublePrecision,
@@ -10,7 +9,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { z } from 'zod';
+import { instant, outdoorPointSchema, parsedJson } from './columns';
+import { affects } from './effects';
 import { homes } from './homes';
 import { rooms } from './rooms';
 
@@ -25,9 +26,9 @@ export const weatherCache = pgTable(
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     fetchedAt: instant(),
-    hourly: json().$type<OutdoorPoint[]>().notNull().default([]),
+    hourly: parsedJson(z.array(outdoorPointSchema)).notNull().default([]),
     /** The hours before `hourly`, for reports that a station has buffered. */
-    past: json().$type<OutdoorPoint[]>().notNull().default([]),
+    past: parsedJson(z.array(outdoorPointSchema)).notNull().default([]),
     /** The last try brought no forecast. */
     failed: boolean().notNull().default(false),
     refreshAt: instant().notNull(),
@@ -36,6 +37,7 @@ export const weatherCache = pgTable(
   },
   (table) => [index().on(table.refreshAt)],
 );
+affects(weatherCache, ['weather']);
 export type WeatherRow = typeof weatherCache.$inferSelect;
 
 /** The last good fit of each season, so that autumn starts with what last winter taught. */
@@ -50,3 +52,4 @@ export const thermalModels = pgTable(
   },
   (table) => [primaryKey({ columns: [table.roomId, table.systemMode] })],
 );
+affects(thermalModels, ['weather']);

@@ -1,6 +1,7 @@
 import type { Episode } from '@roomtide/core/window';
 import { boolean, json, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { affects } from './effects';
 import { rooms } from './rooms';
 
 /** Each row is an `Episode`, so temperatures are hundredths of a degree. */
@@ -25,3 +26,4 @@ export const windowEpisodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.roomId, table.startAt] })],
 );
+affects(windowEpisodes, ['windows']);

@@ -61,6 +61,8 @@ export class PhoneHub {
     if (!phones) return;
     if (signal.kind === 'access') {
       for (const phone of phones) this.authorise(phone, () => ({ type: 'access.changed' }));
+    } else if (signal.kind === 'inbox') {
+      this.send(phones, { type: 'inbox.changed' });
     } else if (signal.kind === 'grantRevoked') {
       this.send(phones, { type: 'grant.revoked', homeId: signal.homeId, grantId: signal.grantId });
     } else {

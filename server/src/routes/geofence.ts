@@ -1,15 +1,16 @@
 import type { Geofence, geofenceRoutes } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
+import type { HomeCaller } from '../foundation/caller';
 import type { Context } from '../foundation/context';
 import type { HomeChange } from '../foundation/home-change';
 import { changeHome } from '../foundation/run-change';
-import type { HomeCaller } from '../middleware/access';
 import { geofenceView } from '../services/geofence/geofence-view';
 import { pauseUntil } from '../services/geofence/pause';
 import { optIn, optOut } from '../services/geofence/phones';
 import { takePresenceReports } from '../services/geofence/reports';
 import { updateGeofence } from '../services/geofence/settings';
 import { saveGeofence } from '../services/geofence/store';
+import { updateHomeDetails } from '../services/home/details';
 import type { Handlers } from './handler';
 
 async function changeGeofence(
@@ -24,7 +25,11 @@ async function changeGeofence(
 export const geofenceHandlers: Handlers<typeof geofenceRoutes> = {
   getGeofence: ({ db }, call) => geofenceView(db, call),
   updateGeofence: (context, call) =>
-    changeGeofence(context, call, (change) => updateGeofence(change, call.body)),
+    changeGeofence(context, call, async (change) => {
+      const { location, ...settings } = call.body;
+      if (location) await updateHomeDetails(change, { location });
+      await updateGeofence(change, settings);
+    }),
   joinGeofence: (context, call) =>
     changeGeofence(context, call, (change) => optIn(change, call.user.id, call.sessionId)),
   leaveGeofence: (context, call) =>

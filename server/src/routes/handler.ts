@@ -7,9 +7,8 @@ import type {
   RouteTable,
 } from '@roomtide/core/contract';
 import type { Request, Response } from 'express';
+import type { HomeCaller, Session } from '../foundation/caller';
 import type { Context } from '../foundation/context';
-import type { HomeCaller } from '../middleware/access';
-import type { Session } from '../services/auth/sessions';
 import type { Speaker } from '../services/voice/links';
 
 type CallerOf<Access> = Access extends HomeAccess

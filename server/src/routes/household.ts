@@ -1,9 +1,9 @@
 import type { Household, householdRoutes } from '@roomtide/core/contract';
+import type { HomeCaller } from '../foundation/caller';
 import type { Context } from '../foundation/context';
 import type { HomeChange } from '../foundation/home-change';
 import { loadHomeView } from '../foundation/home-view';
 import { changeHome } from '../foundation/run-change';
-import type { HomeCaller } from '../middleware/access';
 import { throttle } from '../services/auth/throttle';
 import { listInvitations, loadHousehold } from '../services/household/household-view';
 import { answerInvitation, invite, withdrawInvitation } from '../services/household/invitations';

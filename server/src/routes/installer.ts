@@ -1,7 +1,7 @@
 import type { Installation, installerRoutes } from '@roomtide/core/contract';
+import type { HomeCaller } from '../foundation/caller';
 import type { Context } from '../foundation/context';
 import { changeHome } from '../foundation/run-change';
-import type { HomeCaller } from '../middleware/access';
 import { changeOver } from '../services/installer/changeover';
 import { addRoomWithChannel, assignChannel } from '../services/installer/channels';
 import { loadInstallation } from '../services/installer/installation-view';

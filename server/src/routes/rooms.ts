@@ -1,10 +1,10 @@
 import type { roomRoutes } from '@roomtide/core/contract';
 import { roomFacts } from '../foundation/room-facts';
+import { requireOwnName } from '../foundation/room-name';
 import { changeHome } from '../foundation/run-change';
 import { requireSnapshot, roomIn } from '../foundation/snapshot';
 import { commandRoom } from '../services/rooms/command-room';
 import { boostChange, targetChange } from '../services/rooms/holds';
-import { requireOwnName } from '../services/rooms/room-names';
 import { listRooms } from '../services/rooms/room-view';
 import type { Handlers } from './handler';
 
@@ -12,11 +12,7 @@ export const roomHandlers: Handlers<typeof roomRoutes> = {
   listRooms: (context, { homeId }) => listRooms(context, homeId),
   async nameRooms(context, { homeId, body }) {
     await changeHome(context, homeId, (change) => {
-      for (const { id, ...label } of body.rooms) {
-        const room = change.room(id);
-        change.updateRoom(room, label);
-        change.announceRoom(room);
-      }
+      for (const { id, ...label } of body.rooms) change.updateRoom(change.room(id), label);
       // Only now, so that two rooms can swap names; backwards, so that the repeat is the one marked.
       for (const [index, { id }] of [...body.rooms.entries()].reverse()) {
         requireOwnName(change.rooms, change.room(id), `rooms.${index}.name`);

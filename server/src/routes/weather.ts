@@ -9,8 +9,6 @@ export const weatherHandlers: Handlers<typeof weatherRoutes> = {
   async setPrediction(context, { homeId, body }) {
     await changeHome(context, homeId, (change) => {
       change.updateHome({ predictionEnabled: body.enabled });
-      change.replan([]);
-      change.announce('home');
     });
     return loadPrediction(context, homeId);
   },
@@ -18,8 +16,6 @@ export const weatherHandlers: Handlers<typeof weatherRoutes> = {
     await changeHome(context, homeId, (change) => {
       const room = change.room(params.id);
       change.updateRoom(room, { warmOnTime: body.enabled });
-      change.replan([room]);
-      change.announce('weather');
     });
     return loadPrediction(context, homeId);
   },

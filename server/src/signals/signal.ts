@@ -1,6 +1,7 @@
-import type { Topic } from '@roomtide/core/contract';
+import { type Topic, topicSchema } from '@roomtide/core/contract';
 import type { Queries } from '../database/connection';
 import { runTogether, type Statement } from '../database/statements';
+import type { Effect } from '../models/effects';
 
 export const SIGNAL_CHANNEL = 'roomtide';
 
@@ -13,9 +14,18 @@ export type Signal =
   | { kind: 'notification'; userId: string; notificationId: string }
   /** The user's sessions, homes or invitations changed. */
   | { kind: 'access'; userId: string }
+  /** Notifications were read or deleted. */
+  | { kind: 'inbox'; userId: string }
   | { kind: 'grantRevoked'; userId: string; homeId: string; grantId: string }
   | { kind: 'command'; commandId: string; confirmed: boolean }
   | { kind: 'plan'; serial: string };
+
+/** What tells a household's phones of an effect that concerns its whole home. */
+export function homeSignals(homeId: string, effect: Effect): Signal[] {
+  if (effect === 'modes' || effect === 'station') return [{ kind: effect, homeId }];
+  const topic = topicSchema.options.find((name) => name === effect);
+  return topic ? [{ kind: 'topic', homeId, topic }] : [];
+}
 
 export function signalStatement(signals: Signal[]): Statement | undefined {
   if (signals.length === 0) return undefined;

@@ -66,7 +66,6 @@ export async function addHome(
     async change(apply) {
       await changeHome(world.context, id, async (change) => {
         await apply(change);
-        change.replan();
       });
       await world.settle();
     },

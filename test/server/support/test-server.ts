@@ -109,7 +109,6 @@ export async function startServer({ at = DEFAULT_START, ...parts } = {}) {
         setRoom: (id, patch) =>
           server.change(home.id, (change) => {
             change.updateRoom(change.room(id), patch);
-            change.replan();
           }),
         async addMember(email?) {
           const member = await server.signIn(email);

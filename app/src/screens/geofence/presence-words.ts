@@ -1,5 +1,5 @@
 import type { MemberPresence } from '@roomtide/core/contract';
-import { formatAge, formatWhen } from '../../format';
+import { formatAge } from '../../format';
 
 export function countedSides(members: MemberPresence[]): (boolean | null)[] {
   return members.filter(({ phone }) => phone !== 'none').map(({ inside }) => inside);
@@ -9,10 +9,6 @@ export function lastHeard({ phone, inside, reportedAt }: MemberPresence, now: nu
   if (phone === 'none') return 'Not counted';
   if (inside === null || reportedAt === null) return 'Waiting for the phone';
   return `Updated ${formatAge(reportedAt, now)}`;
-}
-
-export function someonesHomeUntil(until: number | string, zone: string, now: number): string {
-  return `Someone’s home until ${formatWhen(until, zone, now)}`;
 }
 
 /** "750 m" or "1.25 km". */

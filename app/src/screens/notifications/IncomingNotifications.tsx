@@ -1,22 +1,20 @@
-import type { Notification, NotificationType } from '@roomtide/core/contract';
+import { NOTIFICATION_KINDS, type Notification } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useHomes } from '../../api/homes';
-import { cacheNotification } from '../../api/notifications';
+import { cacheNotification, refreshInbox } from '../../api/notifications';
 import { useCurrentHome } from '../../api/useCurrentHome';
 import { toast } from '../../components';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { useAppEvent } from '../../realtime/useAppEvent';
 import { useServices } from '../../services';
-import { NOTIFICATION_SIGNS } from './signs';
+import { notificationSign } from './signs';
 import { leadsSomewhere, useOpenNotification } from './useOpenNotification';
-
-const SHOWN_IN_ROOM: NotificationType[] = ['windowOpen', 'frost', 'notWarming'];
 
 function isOnScreen({ type, roomId }: Notification): boolean {
   const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
   const inItsRoom = name === 'RoomDetail' && 'roomId' in params && params.roomId === roomId;
-  return name === 'Notifications' || (inItsRoom && SHOWN_IN_ROOM.includes(type));
+  return name === 'Notifications' || (inItsRoom && NOTIFICATION_KINDS[type].shownOn === 'room');
 }
 
 /** Keeps the inbox and the bell current, and shows what the push gateway delivers as a banner. */
@@ -28,6 +26,7 @@ export function IncomingNotifications(): null {
   const open = useOpenNotification();
 
   useAppEvent('notification.new', ({ notification }) => cacheNotification(client, notification));
+  useAppEvent('inbox.changed', () => refreshInbox(client));
 
   const showBanner = useEffectEvent((notification: Notification) => {
     if (!navigationRef.isReady() || isOnScreen(notification)) return;
@@ -36,7 +35,7 @@ export function IncomingNotifications(): null {
     const onPress = (): void =>
       leadsSomewhere(notification) ? open(notification) : navigationRef.navigate('Notifications');
     toast.show({
-      ...NOTIFICATION_SIGNS[type],
+      ...notificationSign(type),
       title,
       message: otherHome ? `${otherHome.name}: ${body}` : body,
       action: { label: 'View', onPress },

@@ -4,7 +4,7 @@ import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, IconButton, IconTile, Stack, Text, Touchable } from '../../components';
 import { makeStyles, space } from '../../theme';
-import { NOTIFICATION_SIGNS } from './signs';
+import { notificationSign } from './signs';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface NotificationCardProps {
@@ -38,7 +38,7 @@ export const NotificationCard = memo(function NotificationCard({
           onPress={() => !swiped.current && onOpen(notification)}
           style={styles.content}
         >
-          <IconTile {...NOTIFICATION_SIGNS[type]} />
+          <IconTile {...notificationSign(type)} />
           <Stack gap="none" grow>
             <Text variant={read ? 'label' : 'strong'}>{title}</Text>
             <Text variant="caption" tone="muted">

@@ -1,4 +1,11 @@
-import { mutableTypeSchema, type MutableNotificationType } from '@roomtide/core/contract';
+import {
+  mutableTypeSchema,
+  NOTIFICATION_KINDS,
+  notificationTypeSchema,
+  type MutableNotificationType,
+  type NotificationType,
+} from '@roomtide/core/contract';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useNotificationSettings, useSetNotificationSetting } from '../../api/notifications';
 import { useOnline } from '../../api/useOnline';
@@ -13,17 +20,16 @@ import {
   Text,
   toast,
 } from '../../components';
-import { NOTIFICATION_SIGNS } from './signs';
+import { notificationSign } from './signs';
 
-const WORDS: Record<MutableNotificationType, { title: string; subtitle: string }> = {
-  windowOpen: { title: 'Window open', subtitle: 'A window is open, or may be' },
-  notWarming: { title: 'Not warming up', subtitle: 'A room heats but stays cold' },
-  roomOffline: { title: 'Room offline', subtitle: 'A sensor stops answering' },
-  stationOffline: { title: 'Station offline', subtitle: 'Also sent by e-mail' },
-  modeEnded: { title: 'Mode ended', subtitle: 'Away, Party or Holiday is over' },
-  lowBattery: { title: 'Low battery', subtitle: 'A device needs a new one' },
-  supportRequest: { title: 'Support request', subtitle: 'An installer uses your code' },
-};
+const ALWAYS_ON = notificationTypeSchema.options.filter(
+  (type) => !NOTIFICATION_KINDS[type].mutable,
+);
+
+function labelOf(type: NotificationType): { title: string; subtitle: string; icon: LucideIcon } {
+  const { title, hint } = NOTIFICATION_KINDS[type];
+  return { title, subtitle: hint, icon: notificationSign(type).icon };
+}
 
 function TypeSwitch({
   type,
@@ -36,8 +42,7 @@ function TypeSwitch({
   const { mutate, isPending, variables } = useSetNotificationSetting();
   return (
     <SwitchRow
-      {...WORDS[type]}
-      icon={NOTIFICATION_SIGNS[type].icon}
+      {...labelOf(type)}
       value={isPending ? variables.enabled : enabled}
       disabled={!online}
       onChange={(value) => mutate({ type, enabled: value }, { onError: toast.failure })}
@@ -61,16 +66,9 @@ export function NotificationSettingsScreen(): ReactNode {
             </Section>
             <Section title="Always on">
               <ListGroup>
-                <ListRow
-                  icon={NOTIFICATION_SIGNS.frost.icon}
-                  title="Risk of frost"
-                  subtitle="A room falls below 5°. Also sent by e-mail"
-                />
-                <ListRow
-                  icon={NOTIFICATION_SIGNS.installerChange.icon}
-                  title="Installer changes"
-                  subtitle="With the old and the new value"
-                />
+                {ALWAYS_ON.map((type) => (
+                  <ListRow key={type} {...labelOf(type)} />
+                ))}
               </ListGroup>
             </Section>
             <Text variant="caption" tone="muted">

@@ -1,4 +1,8 @@
-import type { NotificationType } from '@roomtide/core/contract';
+import {
+  NOTIFICATION_KINDS,
+  type NotificationSign,
+  type NotificationType,
+} from '@roomtide/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,16 +17,25 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Tone } from '../../theme';
 
-export const NOTIFICATION_SIGNS: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
-  windowOpen: { icon: Grid2x2, tone: 'window' },
-  notWarming: { icon: Thermometer, tone: 'warning' },
+interface Sign {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+const SIGNS: Record<NotificationSign, Sign> = {
+  window: { icon: Grid2x2, tone: 'window' },
+  thermometer: { icon: Thermometer, tone: 'warning' },
   frost: { icon: ThermometerSnowflake, tone: 'danger' },
-  roomOffline: { icon: WifiOff, tone: 'warning' },
-  stationOffline: { icon: Router, tone: 'danger' },
-  lowBattery: { icon: BatteryLow, tone: 'warning' },
-  modeEnded: { icon: Clock, tone: 'home' },
-  earlyArrival: { icon: PlaneLanding, tone: 'holiday' },
-  supportRequest: { icon: LifeBuoy, tone: 'primary' },
-  installerChange: { icon: Wrench, tone: 'primary' },
-  household: { icon: Users, tone: 'primary' },
+  signal: { icon: WifiOff, tone: 'warning' },
+  station: { icon: Router, tone: 'danger' },
+  battery: { icon: BatteryLow, tone: 'warning' },
+  clock: { icon: Clock, tone: 'home' },
+  landing: { icon: PlaneLanding, tone: 'holiday' },
+  support: { icon: LifeBuoy, tone: 'primary' },
+  wrench: { icon: Wrench, tone: 'primary' },
+  people: { icon: Users, tone: 'primary' },
 };
+
+export function notificationSign(type: NotificationType): Sign {
+  return SIGNS[NOTIFICATION_KINDS[type].sign];
+}

@@ -1,4 +1,4 @@
-import type { Notification, NotificationType } from '@roomtide/core/contract';
+import { NOTIFICATION_KINDS, type Notification } from '@roomtide/core/contract';
 import { useCallback } from 'react';
 import { useHomes } from '../../api/homes';
 import { useMarkRead } from '../../api/notifications';
@@ -8,11 +8,9 @@ import { toast } from '../../components';
 import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import { selectHome } from '../../store/preferences';
 
-/** Home's banners say more about these. */
-const SHOWN_ON_HOME: NotificationType[] = ['stationOffline', 'modeEnded', 'earlyArrival'];
-
 export function leadsSomewhere({ roomId, type }: Notification): boolean {
-  return roomId !== null || type === 'supportRequest' || SHOWN_ON_HOME.includes(type);
+  const { shownOn } = NOTIFICATION_KINDS[type];
+  return roomId !== null || shownOn === 'home' || shownOn === 'support';
 }
 
 function showsScreenOfHome(): boolean {
@@ -42,7 +40,8 @@ export function useOpenNotification(): (notification: Notification) => void {
         selectHome(homeId);
       }
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
-      else if (notification.type === 'supportRequest') navigationRef.navigate('RemoteSupport');
+      else if (NOTIFICATION_KINDS[notification.type].shownOn === 'support')
+        navigationRef.navigate('RemoteSupport');
       else goHome();
     },
     [currentId, homes, markRead, online],

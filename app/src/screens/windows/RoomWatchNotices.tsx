@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '../../components';
-import { NOTIFICATION_SIGNS } from '../notifications/signs';
+import { notificationSign } from '../notifications/signs';
 import type { RoomInHome } from './useWindowControl';
 import { WindowCard } from './WindowCard';
 
@@ -16,7 +16,7 @@ export function RoomWatchNotices({ home, room }: RoomInHome): ReactNode {
     <>
       {frost && (
         <Notice
-          {...NOTIFICATION_SIGNS.frost}
+          {...notificationSign('frost')}
           title="Risk of frost"
           message={`This room fell below 5°, so its pipes could freeze. ${FROST_ADVICE[home.systemMode]}`}
         />
@@ -24,7 +24,7 @@ export function RoomWatchNotices({ home, room }: RoomInHome): ReactNode {
       {episode && <WindowCard home={home} room={room} episode={episode} />}
       {notWarming && (
         <Notice
-          {...NOTIFICATION_SIGNS.notWarming}
+          {...notificationSign('notWarming')}
           title="Not warming up"
           message="Window still open, or a heating fault? The room has heated for much longer than usual without getting warmer. The heating stays on."
         />

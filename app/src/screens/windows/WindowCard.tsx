@@ -4,7 +4,7 @@ import type { WindowAction } from '../../api/windows';
 import { Button, Notice, Row } from '../../components';
 import { SEASONS } from '../../format';
 import { useNow } from '../../store/useNow';
-import { NOTIFICATION_SIGNS } from '../notifications/signs';
+import { notificationSign } from '../notifications/signs';
 import { explainEpisode } from './episode-words';
 import { PauseSheet } from './PauseSheet';
 import { useWindowControl, type RoomInHome } from './useWindowControl';
@@ -36,7 +36,7 @@ export function WindowCard({
 
   return (
     <Notice
-      {...NOTIFICATION_SIGNS.windowOpen}
+      {...notificationSign('windowOpen')}
       title={paused ? pausedTitle : 'Window may be open'}
       message={explainEpisode(episode, paused, home, now)}
     >

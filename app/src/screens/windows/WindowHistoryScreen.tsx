@@ -22,14 +22,14 @@ import type { ScreenProps } from '../../navigation/types';
 import { useNow } from '../../store/useNow';
 import { space } from '../../theme';
 import { withHome } from '../no-home/withHome';
-import { NOTIFICATION_SIGNS } from '../notifications/signs';
+import { notificationSign } from '../notifications/signs';
 import { episodeCost, episodeKind, episodeLength, episodeSummary } from './episode-words';
 import { EpisodeCurve } from './EpisodeCurve';
 import { wasAired } from './useWindowBands';
 import type { RoomInHome } from './useWindowControl';
 import { WindowSettings } from './WindowSettings';
 
-const WINDOW = NOTIFICATION_SIGNS.windowOpen;
+const WINDOW = notificationSign('windowOpen');
 
 function History({ home, room }: RoomInHome): ReactNode {
   const history = useEpisodeHistory(room);

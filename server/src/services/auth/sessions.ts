@@ -2,19 +2,14 @@ import { LIMITS, type User } from '@roomtide/core/contract';
 import { DAY, toIso } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
 import { only, prepared } from '../../database/connection';
+import type { Session } from '../../foundation/caller';
+import { changeUser } from '../../foundation/change-user';
 import type { Context } from '../../foundation/context';
 import { sessions, type UserRow, users } from '../../models/users';
-import { sendSignals } from '../../signals/signal';
 import { hashToken, randomToken } from './secrets';
 
 /** Counted from the last use. It outlasts the longest holiday. */
 const SESSION_LIFETIME = 400 * DAY;
-
-export interface Session {
-  sessionId: string;
-  user: UserRow;
-  expiresAt: number;
-}
 
 export function userView({ id, email, displayName, createdAt }: UserRow): User {
   return { id, email, displayName, createdAt: toIso(createdAt) };
@@ -73,6 +68,5 @@ export async function findSession(
 }
 
 export async function endSession({ db }: Context, { sessionId, user }: Session): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
-  await sendSignals(db, [{ kind: 'access', userId: user.id }]);
+  await changeUser(db, user.id, (tx) => tx.delete(sessions).where(eq(sessions.id, sessionId)));
 }

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
@@ -50,7 +51,7 @@ export async function mailSignInCode(
   }
 }
 
-function refuseCode(code: string, message: string): Refusal {
+function refuseCode(code: ErrorCode, message: string): Refusal {
   return new Refusal(400, code, message, { code: message });
 }
 

@@ -20,5 +20,4 @@ export async function circleChanged(change: HomeChange): Promise<void> {
     await setInside(change, null);
     await pauseUntil(change, null);
   }
-  change.announce('home');
 }

@@ -43,7 +43,6 @@ export async function reviewPresence(
     paused: geofence.pausedUntil !== null,
     leftEmpty: geofence.leftEmpty,
   });
-  change.announce('geofence');
   if (!event) return;
 
   await saveGeofence(change, { leftEmpty: event === 'lastExit', earlyArrivalModeId: null });

@@ -1,22 +1,19 @@
 import type { GeofenceSettings } from '@roomtide/core/contract';
 import type { HomeChange } from '../../foundation/home-change';
 import { conflict } from '../../refusal';
-import { updateHomeDetails } from '../home/details';
 import { circleChanged } from './circle';
 import { saveGeofence } from './store';
 
 export async function updateGeofence(
   change: HomeChange,
-  settings: GeofenceSettings,
+  settings: Omit<GeofenceSettings, 'location'>,
 ): Promise<void> {
   const { home } = change;
   const {
-    location,
     enabled = home.geofenceEnabled,
     radiusM = home.geofenceRadiusM,
     ...modeChoices
   } = settings;
-  if (location) await updateHomeDetails(change, { location });
   if (enabled && home.lat === null) throw conflict('no_location', 'Set the home’s location first');
   if (Object.keys(modeChoices).length > 0) await saveGeofence(change, modeChoices);
   if (enabled === home.geofenceEnabled && radiusM === home.geofenceRadiusM) return;

@@ -27,7 +27,6 @@ export async function saveGeofence(change: HomeChange, patch: Partial<GeofenceRo
     .insert(geofences)
     .values({ homeId: change.home.id, ...UNTOUCHED, ...patch })
     .onConflictDoUpdate({ target: geofences.homeId, set: patch });
-  change.announce('geofence');
 }
 
 export function isPhoneOf(homeId: string, userId: string): SQL | undefined {
@@ -55,5 +54,4 @@ export async function setInside(
     .update(memberships)
     .set({ insideGeofence: inside, updatedAt: change.now })
     .where(and(eq(memberships.homeId, change.home.id), whose));
-  change.announce('geofence');
 }

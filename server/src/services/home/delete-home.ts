@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { transaction } from '../../database/connection';
+import type { HomeCaller } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
 import { loadMembers } from '../../foundation/members';
 import { lockHome } from '../../foundation/run-change';
-import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { supportGrants } from '../../models/installer';
 import { invitations } from '../../models/invitations';

@@ -14,7 +14,6 @@ export async function updateHomeDetails(
   const hourStart = localHourStart(change.now, oldZone);
   change.updateHome({ name, timezone });
   if (change.home.timezone !== oldZone) {
-    change.replan();
     await moveHolidays(change, oldZone);
   }
   if (localHourStart(change.now, change.home.timezone) !== hourStart) await recutHours(change);
@@ -27,5 +26,4 @@ export async function updateHomeDetails(
       await circleChanged(change);
     }
   }
-  change.announce('home');
 }

@@ -1,5 +1,4 @@
-import type { Duty, DutyName } from '../../foundation/duty';
-import type { HomeChange } from '../../foundation/home-change';
+import type { HomeRules } from '../../foundation/context';
 import { geofenceDuty } from '../geofence/pause';
 import { insightsDuty } from '../insights/duty';
 import { modesDuty } from '../modes/duty';
@@ -7,14 +6,15 @@ import { commandsDuty } from '../rooms/commands';
 import { holdsDuty } from '../rooms/holds';
 import { deliveryDuty } from '../stations/delivery';
 import { heartbeatDuty } from '../stations/heartbeat';
+import { issuePlan } from '../stations/plans';
 import { supportDuty } from '../support/end-grants';
 import { weatherDuty } from '../weather/duty';
 import { windowsDuty } from '../windows/duty';
 import { upkeepDuty } from './upkeep';
 
-/** In the order they run. A function, since some of these modules import `changeHome` in turn. */
-function duties(): Record<DutyName, Duty> {
-  return {
+export const HOME_RULES: HomeRules = {
+  issuePlan,
+  duties: {
     modes: modesDuty,
     holds: holdsDuty,
     commands: commandsDuty,
@@ -26,25 +26,5 @@ function duties(): Record<DutyName, Duty> {
     weather: weatherDuty,
     insights: insightsDuty,
     upkeep: upkeepDuty,
-  };
-}
-
-export function dueDuties(
-  { home, now }: HomeChange,
-  kind: 'foreground' | 'background',
-): DutyName[] {
-  const all = duties();
-  return (Object.keys(all) as DutyName[])
-    .filter((name) => (home.deadlines[name] ?? Infinity) <= now)
-    .filter((name) => Boolean(all[name].background) === (kind === 'background'));
-}
-
-export async function settleDuty(change: HomeChange, name: DutyName): Promise<void> {
-  const { planIsAwaited } = change;
-  change.setDeadline(name, null);
-  const next = await duties()[name].settle(change);
-  // A deadline that is already due again would spin the ticker.
-  if (next !== null) change.wake(name, Math.max(next, change.now + 1));
-  // What falls due is nobody's change: the station's plan foresaw it.
-  change.planIsAwaited = planIsAwaited;
-}
+  },
+};

@@ -28,10 +28,9 @@ function invitationLetter(to: string, owner: UserRow, homeName: string): Letter 
   };
 }
 
-async function announceInvitation(change: HomeChange, email: string): Promise<void> {
+async function tellInvitee(change: HomeChange, email: string): Promise<void> {
   const [invitee] = await change.tx.select().from(users).where(eq(users.email, email));
   if (invitee) change.signal({ kind: 'access', userId: invitee.id });
-  change.announce('household');
 }
 
 export async function invite(change: HomeChange, owner: UserRow, email: string): Promise<void> {
@@ -63,7 +62,7 @@ export async function invite(change: HomeChange, owner: UserRow, email: string):
     .onConflictDoUpdate({ target: [invitations.homeId, invitations.email], set: { expiresAt } });
   await cancelUnsentMail(change, email);
   await queueMail(change, [invitationLetter(email, owner, home.name)]);
-  await announceInvitation(change, email);
+  await tellInvitee(change, email);
 }
 
 /** Deletes the home's invitation that matches. False if there is none. */
@@ -74,7 +73,7 @@ export async function dropInvitation(change: HomeChange, which: SQL | undefined)
     .returning();
   if (!dropped) return false;
   await cancelUnsentMail(change, dropped.email);
-  await announceInvitation(change, dropped.email);
+  await tellInvitee(change, dropped.email);
   return true;
 }
 

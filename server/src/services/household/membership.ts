@@ -1,15 +1,14 @@
 import type { Role } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import { checkRole, type HomeCaller } from '../../foundation/caller';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadMembers } from '../../foundation/members';
-import { checkRole, type HomeCaller } from '../../middleware/access';
 import { memberships } from '../../models/homes';
 import { installerPins, supportGrants } from '../../models/installer';
 import { notifications } from '../../models/notifications';
 import type { UserRow } from '../../models/users';
 import { conflict, notFound } from '../../refusal';
-import type { Signal } from '../../signals/signal';
 import { reviewPresence } from '../geofence/review';
 import { notify } from '../notifications/notify';
 import { cancelUnsentMail } from '../notifications/outbox';
@@ -20,15 +19,6 @@ export async function requireStillOwner(tx: Queries, caller: HomeCaller): Promis
   const members = await loadMembers(tx, caller.homeId);
   const role = members.find(({ user }) => user.id === caller.user.id)?.role ?? null;
   checkRole('owner', { ...caller, role });
-}
-
-/** Has phones refetch every part of the home that names its members. */
-export function memberSignals(homeId: string): Signal[] {
-  const topics = ['household', 'rooms', 'geofence'] as const;
-  return [
-    ...topics.map((topic): Signal => ({ kind: 'topic', homeId, topic })),
-    { kind: 'modes', homeId },
-  ];
 }
 
 async function requireMember(
@@ -59,11 +49,7 @@ export async function dropMember(change: HomeChange, userId: string): Promise<vo
     if (hold?.authorId === userId) change.updateRoom(room, { hold: { ...hold, authorId: null } });
   }
   await reviewPresence(change);
-  // Their voice link went with the membership, and may have been the home's last.
-  change.announce('voice');
-  change.announce('home');
   change.signal({ kind: 'access', userId });
-  for (const signal of memberSignals(home.id)) change.signal(signal);
 }
 
 export async function leaveHome(change: HomeChange, user: UserRow): Promise<void> {
@@ -81,7 +67,6 @@ async function resetInstallerAccess(change: HomeChange): Promise<void> {
   const { tx, home } = change;
   await endGrants(change, eq(supportGrants.homeId, home.id), 'revoked');
   await tx.delete(installerPins).where(eq(installerPins.homeId, home.id));
-  change.announce('installer');
 }
 
 async function setRole(change: HomeChange, userId: string, role: Role): Promise<void> {
@@ -102,7 +87,6 @@ export async function transferHome(
   await setRole(change, owner.id, 'member');
   await setRole(change, successorId, 'owner');
   await resetInstallerAccess(change);
-  change.announce('household');
   await notify(change, {
     type: 'household',
     to: 'owner',

@@ -31,7 +31,6 @@ async function recordAnswer(
   answer: SuggestionAnswerRow['answer'],
   suggestion: OpenSuggestion,
 ): Promise<{ id: string }> {
-  change.announce('insights');
   const row = { homeId: change.home.id, at: change.now, answer, suggestion };
   return only(
     await change.tx.insert(suggestionAnswers).values(row).returning({ id: suggestionAnswers.id }),
@@ -80,5 +79,4 @@ export async function undoSuggestion(change: HomeChange, id: string): Promise<vo
     throw conflict('schedule_changed', 'The schedule has been edited since, so change it there');
   }
   await save(change, undone);
-  change.announce('insights');
 }

@@ -10,7 +10,7 @@ export const insightsDuty: Duty = {
   background: true,
   async settle(change) {
     const { tx, home, now } = change;
-    if (await closeFinishedDays(tx, home)) change.announce('insights');
+    await closeFinishedDays(tx, home);
 
     const cutoff = retentionStart(now);
     const roomIds = change.rooms.map(({ id }) => id);

@@ -24,5 +24,4 @@ export async function setEnergyUse(
   const homeId = change.home.id;
   await change.tx.delete(energyUses).where(isOf(homeId, season));
   if (energyUse) await change.tx.insert(energyUses).values({ homeId, season, energyUse });
-  change.announce('insights');
 }

@@ -30,17 +30,16 @@ interface Progress {
 }
 
 /**
- * Summarises the days that have finished since last time, and tells whether there were any.
+ * Summarises the days that have finished since last time.
  * Reports arrive oldest first, so a day is finished once a later one has a reading, and not before:
  * the clock alone would close days whose readings an offline station still holds.
  */
 export async function closeFinishedDays(
   queries: Queries,
   { id, timezone }: Pick<HomeRow, 'id' | 'timezone'>,
-): Promise<boolean> {
+): Promise<void> {
   const startOf = (date: string): number => instantOf(date, '00:00', timezone);
   const progress = { name: 'room_day_progress', text: PROGRESS, values: [id] };
-  let closed = false;
   for (const { roomId, lastDay, lastHour } of (await runNamed<Progress>(queries, progress)).rows) {
     const from = lastDay === null ? 0 : startOf(addDays(lastDay, 1));
     const until = lastHour === null ? 0 : startOf(localDate(lastHour, timezone));
@@ -58,9 +57,7 @@ export async function closeFinishedDays(
         summariseDays(rows, timezone).map((summary) => ({ roomId, date: summary.date, summary })),
       )
       .onConflictDoNothing();
-    closed = true;
   }
-  return closed;
 }
 
 /** By room id, oldest first. */

@@ -1,16 +1,13 @@
-import { PROPOSED_SETBACK, type SystemMode, type Topic } from '@roomtide/core/contract';
+import { PROPOSED_SETBACK, type SystemMode } from '@roomtide/core/contract';
 import { resumeRoom, runningEpisode, type WindowState } from '@roomtide/core/window';
 import { inArray } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { modes } from '../../models/modes';
-import { modesChanged } from '../modes/mode-state';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
-
-const SEASONAL_TOPICS: Topic[] = ['home', 'schedules', 'weather', 'windows', 'insights'];
 
 /** A slow drift means the opposite in the other season. A window known to be open stays open. */
 function forgetDrift(window: WindowState, now: number): WindowState {
@@ -28,7 +25,6 @@ async function resetSetbacks(change: HomeChange): Promise<string[]> {
   );
   const ids = holidays.map(({ id }) => id);
   await tx.update(modes).set({ setbackTemp }).where(inArray(modes.id, ids));
-  modesChanged(change);
   return [...new Set(holidays.map((holiday) => holiday.setbackTemp))].map(
     (before) => `The holiday temperature went from ${before} °C to ${setbackTemp} °C.`,
   );
@@ -49,9 +45,7 @@ export async function changeOver(
   sentences.push(...(await resetSetbacks(change)));
   for (const room of change.rooms) await stepWindow(change, room, forgetDrift);
 
-  change.replan();
   change.wake('weather', change.now);
   change.wake('insights', change.now);
-  for (const topic of SEASONAL_TOPICS) change.announce(topic);
   return { title: `Changed over to ${systemMode}`, did: sentences.join(' '), concernsAll: true };
 }

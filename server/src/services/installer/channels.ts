@@ -1,11 +1,10 @@
 import type { RoomIcon } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
-import { roomName } from '../../foundation/room-name';
+import { requireOwnName, roomName } from '../../foundation/room-name';
 import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
 import { addRoom } from '../rooms/add-room';
-import { requireOwnName } from '../rooms/room-names';
 import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
 
@@ -31,7 +30,6 @@ export async function assignChannel(
   for (const room of [from, to]) {
     if (room) await stepWindow(change, room, (window) => ({ ...window, recent: [], drift: null }));
   }
-  change.replan([]);
   return {
     title: `Channel ${channel.number} moved`,
     did: `moved the ${channel.type} on channel ${channel.number} from ${place(from)} to ${place(to)}.`,

@@ -1,11 +1,11 @@
 import type { Channel, Installation, InstalledRoom } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import type { HomeCaller } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
 import { stationStatus } from '../../foundation/home-view';
 import { roomName } from '../../foundation/room-name';
 import { loadRooms } from '../../foundation/snapshot';
-import type { HomeCaller } from '../../middleware/access';
 import { homes } from '../../models/homes';
 import { channels, type RoomRow } from '../../models/rooms';
 import { type StationRow, stations } from '../../models/stations';

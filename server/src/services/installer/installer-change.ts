@@ -1,8 +1,8 @@
+import type { HomeCaller } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { identify } from '../../foundation/identify';
 import { changeHome } from '../../foundation/run-change';
-import type { HomeCaller } from '../../middleware/access';
 import { notify } from '../notifications/notify';
 import { noteActivity, requireInstallerMode } from './session';
 
@@ -39,6 +39,5 @@ export function changeAsInstaller(
       roomId,
       to: concernsAll ? undefined : 'owner',
     });
-    change.announce('installer');
   });
 }

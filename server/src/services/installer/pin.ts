@@ -1,10 +1,10 @@
 import { MAX_INSTALLER_TRIES } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import type { HomeCaller } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHome } from '../../foundation/run-change';
-import type { HomeCaller } from '../../middleware/access';
 import { installerPins, type PinRow } from '../../models/installer';
 import { Refusal } from '../../refusal';
 import { codeMatches, hashCode } from '../auth/secrets';

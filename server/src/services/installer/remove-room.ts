@@ -27,9 +27,6 @@ export async function removeRoom(
   change.rooms.splice(change.rooms.indexOf(room), 1);
   change.rooms.forEach((kept, index) => change.updateRoom(kept, { position: index + 1 }));
 
-  change.replan([]);
-  for (const topic of ['rooms', 'schedules', 'insights', 'installer'] as const)
-    change.announce(topic);
   await notify(change, {
     type: 'installerChange',
     to: 'owner',

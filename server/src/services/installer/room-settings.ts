@@ -45,8 +45,6 @@ export async function setRoomSettings(
     await withdrawCommands(change, eq(commands.roomId, roomId));
     endHolds(change, [room]);
   }
-  change.replan([room]);
-  change.announce('insights');
   return {
     title: `Settings of ${roomName(room)} changed`,
     did: `changed ${new Intl.ListFormat('en-GB').format(differences)}.`,

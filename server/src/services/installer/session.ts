@@ -2,8 +2,8 @@ import { ACCESS_ENDED_MESSAGE, INSTALLER_IDLE_MINUTES } from '@roomtide/core/con
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import type { HomeCaller } from '../../foundation/caller';
 import type { HomeChange } from '../../foundation/home-change';
-import type { HomeCaller } from '../../middleware/access';
 import { type GrantRow, installerSessions, supportGrants } from '../../models/installer';
 import { notFound, Refusal } from '../../refusal';
 

@@ -4,18 +4,12 @@ import { loadOpenModes } from '../../foundation/snapshot';
 import { type ModeRow, modes } from '../../models/modes';
 import { notFound } from '../../refusal';
 
-export function modesChanged(change: HomeChange): void {
-  change.signal({ kind: 'modes', homeId: change.home.id });
-  change.replan();
-}
-
 export async function setModeState(
   change: HomeChange,
   mode: ModeRow,
   state: ModeRow['state'],
 ): Promise<void> {
   await change.tx.update(modes).set({ state }).where(eq(modes.id, mode.id));
-  modesChanged(change);
 }
 
 export async function cancelMode(change: HomeChange, modeId: string): Promise<void> {

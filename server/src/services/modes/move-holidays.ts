@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { modes } from '../../models/modes';
-import { modesChanged } from './mode-state';
 
 /**
  * Holidays are booked on the home's clock, so they keep their times on it when its zone changes.
@@ -25,5 +24,4 @@ export async function moveHolidays(change: HomeChange, oldZone: string): Promise
     if (moves) await tx.update(modes).set({ startAt, endAt }).where(eq(modes.id, mode.id));
   }
   change.wake('modes', now);
-  modesChanged(change);
 }

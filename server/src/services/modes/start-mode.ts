@@ -12,7 +12,7 @@ import { type ModeRow, modes } from '../../models/modes';
 import { conflict, invalid } from '../../refusal';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
-import { modesChanged, setModeState } from './mode-state';
+import { setModeState } from './mode-state';
 
 const MAX_BOOKING_YEARS = 2;
 
@@ -91,6 +91,5 @@ export async function startMode(
       .returning(),
   );
   change.wake('modes', startsNow ? (period.endAt ?? Infinity) : period.startAt);
-  modesChanged(change);
   return mode;
 }

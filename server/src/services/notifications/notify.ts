@@ -1,11 +1,8 @@
-import type { NotificationType } from '@roomtide/core/contract';
+import { NOTIFICATION_KINDS, type NotificationType } from '@roomtide/core/contract';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadMembers } from '../../foundation/members';
 import { notifications } from '../../models/notifications';
 import { queueMail } from './outbox';
-
-/** A closed app gets no push, so what cannot wait also goes by mail. */
-const MAILED_TYPES: NotificationType[] = ['frost', 'stationOffline'];
 
 interface Notice {
   type: NotificationType;
@@ -32,7 +29,7 @@ export async function notify(change: HomeChange, { to, ...notice }: Notice): Pro
     .returning({ notificationId: notifications.id, userId: notifications.userId });
   for (const ids of stored) change.signal({ kind: 'notification', ...ids });
 
-  if (!MAILED_TYPES.includes(notice.type)) return;
+  if (!NOTIFICATION_KINDS[notice.type].mailed) return;
   await queueMail(
     change,
     recipients.map(({ email }) => ({

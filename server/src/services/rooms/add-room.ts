@@ -29,8 +29,6 @@ export async function addRoom(
   );
   change.rooms.push(room);
   change.renewPlan();
-  change.announce('rooms');
   await markRoomsChanged(change, [room.scheduleId]);
-  change.announce('schedules');
   return room;
 }

@@ -38,20 +38,15 @@ export function boostChange(facts: RoomFacts, now: number, origin: HoldOrigin): 
 }
 
 export function endHolds(change: HomeChange, rooms: RoomRow[] = change.rooms): void {
-  for (const room of rooms.filter(({ hold }) => hold)) {
-    change.updateRoom(room, { hold: null });
-    change.replan([room]);
-  }
+  for (const room of rooms) change.updateRoom(room, { hold: null });
 }
 
-/** The plan already ends each hold; this only tells the phones. */
 export const holdsDuty: Duty = {
   settle(change) {
-    for (const room of change.rooms) {
-      if (!room.hold || room.hold.until > change.now) continue;
-      change.updateRoom(room, { hold: null });
-      change.announceRoom(room);
-    }
+    endHolds(
+      change,
+      change.rooms.filter(({ hold }) => hold && hold.until <= change.now),
+    );
     return earliest(change.rooms.map(({ hold }) => hold?.until));
   },
 };
@@ -59,6 +54,5 @@ export const holdsDuty: Duty = {
 /** Makes a target change a fact. */
 export function applyTargetChange(change: HomeChange, room: RoomRow, target: TargetChange): void {
   change.updateRoom(room, target);
-  change.announceRoom(room);
   if (target.hold) change.wake('holds', target.hold.until);
 }

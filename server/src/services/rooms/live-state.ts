@@ -6,16 +6,6 @@ import { roomName } from '../../foundation/room-name';
 import { channels, type RoomLive, type RoomRow } from '../../models/rooms';
 import { notify } from '../notifications/notify';
 
-const SHOWN_FIELDS = [
-  'temp',
-  'humidity',
-  'sensorLost',
-  'batteryLow',
-  'state',
-  'target',
-  'reason',
-] as const;
-
 async function raiseDeviceAlerts(change: HomeChange, room: RoomRow, live: RoomLive): Promise<void> {
   const name = roomName(room);
   const justLost = live.sensorLost && !room.live?.sensorLost;
@@ -39,7 +29,7 @@ async function raiseDeviceAlerts(change: HomeChange, room: RoomRow, live: RoomLi
   }
 }
 
-/** Takes a fresh sample as the room's state, and tells the phones only if what they show changed. */
+/** Takes a fresh sample as the room's state. */
 export async function updateLiveState(
   change: HomeChange,
   room: RoomRow,
@@ -58,5 +48,4 @@ export async function updateLiveState(
   };
   await raiseDeviceAlerts(change, room, live);
   change.updateRoom(room, { live });
-  if (SHOWN_FIELDS.some((field) => live[field] !== before?.[field])) change.announceRoom(room);
 }

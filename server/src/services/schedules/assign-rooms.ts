@@ -5,7 +5,6 @@ import { roomFacts } from '../../foundation/room-facts';
 import { type HomeFacts, loadHomeFacts } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
-import { announceSchedules } from './announce';
 import { scheduleIn } from './schedule-view';
 
 /** The room stays at its schedule's present temperature, not at a passing hold's or window's. */
@@ -44,6 +43,4 @@ export async function assignSchedule(
   if (scheduleId === null) takeOffSchedule(change, home, room);
   else change.updateRoom(room, { scheduleId: scheduleIn(home, scheduleId).id });
   await markRoomsChanged(change, [previousId, scheduleId]);
-  change.replan([room]);
-  announceSchedules(change);
 }

@@ -5,7 +5,6 @@ import type { HomeChange } from '../../foundation/home-change';
 import { loadHomeFacts } from '../../foundation/snapshot';
 import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
-import { announceSchedules } from './announce';
 import { scheduleIn, scheduleView } from './schedule-view';
 
 export async function deleteSchedule(change: HomeChange, id: string): Promise<void> {
@@ -15,5 +14,4 @@ export async function deleteSchedule(change: HomeChange, id: string): Promise<vo
   const obstacle = deletionObstacle(schedule, home.schedules, today);
   if (obstacle) throw conflict('schedule_in_use', obstacle);
   await change.tx.delete(schedules).where(eq(schedules.id, id));
-  announceSchedules(change);
 }

@@ -13,7 +13,6 @@ import type { HomeChange } from '../../foundation/home-change';
 import { type HomeFacts, loadHomeFacts } from '../../foundation/snapshot';
 import { type ScheduleRow, schedules } from '../../models/schedules';
 import { conflict, invalid } from '../../refusal';
-import { announceSchedules } from './announce';
 import { markRoomsChanged, takeOffSchedule } from './assign-rooms';
 import { scheduleIn, scheduleView } from './schedule-view';
 
@@ -57,9 +56,6 @@ async function store(
   for (const room of leaving) takeOffSchedule(change, home, room);
   for (const room of joining) change.updateRoom(room, { scheduleId: id });
 
-  // Every room, since another schedule's exception may follow a day of this one.
-  change.replan();
-  announceSchedules(change);
   return scheduleView(row, change.rooms);
 }
 

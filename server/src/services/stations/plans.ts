@@ -64,7 +64,7 @@ export async function loadNewerPlan(
 }
 
 export async function issuePlan(change: HomeChange): Promise<void> {
-  const { tx, home, station, now } = change;
+  const { tx, home, station, now, planIsAwaited } = change;
   const facts = await loadHomeFacts(tx, home);
   await reviseEarlyStarts(change, facts);
   const assigned = await channelsOfHome(tx).execute({ homeId: home.id });
@@ -84,5 +84,5 @@ export async function issuePlan(change: HomeChange): Promise<void> {
   });
   change.updateStation({ planVersion: version });
   change.signal({ kind: 'plan', serial: station.serial });
-  if (change.planIsAwaited) awaitDelivery(change);
+  if (planIsAwaited) awaitDelivery(change);
 }

@@ -1,15 +1,14 @@
 import { type AcceptGrant, MAX_INSTALLER_TRIES } from '@roomtide/core/contract';
 import { and, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { HomeCaller, Session } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { identify } from '../../foundation/identify';
 import { loadMembers } from '../../foundation/members';
 import { changeHome, changeHomeOfStation } from '../../foundation/run-change';
-import type { HomeCaller } from '../../middleware/access';
 import { type GrantRow, supportGrants } from '../../models/installer';
 import { Refusal } from '../../refusal';
 import { codeMatches } from '../auth/secrets';
-import type { Session } from '../auth/sessions';
 import { openInstallerMode } from '../installer/session';
 import { notify } from '../notifications/notify';
 import { endGrants, isOpenIn } from './end-grants';
@@ -53,7 +52,6 @@ async function bind(change: HomeChange, { user }: Session, grantId: string): Pro
     .set({ state: 'accepted', installerUserId: user.id, tries: 0 })
     .where(isGrant);
   if (grant.state !== 'pending') return;
-  change.announce('support');
   await notify(change, {
     type: 'supportRequest',
     to: 'owner',

@@ -46,7 +46,6 @@ export async function endGrants(
       const userId = installer.id;
       change.signal({ kind: 'grantRevoked', userId, homeId: home.id, grantId: grant.id });
     }
-    change.announce('support');
     const subject = installer
       ? `Access to ${home.name} for ${identify(installer)}`
       : `A support code for ${home.name}`;

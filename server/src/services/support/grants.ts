@@ -57,7 +57,6 @@ export async function createGrant(
     const values = { homeId, codeHash, createdAt: now, expiresAt };
     const grant = only(await tx.insert(supportGrants).values(values).returning());
     change.wake('support', expiresAt);
-    change.announce('support');
     return { ...grantView(grant, null), code };
   });
 }

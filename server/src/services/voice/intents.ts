@@ -1,4 +1,10 @@
-import type { DeviceCommand, Execution, IntentReply, IntentRequest } from '@roomtide/core/contract';
+import type {
+  DeviceCommand,
+  ErrorCode,
+  Execution,
+  IntentReply,
+  IntentRequest,
+} from '@roomtide/core/contract';
 import type { Context } from '../../foundation/context';
 import { requireSnapshot } from '../../foundation/snapshot';
 import { Refusal } from '../../refusal';
@@ -15,7 +21,7 @@ import { type Speaker, unlink } from './links';
 import { scenes } from './scenes';
 import { thermostat } from './thermostat';
 
-const REFUSAL_CODES: Record<string, DeviceErrorCode> = {
+const REFUSAL_CODES: Partial<Record<ErrorCode, DeviceErrorCode>> = {
   holiday_running: 'sceneCannotBeApplied',
   not_confirmed: 'transientError',
   not_found: 'deviceNotFound',

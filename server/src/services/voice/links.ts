@@ -32,8 +32,6 @@ async function dropLink(change: HomeChange, userId: string): Promise<void> {
   await change.tx
     .delete(voiceLinks)
     .where(and(eq(voiceLinks.homeId, change.home.id), eq(voiceLinks.userId, userId)));
-  change.announce('voice');
-  change.announce('home');
 }
 
 /** Replaces the member's earlier link. False if they have just left the household. */

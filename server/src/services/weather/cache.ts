@@ -65,12 +65,10 @@ export async function storeForecast(
     .set({ fetchedAt: now, hourly, past, failed: false, refreshAt })
     .where(stillAt(place));
   change.updateHome({ outdoor: hourly.filter(({ at }) => at <= trustedUntil) });
-  change.announce('weather');
 }
 
 export async function noteFeedFailure(change: HomeChange, place: ForecastPlace): Promise<void> {
   await change.tx.update(weatherCache).set({ failed: true }).where(stillAt(place));
-  change.announce('weather');
 }
 
 /** Drops the old place's forecast, and puts the home first in line for a new one. */
@@ -91,5 +89,4 @@ export async function locationChanged(change: HomeChange): Promise<void> {
   }
   change.updateHome({ outdoor: [] });
   if (home.predictionEnabled) change.renewPlan();
-  change.announce('weather');
 }

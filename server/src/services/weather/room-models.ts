@@ -45,7 +45,6 @@ export async function fitRoomModels(change: HomeChange): Promise<void> {
         set: { model },
       });
   }
-  change.announce('weather');
 }
 
 /** By room id. A room that is still learning has none. */

@@ -36,6 +36,5 @@ export function setWindowSettings(
     autoPause: autoPause ?? watch.autoPause,
     window: careful === false ? { ...watch.window, caution: 0 } : watch.window,
   });
-  change.announce('windows');
   return windowSettings(room);
 }

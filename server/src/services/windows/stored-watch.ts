@@ -4,19 +4,11 @@ import {
   runningEpisode,
   windowOpenUntil,
   type Episode,
-  type HeatingState,
   type WindowState,
 } from '@roomtide/core/window';
 import type { HomeChange } from '../../foundation/home-change';
-import type { RoomRow } from '../../models/rooms';
+import type { RoomRow, StoredWatch } from '../../models/rooms';
 import { saveEpisode } from './episodes';
-
-export interface StoredWatch {
-  window: WindowState;
-  heating: HeatingState;
-  autoPause: boolean;
-  contactOpen: boolean;
-}
 
 const UNWATCHED: StoredWatch = {
   window: INITIAL_WINDOW_STATE,
@@ -44,15 +36,10 @@ export async function applyWindowState(
   if (changed.length === 0) return;
 
   for (const episode of changed) await saveEpisode(change.tx, room.id, episode);
-  change.announceRoom(room);
-  change.announce('windows');
 
   const running = runningEpisode(window);
   if (running) change.wake('windows', running.until);
-  if (windowOpenUntil(window) !== room.windowOpenUntil) {
-    change.updateRoom(room, { windowOpenUntil: windowOpenUntil(window) });
-    change.replan([room]);
-  }
+  change.updateRoom(room, { windowOpenUntil: windowOpenUntil(window) });
 }
 
 /** Applies a step that no sample caused: a tap, or a deadline. */

@@ -42,9 +42,6 @@ async function watchHeating(change: HomeChange, room: RoomRow, sample: LiveSampl
     : null;
   const { state, alerts } = observeHeating(before, sample, models?.get(room.id) ?? null);
   updateWatch(change, room, { heating: state });
-  if (state.frost !== before.frost || state.notWarming !== before.notWarming) {
-    change.announceRoom(room);
-  }
   for (const alert of alerts) {
     const notice = heatingNotice(alert, roomName(room), change.home.systemMode);
     await notify(change, { ...notice, roomId: room.id });
