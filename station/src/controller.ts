@@ -59,7 +59,7 @@ export class Controller {
     for (const { number } of channels) {
       const room = rooms[this.plan.rooms.findIndex((plan) => plan.channels.includes(number))];
       const { state, target } = room ?? AT_REST;
-      devices.drive(number, { state, target, systemMode });
+      devices.drive(number, { state: state ?? 'idle', target, systemMode });
     }
     this.faults.note(rooms, channels);
 

@@ -52,6 +52,8 @@ const placedDeviceSchema = z.object({
   offset: z.number().optional(),
   /** For a relay whose actuator shuts when powered. */
   normallyOpen: z.boolean().optional(),
+  /** For a thermostat: it switches nothing itself. So it is, unless told, beside a valve or relay. */
+  dialOnly: z.boolean().optional(),
 });
 export type PlacedDevice = z.infer<typeof placedDeviceSchema>;
 

@@ -48,9 +48,9 @@ export const roomSampleSchema = z.object({
   wanted: z.boolean().optional(),
   restraint: restraintSchema.optional().catch(undefined),
   /** What is really happening, by the word of the room's devices and the boiler. Null is unknown. */
-  state: activeStateSchema,
+  state: activeStateSchema.nullable(),
   /** How long the room has heated or cooled since the previous report, ending at this one. */
-  activeSeconds: z.int().min(0).max(3600),
+  activeSeconds: z.int().min(0).max(3600).nullable(),
   /** A device could not tell, so those two are inferred. So it always is in protocol 1. */
   estimated: z.boolean().default(true),
   /** How far the valves were open during `activeSeconds`, where they say so. */

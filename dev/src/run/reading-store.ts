@@ -1,5 +1,5 @@
 import { READING_SPAN, type Report } from '@roomtide/core/contract';
-import { foldReports } from '@roomtide/server/services/readings/fold';
+import { foldReports } from '@roomtide/core/readings';
 
 export type Reading = ReturnType<typeof foldReports>[number];
 

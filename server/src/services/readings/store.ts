@@ -1,3 +1,4 @@
+import type { FoldedReading } from '@roomtide/core/readings';
 import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
@@ -16,7 +17,7 @@ function mergedMean(column: string): string {
 
 const INSERT_READINGS = `
   insert into readings (room_id, at, temp, humidity, target, outdoor, samples, active_seconds, system_mode, reason)
-  select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, samples, "activeSeconds", "systemMode", reason
+  select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, samples, coalesce("activeSeconds", 0), "systemMode", reason
   from json_to_recordset($1) as added(
     "roomId" uuid, at bigint, temp real, humidity real, target real, outdoor real,
     samples integer, "activeSeconds" smallint, "systemMode" text, reason text)`;
@@ -78,7 +79,7 @@ export async function recutHours({ tx, home, rooms, now }: HomeChange): Promise<
 export async function storeReadings(
   queries: Queries,
   timezone: string,
-  added: ReadingRow[],
+  added: FoldedReading[],
 ): Promise<void> {
   if (added.length === 0) return;
   await runNamed(queries, {

@@ -1,4 +1,5 @@
 import type { Report, RoomSample } from '@roomtide/core/contract';
+import { foldReports, reportedSpan } from '@roomtide/core/readings';
 import { roundTo } from '@roomtide/core/rounding';
 import { MINUTE } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
@@ -6,7 +7,6 @@ import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHomeOfStation } from '../../foundation/run-change';
 import { stations } from '../../models/stations';
-import { foldReports, reportedSpan } from '../readings/fold';
 import { ensurePartitions, retentionStart } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';

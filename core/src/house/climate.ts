@@ -1,0 +1,74 @@
+import type { DeviceReading, RoomSample } from '../contract';
+import { roundTo } from '../rounding';
+import { checkThermometer, UNTRIED, type Trust } from '../thermometer';
+import type { Fitting, RoomFittings } from './layout';
+
+export type ReadDevice = (deviceId: string) => DeviceReading;
+
+export type Climate = Pick<
+  RoomSample,
+  | 'temp'
+  | 'measuredAt'
+  | 'thermometer'
+  | 'distrusted'
+  | 'humidity'
+  | 'contactOpen'
+  | 'sensorLost'
+  | 'batteryLow'
+>;
+
+export function unknownClimate(sensorLost: boolean): Climate {
+  return {
+    temp: null,
+    measuredAt: null,
+    thermometer: null,
+    distrusted: undefined,
+    humidity: null,
+    contactOpen: null,
+    sensorLost,
+    batteryLow: false,
+  };
+}
+
+/** What the devices of one room say together. A lost room is back only once it has a temperature. */
+export function climateOf(
+  { all, thermometers }: RoomFittings,
+  read: ReadDevice,
+  trusts: Record<string, Trust>,
+  wasLost: boolean,
+  now: number,
+): Climate {
+  const climate = unknownClimate(false);
+  let mayYetSpeak = false;
+  for (const { id, kind, offset = 0 } of thermometers) {
+    const { online, asleep, temp, measuredAt, humidity } = read(id);
+    if (!online) continue;
+    mayYetSpeak ||= asleep || kind === null;
+    climate.humidity ??= humidity;
+    if (temp === null || measuredAt === null) continue;
+    const verdict = checkThermometer(trusts[id] ?? UNTRIED, { temp, measuredAt }, now);
+    trusts[id] = verdict.trust;
+    if (verdict.faulty) (climate.distrusted ??= []).push(id);
+    if (climate.temp !== null || !verdict.believed) continue;
+    climate.temp = roundTo(verdict.believed.temp + offset, 2);
+    climate.measuredAt = verdict.believed.measuredAt;
+    climate.thermometer = id;
+  }
+  for (const { id } of all) {
+    const { online, batteryLow, humidity, contactOpen } = read(id);
+    climate.batteryLow ||= batteryLow;
+    if (!online) continue;
+    climate.humidity ??= humidity;
+    if (contactOpen !== null) climate.contactOpen ||= contactOpen;
+  }
+  climate.humidity &&= roundTo(climate.humidity, 2);
+  climate.sensorLost =
+    climate.temp === null && thermometers.length > 0 && (wasLost || !mayYetSpeak);
+  return climate;
+}
+
+export function outdoorTemp(sensor: Fitting | undefined, read: ReadDevice): number | null {
+  if (!sensor) return null;
+  const { online, temp } = read(sensor.id);
+  return online && temp !== null ? roundTo(temp + (sensor.offset ?? 0), 1) : null;
+}

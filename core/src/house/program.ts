@@ -1,0 +1,72 @@
+import { LIMITS, type Reason, type RoomPlan, type RoomProgram, type Segment } from '../contract';
+import { clampTarget } from '../schedule';
+import { DAY, HOUR, WEEK } from '../time';
+
+/** A person's turn of a wall dial, which stands over the plan. */
+export interface Turn {
+  roomId: string;
+  target: number;
+  until: number;
+}
+
+/** What a room aims at from `from` until `until`, and the changes after that. */
+export interface Aim {
+  from: number;
+  until: number;
+  target: number | null;
+  reason: Reason;
+  coming: Segment[];
+}
+
+/** A command that the station never hears committed does not last. */
+function programAt(room: RoomPlan, now: number): RoomProgram {
+  return room.unlessCommitted && now >= room.unlessCommitted.at ? room.unlessCommitted : room;
+}
+
+/** The segment in force, then each change for at least a week. */
+function segmentsFrom(program: RoomProgram, now: number): [Segment, ...Segment[]] {
+  const { segments, fallbackFrom, fallbackWeek } = program;
+  const weekStart = fallbackFrom + Math.max(0, Math.floor((now - fallbackFrom) / WEEK)) * WEEK;
+  const repeated = [weekStart, weekStart + WEEK].flatMap((origin) =>
+    fallbackWeek.map(([at, target, reason]): Segment => [origin + at, target, reason]),
+  );
+  const all = [...segments.filter(([at], index) => index === 0 || at < fallbackFrom), ...repeated];
+  let last = all.reduce((current, segment) => (segment[0] <= now ? segment : current));
+  const changes: [Segment, ...Segment[]] = [last];
+  for (const segment of all) {
+    if (segment[0] <= now || (segment[1] === last[1] && segment[2] === last[2])) continue;
+    changes.push(segment);
+    last = segment;
+  }
+  return changes;
+}
+
+export function aimOf(room: RoomPlan, turn: Turn | undefined, now: number): Aim {
+  const [[, target, reason], ...coming] = segmentsFrom(programAt(room, now), now);
+  const ends = [coming[0]?.[0], turn?.until, room.unlessCommitted?.at];
+  const until = Math.min(...ends.map((end = now) => (end > now ? end : now + DAY)));
+  if (!turn || now >= turn.until || reason === 'window' || reason === 'off') {
+    return { from: now, until, target, reason, coming };
+  }
+  const after = aimOf(room, undefined, turn.until);
+  return {
+    from: now,
+    until,
+    target: clampTarget(turn.target, room),
+    reason: 'hold',
+    coming: [[turn.until, after.target, after.reason], ...after.coming],
+  };
+}
+
+/** Where a turn made now ends: at the schedule's next change, as the server would have it. */
+export function turnEnd(room: RoomPlan, now: number): number {
+  const program = programAt(room, now);
+  const told = program.turnEnds?.find((at) => at > now);
+  if (told !== undefined) return told;
+  const longest = now + LIMITS.maxHoldHours * HOUR;
+  if (program.turnEnds?.length === 0) return longest;
+  // The end of a pause that the turn waits for, or of a hold that it replaces, is not its own.
+  const segments = segmentsFrom(program, now);
+  const [, next] = segments.filter(([, , reason]) => reason !== 'window' && reason !== 'hold');
+  return next?.[0] ?? longest;
+}

@@ -1,0 +1,223 @@
+import {
+  DEFAULT_HUMIDITY_LIMIT,
+  type DeviceDemand,
+  type Plan,
+  type Restraint,
+  type RoomPlan,
+  type RoomSample,
+} from '../contract';
+import { regulate } from '../regulation';
+import { climateOf, unknownClimate, type Climate, type ReadDevice } from './climate';
+import { flowOf, NO_FLOW, type Flow } from './flow';
+import type { Fitting, RoomFittings } from './layout';
+import { roomMemoryIn, type HouseMemory, type RoomMemory } from './memory';
+import { aimOf, type Aim, type Turn } from './program';
+import { Tally } from './tally';
+
+/** Cooling resumes this far under the humidity limit, so that it does not flutter. */
+const DRIER_BY = 3;
+const NO_AIM: Aim = { from: 0, until: 0, target: null, reason: 'off', coming: [] };
+
+/** A room's part of a plan. */
+export interface RoomSetup {
+  plan: Plan;
+  room: RoomPlan;
+  fittings: RoomFittings;
+}
+
+/** What a room is told of the house at one step. */
+export interface Surroundings {
+  now: number;
+  read: ReadDevice;
+  turns: readonly Turn[];
+  outdoor: number | null;
+  /** The mean of the rooms that measure it, for one that does not. */
+  humidity: number | null;
+  /** How many rooms called for the boiler at the last step. */
+  callers: number;
+}
+
+/** One room: what it measures, what it wants, and what it really gets. */
+export class RoomControl {
+  climate: Climate;
+  flow: Flow = NO_FLOW;
+  /** The regulator calls for heat or cold. */
+  wanted = false;
+  /** Its actuators are told to open. */
+  asked = false;
+  /** The actuators that are open, by device id. */
+  readonly openSince = new Map<string, number>();
+  private readonly memory: RoomMemory;
+  private aim = NO_AIM;
+  private turn: Turn | undefined;
+  /** Whether warm or cold water is at the valves. */
+  private supplied: boolean | null = null;
+  private tally = new Tally();
+
+  constructor(
+    public setup: RoomSetup,
+    private readonly house: HouseMemory,
+  ) {
+    this.memory = roomMemoryIn(house, setup.room.roomId);
+    this.climate = unknownClimate(this.memory.sensorLost);
+  }
+
+  get calls(): boolean {
+    return this.wanted && this.flow.ready;
+  }
+
+  get isHumid(): boolean {
+    return this.memory.humid;
+  }
+
+  follow(setup: RoomSetup): void {
+    if (setup.plan.systemMode !== this.setup.plan.systemMode) this.asked = false;
+    this.setup = setup;
+    this.aim = NO_AIM;
+  }
+
+  /** Counts the time since the last step, in which the room stood as that step left it. */
+  pass(seconds: number): void {
+    this.tally.add(seconds, this.active, this.flow, this.estimated);
+  }
+
+  regulate({ now, read, turns, outdoor, humidity, callers }: Surroundings): void {
+    const { memory } = this;
+    const { plan, room, fittings } = this.setup;
+    const { target, reason, coming } = this.aimAt(now, turns);
+    const climate = climateOf(fittings, read, this.house.trusts, memory.sensorLost, now);
+    const { active } = this;
+    memory.regulation = regulate(memory.regulation, {
+      now,
+      systemMode: plan.systemMode,
+      temp: climate.temp,
+      measuredAt: climate.measuredAt,
+      thermometer: climate.thermometer ?? null,
+      target,
+      coming,
+      windowOpen: reason === 'window' || climate.contactOpen === true,
+      delivered: active === null ? null : Number(active) * (this.flow.opening ?? 1),
+      outdoor,
+      outlook: plan.outlook ?? [],
+      emitter: room.emitter ?? null,
+      othersCalling: callers > Number(this.calls),
+    });
+    memory.sensorLost = climate.sensorLost;
+    memory.humid = plan.systemMode === 'cooling' && this.wouldSweat(climate.humidity ?? humidity);
+    this.climate = climate;
+    this.wanted = memory.regulation.demand !== 'idle' && !memory.humid;
+    this.flow = flowOf(fittings.actuators, read, this.openSince, this.asked, now);
+  }
+
+  /** With `runOn`, a room that has just had enough stays open for the boiler's minimum run. */
+  ask(runOn: boolean): void {
+    const { target, reason } = this.aim;
+    const paused = this.isHumid || target === null || reason === 'window';
+    this.asked = this.wanted || (runOn && this.asked && !paused);
+  }
+
+  supply(supplied: boolean | null): void {
+    this.supplied = supplied;
+  }
+
+  demandOn({ normallyOpen }: Fitting, exercise: boolean): DeviceDemand {
+    const { plan, room } = this.setup;
+    return {
+      systemMode: plan.systemMode,
+      target: this.isHumid ? null : this.aim.target,
+      state: this.asked ? plan.systemMode : 'idle',
+      roomTemp: this.climate.temp,
+      thermometer: this.climate.thermometer,
+      childLock: room.childLock,
+      exercise,
+      normallyOpen,
+    };
+  }
+
+  /** Whether the household would see something else than in that sample, measurements aside. */
+  differsFrom(sample: RoomSample | undefined): boolean {
+    return (
+      this.setup.room.roomId !== sample?.roomId ||
+      this.state !== sample.state ||
+      this.restraint !== sample.restraint ||
+      this.climate.contactOpen !== sample.contactOpen ||
+      this.lacks('thermometers') !== sample.noSensor ||
+      this.lacks('actuators') !== sample.noValve
+    );
+  }
+
+  /** Covers the time since the sample before. */
+  takeSample(): RoomSample {
+    const { climate } = this;
+    const { activeSeconds, estimated, opening } = this.tally.total(this.active, this.estimated);
+    this.tally = new Tally();
+    // Spelled out, since spreading would be the dearest part of a step.
+    return {
+      roomId: this.setup.room.roomId,
+      temp: climate.temp,
+      measuredAt: climate.measuredAt,
+      thermometer: climate.thermometer,
+      distrusted: climate.distrusted,
+      humidity: climate.humidity,
+      contactOpen: climate.contactOpen,
+      sensorLost: climate.sensorLost,
+      batteryLow: climate.batteryLow,
+      noSensor: this.lacks('thermometers'),
+      noValve: this.lacks('actuators'),
+      target: this.aim.target,
+      reason: this.aim.reason,
+      wanted: this.wanted,
+      restraint: this.restraint,
+      state: this.state,
+      activeSeconds,
+      estimated,
+      opening,
+    };
+  }
+
+  private get active(): boolean | null {
+    const { open } = this.flow;
+    return open === false || this.supplied === false ? false : open && this.supplied;
+  }
+
+  private get estimated(): boolean {
+    return this.flow.estimated && this.supplied !== false && this.active !== null;
+  }
+
+  private get state(): RoomSample['state'] {
+    const { active } = this;
+    if (active === null) return null;
+    return active ? this.setup.plan.systemMode : 'idle';
+  }
+
+  private get restraint(): Restraint | undefined {
+    if (this.active !== false || this.lacks('actuators')) return undefined;
+    if (this.wanted) return this.flow.open ? 'boiler' : undefined;
+    const tooWarm = (this.climate.temp ?? -Infinity) > (this.aim.target ?? Infinity);
+    return this.isHumid && tooWarm ? 'humid' : (this.memory.regulation.easing ?? undefined);
+  }
+
+  private lacks(part: 'thermometers' | 'actuators'): true | undefined {
+    return this.setup.fittings[part].length === 0 || undefined;
+  }
+
+  private aimAt(now: number, turns: readonly Turn[]): Aim {
+    const { room } = this.setup;
+    const turn = turns.find(({ roomId }) => roomId === room.roomId);
+    if (turn !== this.turn || now < this.aim.from || now >= this.aim.until) {
+      this.aim = aimOf(room, turn, now);
+      this.turn = turn;
+    }
+    return this.aim;
+  }
+
+  /** A hygrometer that falls silent does not make the air drier. */
+  private wouldSweat(humidity: number | null): boolean {
+    if (humidity === null) {
+      const { all } = this.setup.fittings;
+      return this.isHumid && all.some((it) => !it.kind || it.abilities.includes('humidity'));
+    }
+    const limit = this.setup.room.humidityLimit ?? DEFAULT_HUMIDITY_LIMIT;
+    return this.isHumid ? humidity > limit - DRIER_BY : humidity >= limit;
+  }
+}

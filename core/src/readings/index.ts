@@ -1,0 +1,1 @@
+export { foldReports, reportedSpan, type FoldedReading } from './fold';
