@@ -24,6 +24,8 @@ export interface BuiltRoomState extends RoomState {
   flowSeconds: number;
   /** Null leaves the window to the household's habits. */
   heldWindow: WindowPosition | null;
+  /** Its valves stay like this, whatever their motors do. */
+  jammed: 'shut' | 'open' | null;
 }
 
 /** Plain JSON, so that a building can be saved and resumed. */
@@ -41,6 +43,7 @@ export function settledBuilding(house: SimulatedHouse, at: number, temp: number)
     openings: parameters.emitters.map(() => 0),
     flowSeconds: 0,
     heldWindow: null,
+    jammed: null,
   }));
   return { at, rooms, plant: coldPlant(), boilerCalled: false };
 }
@@ -54,6 +57,11 @@ export class BuiltRoom {
     once?: Happening[],
   ) {
     this.routine = createRoutine(design.habits, design.seed, once);
+  }
+
+  moveValve(emitter: number, opening: number): void {
+    const { jammed, openings } = this.state;
+    openings[emitter] = jammed ? +(jammed === 'open') : opening;
   }
 
   activityAt(at: number): Activity {

@@ -1,4 +1,5 @@
 export * from './building';
+export * from './clamp';
 export * from './emitters';
 export * from './habits';
 export * from './houses';
