@@ -53,7 +53,6 @@ function sameFunction(a: ChannelSettings, b: ChannelSettings): boolean {
 
 const channelsSchema = z
   .array(channelSchema, 'List the channels')
-  .min(1, 'List at least one channel')
   .max(LIMITS.channelsPerHome, `A station has at most ${LIMITS.channelsPerHome} channels`)
   .superRefine((channels, context) => {
     channels.forEach((channel, index) => {
@@ -86,7 +85,7 @@ const settingsSchema = z.strictObject({
     username: z.string().optional(),
     password: z.string().optional(),
   }),
-  channels: channelsSchema,
+  channels: channelsSchema.default([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -107,6 +107,8 @@ export const deviceStatusSchema = z.object({
   measuredAt: instantSchema.nullable(),
   humidity: z.number().nullable(),
   contactOpen: z.boolean().nullable(),
+  /** What its own dial shows, which on a valve may be shifted from the room's target. */
+  setpoint: z.number().nullable(),
   /** Whether, by its own word, it lets heat or cold through. */
   active: z.boolean().nullable(),
   /** How far it says that it is open. */

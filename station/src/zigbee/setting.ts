@@ -1,0 +1,66 @@
+import { SECOND } from '@roomtide/core/time';
+import type { Value } from './exposes';
+import { Retries } from './retries';
+
+/** Zigbee2MQTT echoes a command on delivery. The device's own answer follows within this. */
+export const ANSWER_TIME = 5 * SECOND;
+
+/** One value that the station keeps on a device, and repeats until the device shows it. */
+export class Setting {
+  wanted: Value | null = null;
+  /** Since when the device has shown what is wanted. */
+  metSince: number | null = null;
+  private firstSentAt: number | null = null;
+  private readonly retries: Retries;
+
+  constructor(longestPause?: number) {
+    this.retries = new Retries(longestPause);
+  }
+
+  /** Whether the value has to be sent now. */
+  want(value: Value, now: number): boolean {
+    this.settle(now);
+    if (value !== this.wanted) {
+      // An echo counts here, or a quick run of commands would look like one that nothing answers.
+      if (this.metSince === this.firstSentAt) this.firstSentAt = null;
+      this.wanted = value;
+      this.resend();
+    }
+    if (this.metSince !== null || !this.retries.take(now)) return false;
+    this.firstSentAt ??= now;
+    return true;
+  }
+
+  /** Takes as wanted what the device shows anyway. */
+  adopt(value: Value, now: number): void {
+    this.wanted = value;
+    this.metSince = now - ANSWER_TIME;
+    this.settle(now);
+  }
+
+  hear(isMet: boolean, now: number): void {
+    this.settle(now);
+    this.metSince = isMet ? (this.metSince ?? now) : null;
+  }
+
+  /** The device may have missed commands or lost its state. */
+  resend(): void {
+    this.metSince = null;
+    this.retries.reset();
+  }
+
+  /** Whether the device has shown it for too long to be about to reject it. */
+  isSettled(now: number): boolean {
+    return this.metSince !== null && now - this.metSince >= ANSWER_TIME;
+  }
+
+  unansweredSince(now: number): number | null {
+    return this.isSettled(now) ? null : this.firstSentAt;
+  }
+
+  private settle(now: number): void {
+    if (!this.isSettled(now)) return;
+    this.firstSentAt = null;
+    this.retries.reset();
+  }
+}
