@@ -16,6 +16,8 @@ const QUIRKS: [models: RegExp, quirk: Quirk][] = [
   [/^(TRVZB|TRV-ZBT)$/, { manual: { temperature_accuracy: -0.2 } }],
   // Its manual mode sets the valve's position and ignores the setpoint.
   [/^SBTR-001AEU$/, { manual: { manual_mode: false } }],
+  // Its `state` is the output relay, not its power.
+  [/^BTH-RM230Z$/, { manual: { state: null } }],
   [/^SLR2[a-z]?$/, { ignore: 'water' }],
 ];
 
