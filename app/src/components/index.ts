@@ -9,6 +9,7 @@ export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';
 export { Card } from './display/Card';
 export { FigureTile } from './display/FigureTile';
+export { FittedText } from './display/FittedText';
 export { Icon, IconTile } from './display/Icon';
 export { ListGroup, ListRow } from './display/ListRow';
 export { Logo } from './display/Logo';

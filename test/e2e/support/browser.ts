@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { openSession } from '@roomtide/server/services/auth/sessions';
+import { waitLikeAPerson } from './patience';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -30,6 +31,7 @@ export async function openApp(page, world, email?) {
     },
     [world.url, Object.entries(stored)],
   );
+  await page.addInitScript(waitLikeAPerson);
   await page.goto(world.url);
   return page;
 }

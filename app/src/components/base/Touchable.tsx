@@ -1,19 +1,33 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { isStrayTap } from './second-tap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   feedback?: 'shrink' | 'dim';
 }
 
 /** The base of everything that can be pressed: it shows presses, and fades while disabled. */
-export function Touchable({ style, feedback = 'shrink', ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  feedback = 'shrink',
+  onPress,
+  ...rest
+}: TouchableProps): ReactNode {
   const shrinks = !useReducedMotion() && feedback === 'shrink';
+  const stray = useRef(false);
   return (
     <Pressable
       role="button"
+      onPressIn={({ nativeEvent: { pageX: x, pageY: y } }) => {
+        stray.current = isStrayTap({ control: stray, x, y });
+      }}
+      onPress={(event) => {
+        if (!stray.current) onPress?.(event);
+        stray.current = false;
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useServices } from '../../services';
 import { radius, useTheme, type Tone } from '../../theme';
+import { isStrayTap } from '../base/second-tap';
 import { Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
 import { DialFace } from './DialFace';
@@ -72,10 +73,11 @@ export function Dial(props: DialProps): ReactNode {
     .enabled(!disabled)
     .maxDistance(8)
     .runOnJS(true)
-    .onStart(({ x, y }) => {
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
       const offRing = Math.abs(Math.hypot(x - CENTRE, y - CENTRE) - RING_RADIUS);
       const temp = tempAt({ x, y });
-      if (offRing < 22 && temp >= LIMITS.minTarget && temp <= LIMITS.maxTarget) jumpTo(temp);
+      if (offRing >= 22 || temp < LIMITS.minTarget || temp > LIMITS.maxTarget) return;
+      if (!isStrayTap({ control: position, x: absoluteX, y: absoluteY })) jumpTo(temp);
     });
 
   const knobPlace = useAnimatedStyle(() => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { makeStyles, space, type Tone } from '../../theme';
 import { Touchable, type TouchableProps } from '../base/Touchable';
 import { Card } from './Card';
+import { FittedText } from './FittedText';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 
@@ -41,9 +42,9 @@ export function ListRow({
     <>
       {left ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.words}>
-        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+        <FittedText variant="strong" tone={tone === 'danger' ? tone : 'text'}>
           {title}
-        </Text>
+        </FittedText>
         {subtitle ? (
           <Text variant="caption" tone="muted">
             {subtitle}

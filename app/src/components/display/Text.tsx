@@ -52,8 +52,8 @@ export function Text({
 
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
-  // Without these, text in a row runs off a phone's screen instead of wrapping.
-  base: { flexShrink: 1, minWidth: 0 },
+  // Without these, text in a row or a centred column runs off a phone's screen instead of wrapping.
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   grow: { flex: 1 },

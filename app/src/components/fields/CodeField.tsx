@@ -18,6 +18,15 @@ interface CodeFieldProps extends FieldProps {
   disabled?: boolean;
 }
 
+/** What was typed or pasted into `before`, wherever the unseen caret stood. */
+function addedTo(before: string, after: string): string {
+  for (let caret = before.length; caret >= 0; caret -= 1) {
+    const added = after.slice(caret, caret + after.length - before.length);
+    if (before.slice(0, caret) + added + before.slice(caret) === after) return added;
+  }
+  return after;
+}
+
 /** One box per digit, drawn under a single input so that paste and autofill work. */
 export function CodeField({
   value,
@@ -34,8 +43,10 @@ export function CodeField({
 
   // `maxLength` would cut a pasted "123 456" short before its space is removed.
   function change(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, DIGITS);
-    if (digits === value) return;
+    const typed = text.replace(/\D/g, '');
+    if (typed === value) return;
+    // What no longer fits beside the old digits starts a new code.
+    const digits = (typed.length > DIGITS ? addedTo(value, typed) : typed).slice(0, DIGITS);
     onChange(digits);
     if (digits.length === DIGITS) onComplete?.(digits);
   }

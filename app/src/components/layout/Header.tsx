@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space, ThemeContext, useTheme } from '../../theme';
 import { Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
+import { FittedText } from '../display/FittedText';
 import { Text } from '../display/Text';
 import { column } from './column';
 
@@ -61,7 +62,7 @@ export function TabHeader({ title, eyebrow, left, right }: TabHeaderProps): Reac
             {eyebrow}
           </Text>
         ) : null}
-        <Text
+        <FittedText
           variant="header"
           role="heading"
           align="center"
@@ -70,7 +71,7 @@ export function TabHeader({ title, eyebrow, left, right }: TabHeaderProps): Reac
           style={!left && styles.topLevelTitle}
         >
           {title}
-        </Text>
+        </FittedText>
       </View>
       <Row justify="flex-end" style={styles.side}>
         {right}

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { makeStyles, radius, space } from '../../theme';
 import { Stack } from '../base/Stack';
 import { Button } from '../controls/Button';
+import { FittedText } from '../display/FittedText';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { FadeIn } from '../layout/FadeIn';
@@ -57,9 +58,9 @@ export function ConfirmDialog(): ReactNode {
         <FadeIn onAccessibilityEscape={decline} style={styles.dialog}>
           <Stack gap="sm" align="center">
             {icon && <IconTile icon={icon} tone={tone} size={52} />}
-            <Text variant="title" role="heading" aria-level={2} align="center">
+            <FittedText variant="title" role="heading" aria-level={2} align="center">
               {title}
-            </Text>
+            </FittedText>
             {message ? (
               <Text tone="muted" align="center">
                 {message}

@@ -10,6 +10,7 @@ import { create } from 'zustand';
 import { makeStyles, radius, space, ThemeContext, useTheme, type Tone } from '../../theme';
 import { Row, Stack } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
+import { FittedText } from '../display/FittedText';
 import { IconTile } from '../display/Icon';
 import { Text } from '../display/Text';
 import { column } from '../layout/column';
@@ -94,9 +95,9 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
             <Row gap="md" style={styles.heading}>
               {icon && <IconTile icon={icon} tone={tone} size={48} />}
               <Stack gap="none" grow>
-                <Text variant="title" role="heading" aria-level={2}>
+                <FittedText variant="title" role="heading" aria-level={2}>
                   {title}
-                </Text>
+                </FittedText>
                 {subtitle ? (
                   <Text variant="small" tone="muted">
                     {subtitle}

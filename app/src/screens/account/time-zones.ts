@@ -1,5 +1,5 @@
 import { timezoneSchema } from '@roomtide/core/contract';
-import catalogue from '@vvo/tzdb/raw-time-zones.json';
+import places from '@vvo/tzdb/raw-time-zones.json';
 import { zoneCity } from '../../format';
 
 const MAX_RESULTS = 20;
@@ -12,15 +12,39 @@ export interface ZoneChoice {
   detail?: string;
 }
 
+const UTC = {
+  name: 'UTC',
+  alternativeName: 'Coordinated Universal Time',
+  abbreviation: 'GMT',
+  group: ['UTC', 'Etc/UTC'],
+  countryName: 'No clock changes',
+  countryCode: '',
+  mainCities: [],
+};
+const catalogue = [...places, UTC];
 type Entry = (typeof catalogue)[number];
+
+/** What people call a country, beside its official name and its code. */
+const OTHER_NAMES: Record<string, string> = {
+  AE: 'UAE',
+  CH: 'Schweiz Suisse',
+  CI: 'Côte d’Ivoire Ivory Coast',
+  CZ: 'Czech Republic',
+  DE: 'Deutschland',
+  GB: 'UK Great Britain England Scotland Wales Northern Ireland',
+  MM: 'Burma',
+  NL: 'Holland',
+  TR: 'Türkiye Turkey',
+  US: 'USA United States of America',
+};
 
 /** Lower case without accents, with a space before each word. */
 function fold(text: string): string {
   const plain = text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '');
-  return ` ${plain.replace(/[\s,./_-]+/g, ' ').trim()}`;
+    .replace(/[\u0300-\u036f'’.]/g, '');
+  return ` ${plain.replace(/[\s,/_-]+/g, ' ').trim()}`;
 }
 
 /** An older phone may know a zone only by its former name, or not at all. */
@@ -43,7 +67,13 @@ export function findZones(query: string): ZoneChoice[] {
     const folded = fold(texts.join(' '));
     return words.every((word) => folded.includes(word));
   };
-  const byPlace = catalogue.filter((entry) => matches(zoneCity(entry.name), entry.countryName));
+  const placeNames = ({ name, countryName, countryCode }: Entry): string =>
+    [zoneCity(name), countryName, countryCode, OTHER_NAMES[countryCode]].join(' ');
+  const byPlace = catalogue.filter((entry) => matches(placeNames(entry)));
+  // "UK" is the United Kingdom before it is the start of Ukraine.
+  const byWholeWords = byPlace.filter((entry) =>
+    words.every((word) => `${fold(placeNames(entry))} `.includes(`${word} `)),
+  );
   const byAnything = catalogue.filter((entry) =>
     matches(
       entry.countryName,
@@ -53,5 +83,7 @@ export function findZones(query: string): ZoneChoice[] {
       ...entry.group,
     ),
   );
-  return [...new Set([...byPlace, ...byAnything])].slice(0, MAX_RESULTS).flatMap(toChoice);
+  return [...new Set([...byWholeWords, ...byPlace, ...byAnything])]
+    .slice(0, MAX_RESULTS)
+    .flatMap(toChoice);
 }

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { sixDigitCodeSchema } from '@roomtide/core/contract';
 import { useState, type ReactNode } from 'react';
 import { useRequestCode, useVerifyCode } from '../../api/auth';
+import { hasErrorCode } from '../../api/errors';
 import { Button, CodeField, toast } from '../../components';
 import type { SignedOutParams } from '../../navigation/types';
 import { AuthFrame } from './AuthFrame';
@@ -18,6 +19,11 @@ export function CodeScreen({
   function type(digits: string): void {
     setCode(digits);
     verifyCode.reset();
+  }
+
+  function submit(complete: string): void {
+    const onError = (error: Error): unknown => hasErrorCode(error, 'wrong_code') && setCode('');
+    verifyCode.mutate({ email, code: complete }, { onError });
   }
 
   function sendAgain(): void {
@@ -45,13 +51,13 @@ export function CodeScreen({
         value={code}
         error={verifyCode.error?.message}
         onChange={type}
-        onComplete={(complete) => verifyCode.mutate({ email, code: complete })}
+        onComplete={submit}
       />
       <Button
         label="Sign in"
         loading={verifyCode.isPending}
         disabled={!sixDigitCodeSchema.safeParse(code).success}
-        onPress={() => verifyCode.mutate({ email, code })}
+        onPress={() => submit(code)}
       />
       <Button
         label="Send a new code"

@@ -28,7 +28,10 @@ export const GeofencingScreen = withHome(function Geofencing({
   const query = useGeofence(home.id);
   const onEditArea = home.role === 'owner' ? () => navigation.navigate('HomeArea') : undefined;
   return (
-    <Screen header={<BackHeader title="Geofencing" />} onRefresh={query.refetch}>
+    <Screen
+      header={<BackHeader eyebrow={home.name} title="Geofencing" />}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(geofence) => <Settings home={home} geofence={geofence} onEditArea={onEditArea} />}
       </QueryView>

@@ -37,7 +37,7 @@ export const HomeAreaScreen = withHome(function HomeArea({
 
   return (
     <Screen
-      header={<BackHeader title="Home area" />}
+      header={<BackHeader eyebrow={home.name} title="Home area" />}
       footer={
         <>
           {update.error && <Notice tone="danger" message={update.error.message} />}

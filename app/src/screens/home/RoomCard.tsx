@@ -3,7 +3,7 @@ import type { Home, Room } from '@roomtide/core/contract';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../../components';
+import { Badge, Card, FittedText, Icon, IconTile, Row, Stack, Text } from '../../components';
 import { formatPercent, formatTemp, formatWhen, ROOM_ICONS } from '../../format';
 import { useNow } from '../../store/useNow';
 import { roomBadges } from '../room/room-badges';
@@ -70,9 +70,9 @@ export const RoomCard = memo(function RoomCard({
     >
       <Row>
         <IconTile icon={ROOM_ICONS[room.icon].icon} size={32} />
-        <Text variant="strong" numberOfLines={2} grow style={styles.name}>
+        <FittedText variant="strong" numberOfLines={2} grow style={styles.name}>
           {room.name}
-        </Text>
+        </FittedText>
         {wide && temperature}
       </Row>
       {wide ? (

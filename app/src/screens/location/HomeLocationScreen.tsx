@@ -37,7 +37,7 @@ export const HomeLocationScreen = withHome(function HomeLocation({
 
   return (
     <Screen
-      header={<BackHeader title="Home location" />}
+      header={<BackHeader eyebrow={home.name} title="Home location" />}
       footer={
         <Button
           label="Save location"

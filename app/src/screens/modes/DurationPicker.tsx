@@ -1,11 +1,7 @@
-import { parseTypedNumber } from '@roomtide/core/contract';
-import { MINUTES_PER_DAY } from '@roomtide/core/time';
 import { useState, type ReactNode } from 'react';
 import { Chips, Row, TextField } from '../../components';
 import { formatDuration } from '../../format';
-
-const MINUTES_IN = { Days: MINUTES_PER_DAY, Hours: 60, Minutes: 1 };
-type Unit = keyof typeof MINUTES_IN;
+import { typedMinutes, type TypedDuration, type Unit } from './typed-duration';
 
 export interface DurationChoices {
   /** Minutes, or null for "until I change it". */
@@ -25,18 +21,15 @@ export function DurationPicker({
   minutes,
   onChange,
 }: DurationPickerProps): ReactNode {
-  const [typed, setTyped] = useState<Partial<Record<Unit, string>> | null>(null);
+  const [typed, setTyped] = useState<TypedDuration | null>(null);
 
-  function type(texts: NonNullable<typeof typed>): void {
-    const parts = customUnits.map(
-      (unit) => parseTypedNumber(texts[unit]?.trim() || '0') * MINUTES_IN[unit],
-    );
+  function type(texts: TypedDuration): void {
     setTyped(texts);
-    onChange(Math.round(parts.reduce((sum, part) => sum + part)));
+    onChange(typedMinutes(texts));
   }
 
   function choose(choice: number | null | 'custom'): void {
-    if (choice === 'custom') return type(typed ?? { Hours: String((minutes ?? 60) / 60) });
+    if (choice === 'custom') return type(typed ?? {});
     setTyped(null);
     onChange(choice);
   }
@@ -66,7 +59,7 @@ export function DurationPicker({
               onChangeText={(text) => type({ ...typed, [unit]: text })}
               placeholder="0"
               inputMode="decimal"
-              maxLength={5}
+              maxLength={10}
               selectTextOnFocus
             />
           ))}

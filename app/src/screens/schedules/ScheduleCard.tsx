@@ -3,7 +3,7 @@ import { comingExceptions, levelTemp } from '@roomtide/core/schedule';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Badge, Card, Icon, Row, Stack, Text } from '../../components';
+import { Badge, Card, FittedText, Icon, Row, Stack, Text } from '../../components';
 import { formatDateRange, formatTemp } from '../../format';
 import { REASONS } from '../../format/reasons';
 import { WeekThumbnail } from './week/WeekThumbnail';
@@ -29,7 +29,7 @@ export function ScheduleCard({
     <Card onPress={onPress}>
       <Row>
         <Stack gap="none" grow>
-          <Text variant="heading">{schedule.name}</Text>
+          <FittedText variant="heading">{schedule.name}</FittedText>
           <Text variant="caption" tone="muted">
             {describeUse(schedule.roomIds, rooms)}
           </Text>

@@ -37,7 +37,14 @@ export function RoomIconPicker({ label, value, onChange }: RoomIconPickerProps):
 }
 
 const useStyles = makeStyles(({ fill }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // On the narrowest phone, six icons reach into their card's padding.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 6 * size.touch,
+  },
   choice: {
     width: '16.66%',
     height: size.touch,

@@ -9,7 +9,7 @@ export const StatisticsScreen = withHome(function Statistics({
   route,
 }: ScreenProps<'Statistics'> & { home: Home }) {
   return (
-    <Screen header={<BackHeader title="Statistics" />}>
+    <Screen header={<BackHeader eyebrow={home.name} title="Statistics" />}>
       <StatisticsPanel home={home} roomId={route.params?.roomId} />
     </Screen>
   );

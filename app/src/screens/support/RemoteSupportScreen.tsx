@@ -27,7 +27,10 @@ export const RemoteSupportScreen = withHome(function RemoteSupport({
 }: ScreenProps<'RemoteSupport'> & { home: Home }): ReactNode {
   const grants = useGrants(home.id);
   return (
-    <Screen header={<BackHeader title="Remote support" />} onRefresh={grants.refetch}>
+    <Screen
+      header={<BackHeader eyebrow={home.name} title="Remote support" />}
+      onRefresh={grants.refetch}
+    >
       <QueryView query={grants}>{(list) => <Grants home={home} grants={list} />}</QueryView>
     </Screen>
   );

@@ -22,7 +22,10 @@ export const VoiceScreen = withHome(function Voice({
 }: ScreenProps<'Voice'> & { home: Home }): ReactNode {
   const voice = useVoice(home.id);
   return (
-    <Screen header={<BackHeader title="Voice assistant" />} onRefresh={voice.refetch}>
+    <Screen
+      header={<BackHeader eyebrow={home.name} title="Voice assistant" />}
+      onRefresh={voice.refetch}
+    >
       <QueryView query={voice}>{(status) => <VoiceLinks home={home} {...status} />}</QueryView>
     </Screen>
   );

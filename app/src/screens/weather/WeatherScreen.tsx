@@ -21,7 +21,10 @@ export const WeatherScreen = withHome(function Weather({
   const now = useNow();
   const forecast = query.data && freshForecast(query.data, now);
   return (
-    <Screen header={<BackHeader title="Weather & Prediction" />} onRefresh={query.refetch}>
+    <Screen
+      header={<BackHeader eyebrow={home.name} title="Weather & Prediction" />}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(prediction) => (
           <>
