@@ -61,6 +61,7 @@ const TABLE = [
       'POST /rooms/:id/boost',
       'DELETE /rooms/:id/hold',
       'GET /rooms/:id/facts',
+      'GET /homes/:id/delivery',
       'GET /homes/:id/modes',
       'POST /homes/:id/modes',
       'DELETE /homes/:id/modes/:modeId',

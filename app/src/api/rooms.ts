@@ -19,6 +19,7 @@ import { serverNow } from '../store/connection';
 import { updateCached } from './cache';
 import { request, type Body } from './client';
 import { ApiError, hasErrorCode } from './errors';
+import { noteCurrent } from './freshness';
 import { factsKey, homeKey } from './keys';
 
 export const roomsKey = (homeId: string): QueryKey => homeKey(homeId, 'rooms');
@@ -45,7 +46,11 @@ export function useRooms<Selected = Room[]>(
 ): UseQueryResult<Selected> {
   return useQuery({
     queryKey: roomsKey(homeId),
-    queryFn: () => request('listRooms', { params: { id: homeId } }),
+    async queryFn({ client }) {
+      const rooms = await request('listRooms', { params: { id: homeId } });
+      noteCurrent(client, homeId);
+      return rooms;
+    },
     refetchInterval: ({ state }) => timeToNextChange(state.data ?? []),
     select,
   });

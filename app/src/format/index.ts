@@ -2,3 +2,4 @@ export * from './numbers';
 export * from './rooms';
 export * from './time';
 export * from './words';
+export * from './generic';

@@ -1,12 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { lastUpdated } from '../api/freshness';
+import { useCurrentHome } from '../api/useCurrentHome';
 import { useOnline } from '../api/useOnline';
 import { Icon, Row, Text } from '../components';
 import { formatWhen } from '../format';
 import { phoneZone } from '../format/phone-zone';
-import { useConnection } from '../store/connection';
 import { useNow } from '../store/useNow';
 import { makeStyles, space } from '../theme';
+import { useLink } from './link';
 
 export function OfflineBar(): ReactNode {
   return useOnline() ? null : <LastUpdated />;
@@ -15,14 +19,17 @@ export function OfflineBar(): ReactNode {
 function LastUpdated(): ReactNode {
   const styles = useStyles();
   const now = useNow();
-  const lastHeardAt = useConnection((state) => state.lastHeardAt);
+  const client = useQueryClient();
+  const home = useCurrentHome();
+  const updatedAt = home && lastUpdated(client, home.id);
+  const isServersFault = useLink(({ network, answers }) => network && !answers);
   return (
     <Row role="status" aria-live="polite" justify="center" style={styles.bar}>
-      <Icon icon={WifiOff} tone="warning" size={15} />
+      <Icon icon={isServersFault ? CloudOff : WifiOff} tone="warning" size={15} />
       <Text variant="badge">
         {/* On the phone's clock, to be compared with the one in the status bar. */}
-        Offline
-        {lastHeardAt !== null && ` · Last updated ${formatWhen(lastHeardAt, phoneZone(), now)}`}
+        {isServersFault ? 'Server unavailable' : 'Offline'}
+        {updatedAt !== undefined && ` · Last updated ${formatWhen(updatedAt, phoneZone(), now)}`}
       </Text>
     </Row>
   );

@@ -1,6 +1,7 @@
-import type { AppEvent } from '@roomtide/core/contract';
+import type { AppEvent, Home } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { noteNoNews } from '../api/freshness';
 import { cacheHome, homesKey } from '../api/homes';
 import { accessKey, factsKey, homeKey } from '../api/keys';
 import { cacheModes } from '../api/modes';
@@ -30,5 +31,6 @@ export function applyEvent(client: QueryClient, event: AppEvent): void {
       return refetch(client, accessKey());
     case 'server.time':
       if (noteServerTime(event.now) > MINUTE) refetch(client);
+      for (const { id } of client.getQueryData<Home[]>(homesKey) ?? []) noteNoNews(client, id);
   }
 }

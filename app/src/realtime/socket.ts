@@ -1,4 +1,4 @@
-import { appEventSchema, CLOSE_CODES, HEARTBEAT_MS, type AppEvent } from '@roomtide/core/contract';
+import { CLOSE_CODES, HEARTBEAT_MS, type AppEvent } from '@roomtide/core/contract';
 import { SECOND } from '@roomtide/core/time';
 import ReconnectingWebSocket from 'partysocket/ws';
 
@@ -41,9 +41,8 @@ export function openSocket(apiUrl: string, token: string, handlers: SocketHandle
       outage = undefined;
       handlers.onConnected();
     }
-    // A newer server may send events that this version of the app does not know.
-    const event = appEventSchema.safeParse(JSON.parse(data));
-    if (event.success) handlers.onEvent(event.data);
+    // Like an answer it is not checked, so that a value from a newer server costs no whole event.
+    handlers.onEvent(JSON.parse(data) as AppEvent);
   }
 
   function connect(): ReconnectingWebSocket {

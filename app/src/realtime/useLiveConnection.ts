@@ -1,11 +1,13 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { emitAppEvent } from '../app-events';
 import { onForeground } from '../foreground';
 import { useServices } from '../services';
 import { setSession } from '../store/session';
 import { applyEvent, refetch } from './apply-event';
+import { setLink, useLink, WHOLE_LINK } from './link';
 import { openSocket } from './socket';
+import { watchAnswers } from './watch-answers';
 
 /** Keeps the session's socket open, the cache current and `useOnline` true to both. */
 export function useLiveConnection(token: string): void {
@@ -18,30 +20,29 @@ export function useLiveConnection(token: string): void {
   }, [crashReporter, push, token]);
 
   useEffect(() => {
-    const link = { network: true, server: true };
-    function setLink(change: Partial<typeof link>): void {
-      Object.assign(link, change);
-      onlineManager.setOnline(link.network && link.server);
-    }
-
     const socket = openSocket(apiUrl, token, {
       onConnected() {
-        setLink({ server: true });
+        setLink({ socket: true });
         refetch(client);
       },
       onEvent(event) {
         // What shows as "Last updated" stands still. Everything is fetched once the network is back.
-        if (!link.network) return;
+        if (!useLink.getState().network) return;
         applyEvent(client, event);
         emitAppEvent(event);
       },
-      onLost: () => setLink({ server: false }),
+      onLost: () => setLink({ socket: false }),
       onUnauthorized: () => setSession(null),
     });
 
     const stopWatchingNetwork = connectivity.subscribe((network) => {
-      if (network && !link.network) socket.restart();
+      if (network && !useLink.getState().network) socket.restart();
       setLink({ network });
+    });
+
+    const stopWatchingAnswers = watchAnswers((answers) => {
+      setLink({ answers });
+      refetch(client);
     });
 
     // A suspended app's socket dies without a close event.
@@ -49,9 +50,10 @@ export function useLiveConnection(token: string): void {
 
     return () => {
       stopWatchingForeground();
+      stopWatchingAnswers();
       stopWatchingNetwork();
       socket.close();
-      onlineManager.setOnline(true);
+      setLink(WHOLE_LINK);
     };
   }, [apiUrl, client, connectivity, token]);
 }

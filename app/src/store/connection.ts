@@ -6,12 +6,10 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 interface Connection {
   /** The server's clock minus the phone's. */
   clockOffset: number;
-  /** When the server last spoke, on its own clock. */
-  lastHeardAt: number | null;
 }
 
 export const useConnection = create(
-  persist<Connection>(() => ({ clockOffset: 0, lastHeardAt: null }), {
+  persist<Connection>(() => ({ clockOffset: 0 }), {
     name: 'roomtide.connection',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -27,7 +25,6 @@ export function serverNow(): number {
 export function noteServerTime(now: number): number {
   const error = Math.abs(now - serverNow());
   // Smaller errors are the network's delay, and not worth a redraw.
-  const correction = error > 2 * SECOND ? { clockOffset: now - Date.now() } : {};
-  useConnection.setState({ lastHeardAt: now, ...correction });
+  if (error > 2 * SECOND) useConnection.setState({ clockOffset: now - Date.now() });
   return error;
 }

@@ -78,6 +78,13 @@ export const homeRoutes = defineRoutes({
     body: homeDetailsSchema,
     response: homeSchema,
   },
+  awaitDelivery: {
+    method: 'get',
+    path: '/homes/:id/delivery',
+    access: 'household',
+    summary: 'Whether the station has every stored change. Waits up to 5 s for it to say so',
+    response: z.object({ delivered: z.boolean() }),
+  },
   deleteHome: {
     method: 'delete',
     path: '/homes/:id',

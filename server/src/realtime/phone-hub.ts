@@ -25,8 +25,9 @@ export class PhoneHub {
 
   constructor(private readonly context: Context) {
     context.signals.on('signal', (signal) => this.hear(signal));
-    // A phone refetches everything when it reconnects.
-    context.signals.on('resync', () => this.phonesByKey.forEach((phones) => this.sendAway(phones)));
+    // A phone takes silence for no news while its socket is open, and refetches when it reconnects.
+    const sendAllAway = (): void => this.phonesByKey.forEach((phones) => this.sendAway(phones));
+    context.signals.on('lost', sendAllAway).on('resync', sendAllAway);
   }
 
   accept(socket: WebSocket, token: string): void {

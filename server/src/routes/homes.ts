@@ -6,6 +6,7 @@ import { claimHome } from '../services/home/claim';
 import { deleteHome } from '../services/home/delete-home';
 import { updateHomeDetails } from '../services/home/details';
 import { listRooms } from '../services/rooms/room-view';
+import { isDelivered } from '../services/stations/delivery';
 import { done, type Handlers } from './handler';
 
 export const homeHandlers: Handlers<typeof homeRoutes> = {
@@ -23,5 +24,6 @@ export const homeHandlers: Handlers<typeof homeRoutes> = {
     await changeHome(context, homeId, (change) => updateHomeDetails(change, body));
     return loadHomeView(context.db, user.id, homeId);
   },
+  awaitDelivery: async (context, { homeId }) => ({ delivered: await isDelivered(context, homeId) }),
   deleteHome: (context, caller) => done(deleteHome(context, caller)),
 };

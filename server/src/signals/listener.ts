@@ -8,8 +8,8 @@ import { type Signal, SIGNAL_CHANNEL } from './signal';
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
 
-/** Hears the signals of every process. `resync` follows a gap in which some may have been missed. */
-export class SignalListener extends EventEmitter<{ signal: [Signal]; resync: [] }> {
+/** Hears the signals of every process. Between `lost` and `resync`, some may be missed. */
+export class SignalListener extends EventEmitter<{ signal: [Signal]; lost: []; resync: [] }> {
   /** Since when this process has been connected without a break, by the rules' clock. */
   connectedSince: number | null = null;
   private client?: pg.Client;
@@ -62,6 +62,7 @@ export class SignalListener extends EventEmitter<{ signal: [Signal]; resync: [] 
     if (this.client !== client) return;
     if (this.connectedSince !== null) this.log.warn({ err }, 'database listener lost');
     void this.stop();
+    this.emit('lost');
     this.timer = setTimeout(() => void this.start(), RETRY_MS);
   }
 }

@@ -8,6 +8,7 @@ export const defaultAnswers: Answers = {
   signOut: { ok: true },
   getMe: user,
   listHomes: [aHome()],
+  awaitDelivery: { delivered: true },
   listInvitations: [],
   listRooms: [
     aRoom(),

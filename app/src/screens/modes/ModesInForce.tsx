@@ -2,9 +2,10 @@ import type { Home, HomeModes, Mode } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useCancelMode } from '../../api/modes';
 import { useOnline } from '../../api/useOnline';
-import { Button, confirm, ListGroup, ListRow, toast } from '../../components';
+import { Button, confirm, ListGroup, ListRow } from '../../components';
 import { formatTemp, formatWhen } from '../../format';
 import { useNow } from '../../store/useNow';
+import { outcomeOnceDelivered } from '../station/delivery-toast';
 import { bookingTitle, MODES, modeSummary } from './mode-signs';
 
 interface ModesInForceProps {
@@ -57,7 +58,9 @@ function ModeRow({
 
   async function cancel(): Promise<void> {
     if (mode.type === 'holiday' && !(await confirmCancellingHoliday(mode))) return;
-    if (await toast.outcome(cancelMode.mutateAsync(mode.id), `${label} cancelled`)) onCancelled();
+    const cancelling = cancelMode.mutateAsync(mode.id);
+    const done = `${label} cancelled`;
+    if (await outcomeOnceDelivered(mode.homeId, cancelling, { done })) onCancelled();
   }
 
   return (

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { ApiError, hasErrorCode } from '../../api/errors';
 import { useStartMode } from '../../api/modes';
 import { confirm, toast } from '../../components';
+import { toastOnceDelivered } from '../station/delivery-toast';
 import { bookingTitle, MODES } from './mode-signs';
 
 interface ModeStarter {
@@ -36,8 +37,7 @@ export function useModeStarter(home: Home, onStarted: () => void): ModeStarter {
   function onSuccess(mode: Mode): void {
     const { label } = MODES[mode.type];
     if (mode.state === 'scheduled') toast.success(bookingTitle(mode, home.timezone));
-    else if (home.stationOnline) toast.success(`${label} is on`);
-    else toast.show({ message: `${label} is saved, and starts when the base station is back.` });
+    else void toastOnceDelivered(home.id, { done: `${label} is on`, saved: `${label} is saved` });
     onStarted();
   }
 

@@ -4,9 +4,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAssignSchedule } from '../../api/schedules';
-import { Button, CheckRow, ListGroup, QueryView, Sheet, toast } from '../../components';
+import { Button, CheckRow, ListGroup, QueryView, Sheet } from '../../components';
+import { outcomeOnceDelivered } from '../station/delivery-toast';
 import { useSchedulesAndRooms } from './useSchedulesAndRooms';
-import { describeUse, withStationNote } from './wording';
+import { describeUse } from './wording';
 
 interface ChooseScheduleSheetProps {
   home: Home;
@@ -24,7 +25,7 @@ export function ChooseScheduleSheet({ home, room, onClose }: ChooseScheduleSheet
     const id = schedule?.id ?? null;
     if (id === room.scheduleId) return onClose();
     const done = `${room.name} ${schedule ? `follows ${schedule.name}` : 'keeps a manual target'}`;
-    if (await toast.outcome(assign.mutateAsync(id), withStationNote(done, home))) onClose();
+    if (await outcomeOnceDelivered(home.id, assign.mutateAsync(id), { done })) onClose();
   }
 
   function makeOwn(): void {

@@ -1,4 +1,4 @@
-import { weekdayName, type DayBlock, type Home, type Room } from '@roomtide/core/contract';
+import { weekdayName, type DayBlock, type Room } from '@roomtide/core/contract';
 import { formatList, formatNames } from '../../format';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
@@ -22,9 +22,4 @@ export function describeDay(blocks: readonly DayBlock[]): string {
 export function describeUse(roomIds: readonly string[], rooms: readonly Room[]): string {
   const names = rooms.filter(({ id }) => roomIds.includes(id)).map(({ name }) => name);
   return names.length > 0 ? `Used by ${formatNames(names)}` : 'Not used by any room';
-}
-
-/** A change is stored either way, but only runs once the station has it. */
-export function withStationNote(done: string, home: Home): string {
-  return home.stationOnline ? done : `${done}. Waiting for the base station.`;
 }

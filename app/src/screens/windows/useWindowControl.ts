@@ -1,7 +1,7 @@
 import type { Home, Room } from '@roomtide/core/contract';
 import { useOnline } from '../../api/useOnline';
 import { useWindowAction, type WindowAction } from '../../api/windows';
-import { toast } from '../../components';
+import { outcomeOnceDelivered } from '../station/delivery-toast';
 
 export interface RoomInHome {
   home: Home;
@@ -11,8 +11,8 @@ export interface RoomInHome {
 interface WindowControl {
   disabled: boolean;
   pending: WindowAction['route'] | null;
-  /** Shows `success` or the refusal, also if the answer takes the caller off the screen. */
-  run: (action: WindowAction, success: string) => Promise<boolean>;
+  /** Shows `done` or the refusal, also if the answer takes the caller off the screen. */
+  run: (action: WindowAction, done: string) => Promise<boolean>;
 }
 
 export function useWindowControl({ home, room }: RoomInHome): WindowControl {
@@ -21,6 +21,7 @@ export function useWindowControl({ home, room }: RoomInHome): WindowControl {
   return {
     disabled: !online || !home.stationOnline || isPending,
     pending: isPending ? variables.route : null,
-    run: (action, success) => toast.outcome(mutateAsync(action), success),
+    run: (action, done) =>
+      outcomeOnceDelivered(home.id, mutateAsync(action), { done, saved: 'Saved' }),
   };
 }

@@ -1,27 +1,38 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../foundation/context';
 import type { Duty } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
-
-function setWaiting(change: HomeChange, waitingForStation: boolean): void {
-  if (change.home.waitingForStation === waitingForStation) return;
-  change.updateHome({ waitingForStation });
-  change.signal({ kind: 'station', homeId: change.home.id });
-}
+import { poll } from '../../foundation/poll';
+import { homes } from '../../models/homes';
 
 /** A station that is online gets a moment to answer, so "Waiting" does not flash at every edit. */
+function grace({ options }: Context): number {
+  return Math.ceil(options.commandTimeoutMs / 3);
+}
+
 export function awaitDelivery(change: HomeChange): void {
-  if (change.home.stationOnline)
-    change.wake('delivery', change.now + change.context.options.commandTimeoutMs);
-  else setWaiting(change, true);
+  if (change.home.stationOnline) change.wake('delivery', change.now + grace(change.context));
+  else change.updateHome({ waitingForStation: true });
 }
 
 export function markDelivered(change: HomeChange): void {
   change.setDeadline('delivery', null);
-  setWaiting(change, false);
+  change.updateHome({ waitingForStation: false });
 }
 
 export const deliveryDuty: Duty = {
   settle(change) {
-    setWaiting(change, change.station.ackedVersion < change.station.planVersion);
+    const { ackedVersion, planVersion } = change.station;
+    change.updateHome({ waitingForStation: ackedVersion < planVersion });
     return null;
   },
 };
+
+export async function isDelivered(context: Context, homeId: string): Promise<boolean> {
+  const outcome = await poll(grace(context), async () => {
+    const [home] = await context.db.select().from(homes).where(eq(homes.id, homeId));
+    if (!home || home.waitingForStation) return false;
+    return home.deadlines.delivery === undefined ? true : undefined;
+  });
+  return outcome ?? false;
+}

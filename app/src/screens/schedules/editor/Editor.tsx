@@ -25,7 +25,7 @@ import { useDiscardPrompt } from '../../../navigation/useDiscardPrompt';
 import { useNow } from '../../../store/useNow';
 import { DraftEstimate } from '../../estimates/DraftEstimate';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
-import { withStationNote } from '../wording';
+import { toastOnceDelivered } from '../../station/delivery-toast';
 import { DeleteSchedule } from './DeleteSchedule';
 import { ExceptionsSection } from './ExceptionsSection';
 import { PreviewRow } from './PreviewRow';
@@ -71,7 +71,7 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
 
   function submit(): void {
     if (!valid) return;
-    const onSuccess = (): void => toast.success(withStationNote('Schedule saved', home));
+    const onSuccess = (): void => void toastOnceDelivered(home.id, { done: 'Schedule saved' });
     save.mutate({ draft: valid, replaces: saved }, { onSuccess });
   }
 
