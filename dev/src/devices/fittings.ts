@@ -59,3 +59,19 @@ export function fittingsOf({ seed, rooms, plant }: SimulatedHouse): Fitted[] {
     };
   });
 }
+
+/** Where each device really is, by the id that the station gives it: a room's index, or its role. */
+export function placesOf(devices: Fitted[]): Map<string, number | 'boiler' | 'outdoor'> {
+  const places = new Map<string, number | 'boiler' | 'outdoor'>();
+  for (const { address, fitting } of devices) {
+    if ('room' in fitting) places.set(address, fitting.room);
+    else if (fitting.kind === 'boiler' || fitting.kind === 'outdoor')
+      places.set(address, fitting.kind);
+    else if (fitting.kind === 'manifold') {
+      fitting.outlets.forEach(({ room }, index) =>
+        places.set(`${address}:${MANIFOLD_OUTPUTS[index]}`, room),
+      );
+    }
+  }
+  return places;
+}

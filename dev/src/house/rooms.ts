@@ -1,4 +1,4 @@
-import type { Emitter, EmitterKind } from './emitters';
+import type { EmitterKind } from './emitters';
 import type { Habit } from './habits';
 import type { RoomParameters } from './physics';
 import { createDraw, deriveSeed } from './random';
@@ -90,4 +90,9 @@ export function randomRoom(
       sensorNoise: draw(0.01, 0.04),
     },
   };
+}
+
+/** What its household would say that the room is heated by. */
+export function mainEmitter({ parameters }: SimulatedRoom): EmitterKind | undefined {
+  return parameters.emitters[0]?.kind;
 }

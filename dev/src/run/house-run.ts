@@ -1,21 +1,20 @@
 import type { Report, RoomFacts } from '@roomtide/core/contract';
 import { newRoomFacts } from '@roomtide/core/schedule';
-import { HOUR, MINUTE } from '@roomtide/core/time';
+import { Installation, newInstallation, placesOf } from '../devices';
 import {
-  Building,
   HOUSE_TIMEZONE,
   itemAt,
-  settledBuilding,
+  mainEmitter,
+  type Building,
   type BuiltRoom,
   type Happening,
-  type PlantState,
   type RoomKind,
   type SimulatedHouse,
   type SimulatedRoom,
   type Weather,
 } from '../house';
+import { HomeRun } from './home-run';
 import { MemoryServer, type RoomSetup, type ServedRoom } from './memory-server';
-import { WiredStation } from './wired-station';
 
 /** What the household has chosen for a room. */
 export interface RoomSettings extends Partial<Pick<RoomSetup, 'warmOnTime' | 'windows'>> {
@@ -44,37 +43,45 @@ export interface RunRoom {
   known: ServedRoom;
 }
 
-/** A simulated house under the product's own server and station rules, in memory. */
-export class HouseRun {
-  readonly building: Building;
-  readonly rooms: RunRoom[];
-  private readonly server: MemoryServer;
-  private readonly station: WiredStation;
-  private forecastAt = -Infinity;
+function setupOf(room: SimulatedRoom, index: number, settings: RoomSettings = {}): RoomSetup {
+  const { facts, warmOnTime = false, windows = {} } = settings;
+  const plan = { roomId: `room-${index + 1}`, channels: [index + 1], emitter: mainEmitter(room) };
+  return { plan, facts: { ...newRoomFacts(HOUSE_TIMEZONE), ...facts }, warmOnTime, windows };
+}
 
-  constructor(private readonly options: HouseRunOptions) {
-    const { house, weather, from, settings, once, prediction = false, startTemp = 20 } = options;
-    this.building = new Building(house, settledBuilding(house, from, startTemp), weather, once);
-    this.station = new WiredStation(this.building);
-    const setups = house.rooms.map((room, index): RoomSetup => {
-      const { facts, warmOnTime = false, windows = {} } = settings?.(room) ?? {};
-      const plan = { roomId: `room-${index + 1}`, channels: [index + 1] };
-      return { plan, facts: { ...newRoomFacts(HOUSE_TIMEZONE), ...facts }, warmOnTime, windows };
+/** A new house, with every device sorted into the room that it is really in. */
+export class HouseRun extends HomeRun {
+  readonly rooms: RunRoom[];
+
+  constructor(options: HouseRunOptions) {
+    const { house, weather, from, once, startTemp, onReport } = options;
+    const installation = new Installation(
+      newInstallation(house, from, { temp: startTemp }),
+      weather,
+      once,
+    );
+    const server = new MemoryServer({
+      rooms: house.rooms.map((room, index) => setupOf(room, index, options.settings?.(room))),
+      layout: [...placesOf(installation.saved.devices)].map(([id, place]) => ({
+        id,
+        place: typeof place === 'number' ? place + 1 : place,
+      })),
+      predictionEnabled: options.prediction ?? false,
     });
-    this.server = new MemoryServer(setups, prediction);
-    this.rooms = this.building.rooms.map((real, index) => ({
+    super({
+      installation,
+      server,
+      weather,
+      onReport: onReport && ((report) => onReport(report, this)),
+    });
+    this.rooms = installation.building.rooms.map((real, index) => ({
       real,
-      known: itemAt(this.server.rooms, index),
+      known: itemAt(server.rooms, index),
     }));
   }
 
-  get now(): number {
-    return this.building.state.at;
-  }
-
-  /** The boiler's starts and its meter. */
-  get plant(): PlantState {
-    return this.building.state.plant;
+  get building(): Building {
+    return this.installation.building;
   }
 
   /** The first of that kind. */
@@ -89,27 +96,5 @@ export class HouseRun {
   change(facts: Partial<RoomFacts>): this {
     for (const { known } of this.rooms) known.change(facts);
     return this;
-  }
-
-  runUntil(end: number): this {
-    if (this.forecastAt === -Infinity) this.tick();
-    while (this.now < end) {
-      this.building.stepTo(this.now + MINUTE);
-      this.tick();
-    }
-    return this;
-  }
-
-  private tick(): void {
-    const { now, server } = this;
-    if (now >= this.forecastAt) {
-      this.forecastAt = now - (now % HOUR) + HOUR;
-      server.takeForecast({ fetchedAt: now, hourly: this.options.weather.forecast(now) });
-    }
-    const plan = server.planAt(now);
-    this.plant.season = plan.systemMode;
-    const report = this.station.tick(plan, now);
-    server.receive(report);
-    this.options.onReport?.(report, this);
   }
 }

@@ -3,7 +3,7 @@ import type { Plan, Report, RoomFacts, RoomPlan, RoomSample } from '@roomtide/co
 import { roundTo } from '@roomtide/core/rounding';
 import { roomProgram, timeline } from '@roomtide/core/schedule';
 import { outdoorReader, type Forecast } from '@roomtide/core/thermal';
-import { DAY } from '@roomtide/core/time';
+import { DAY, HOUR } from '@roomtide/core/time';
 import { windowOpenUntil } from '@roomtide/core/window';
 import { RoomPlanner } from './planning';
 import { ReadingStore, type Reading } from './reading-store';
@@ -78,19 +78,25 @@ export class ServedRoom {
   }
 }
 
+export interface HomeSetup {
+  rooms: RoomSetup[];
+  layout: Plan['layout'];
+  predictionEnabled: boolean;
+}
+
 /** The server's part in heating a home, by the same rules in `core`, without the database. */
 export class MemoryServer {
   readonly rooms: ServedRoom[];
-  private readonly store = new ReadingStore((at) => this.outdoorAt(at));
-  private forecast: Forecast | null = null;
   private plan: Plan = { version: 0, afterSeq: 0, systemMode: 'heating', rooms: [] };
+  private readonly store = new ReadingStore(
+    (at) => this.outdoorAt(at),
+    (at) => this.sunAt(at),
+  );
+  private forecast: Forecast | null = null;
   private lastSeq = 0;
 
-  constructor(
-    rooms: RoomSetup[],
-    private readonly predictionEnabled: boolean,
-  ) {
-    this.rooms = rooms.map((room) => new ServedRoom(room, this.store));
+  constructor(private readonly setup: HomeSetup) {
+    this.rooms = setup.rooms.map((room) => new ServedRoom(room, this.store));
   }
 
   takeForecast(forecast: Forecast): void {
@@ -102,30 +108,38 @@ export class MemoryServer {
 
   /** The same object until something in it changes. */
   planAt(now: number): Plan {
+    const { plan, forecast, setup } = this;
     const rooms = this.rooms.map((room) => {
-      if (this.predictionEnabled && now >= room.planner.dueAt)
-        room.reviseEarlyStart(now, this.forecast);
+      if (setup.predictionEnabled && now >= room.planner.dueAt)
+        room.reviseEarlyStart(now, forecast);
       return room.planAt(now);
     });
-    if (rooms.every((room, index) => room === this.plan.rooms[index])) return this.plan;
-    const systemMode = this.rooms[0]?.facts.systemMode ?? 'heating';
+    const outlook = forecast?.hourly;
+    if (outlook === plan.outlook && rooms.every((room, at) => room === plan.rooms[at])) return plan;
     return (this.plan = {
-      version: this.plan.version + 1,
+      version: plan.version + 1,
       afterSeq: this.lastSeq,
-      systemMode,
+      systemMode: this.rooms[0]?.facts.systemMode ?? 'heating',
       rooms,
+      layout: setup.layout,
+      outlook,
     });
   }
 
   receive(report: Report): void {
     this.lastSeq = report.seq;
     this.store.add(report);
-    const outdoor = this.outdoorAt(report.at);
+    const outdoor = report.outdoor ?? this.outdoorAt(report.at);
     report.rooms.forEach((sample, index) => this.rooms[index]?.see(sample, report, outdoor));
   }
 
   private outdoorAt(instant: number): number | null {
     const hours = this.forecast?.hourly;
     return hours?.length ? roundTo(outdoorReader(hours)(instant), 1) : null;
+  }
+
+  private sunAt(instant: number): number | null {
+    const hours: Plan['outlook'] = this.forecast?.hourly;
+    return hours?.find(({ at }) => instant < at + HOUR)?.sunWm2 ?? null;
   }
 }

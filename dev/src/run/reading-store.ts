@@ -2,6 +2,7 @@ import { READING_SPAN, type Report } from '@roomtide/core/contract';
 import { foldReports } from '@roomtide/core/readings';
 
 export type Reading = ReturnType<typeof foldReports>[number];
+type Lookup = (instant: number) => number | null;
 
 /** Keeps what the product's fold makes of reports. A reading appears once it is finished. */
 export class ReadingStore {
@@ -9,7 +10,10 @@ export class ReadingStore {
   private unfolded: Report[] = [];
   private foldedUntil = -Infinity;
 
-  constructor(private readonly outdoorAt: Parameters<typeof foldReports>[1]) {}
+  constructor(
+    private readonly outdoorAt: Lookup,
+    private readonly sunAt: Lookup,
+  ) {}
 
   add(report: Report): void {
     this.unfolded.push(report);
@@ -25,7 +29,7 @@ export class ReadingStore {
     const newest = this.unfolded.at(-1)?.at ?? this.foldedUntil;
     const until = Math.floor(newest / READING_SPAN) * READING_SPAN;
     if (until <= this.foldedUntil) return;
-    for (const reading of foldReports(this.unfolded, this.outdoorAt)) {
+    for (const reading of foldReports(this.unfolded, this.outdoorAt, this.sunAt)) {
       if (reading.at >= this.foldedUntil && reading.at < until)
         this.listOf(reading.roomId).push(reading);
     }
