@@ -4,6 +4,7 @@ export * from './blocks';
 export * from './devices';
 export * from './errors';
 export * from './events';
+export * from './faults';
 export * from './fields';
 export * from './geofence';
 export * from './homes';
