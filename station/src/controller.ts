@@ -1,78 +1,66 @@
-import { planSchema, type Plan, type RoomPlan, type RoomSample } from '@roomtide/core/contract';
+import { planSchema, type DeviceStatus, type Plan } from '@roomtide/core/contract';
+import { HouseControl } from '@roomtide/core/house';
 import { MINUTE, SECOND } from '@roomtide/core/time';
-import type { ChannelDevices } from './channel-devices';
+import type { Devices } from './devices';
 import { DialTurns } from './dial-turns';
 import type { Disk } from './disk';
-import { KnownFaults } from './known-faults';
-import { startingPlan } from './program';
-import { AT_REST, regulate, type Regulation } from './regulator';
+import { Memory } from './memory';
+import type { NetworkKeeper } from './network-keeper';
 import type { ReportLog } from './report-log';
-import { climateOf, senseChannels, statusOf, type Sensed } from './sensing';
+import { startingPlan } from './starting-plan';
 import type { StationTime } from './station-time';
 
 const PLAN_FILE = 'plan.json';
 const REPORT_INTERVAL = MINUTE;
+/** How soon someone who is sorting devices sees the one in their hand answer. */
+const SORTING_INTERVAL = 3 * SECOND;
 
 interface Parts {
-  devices: ChannelDevices;
+  devices: Devices;
+  network: NetworkKeeper;
   disk: Disk;
   reports: ReportLog;
   time: StationTime;
   onClockJump(): void;
 }
 
-/** All that the station does without a server: it follows its plan, regulates and writes reports. */
+/** All that the station does without a server: it runs the house by its plan, and writes reports. */
 export class Controller {
   /** The version that a restart would find. */
   savedVersion: number;
-  private regulations = new Map<string, Regulation>();
-  private reported: { at: number; rooms: RoomSample[] } | null = null;
+  private readonly house: HouseControl;
+  private reported = { at: -Infinity, unplaced: '' };
 
   private constructor(
     private readonly parts: Parts,
     private readonly turns: DialTurns,
-    private readonly faults: KnownFaults,
+    private readonly memory: Memory,
     private plan: Plan,
   ) {
     this.savedVersion = plan.version;
+    this.house = new HouseControl(plan, parts.devices.list(), memory.house);
   }
 
   static async open(parts: Parts): Promise<Controller> {
     const plan = await parts.disk.load(PLAN_FILE, planSchema);
     const turns = await DialTurns.open(parts.disk);
-    const faults = await KnownFaults.open(parts.disk, parts.devices);
-    return new Controller(parts, turns, faults, plan ?? startingPlan(parts.devices.channels));
+    const memory = await Memory.open(parts.disk, parts.devices);
+    return new Controller(parts, turns, memory, plan ?? startingPlan(parts.devices.list()));
   }
 
   /** Moves the valves before it returns; resolves once a report that was due is written. */
   tick(mustReport = false): Promise<void> {
-    const { devices, reports, time } = this.parts;
+    const { devices, network, time } = this.parts;
     const { now, jumped } = time.tick();
     if (jumped) {
-      this.reported = null;
+      this.reported.at = -Infinity;
       this.parts.onClockJump();
     }
-
-    const { systemMode } = this.plan;
-    const channels = senseChannels(devices, time.offset);
-    const rooms = this.plan.rooms.map((room) => this.regulateRoom(room, channels, now));
-    for (const { number } of channels) {
-      const room = rooms[this.plan.rooms.findIndex((plan) => plan.channels.includes(number))];
-      const { state, target } = room ?? AT_REST;
-      devices.drive(number, { state: state ?? 'idle', target, systemMode });
-    }
-    this.faults.note(rooms, channels);
-
-    const due = !this.reported || now - this.reported.at >= REPORT_INTERVAL;
-    if (!mustReport && !due && !rooms.some((room) => this.isNews(room))) return Promise.resolve();
-    this.reported = { at: now, rooms };
-    return reports.append({
-      at: now,
-      systemMode,
-      // The server knows none of the starting plan's rooms.
-      rooms: this.plan.version === 0 ? [] : rooms,
-      channels: channels.map(statusOf),
-    });
+    devices.drive(this.house.step(now, network.read, this.turns.standing));
+    network.follow(this.plan, now);
+    const written = mustReport || this.isReportDue(now) ? this.report() : Promise.resolve();
+    this.memory.saveIfDue(now);
+    return written;
   }
 
   /** Follows the plan from the next tick on, even if it could not be saved. Tells whether it was. */
@@ -84,11 +72,20 @@ export class Controller {
     if (changeover) void this.tick(true);
     this.turns.giveWayTo(plan, changeover);
     this.plan = plan;
+    this.devicesChanged();
     return saved;
   }
 
-  turnDial(channel: number, value: number): void {
-    const room = this.plan.rooms.find(({ channels }) => channels.includes(channel));
+  devicesChanged(): void {
+    this.house.follow(this.plan, this.parts.devices.list());
+  }
+
+  statuses(): DeviceStatus[] {
+    return this.parts.network.statuses(this.plan);
+  }
+
+  turnDial(deviceId: string, value: number): void {
+    const room = this.house.roomOf(deviceId);
     if (room) this.turns.add(room, value, this.parts.time.now(), this.nextSeq);
   }
 
@@ -98,40 +95,48 @@ export class Controller {
 
   /** A corrected clock is not time that has passed. */
   clockMoved(by: number): void {
-    if (this.reported) this.reported.at += by;
+    this.reported.at += by;
+    this.house.clockMoved(by);
+    this.turns.clockMoved(by);
+  }
+
+  stop(): void {
+    this.memory.save();
   }
 
   private get nextSeq(): number {
     return this.parts.reports.lastSeq + 1;
   }
 
-  private regulateRoom(room: RoomPlan, channels: Sensed[], now: number): RoomSample {
-    const { roomId } = room;
-    const ofRoom = channels.filter(({ number }) => room.channels.includes(number));
-    const climate = climateOf(ofRoom, this.faults.isLost(roomId));
-    const { target, reason } = this.turns.targetOf(room, now);
-    const before = this.regulations.get(roomId) ?? AT_REST;
-    const after = regulate(before, now, climate.temp, target, this.plan.systemMode);
-    this.regulations.set(roomId, after);
-
-    // Every move of a valve is reported, so it has stood as it was since the last report.
-    const activeFrom = before.state === 'idle' ? now : (this.reported?.at ?? now);
-    const activeSeconds = Math.round(now / SECOND) - Math.round(activeFrom / SECOND);
-    const dial = this.turns.toReport(roomId, this.nextSeq);
-    return {
-      roomId,
-      ...climate,
-      target,
-      reason,
-      state: after.state,
-      activeSeconds,
-      estimated: true,
-      dial,
-    };
+  private isReportDue(now: number): boolean {
+    const waited = now - this.reported.at;
+    return (
+      waited >= REPORT_INTERVAL ||
+      this.house.hasNews ||
+      this.turns.standing.some(({ seq }) => seq === this.nextSeq) ||
+      (waited >= SORTING_INTERVAL && this.unplaced(this.statuses()) !== this.reported.unplaced)
+    );
   }
 
-  private isNews({ roomId, state, contactOpen, dial }: RoomSample): boolean {
-    const last = this.reported?.rooms.find((room) => room.roomId === roomId);
-    return dial !== undefined || state !== last?.state || contactOpen !== last.contactOpen;
+  /** What a person can change of the devices that have no place yet, for comparing. */
+  private unplaced(statuses: DeviceStatus[]): string {
+    return statuses
+      .filter(({ id }) => !this.house.isPlaced(id))
+      .map(({ temp, contactOpen, setpoint, active }) => [temp, contactOpen, setpoint, active])
+      .join();
+  }
+
+  private report(): Promise<void> {
+    const { rooms, ...report } = this.house.report();
+    const statuses = this.statuses();
+    this.reported = { at: report.at, unplaced: this.unplaced(statuses) };
+    if (this.parts.devices.isListComplete()) this.memory.noteBatteries(statuses);
+    // The server knows none of the starting plan's rooms.
+    const known = this.plan.version === 0 ? [] : rooms;
+    return this.parts.reports.append({
+      ...report,
+      rooms: known.map((sample) => this.turns.addTo(sample, this.nextSeq)),
+      channels: [],
+    });
   }
 }

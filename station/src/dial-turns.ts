@@ -1,22 +1,23 @@
-import { LIMITS, type Plan, type Reason, type RoomPlan } from '@roomtide/core/contract';
+import { LIMITS, type Plan, type RoomPlan, type RoomSample } from '@roomtide/core/contract';
+import { turnEnd } from '@roomtide/core/house';
 import { clampTarget, roundTarget } from '@roomtide/core/schedule';
-import { HOUR } from '@roomtide/core/time';
 import { z } from 'zod';
 import type { Disk } from './disk';
-import { nextChange, segmentAt } from './program';
 
 const FILE = 'dials.json';
 
 const turnSchema = z.object({
   roomId: z.string(),
   target: z.number(),
+  /** When it was made, which release 1.0 did not keep. */
+  at: z.number().optional(),
   until: z.number(),
   /** The report that tells the server. */
   seq: z.int(),
 });
 type Turn = z.infer<typeof turnSchema>;
 
-/** Turns of wall dials, which stand over the plan until it changes or takes them into account. */
+/** Turns of wall dials, which stand over the plan until they end or it takes them into account. */
 export class DialTurns {
   private constructor(
     private readonly disk: Disk,
@@ -27,25 +28,20 @@ export class DialTurns {
     return new DialTurns(disk, (await disk.load(FILE, z.array(turnSchema))) ?? []);
   }
 
-  targetOf(room: RoomPlan, now: number): { target: number | null; reason: Reason } {
-    const [, target, reason] = segmentAt(room, now);
-    const turn = this.turns.find(({ roomId, until }) => roomId === room.roomId && now < until);
-    if (!turn || reason === 'window' || reason === 'off') return { target, reason };
-    return { target: clampTarget(turn.target, room), reason: 'hold' };
+  get standing(): readonly Turn[] {
+    return this.turns;
   }
 
-  /** The value that the report with this number has to carry. */
-  toReport(roomId: string, seq: number): number | undefined {
-    return this.turns.find((turn) => turn.roomId === roomId && turn.seq === seq)?.target;
+  /** The sample as the report with this number has to carry it. */
+  addTo(sample: RoomSample, seq: number): RoomSample {
+    const turn = this.turns.find((it) => it.roomId === sample.roomId && it.seq === seq);
+    return turn ? { ...sample, dial: turn.target, dialAt: turn.at } : sample;
   }
 
-  add(room: RoomPlan, value: number, now: number, seq: number): void {
+  add(room: RoomPlan, value: number, at: number, seq: number): void {
     const target = clampTarget(roundTarget(value), LIMITS);
-    const waitsForWindow = segmentAt(room, now)[2] === 'window';
-    const from = waitsForWindow ? (nextChange(room, now) ?? now) : now;
-    const until = nextChange(room, from) ?? now + LIMITS.maxHoldHours * HOUR;
     const others = this.turns.filter(({ roomId }) => roomId !== room.roomId);
-    this.replace([...others, { roomId: room.roomId, target, until, seq }]);
+    this.replace([...others, { roomId: room.roomId, target, at, until: turnEnd(room, at), seq }]);
   }
 
   /** The server takes no turn from an old report, so one made offline has to be told again. */
@@ -57,6 +53,10 @@ export class DialTurns {
   /** A changeover ends every hold, also one that the server has not heard of. */
   giveWayTo(plan: Plan, changeover: boolean): void {
     this.replace(changeover ? [] : this.turns.filter(({ seq }) => seq > plan.afterSeq));
+  }
+
+  clockMoved(by: number): void {
+    this.replace(this.turns.map((turn) => ({ ...turn, at: turn.at && Math.max(0, turn.at + by) })));
   }
 
   private replace(turns: Turn[]): void {

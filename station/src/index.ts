@@ -1,5 +1,4 @@
 export type { ChannelReading, Demand, ChannelEvent, ChannelDevices } from './channel-devices';
-export { AT_REST, regulate, type Regulation } from './regulator';
 export { createStation, type Station, type StationOptions } from './station';
 export { createFileStorage, type StationStorage } from './storage';
 export type { DeviceEvent, Devices } from './devices';

@@ -84,7 +84,7 @@ export class Link {
   /** A message without a connection is dropped: signing in again settles what was missed. */
   send(message: StationMessage): void {
     const sent = this.socket?.send(JSON.stringify(message));
-    if (!sent || message.type === 'plan.ack') return;
+    if (!sent || (message.type !== 'hello' && message.type !== 'reports')) return;
     this.awaitsAnswer = true;
     this.watch();
   }

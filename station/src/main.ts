@@ -4,7 +4,8 @@ import { pino } from 'pino';
 import { readSettings, type Settings } from './settings';
 import { createStation } from './station';
 import { createFileStorage } from './storage';
-import { createZigbeeDevices } from './zigbee/zigbee-devices';
+import { createDriver } from './zigbee/driver';
+import { connectMqtt } from './zigbee/mqtt-bus';
 
 const USAGE = 'Usage: node main.js [--check] [SETTINGS_FILE]';
 const LONGEST_STOP = 10 * SECOND;
@@ -25,7 +26,8 @@ async function run(settings: Settings): Promise<void> {
   const storage = await orExit('Cannot use the data directory.', () =>
     createFileStorage(dataDirectory),
   );
-  const devices = createZigbeeDevices(settings, clock, log);
+  const bus = connectMqtt(settings.mqtt, log);
+  const devices = createDriver({ bus, clock, log, channels: settings.channels });
   const station = await createStation({ devices, clock, storage, serverUrl, serial, secret, log });
   const timer = setInterval(() => void station.tick(), SECOND);
   log.info({ serial, dataDirectory }, 'The station is running');
@@ -34,7 +36,8 @@ async function run(settings: Settings): Promise<void> {
     setTimeout(() => process.exit(1), LONGEST_STOP);
     clearInterval(timer);
     await station.stop();
-    await devices.close();
+    devices.stop();
+    await bus.close();
     log.info('The station has stopped');
     // partysocket cannot cancel a pause between attempts.
     process.exit(0);

@@ -13,20 +13,22 @@ const MAX_PAGES = 5 * PAGES_PER_WEEK;
 const pageOf = (seq: number): number => Math.floor((seq - 1) / PAGE_SIZE);
 
 /**
- * The reports that the server may not have yet, in files of one message each. The newest file is
- * never removed, so the log's id and last sequence number need no file of their own.
+ * The last week's reports, in files of one page each. The newest file is never removed, so the
+ * log's id and last sequence number need no file of their own.
  */
 export class ReportLog {
   /** The last sequence number given out. */
   lastSeq = 0;
   private ackedSeq = 0;
+  /** The last one that the server can have got from this disk. */
+  private offeredSeq = 0;
   /** The last page's reports, as far as writing them has ended. */
   private newest: Report[] = [];
 
   private constructor(
     private readonly disk: Disk,
     readonly id: string,
-    private readonly pages: number[],
+    private pages: number[],
   ) {}
 
   static async open(disk: Disk): Promise<ReportLog> {
@@ -40,7 +42,7 @@ export class ReportLog {
     const lastPage = pages.at(-1);
     if (lastPage !== undefined) {
       log.newest = await log.readPage(lastPage);
-      log.lastSeq = log.newest.at(-1)?.seq ?? lastPage * PAGE_SIZE;
+      log.lastSeq = log.offeredSeq = log.newest.at(-1)?.seq ?? lastPage * PAGE_SIZE;
     }
     return log;
   }
@@ -73,26 +75,41 @@ export class ReportLog {
     }
   }
 
-  /** The oldest reports that wait, at most one message of them. */
+  /** The oldest reports that wait, at most one page of them. */
   async nextBatch(): Promise<Report[]> {
-    const waiting = (report: Report): boolean => report.seq > this.ackedSeq;
-    for (let page = this.oldestFullPage; page !== undefined; page = this.oldestFullPage) {
-      const reports = (await this.readPage(page)).filter(waiting);
-      if (reports.length > 0) return reports;
-      this.removeBefore(page + 1);
+    const after = this.ackedSeq;
+    const waiting = (report: Report): boolean => report.seq > after;
+    for (const page of this.pages.filter((it) => it >= pageOf(after + 1))) {
+      const reports = page === this.pages.at(-1) ? this.newest : await this.readPage(page);
+      const batch = reports.filter(waiting);
+      this.offeredSeq = Math.max(this.offeredSeq, ...batch.map(({ seq }) => seq));
+      if (batch.length > 0) return batch;
     }
-    return this.newest.filter(waiting);
+    return [];
   }
 
   acknowledge(seq: number): void {
     this.ackedSeq = Math.max(this.ackedSeq, seq);
-    // A disk restored from a backup is behind the server, which would skip the reused numbers.
-    this.lastSeq = Math.max(this.lastSeq, seq);
-    this.removeBefore(pageOf(seq + 1));
   }
 
-  private get oldestFullPage(): number | undefined {
-    return this.pages.length > 1 ? this.pages[0] : undefined;
+  /**
+   * Carries on from the last number that the server has. After its database was restored that is an
+   * earlier one, and what it lost is sent again. After this disk was restored it is one that was
+   * never offered, and `reused` has the reports since then whose numbers the server would skip.
+   */
+  resume(serverSeq: number): { heardSeq: number; reused: Promise<Report[]> } {
+    const heardSeq = Math.min(serverSeq, this.offeredSeq);
+    this.ackedSeq = serverSeq;
+    this.lastSeq = Math.max(this.lastSeq, serverSeq);
+    this.offeredSeq = Math.max(this.offeredSeq, serverSeq);
+    return { heardSeq, reused: this.between(heardSeq + 1, serverSeq) };
+  }
+
+  private async between(from: number, to: number): Promise<Report[]> {
+    if (from > to) return [];
+    const pages = this.pages.filter((page) => page >= pageOf(from) && page <= pageOf(to));
+    const reports = await Promise.all(pages.map((page) => this.readPage(page)));
+    return reports.flat().filter(({ seq }) => seq >= from && seq <= to);
   }
 
   /** Age alone removes nothing: a clock that leaps ahead would empty the log. */
@@ -100,15 +117,8 @@ export class ReportLog {
     for (const page of this.pages.slice(0, -PAGES_PER_WEEK - 1)) {
       const last = (await this.readPage(page)).at(-1);
       if (last && now - last.at <= WEEK && this.pages.length <= MAX_PAGES) return;
-      this.removeBefore(page + 1);
-    }
-  }
-
-  private removeBefore(firstKept: number): void {
-    while (this.oldestFullPage !== undefined && this.oldestFullPage < firstKept) {
-      const name = this.nameOf(this.oldestFullPage);
-      this.pages.shift();
-      void this.disk.run((storage) => storage.remove(name));
+      this.pages = this.pages.filter((it) => it !== page);
+      void this.disk.run((storage) => storage.remove(this.nameOf(page)));
     }
   }
 

@@ -1,13 +1,12 @@
 import type { Report } from '@roomtide/core/contract';
-import { MINUTE, SECOND, type Clock } from '@roomtide/core/time';
+import { LONGEST_STEP } from '@roomtide/core/house';
+import { SECOND, type Clock } from '@roomtide/core/time';
 import { z } from 'zod';
 import type { Disk } from './disk';
 import type { ReportLog } from './report-log';
 
 const FILE = 'clock.json';
 const TOLERANCE = 2 * SECOND;
-/** Between two ticks, more than this is a clock being set rather than time passing. */
-const LONGEST_STEP = 15 * MINUTE;
 
 const savedSchema = z.object({
   offset: z.int(),
@@ -99,10 +98,7 @@ export class StationTime {
       rooms: report.rooms.map((room) => ({
         ...room,
         measuredAt: shiftInstant(room.measuredAt, shift.by),
-      })),
-      channels: report.channels.map((channel) => ({
-        ...channel,
-        lastSeen: shiftInstant(channel.lastSeen, shift.by),
+        dialAt: shiftInstant(room.dialAt ?? null, shift.by) ?? undefined,
       })),
     };
   }

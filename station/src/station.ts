@@ -1,17 +1,25 @@
 import { EventEmitter, once } from 'node:events';
-import type { Plan, ServerMessage } from '@roomtide/core/contract';
+import {
+  LIMITS,
+  STATION_PROTOCOL,
+  type Plan,
+  type Report,
+  type ServerMessage,
+} from '@roomtide/core/contract';
 import type { Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
 import { Controller } from './controller';
-import type { ChannelDevices } from './channel-devices';
+import { asDevices, wiringOf, type ChannelDevices } from './channel-devices';
+import type { DeviceEvent, Devices } from './devices';
 import { Disk } from './disk';
 import { Link } from './link';
+import { NetworkKeeper } from './network-keeper';
 import { ReportLog } from './report-log';
 import { StationTime } from './station-time';
 import type { StationStorage } from './storage';
 
 export interface StationOptions {
-  devices: ChannelDevices;
+  devices: Devices | ChannelDevices;
   clock: Clock;
   storage: StationStorage;
   /** The server's HTTP address. */
@@ -42,9 +50,19 @@ interface Session {
   planVersion: number;
 }
 
+/** As many of the oldest reports as the server takes at once. */
+function withinOneMessage(reports: Report[]): Report[] {
+  const fits =
+    Buffer.byteLength(JSON.stringify({ type: 'reports', reports })) <= LIMITS.messageBytes;
+  return fits || reports.length === 1
+    ? reports
+    : withinOneMessage(reports.slice(0, reports.length / 2));
+}
+
 /** Starts from what is on disk, regulates once and begins to connect. */
 export async function createStation(options: StationOptions): Promise<Station> {
-  const { devices, clock, serial, secret, log } = options;
+  const { clock, serial, secret, log } = options;
+  const devices = asDevices(options.devices);
   const progress = new EventEmitter().setMaxListeners(0);
   let connection: Session | 'connecting' | 'offline' = 'offline';
   let stopped = false;
@@ -54,8 +72,10 @@ export async function createStation(options: StationOptions): Promise<Station> {
   const disk = new Disk(options.storage, log);
   const reports = await ReportLog.open(disk);
   const time = await StationTime.open(clock, disk, reports);
+  const network = new NetworkKeeper(devices, time);
   const controller = await Controller.open({
     devices,
+    network,
     disk,
     reports,
     time,
@@ -97,12 +117,12 @@ export async function createStation(options: StationOptions): Promise<Station> {
     timeNotBefore = clock.now();
     link.send({
       type: 'hello',
-      protocol: 1,
+      protocol: STATION_PROTOCOL,
       serial,
       secret,
       logId: reports.id,
       planVersion: controller.savedVersion,
-      channels: [...devices.channels],
+      channels: wiringOf(devices.list()),
     });
   }
 
@@ -119,10 +139,34 @@ export async function createStation(options: StationOptions): Promise<Station> {
 
   function welcomed(serverNow: number, lastSeq: number): void {
     correctTime(serverNow);
-    reports.acknowledge(lastSeq);
+    const { heardSeq, reused } = reports.resume(lastSeq);
     log.info({ waiting: reports.lastSeq - lastSeq }, 'Signed in to the server');
-    controller.repeatTurnsAfter(lastSeq);
+    controller.repeatTurnsAfter(heardSeq);
     setConnection({ sending: false, planVersion: 0 });
+    describeNetwork();
+    inBackground(tick());
+    inBackground(reused.then(renumber));
+  }
+
+  async function renumber(reused: Report[]): Promise<void> {
+    if (reused.length === 0) return;
+    for (const { seq, ...content } of reused.map((report) => time.restamp(report))) {
+      await reports.append(content);
+    }
+    await tick(true);
+  }
+
+  function describeNetwork(): void {
+    const message = network.describe();
+    if (message && typeof connection !== 'string') link.send(message);
+  }
+
+  function heard(event: DeviceEvent): void {
+    if (event.type === 'dial') controller.turnDial(event.deviceId, event.target);
+    if (event.type === 'network') {
+      controller.devicesChanged();
+      describeNetwork();
+    }
     inBackground(tick());
   }
 
@@ -149,24 +193,25 @@ export async function createStation(options: StationOptions): Promise<Station> {
     const batch = await reports.nextBatch();
     if (connection !== session || session.sending || batch.length === 0) return;
     session.sending = true;
-    link.send({ type: 'reports', reports: batch.map((report) => time.restamp(report)) });
+    const told = batch.map((report) => ({
+      ...time.restamp(report),
+      devices: report.seq === reports.lastSeq ? controller.statuses() : undefined,
+    }));
+    link.send({ type: 'reports', reports: withinOneMessage(told) });
   }
 
-  async function tick(): Promise<void> {
+  async function tick(mustReport = false): Promise<void> {
     if (stopped) return;
-    await controller.tick();
+    await controller.tick(mustReport);
     await sendReports();
   }
 
+  const stopListening = devices.listen(heard);
   await tick();
   reconnect();
-  const stopListening = devices.listen((event) => {
-    if (event.type === 'dial') controller.turnDial(event.channel, event.target);
-    inBackground(tick());
-  });
 
   return {
-    tick,
+    tick: () => tick(),
     disconnect,
     reconnect,
     connected: () => until(() => typeof connection !== 'string'),
@@ -176,6 +221,7 @@ export async function createStation(options: StationOptions): Promise<Station> {
       stopped = true;
       stopListening();
       disconnect();
+      controller.stop();
       await disk.settled();
     },
   };

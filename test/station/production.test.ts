@@ -68,6 +68,8 @@ test('a wall dial makes a hold and an echo does not, from MQTT to the phone and 
   await expect.poll(shownTarget).toBe(23);
   await dialSays(23, 18.5);
   await broker.publish('window', { contact: true });
+  await expect.poll(() => lastCommand('floor')).toEqual({ state: 'ON' });
+  await broker.publish('floor', { state: 'ON' });
   await expect.poll(readRoom).toMatchObject({ currentTemp: 18.5, activeState: 'heating' });
   expect((await readRoom()).hold).toMatchObject({ temp: 23, source: 'app', kind: 'hours' });
 
@@ -92,5 +94,5 @@ test('a wall dial makes a hold and an echo does not, from MQTT to the phone and 
 test('refuses to start on bad settings, and names each fault', async () => {
   const station = await run({ serverUrl: 'http://example.com', serial: 'ABC' });
   expect(await station.exitCode).toBe(1);
-  expect(station.output).toMatch(/settings\.json.*Use https.*12 letters.*secret.*channels/s);
+  expect(station.output).toMatch(/settings\.json.*Use https.*12 letters.*secret.*mqtt/s);
 });

@@ -17,6 +17,7 @@ export type HouseReport = Pick<Report, 'at' | 'systemMode' | 'rooms' | 'boiler' 
 /** Runs a whole house: a plan and its devices' readings go in, demands and reports come out. */
 export class HouseControl {
   private rooms: RoomControl[] = [];
+  private fittings: Fitting[] = [];
   private boiler: Fitting | undefined;
   private outdoorSensor: Fitting | undefined;
   private readonly exercise: Exercise;
@@ -48,6 +49,7 @@ export class HouseControl {
   follow(plan: Plan, found: readonly FoundDevice[]): void {
     const fittings = fittingsOf(plan, found);
     this.plan = plan;
+    this.fittings = fittings;
     this.boiler = fittings.find(({ place }) => place === 'boiler');
     this.outdoorSensor = fittings.find(({ place }) => place === 'outdoor');
     this.rooms = plan.rooms.map((room) => {
@@ -60,6 +62,10 @@ export class HouseControl {
       ...plan.rooms.map((it) => it.roomId),
       ...fittings.map((it) => it.id),
     ]);
+  }
+
+  isPlaced(deviceId: string): boolean {
+    return this.fittings.some(({ id }) => id === deviceId);
   }
 
   roomOf(deviceId: string): RoomPlan | undefined {

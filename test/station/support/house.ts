@@ -6,13 +6,22 @@ import { onTestFinished, vi } from 'vitest';
 
 export const [DIAL, VALVE, CONTACT, SENSOR, SECOND_VALVE] = [1, 2, 3, 4, 5];
 
-const CHANNELS = [
-  { number: DIAL, type: 'thermostat', room: 1 },
-  { number: VALVE, type: 'actuator', room: 1 },
-  { number: CONTACT, type: 'sensor', room: 1 },
-  { number: SENSOR, type: 'sensor', room: 2 },
-  { number: SECOND_VALVE, type: 'actuator', room: 2 },
-];
+const FOUND = [
+  [DIAL, 'thermostat', 1, ['temperature', 'humidity', 'heat']],
+  [VALVE, 'relay', 1, ['heat', 'cool', 'activity']],
+  [CONTACT, 'contact', 1, ['contact']],
+  [SENSOR, 'sensor', 2, ['temperature', 'humidity']],
+  [SECOND_VALVE, 'relay', 2, ['heat', 'cool', 'activity']],
+].map(([channel, kind, room, abilities]) => ({
+  id: String(channel),
+  name: `Device ${channel}`,
+  vendor: null,
+  model: null,
+  kind,
+  unusableReason: null,
+  abilities,
+  wired: { channel, room, normallyOpen: false },
+}));
 
 /**
  * The real station on real files, in two rooms that stay at 18 °C: between eco and comfort, so a
@@ -24,22 +33,41 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
   const now = () => clock.now() + house.clockError;
   const tell = (event) => listeners.forEach((listener) => listener(event));
 
+  const isOn = (id) => (house.demands[id]?.state ?? 'idle') !== 'idle';
+
   const devices = {
-    channels: CHANNELS,
-    read(number) {
-      const measures = number === DIAL || number === SENSOR;
+    list: () => FOUND,
+    isListComplete: () => true,
+    read(id) {
+      const { kind, abilities } = FOUND.find((device) => device.id === id);
+      const measures = abilities.includes('temperature');
       return {
-        online: !house.lost.includes(number),
+        id,
+        online: !house.lost.includes(Number(id)),
+        batteryPct: null,
         batteryLow: false,
         signalPct: 80,
         lastSeen: now(),
         temp: measures ? 18 : null,
         measuredAt: measures ? now() : null,
         humidity: measures ? 45 : null,
-        contactOpen: number === CONTACT ? house.windowOpen : null,
+        contactOpen: kind === 'contact' ? house.windowOpen : null,
+        setpoint: null,
+        active: kind === 'relay' ? isOn(id) : null,
+        likelyActive: null,
+        opening: null,
+        unansweredSince: null,
+        alarm: false,
+        asleep: false,
       };
     },
-    drive: (number, demand) => void (house.demands[number] = demand),
+    drive(demands) {
+      const relays = () => [VALVE, SECOND_VALVE].map(isOn).join();
+      const before = relays();
+      house.demands = Object.fromEntries(demands);
+      if (relays() !== before) tell({ type: 'change', deviceId: String(VALVE) });
+    },
+    networkOpenUntil: () => null,
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -61,10 +89,10 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
       await house.station.drained();
     },
     powerOff: () => house.station?.stop(),
-    turnDial: (target) => tell({ type: 'dial', channel: DIAL, target }),
+    turnDial: (target) => tell({ type: 'dial', deviceId: String(DIAL), target }),
     setWindow(open) {
       house.windowOpen = open;
-      tell({ type: 'contact', channel: CONTACT });
+      tell({ type: 'change', deviceId: String(CONTACT) });
     },
   };
 

@@ -15,6 +15,7 @@ export async function startScriptedServer(clock) {
     acknowledges: true,
     hellos: [],
     planAcks: [],
+    networks: [],
     reports: [],
     send: (message) => server.socket.send(JSON.stringify(message)),
   };
@@ -29,6 +30,8 @@ export async function startScriptedServer(clock) {
         server.send({ type: 'welcome', now: clock.now(), lastSeq: lastSeq() });
       } else if (message.type === 'plan.ack') {
         server.planAcks.push(message.version);
+      } else if (message.type === 'devices') {
+        server.networks.push(message);
       } else if (server.acknowledges) {
         server.reports.push(...message.reports);
         server.send({ type: 'reports.ack', seq: lastSeq() });
