@@ -1,6 +1,7 @@
 import type { Plan, Report } from '@roomtide/core/contract';
 import type { HouseMemory } from '@roomtide/core/house';
 import { HOUR, MINUTE } from '@roomtide/core/time';
+import type { Devices } from '@roomtide/station';
 import { createDriver } from '@roomtide/station/zigbee/driver';
 import { localBus, type Installation } from '../devices';
 import type { PlantState, Weather } from '../house';
@@ -19,6 +20,7 @@ export interface HomeRunParts {
 /** A house's devices under the station's real driver and the product's own rules, in memory. */
 export class HomeRun {
   readonly installation: Installation;
+  readonly driver: Devices;
   readonly station: MemoryStation;
   private forecastAt = -Infinity;
   private hasBegun = false;
@@ -27,9 +29,9 @@ export class HomeRun {
     const { installation, memory } = parts;
     this.installation = installation;
     const clock = { now: () => installation.now };
-    const driver = createDriver({ bus: localBus(installation.bridge), clock, log: console });
+    this.driver = createDriver({ bus: localBus(installation.bridge), clock, log: console });
     installation.bridge.start();
-    this.station = new MemoryStation(driver, this.currentPlan(), memory);
+    this.station = new MemoryStation(this.driver, this.currentPlan(), memory);
   }
 
   get now(): number {
