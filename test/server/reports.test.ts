@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CLOSE_CODES } from '@roomtide/core/contract';
 import { DAY, MINUTE } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
-import { startServer } from './support/test-server';
+import { limitedTo, startServer } from './support/test-server';
 
 async function furnished(homeSettings?) {
   const server = await startServer();
@@ -88,7 +88,7 @@ test("impossible values, the future and other homes' rooms are dropped", async (
 
 test('a wall dial holds until the next schedule change, within the limits', async () => {
   const { station, room, report, readRoom, setRoom } = await furnished();
-  await setRoom(room.id, { maxTarget: 24 });
+  await setRoom(room.id, limitedTo(24));
   await report({ dial: 26.2 });
 
   expect((await readRoom()).hold).toMatchObject({

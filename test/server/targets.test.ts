@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
-import { startServer } from './support/test-server';
+import { limitedTo, startServer } from './support/test-server';
 
 async function furnished(settings?) {
   const server = await startServer(settings);
@@ -39,7 +39,7 @@ test.each([4.5, 30.5, 21.3, '21', null])(
 
 test("a target past the room's maximum stops there", async () => {
   const { room, setRoom, setTarget } = await furnished();
-  await setRoom(room.id, { maxTarget: 24 });
+  await setRoom(room.id, limitedTo(24));
   expect((await setTarget(26)).body.targetTemp).toBe(24);
 });
 

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
 import { homeWithAssistant } from './support/assistant';
+import { limitedTo } from './support/test-server';
 
 const SETPOINT = 'ThermostatTemperatureSetpoint';
 
@@ -57,7 +58,7 @@ test('a spoken target is a confirmed hold, on the step and within the room’s l
     author: 'Ben',
   });
 
-  await setRoom(room.id, { maxTarget: 24 });
+  await setRoom(room.id, limitedTo(24));
   expect(result(await setTo(72))).toBe('valueOutOfRange');
   expect(result(await setTo(26))).toBe(24);
   expect(result(await nudge(1))).toBe('alreadyAtMax');

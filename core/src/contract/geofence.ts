@@ -42,10 +42,12 @@ const geofenceSchema = z.object({
   radiusM: z.int(),
   awayOnLastExit: z.boolean(),
   homeOnFirstEntry: z.boolean(),
-  /** "Someone's home until…". */
+  /** "Someone's home until…", as set by someone or by a party. */
   pausedUntil: dateTimeSchema.nullable(),
   /** The holiday that someone came home during, until "End holiday?" is answered. */
   earlyArrivalModeId: idSchema.nullable(),
+  /** The caller is not counted and has not said no, as after joining or signing in again. */
+  offerCounting: z.boolean().default(false),
   members: z.array(memberPresenceSchema),
 });
 export type Geofence = z.infer<typeof geofenceSchema>;
@@ -90,14 +92,14 @@ export const geofenceRoutes = defineRoutes({
     method: 'delete',
     path: '/homes/:id/geofence/phone',
     access: 'household',
-    summary: 'Opt out, whichever phone was opted in',
+    summary: 'Opt out, whichever phone was opted in, and get no more offers to be counted',
     response: geofenceSchema,
   },
   pauseGeofence: {
     method: 'put',
     path: '/homes/:id/geofence/pause',
     access: 'household',
-    summary: 'Say that someone is home for a while',
+    summary: 'Say that someone is home for a while, which ends Away',
     body: geofencePauseSchema,
     response: geofenceSchema,
   },

@@ -117,7 +117,7 @@ export const installerRoutes = defineRoutes({
     method: 'patch',
     path: '/rooms/:id/installer-settings',
     access: 'installer',
-    summary: "Change a room's seasons, limits or window sensitivity",
+    summary: "Change a room's seasons, this season's limits or window sensitivity",
     body: roomSettingsSchema.partial(),
     response: installationSchema,
   },
@@ -125,7 +125,8 @@ export const installerRoutes = defineRoutes({
     method: 'put',
     path: '/homes/:id/installer/system-mode',
     access: 'installer',
-    summary: "Change between heating and cooling. Ends all holds and resets holidays' setbacks",
+    summary:
+      "Change between heating and cooling. Ends all holds and gives holidays that season's setback",
     body: z.object({ systemMode: systemModeSchema }),
     response: installationSchema,
   },

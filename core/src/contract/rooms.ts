@@ -33,7 +33,7 @@ export type RoomIcon = z.infer<typeof roomIconSchema>;
 export const windowSensitivitySchema = z.enum(['low', 'medium', 'high']);
 export type WindowSensitivity = z.infer<typeof windowSensitivitySchema>;
 
-const holdSchema = z.object({
+export const holdSchema = z.object({
   temp: z.number(),
   until: dateTimeSchema,
   kind: holdKindSchema,
@@ -55,6 +55,9 @@ export const roomSchema = z.object({
   humidity: z.number().nullable(),
   /** Null while cooling is off. */
   targetTemp: z.number().nullable(),
+  /** What a room with no schedule is kept at; null for one with a schedule. */
+  manualTarget: z.number().nullable().default(null),
+  /** The limits of the season that the home is in. */
   minTarget: z.number(),
   maxTarget: z.number(),
   allowHeating: z.boolean(),
@@ -119,6 +122,14 @@ export const roomRoutes = defineRoutes({
         .min(1)
         .max(LIMITS.roomsPerHome),
     }),
+    response: z.array(roomSchema),
+  },
+  orderRooms: {
+    method: 'put',
+    path: '/homes/:id/room-order',
+    access: 'owner',
+    summary: 'Put the rooms in this order. Those that are left out follow',
+    body: z.object({ roomIds: z.array(idSchema, 'List the rooms').max(LIMITS.roomsPerHome) }),
     response: z.array(roomSchema),
   },
   setTarget: {

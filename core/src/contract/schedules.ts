@@ -4,6 +4,7 @@ import { scheduleBlocksSchema, weekdayName, weekdaySchema } from './blocks';
 import { doneSchema, idSchema, localDateSchema, nameSchema, targetTempSchema } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
+import { storedBlockSchema } from './timeline';
 
 const MAX_EXCEPTIONS = 50;
 const MAX_EXCEPTION_DAYS = 366;
@@ -27,6 +28,12 @@ const scheduleExceptionSchema = z
     when: ({ issues }) => issues.length === 0,
   });
 export type ScheduleException = z.infer<typeof scheduleExceptionSchema>;
+
+/** Without the rules for input, which what is already stored need not meet. */
+export const storedExceptionSchema = z.object({
+  ...scheduleExceptionSchema.shape,
+  name: z.string().optional(),
+});
 
 export const scheduleExceptionsSchema = z
   .array(scheduleExceptionSchema)
@@ -86,6 +93,9 @@ export type SaveSchedule = z.output<typeof saveScheduleSchema>;
 export const scheduleSchema = contentSchema.extend({
   id: idSchema,
   homeId: idSchema,
+  name: z.string(),
+  blocks: z.array(storedBlockSchema),
+  exceptions: z.array(storedExceptionSchema),
   /** Grows with every change, also of its rooms. */
   revision: revisionSchema,
 });

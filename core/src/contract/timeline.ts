@@ -43,6 +43,7 @@ const dayBlockSchema = z.object({
   comfortCool: z.number().optional(),
 });
 export type DayBlock = z.infer<typeof dayBlockSchema>;
+export const storedBlockSchema = z.object({ weekday: z.int(), ...dayBlockSchema.shape });
 
 const plannedStartSchema = z.object({
   startAt: instantSchema,
@@ -66,7 +67,7 @@ export const roomFactsSchema = z.object({
       ecoHeat: z.number(),
       comfortCool: z.number(),
       ecoCool: z.number(),
-      blocks: z.array(dayBlockSchema.extend({ weekday: z.int() })),
+      blocks: z.array(storedBlockSchema),
       /**
        * On the local dates `from` to `to`, both included, these blocks replace those that start on
        * the weekday. One that ends before its start runs overnight; one with a weekday, only then.

@@ -1,3 +1,8 @@
+import { MINUTE } from '../time';
+
+/** After a return the next exit waits this long, since a phone on the circle's edge flickers. */
+export const SETTLING_TIME = 5 * MINUTE;
+
 /** What each opted-in phone last said: inside, outside, or null for not known. */
 type Phones = readonly (boolean | null)[];
 
@@ -16,6 +21,8 @@ interface PresenceFacts {
   paused: boolean;
   /** The latest event was `lastExit`. */
   leftEmpty: boolean;
+  /** A `firstEntry` is under `SETTLING_TIME` old. */
+  justReturned: boolean;
 }
 
 /** `standDown`: the home no longer counts as empty, though nobody was seen to arrive. */
@@ -27,12 +34,14 @@ export function presenceEvent({
   entered,
   paused,
   leftEmpty,
+  justReturned,
 }: PresenceFacts): PresenceEvent | null {
   const occupancy = occupancyOf(phones);
+  if (occupancy === 'occupied') {
+    // A phone's first word from the sofa is no arrival, unless the home was thought to be empty.
+    const enteredAlone = entered && phones.filter(Boolean).length === 1;
+    return leftEmpty || enteredAlone ? 'firstEntry' : null;
+  }
   if (paused || occupancy === 'unwatched') return leftEmpty ? 'standDown' : null;
-  if (occupancy === 'empty') return leftEmpty ? null : 'lastExit';
-  if (occupancy === 'unknown') return null;
-  // A phone's first word from the sofa is no arrival, unless the home was thought to be empty.
-  const enteredAlone = entered && phones.filter(Boolean).length === 1;
-  return leftEmpty || enteredAlone ? 'firstEntry' : null;
+  return occupancy === 'empty' && !leftEmpty && !justReturned ? 'lastExit' : null;
 }

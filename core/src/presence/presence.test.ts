@@ -3,21 +3,28 @@ import { expect, test } from 'vitest';
 import { metresBetween, movedBy, offsetBetween, presenceEvent } from '.';
 
 test('whatever phones report, a home is never left empty with someone in it, nor twice running', () => {
-  const report = fc.tuple(fc.nat(2), fc.constantFrom(true, false, null), fc.boolean());
+  const report = fc.tuple(
+    fc.nat(2),
+    fc.constantFrom(true, false, null),
+    fc.boolean(),
+    fc.boolean(),
+  );
   fc.assert(
     fc.property(fc.array(report, { maxLength: 60, size: 'max' }), (reports) => {
       const phones: (boolean | null)[] = [null, null, null];
       let leftEmpty = false;
-      for (const [who, inside, paused] of reports) {
+      for (const [who, inside, paused, justReturned] of reports) {
         const entered = phones[who] === false && inside === true;
         phones[who] = inside;
-        const event = presenceEvent({ phones, entered, paused, leftEmpty });
+        const event = presenceEvent({ phones, entered, paused, leftEmpty, justReturned });
         if (event) leftEmpty = event === 'lastExit';
 
         if (paused || phones.includes(true)) expect(leftEmpty).toBe(false);
-        else if (phones.includes(null)) expect(event).toBeNull();
+        else if (phones.includes(null) || justReturned) expect(event).toBeNull();
         else expect(leftEmpty).toBe(true);
-        expect(presenceEvent({ phones, entered: false, paused, leftEmpty })).toBeNull();
+        expect(
+          presenceEvent({ phones, entered: false, paused, leftEmpty, justReturned }),
+        ).toBeNull();
       }
     }),
     { seed: 9 },

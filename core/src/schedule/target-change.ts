@@ -57,7 +57,3 @@ export function boostHold(facts: RoomFacts, now: number): NewHold {
   ]);
   return { temp: clampTarget(temp, facts), until: now + HOUR, kind: 'boost' };
 }
-
-export function boostTarget(facts: RoomFacts): number {
-  return boostHold(facts, 0).temp;
-}

@@ -3,7 +3,7 @@ import { users } from '@roomtide/server/models/users';
 import { findSession, openSession } from '@roomtide/server/services/auth/sessions';
 import { optIn } from '@roomtide/server/services/geofence/phones';
 import { applyReport } from '@roomtide/server/services/geofence/reports';
-import { loadPhones } from '@roomtide/server/services/geofence/store';
+import { loadPhones } from '@roomtide/server/foundation/geofence';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import { and, eq } from 'drizzle-orm';
 import type { World } from '../world/world';

@@ -9,9 +9,9 @@ import type { HomeChange } from './home-change';
 export function loadMembers(
   queries: Queries,
   homeId: string,
-): Promise<{ user: UserRow; role: Role }[]> {
+): Promise<{ user: UserRow; role: Role; declinedGeofence: boolean }[]> {
   return queries
-    .select({ user: users, role: memberships.role })
+    .select({ user: users, role: memberships.role, declinedGeofence: memberships.declinedGeofence })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.homeId, homeId))

@@ -16,6 +16,8 @@ export const geofences = pgTable(
     pausedUntil: instant(),
     /** Everyone left, and nobody has come back. It keeps one exit from acting twice. */
     leftEmpty: boolean().notNull(),
+    /** Until then the last return is too fresh for an exit to act. */
+    settledAt: instant(),
     earlyArrivalModeId: uuid().references(() => modes.id, { onDelete: 'set null' }),
   },
   (table) => [index().on(table.earlyArrivalModeId)],

@@ -107,6 +107,7 @@ export const memberships = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     role: text().$type<Role>().notNull(),
     insideGeofence: boolean(),
+    declinedGeofence: boolean().notNull().default(false),
     updatedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.homeId, table.userId] }), index().on(table.userId)],

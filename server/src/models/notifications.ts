@@ -24,6 +24,8 @@ export const notifications = pgTable(
     body: text().notNull(),
     createdAt: instant().notNull(),
     read: boolean().notNull().default(false),
+    /** A deleted one stays for a short while, so that it can be brought back. */
+    deletedAt: instant(),
   },
   (table) => [index().on(table.userId, table.sequence), index().on(table.homeId)],
 );

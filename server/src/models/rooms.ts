@@ -1,10 +1,11 @@
-import type {
-  ChannelType,
-  Hold,
-  PlannedStart,
-  RoomIcon,
-  RoomSample,
-  WindowSensitivity,
+import {
+  type ChannelType,
+  type PlannedStart,
+  type RoomIcon,
+  type RoomSample,
+  type WindowSensitivity,
+  holdSchema,
+  systemModeSchema,
 } from '@roomtide/core/contract';
 import type { HeatingState, WindowState } from '@roomtide/core/window';
 import {
@@ -19,15 +20,25 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { z } from 'zod';
+import { instant, parsedJson } from './columns';
 import { affects, type ColumnEffects } from './effects';
 import { homes } from './homes';
 import { schedules } from './schedules';
 
-export interface StoredHold extends Pick<Hold, 'temp' | 'kind' | 'source'> {
-  until: number;
-  authorId: string | null;
-}
+export const storedHoldSchema = holdSchema.pick({ temp: true, kind: true, source: true }).extend({
+  until: z.number(),
+  authorId: z.string().nullable(),
+  /** The booked holiday whose start ends it early. */
+  endedBy: z.string().optional(),
+});
+export type StoredHold = z.infer<typeof storedHoldSchema>;
+
+const limitsSchema = z.record(
+  systemModeSchema,
+  z.object({ minTarget: z.number(), maxTarget: z.number() }),
+);
+const WIDEST = { minTarget: 5, maxTarget: 30 };
 
 /** The station's latest word on a room. Measurements keep their last value while a sensor is lost. */
 export type RoomLive = Pick<
@@ -50,19 +61,20 @@ export const rooms = pgTable(
       .notNull()
       .references(() => homes.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
+    /** It is "Room 3" until it is named, wherever it stands and whichever rooms go. */
+    number: integer().notNull(),
     /** The room's number in the station's own settings, unless an installer added it. */
     wiredRoom: integer(),
     name: text(),
     icon: text().$type<RoomIcon>().notNull().default('other'),
-    minTarget: real().notNull().default(5),
-    maxTarget: real().notNull().default(30),
+    limits: parsedJson(limitsSchema).notNull().default({ heating: WIDEST, cooling: WIDEST }),
     allowHeating: boolean().notNull().default(true),
     allowCooling: boolean().notNull().default(true),
     scheduleId: uuid().references(() => schedules.id, { onDelete: 'set null' }),
     /** One per season, so that a changeover never cools a room to its heating target. */
     manualHeat: real().notNull().default(21),
     manualCool: real().notNull().default(24),
-    hold: json().$type<StoredHold>(),
+    hold: parsedJson(storedHoldSchema),
     live: json().$type<RoomLive>(),
     windowSensitivity: text().$type<WindowSensitivity>().notNull().default('medium'),
     windowOpenUntil: instant(),
@@ -78,12 +90,12 @@ export type RoomRow = typeof rooms.$inferSelect;
 export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   id: [],
   homeId: [],
-  position: ['rooms', 'installer'],
+  position: ['rooms', 'installer', 'weather', 'insights'],
+  number: [],
   wiredRoom: [],
   name: ['room', 'installer'],
   icon: ['room', 'installer'],
-  minTarget: ['plan', 'room', 'insights', 'installer'],
-  maxTarget: ['plan', 'room', 'insights', 'installer'],
+  limits: ['plan', 'room', 'insights', 'installer'],
   allowHeating: ['plan', 'room', 'insights', 'installer'],
   allowCooling: ['plan', 'room', 'insights', 'installer'],
   scheduleId: ['plan', 'room', 'schedules', 'insights'],

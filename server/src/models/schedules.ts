@@ -1,5 +1,6 @@
-import type { ScheduleBlock, ScheduleException } from '@roomtide/core/contract';
-import { index, integer, json, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { storedBlockSchema, storedExceptionSchema } from '@roomtide/core/contract';
+import { index, integer, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import { parsedJson } from './columns';
 import { affects } from './effects';
 import { homes } from './homes';
 
@@ -15,8 +16,8 @@ export const schedules = pgTable(
     ecoHeat: real().notNull(),
     comfortCool: real().notNull(),
     ecoCool: real().notNull(),
-    blocks: json().$type<ScheduleBlock[]>().notNull(),
-    exceptions: json().$type<ScheduleException[]>().notNull().default([]),
+    blocks: parsedJson(storedBlockSchema.array()).notNull(),
+    exceptions: parsedJson(storedExceptionSchema.array()).notNull().default([]),
     revision: integer().notNull().default(1),
   },
   (table) => [index().on(table.homeId)],

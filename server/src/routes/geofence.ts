@@ -5,11 +5,11 @@ import type { Context } from '../foundation/context';
 import type { HomeChange } from '../foundation/home-change';
 import { changeHome } from '../foundation/run-change';
 import { geofenceView } from '../services/geofence/geofence-view';
-import { pauseUntil } from '../services/geofence/pause';
-import { optIn, optOut } from '../services/geofence/phones';
+import { endPause, pauseUntil } from '../services/geofence/pause';
+import { decline, optIn } from '../services/geofence/phones';
 import { takePresenceReports } from '../services/geofence/reports';
 import { updateGeofence } from '../services/geofence/settings';
-import { saveGeofence } from '../services/geofence/store';
+import { saveGeofence } from '../foundation/geofence';
 import { updateHomeDetails } from '../services/home/details';
 import type { Handlers } from './handler';
 
@@ -33,13 +33,12 @@ export const geofenceHandlers: Handlers<typeof geofenceRoutes> = {
   joinGeofence: (context, call) =>
     changeGeofence(context, call, (change) => optIn(change, call.user.id, call.sessionId)),
   leaveGeofence: (context, call) =>
-    changeGeofence(context, call, (change) => optOut(change, call.user.id)),
+    changeGeofence(context, call, (change) => decline(change, call.user.id)),
   pauseGeofence: (context, call) =>
     changeGeofence(context, call, (change) =>
       pauseUntil(change, change.now + call.body.durationMinutes * MINUTE),
     ),
-  resumeGeofence: (context, call) =>
-    changeGeofence(context, call, (change) => pauseUntil(change, null)),
+  resumeGeofence: (context, call) => changeGeofence(context, call, endPause),
   keepHoliday: (context, call) =>
     changeGeofence(context, call, (change) => saveGeofence(change, { earlyArrivalModeId: null })),
   reportPresence: async (context, { sessionId, body }) => ({

@@ -5,6 +5,7 @@ import { changeHome } from '../foundation/run-change';
 import { requireSnapshot, roomIn } from '../foundation/snapshot';
 import { commandRoom } from '../services/rooms/command-room';
 import { boostChange, targetChange } from '../services/rooms/holds';
+import { orderRooms } from '../services/rooms/order-rooms';
 import { listRooms } from '../services/rooms/room-view';
 import type { Handlers } from './handler';
 
@@ -18,6 +19,10 @@ export const roomHandlers: Handlers<typeof roomRoutes> = {
         requireOwnName(change.rooms, change.room(id), `rooms.${index}.name`);
       }
     });
+    return listRooms(context, homeId);
+  },
+  async orderRooms(context, { homeId, body }) {
+    await changeHome(context, homeId, (change) => orderRooms(change, body.roomIds));
     return listRooms(context, homeId);
   },
   setTarget: (context, { homeId, params, body, user }) =>

@@ -21,6 +21,12 @@ afterAll(() => database.drop());
 
 export const testDatabaseUrl = () => database.url;
 
+/** For `setRoom`. */
+export function limitedTo(maxTarget) {
+  const limits = { minTarget: 5, maxTarget };
+  return { limits: { heating: limits, cooling: limits } };
+}
+
 /**
  * A real server for one test, on an empty database and a clock that stands still until moved.
  * `parts` replaces what `createServer` is handed. A logged error fails the test unless it is

@@ -2,8 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { geofencePhones } from '../../models/geofence';
 import { memberships } from '../../models/homes';
-import { pauseUntil } from './pause';
-import { setInside } from './store';
+import { endPause } from './pause';
+import { setInside } from '../../foundation/geofence';
 
 /** Call after changing the home's location, its radius or whether geofencing is on. */
 export async function circleChanged(change: HomeChange): Promise<void> {
@@ -18,6 +18,6 @@ export async function circleChanged(change: HomeChange): Promise<void> {
     await setInside(change, null, eq(memberships.insideGeofence, false));
   } else {
     await setInside(change, null);
-    await pauseUntil(change, null);
+    await endPause(change);
   }
 }

@@ -2,23 +2,30 @@ import type { Geofence, MemberPresence } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import type { HomeCaller } from '../../foundation/caller';
 import { loadMembers } from '../../foundation/members';
+import { loadOpenModes } from '../../foundation/snapshot';
 import { homes } from '../../models/homes';
 import { homeGone } from '../../refusal';
-import { loadGeofence, loadPhones } from './store';
+import { pauseEnd } from './pause';
+import { loadGeofence, loadPhones } from '../../foundation/geofence';
 
 export async function geofenceView(
   queries: Queries,
-  { homeId, sessionId }: { homeId: string; sessionId: string },
+  { homeId, sessionId, user: caller }: HomeCaller,
 ): Promise<Geofence> {
-  const [[home], geofence, members, phones] = await Promise.all([
+  const [[home], geofence, members, phones, open] = await Promise.all([
     queries.select().from(homes).where(eq(homes.id, homeId)),
     loadGeofence(queries, homeId),
     loadMembers(queries, homeId),
     loadPhones(queries, homeId),
+    loadOpenModes(queries, homeId),
   ]);
   if (!home) throw homeGone();
   const { lat, lon } = home;
+  const hasAnswered =
+    phones.some(({ userId }) => userId === caller.id) ||
+    members.some(({ user, declinedGeofence }) => user.id === caller.id && declinedGeofence);
 
   return {
     enabled: home.geofenceEnabled,
@@ -26,8 +33,9 @@ export async function geofenceView(
     radiusM: home.geofenceRadiusM,
     awayOnLastExit: geofence.awayOnLastExit,
     homeOnFirstEntry: geofence.homeOnFirstEntry,
-    pausedUntil: toIso(geofence.pausedUntil),
+    pausedUntil: toIso(pauseEnd(geofence.pausedUntil, home.geofenceEnabled ? open : [])),
     earlyArrivalModeId: geofence.earlyArrivalModeId,
+    offerCounting: home.geofenceEnabled && !hasAnswered,
     members: members.map(({ user }): MemberPresence => {
       const member = { userId: user.id, name: user.displayName };
       const phone = phones.find(({ userId }) => userId === user.id);

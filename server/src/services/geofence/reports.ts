@@ -6,7 +6,7 @@ import { changeHome } from '../../foundation/run-change';
 import { type GeofencePhoneRow, geofencePhones } from '../../models/geofence';
 import { homes, memberships } from '../../models/homes';
 import { reviewPresence } from './review';
-import { isPhoneOf, loadPhones, setInside } from './store';
+import { isPhoneOf, loadPhones, setInside } from '../../foundation/geofence';
 
 function isNews(report: PresenceReport, phone: GeofencePhoneRow): boolean {
   return report.regionId === phone.regionId && report.sequence > phone.sequence;

@@ -1,16 +1,10 @@
-import { presenceEvent } from '@roomtide/core/presence';
+import { presenceEvent, SETTLING_TIME } from '@roomtide/core/presence';
 import type { HomeChange } from '../../foundation/home-change';
-import { loadOpenModes } from '../../foundation/snapshot';
 import type { ModeRow } from '../../models/modes';
-import { setModeState } from '../modes/mode-state';
-import { startMode } from '../modes/start-mode';
+import { activeMode, setModeState } from '../modes/mode-state';
+import { switchByGeofence } from '../modes/start-mode';
 import { notify } from '../notifications/notify';
-import { loadGeofence, loadPhones, saveGeofence } from './store';
-
-async function switchTo(change: HomeChange, type: 'home' | 'away'): Promise<void> {
-  // With an author, past modes would tell who came and went when.
-  await startMode(change, { type, durationMinutes: null }, { source: 'geofence', createdBy: null });
-}
+import { loadGeofence, loadPhones, saveGeofence } from '../../foundation/geofence';
 
 async function askToEndHoliday(
   change: HomeChange,
@@ -34,28 +28,41 @@ export async function reviewPresence(
   change: HomeChange,
   { entered = false }: { entered?: boolean } = {},
 ): Promise<void> {
-  const { tx, home } = change;
+  const { tx, home, now } = change;
   const geofence = await loadGeofence(tx, home.id);
   const phones = home.geofenceEnabled ? await loadPhones(tx, home.id) : [];
+  const paused = geofence.pausedUntil !== null;
+  const justReturned = geofence.settledAt !== null;
+  const active = await activeMode(change);
+  const current = active?.type ?? 'home';
+  // With nobody counted, no return could end it.
+  if (phones.length === 0 && active?.type === 'away' && active.source === 'geofence') {
+    await setModeState(change, active, 'cancelled');
+  }
   const event = presenceEvent({
     phones: phones.map(({ inside }) => inside),
     entered,
-    paused: geofence.pausedUntil !== null,
+    paused,
     leftEmpty: geofence.leftEmpty,
+    justReturned,
   });
   if (!event) return;
 
-  await saveGeofence(change, { leftEmpty: event === 'lastExit', earlyArrivalModeId: null });
-  const active = (await loadOpenModes(tx, home.id)).find(({ state }) => state === 'active');
-  const current = active?.type ?? 'home';
-  if (active?.type === 'holiday') {
-    const arrived = event === 'firstEntry' && phones.find(({ inside }) => inside);
-    if (arrived) await askToEndHoliday(change, active, arrived.userId);
-  } else if (event === 'lastExit') {
-    if (geofence.awayOnLastExit && current !== 'away') await switchTo(change, 'away');
-  } else if (event === 'firstEntry') {
-    if (geofence.homeOnFirstEntry && current !== 'home') await switchTo(change, 'home');
-  } else if (active?.type === 'away' && active.source === 'geofence') {
-    await setModeState(change, active, 'cancelled');
+  const staysOn =
+    current === 'holiday' || (current === 'party' && (paused || active?.pausesGeofence));
+  if (event !== 'firstEntry') {
+    await saveGeofence(change, { leftEmpty: event === 'lastExit', earlyArrivalModeId: null });
+    const acts = event === 'lastExit' && geofence.awayOnLastExit && !staysOn;
+    if (acts && current !== 'away') await switchByGeofence(change, 'away');
+    return;
   }
+
+  await saveGeofence(change, { leftEmpty: false, settledAt: now + SETTLING_TIME });
+  change.wake('geofence', now + SETTLING_TIME);
+  const arrived = phones.find(({ inside }) => inside);
+  if (active?.type === 'holiday' && arrived && !justReturned) {
+    await askToEndHoliday(change, active, arrived.userId);
+  }
+  if (geofence.homeOnFirstEntry && !staysOn && current !== 'home')
+    await switchByGeofence(change, 'home');
 }

@@ -2,7 +2,7 @@ import type { GeofenceSettings } from '@roomtide/core/contract';
 import type { HomeChange } from '../../foundation/home-change';
 import { conflict } from '../../refusal';
 import { circleChanged } from './circle';
-import { saveGeofence } from './store';
+import { saveGeofence } from '../../foundation/geofence';
 
 export async function updateGeofence(
   change: HomeChange,

@@ -31,6 +31,7 @@ export async function loadHistory({ db, clock }: Context, homeId: string): Promi
     today,
     rooms: rooms.map((room) => ({
       ...room,
+      ...room.limits[home.systemMode],
       days: days.get(room.id) ?? [],
       thermal: { heating: heating.get(room.id), cooling: cooling.get(room.id) },
     })),

@@ -1,6 +1,6 @@
 import { PROPOSED_SETBACK, type SystemMode } from '@roomtide/core/contract';
 import { resumeRoom, runningEpisode, type WindowState } from '@roomtide/core/window';
-import { inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { modes } from '../../models/modes';
@@ -16,18 +16,20 @@ function forgetDrift(window: WindowState, now: number): WindowState {
   return { ...(onlySuspected ? resumeRoom(window, now) : window), drift: null };
 }
 
-/** So that no empty house is cooled to 16 or heated to 28. Returns a sentence for each old value. */
-async function resetSetbacks(change: HomeChange): Promise<string[]> {
-  const { tx, home } = change;
-  const setbackTemp = PROPOSED_SETBACK[home.systemMode];
-  const holidays = (await loadOpenModes(tx, home.id)).filter(
-    (mode) => mode.type === 'holiday' && mode.setbackTemp !== setbackTemp,
-  );
-  const ids = holidays.map(({ id }) => id);
-  await tx.update(modes).set({ setbackTemp }).where(inArray(modes.id, ids));
-  return [...new Set(holidays.map((holiday) => holiday.setbackTemp))].map(
-    (before) => `The holiday temperature went from ${before} °C to ${setbackTemp} °C.`,
-  );
+/**
+ * So that no empty house is cooled to 16 or heated to 28, a holiday gets what it had when the home
+ * was last in this season, or else the proposal. Returns a sentence for each change.
+ */
+async function swapSetbacks({ tx, home }: HomeChange): Promise<string[]> {
+  const sentences = new Set<string>();
+  for (const { id, setbackTemp: before, otherSeasonSetback } of await loadOpenModes(tx, home.id)) {
+    if (before === null) continue;
+    const setbackTemp = otherSeasonSetback ?? PROPOSED_SETBACK[home.systemMode];
+    await tx.update(modes).set({ setbackTemp, otherSeasonSetback: before }).where(eq(modes.id, id));
+    if (setbackTemp === before) continue;
+    sentences.add(`The holiday temperature went from ${before} °C to ${setbackTemp} °C.`);
+  }
+  return [...sentences];
 }
 
 export async function changeOver(
@@ -42,7 +44,7 @@ export async function changeOver(
   change.updateHome({ systemMode });
   await withdrawCommands(change);
   endHolds(change);
-  sentences.push(...(await resetSetbacks(change)));
+  sentences.push(...(await swapSetbacks(change)));
   for (const room of change.rooms) await stepWindow(change, room, forgetDrift);
 
   change.wake('weather', change.now);

@@ -1,4 +1,4 @@
-import type { Channel, Installation, InstalledRoom } from '@roomtide/core/contract';
+import type { Channel, Installation, InstalledRoom, SystemMode } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import type { HomeCaller } from '../../foundation/caller';
@@ -12,7 +12,7 @@ import { type StationRow, stations } from '../../models/stations';
 import { homeGone } from '../../refusal';
 import { requireInstallerMode } from './session';
 
-function installedRoom(room: RoomRow): InstalledRoom {
+function installedRoom(room: RoomRow, season: SystemMode): InstalledRoom {
   const { live } = room;
   return {
     id: room.id,
@@ -22,8 +22,7 @@ function installedRoom(room: RoomRow): InstalledRoom {
     activeState: live?.state ?? 'idle',
     allowHeating: room.allowHeating,
     allowCooling: room.allowCooling,
-    minTarget: room.minTarget,
-    maxTarget: room.maxTarget,
+    ...room.limits[season],
     windowSensitivity: room.windowSensitivity,
   };
 }
@@ -64,7 +63,7 @@ export async function loadInstallation(
     ...stationStatus(home, station.lastSeen),
     grant: grant && { id: grant.id, expiresAt: toIso(grant.expiresAt) },
     isOwner: caller.role === 'owner',
-    rooms: rooms.map(installedRoom),
+    rooms: rooms.map((room) => installedRoom(room, home.systemMode)),
     channels: wired.map((channel) => channelView(channel, station)),
   };
 }

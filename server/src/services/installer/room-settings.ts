@@ -28,20 +28,26 @@ export async function setRoomSettings(
   settings: Partial<RoomSettings>,
 ): Promise<LogEntry | null> {
   const room = change.room(roomId);
-  const after = { ...room, ...settings };
+  const season = change.home.systemMode;
+  const before = { ...room, ...room.limits[season] };
+  const after = { ...before, ...settings };
   if (after.minTarget > after.maxTarget) {
     const field = settings.minTarget === undefined ? 'maxTarget' : 'minTarget';
     throw invalid({
       [field]: `The minimum (${inWords(after.minTarget)}) cannot be above the maximum (${inWords(after.maxTarget)})`,
     });
   }
-  const differences = LABELS.filter(([key]) => after[key] !== room[key]).map(
-    ([key, label]) => `${label} from ${inWords(room[key])} to ${inWords(after[key])}`,
+  const differences = LABELS.filter(([key]) => after[key] !== before[key]).map(
+    ([key, label]) => `${label} from ${inWords(before[key])} to ${inWords(after[key])}`,
   );
   if (differences.length === 0) return null;
 
-  change.updateRoom(room, settings);
-  if (!mayRun(room, change.home.systemMode)) {
+  const { minTarget = before.minTarget, maxTarget = before.maxTarget, ...others } = settings;
+  change.updateRoom(room, {
+    ...others,
+    limits: { ...room.limits, [season]: { minTarget, maxTarget } },
+  });
+  if (!mayRun(room, season)) {
     await withdrawCommands(change, eq(commands.roomId, roomId));
     endHolds(change, [room]);
   }

@@ -4,7 +4,8 @@ import type { HomeSnapshot } from '../../foundation/snapshot';
 import type { ModeRow } from '../../models/modes';
 
 export function modeView(mode: ModeRow, author: string | null): Mode {
-  return { ...mode, startAt: toIso(mode.startAt), endAt: toIso(mode.endAt), author };
+  const { startAt, endAt, otherSeasonSetback, pausesGeofence, ...shown } = mode;
+  return { ...shown, startAt: toIso(startAt), endAt: toIso(endAt), author };
 }
 
 export function modesView({ modes, memberNames }: HomeSnapshot): HomeModes {

@@ -1,55 +1,49 @@
-import {
-  type HomeTime,
-  MAX_BOOKED_HOLIDAYS,
-  MAX_HOLIDAY_DAYS,
-  type StartMode,
-} from '@roomtide/core/contract';
-import { DAY, instantOf, MINUTE } from '@roomtide/core/time';
-import { only } from '../../database/connection';
+import { randomUUID } from 'node:crypto';
+import type { ChangeHoliday, StartMode } from '@roomtide/core/contract';
+import { MINUTE } from '@roomtide/core/time';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { type ModeRow, modes } from '../../models/modes';
-import { conflict, invalid } from '../../refusal';
+import { conflict, invalid, notFound } from '../../refusal';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
+import { checkHoliday, edgeInstant } from './holiday-period';
 import { setModeState } from './mode-state';
 
-const MAX_BOOKING_YEARS = 2;
+type ModeChoices = Pick<StartMode, 'replaceHoliday' | 'endHolds'>;
 
-type Period = Pick<ModeRow, 'startAt' | 'endAt' | 'setbackTemp'>;
+/** A booked holiday only marks the holds, so that they keep their own ends if it moves or goes. */
+async function endHoldsFor(change: HomeChange, mode: ModeRow): Promise<void> {
+  if (mode.state === 'active') {
+    await withdrawCommands(change);
+    return endHolds(change);
+  }
+  for (const room of change.rooms) {
+    if (!room.hold || room.hold.until <= mode.startAt) continue;
+    change.updateRoom(room, { hold: { ...room.hold, endedBy: mode.id } });
+  }
+}
 
-function holidayPeriod(
-  { home, now }: HomeChange,
-  request: Extract<StartMode, { type: 'holiday' }>,
-  open: ModeRow[],
-): Period {
-  const resolve = (edge: HomeTime | string): number =>
-    typeof edge === 'string' ? Date.parse(edge) : instantOf(edge.date, edge.time, home.timezone);
-  const askedStart = resolve(request.startAt);
-  const endAt = resolve(request.endAt);
-  if (endAt <= askedStart) throw invalid({ endAt: 'The holiday must end after it starts' });
-  if (endAt <= now) throw invalid({ endAt: 'That end has already passed' });
-  if (endAt - askedStart > MAX_HOLIDAY_DAYS * DAY) {
-    throw invalid({ endAt: `A holiday lasts at most ${MAX_HOLIDAY_DAYS} days` });
+/** Stores a new or changed mode. One that is under way cancels the other that was. */
+async function putInForce(
+  change: HomeChange,
+  asked: Omit<ModeRow, 'state'>,
+  others: ModeRow[],
+  choices: ModeChoices,
+): Promise<ModeRow> {
+  const underWay = asked.startAt <= change.now;
+  const mode: ModeRow = { ...asked, state: underWay ? 'active' : 'scheduled' };
+  const active = others.find(({ state }) => state === 'active');
+  if (active && underWay) {
+    if (active.type === 'holiday' && !choices.replaceHoliday) {
+      throw conflict('holiday_running', 'A holiday is running. End it first.');
+    }
+    await setModeState(change, active, 'cancelled');
   }
-  if (askedStart > now + MAX_BOOKING_YEARS * 365 * DAY) {
-    throw invalid({ startAt: `Book at most ${MAX_BOOKING_YEARS} years ahead` });
-  }
-  const startAt = Math.max(askedStart, now);
-  // A holiday that starts now replaces the running one, so only a later one can clash with that.
-  const others = open.filter(
-    ({ type, state }) => type === 'holiday' && (state === 'scheduled' || startAt > now),
-  );
-  if (others.some((other) => other.startAt < endAt && startAt < (other.endAt ?? Infinity))) {
-    throw conflict(
-      'holiday_overlap',
-      'These dates overlap another holiday. Cancel that one first.',
-    );
-  }
-  if (others.length >= MAX_BOOKED_HOLIDAYS) {
-    throw conflict('limit', `At most ${MAX_BOOKED_HOLIDAYS} holidays can be booked`);
-  }
-  return { startAt, endAt, setbackTemp: request.setbackTemp };
+  if (choices.endHolds) await endHoldsFor(change, mode);
+  await change.tx.insert(modes).values(mode).onConflictDoUpdate({ target: modes.id, set: mode });
+  change.wake('modes', underWay ? (mode.endAt ?? Infinity) : mode.startAt);
+  return mode;
 }
 
 export async function startMode(
@@ -59,37 +53,60 @@ export async function startMode(
 ): Promise<ModeRow> {
   const { tx, home, now } = change;
   const open = await loadOpenModes(tx, home.id);
-  const period: Period =
-    request.type === 'holiday'
-      ? holidayPeriod(change, request, open)
-      : {
-          startAt: now,
-          endAt: request.durationMinutes && now + request.durationMinutes * MINUTE,
-          setbackTemp: null,
-        };
-  const startsNow = period.startAt === now;
-
-  const active = open.find(({ state }) => state === 'active');
-  if (active && startsNow) {
-    if (active.type === 'holiday' && !request.replaceHoliday) {
-      throw conflict('holiday_running', 'A holiday is running. End it first.');
-    }
-    await setModeState(change, active, 'cancelled');
+  const mode = {
+    ...origin,
+    id: randomUUID(),
+    homeId: home.id,
+    type: request.type,
+    setbackTemp: null,
+    otherSeasonSetback: null,
+    warmOnReturn:
+      request.type !== 'party' && request.type !== 'home' && (request.warmOnReturn ?? true),
+    pausesGeofence: request.type === 'party' && (request.pauseGeofence ?? true),
+  };
+  if (request.type !== 'holiday') {
+    const endAt = request.durationMinutes && now + request.durationMinutes * MINUTE;
+    return putInForce(change, { ...mode, startAt: now, endAt }, open, request);
   }
-  if (request.endHolds && startsNow) await withdrawCommands(change);
-  if (request.endHolds)
-    endHolds(
-      change,
-      change.rooms.filter(({ hold }) => hold && hold.until > period.startAt),
-    );
+  const startAt = edgeInstant(request.startAt, home.timezone);
+  const endAt = edgeInstant(request.endAt, home.timezone);
+  checkHoliday({ startAt, endAt }, open, now);
+  const holiday = { startAt: Math.max(startAt, now), endAt, setbackTemp: request.setbackTemp };
+  return putInForce(change, { ...mode, ...holiday }, open, request);
+}
 
-  const state = startsNow ? 'active' : 'scheduled';
-  const mode = only(
-    await tx
-      .insert(modes)
-      .values({ homeId: home.id, type: request.type, state, ...period, ...origin })
-      .returning(),
+export async function changeHoliday(
+  change: HomeChange,
+  modeId: string,
+  request: ChangeHoliday,
+): Promise<ModeRow> {
+  const { tx, home, now } = change;
+  const open = await loadOpenModes(tx, home.id);
+  const holiday = open.find(({ id, type }) => id === modeId && type === 'holiday');
+  if (!holiday?.endAt) throw notFound('This holiday has already ended');
+  const others = open.filter((mode) => mode !== holiday);
+  const running = holiday.state === 'active';
+
+  const askedStart = request.startAt
+    ? edgeInstant(request.startAt, home.timezone)
+    : holiday.startAt;
+  if (running && askedStart > now) throw invalid({ startAt: 'This holiday has already begun' });
+  const endAt = request.endAt ? edgeInstant(request.endAt, home.timezone) : holiday.endAt;
+  checkHoliday({ startAt: running ? holiday.startAt : askedStart, endAt }, others, now);
+
+  const startAt = running ? holiday.startAt : Math.max(askedStart, now);
+  const { setbackTemp = holiday.setbackTemp, warmOnReturn = holiday.warmOnReturn } = request;
+  // Its holds are due if it now starts at once.
+  change.wake('modes', now);
+  return putInForce(
+    change,
+    { ...holiday, startAt, endAt, setbackTemp, warmOnReturn },
+    others,
+    request,
   );
-  change.wake('modes', startsNow ? (period.endAt ?? Infinity) : period.startAt);
-  return mode;
+}
+
+export async function switchByGeofence(change: HomeChange, type: 'home' | 'away'): Promise<void> {
+  // With an author, past modes would tell who came and went when.
+  await startMode(change, { type, durationMinutes: null }, { source: 'geofence', createdBy: null });
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
 import { only } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
+import { nextRoomNumber } from '../../foundation/room-name';
 import { type RoomRow, rooms } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
@@ -24,7 +25,13 @@ export async function addRoom(
   const room = only(
     await tx
       .insert(rooms)
-      .values({ ...details, homeId: home.id, position, scheduleId })
+      .values({
+        ...details,
+        homeId: home.id,
+        position,
+        number: nextRoomNumber(change.rooms),
+        scheduleId,
+      })
       .returning(),
   );
   change.rooms.push(room);

@@ -1,6 +1,5 @@
 import type { RoomFacts, SetTarget } from '@roomtide/core/contract';
-import { boostTarget, clampTarget, mayRun, nextLevelChange } from '@roomtide/core/schedule';
-import { HOUR } from '@roomtide/core/time';
+import { boostHold, clampTarget, holdFor, mayRun } from '@roomtide/core/schedule';
 import { type Duty, earliest } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
 import type { RoomRow, StoredHold, TargetChange } from '../../models/rooms';
@@ -17,24 +16,19 @@ function refuseIfOff(facts: RoomFacts): void {
 export function targetChange(
   facts: RoomFacts,
   now: number,
-  { targetTemp, holdHours }: SetTarget,
+  request: SetTarget,
   origin: HoldOrigin,
 ): TargetChange {
   refuseIfOff(facts);
-  const temp = clampTarget(targetTemp, facts);
-  if (holdHours !== null)
-    return { hold: { temp, until: now + holdHours * HOUR, kind: 'hours', ...origin } };
-  // A mode outranks a manual target, so there only a hold would give what the person asked for.
-  const underMode = facts.modes.some(({ type, startAt }) => type !== 'home' && startAt <= now);
-  if (!facts.schedule && !underMode) {
-    return { hold: null, [facts.systemMode === 'heating' ? 'manualHeat' : 'manualCool']: temp };
-  }
-  return { hold: { temp, until: nextLevelChange(facts, now), kind: 'nextSchedule', ...origin } };
+  const hold = holdFor(facts, now, request);
+  if (hold) return { hold: { ...hold, ...origin } };
+  const temp = clampTarget(request.targetTemp, facts);
+  return { hold: null, [facts.systemMode === 'heating' ? 'manualHeat' : 'manualCool']: temp };
 }
 
 export function boostChange(facts: RoomFacts, now: number, origin: HoldOrigin): TargetChange {
   refuseIfOff(facts);
-  return { hold: { temp: boostTarget(facts), until: now + HOUR, kind: 'boost', ...origin } };
+  return { hold: { ...boostHold(facts, now), ...origin } };
 }
 
 export function endHolds(change: HomeChange, rooms: RoomRow[] = change.rooms): void {

@@ -1,5 +1,5 @@
 import type { Reason, Room } from '@roomtide/core/contract';
-import { currentAndNext } from '@roomtide/core/schedule';
+import { clampTarget, currentAndNext } from '@roomtide/core/schedule';
 import { toIso } from '@roomtide/core/time';
 import type { Context } from '../../foundation/context';
 import { roomFacts } from '../../foundation/room-facts';
@@ -20,9 +20,13 @@ function origin(
 }
 
 export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Room {
-  const { current, next } = currentAndNext(roomFacts(snapshot, room), now);
+  const facts = roomFacts(snapshot, room);
+  const { current, next } = currentAndNext(facts, now);
   const { live } = room;
-  const hold = room.hold && room.hold.until > now ? room.hold : null;
+  const hold =
+    room.hold && facts.hold && facts.hold.until > now
+      ? { ...room.hold, until: facts.hold.until }
+      : null;
   return {
     id: room.id,
     homeId: room.homeId,
@@ -32,8 +36,9 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
     currentTemp: live?.temp ?? null,
     humidity: live?.humidity ?? null,
     targetTemp: current.target,
-    minTarget: room.minTarget,
-    maxTarget: room.maxTarget,
+    manualTarget: facts.schedule ? null : clampTarget(facts.manualTarget, facts),
+    minTarget: facts.minTarget,
+    maxTarget: facts.maxTarget,
     allowHeating: room.allowHeating,
     allowCooling: room.allowCooling,
     activeState: live?.state ?? 'idle',

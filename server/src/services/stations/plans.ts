@@ -71,8 +71,7 @@ export async function issuePlan(change: HomeChange): Promise<void> {
   const rooms = (await roomsWithCommands(change)).map((room) => ({
     roomId: room.id,
     channels: assigned.filter(({ roomId }) => roomId === room.id).map(({ number }) => number),
-    minTarget: room.minTarget,
-    maxTarget: room.maxTarget,
+    ...room.limits[home.systemMode],
     ...roomProgram(roomFacts(facts, room), now),
   }));
   const version = station.planVersion + 1;

@@ -4,7 +4,7 @@ import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHome } from '../../foundation/run-change';
 import { loadOpenModes } from '../../foundation/snapshot';
-import { cancelMode } from '../modes/mode-state';
+import { cancelMode } from '../modes/end-mode';
 import { startMode } from '../modes/start-mode';
 import { type Device, DeviceError } from './device';
 import type { Speaker } from './links';

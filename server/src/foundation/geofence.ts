@@ -1,19 +1,20 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { Queries } from '../../database/connection';
-import type { HomeChange } from '../../foundation/home-change';
+import type { Queries } from '../database/connection';
+import type { HomeChange } from './home-change';
 import {
   type GeofencePhoneRow,
   geofencePhones,
   type GeofenceRow,
   geofences,
-} from '../../models/geofence';
-import { memberships } from '../../models/homes';
+} from '../models/geofence';
+import { memberships } from '../models/homes';
 
 const UNTOUCHED: Omit<GeofenceRow, 'homeId'> = {
   awayOnLastExit: true,
   homeOnFirstEntry: true,
   pausedUntil: null,
   leftEmpty: false,
+  settledAt: null,
   earlyArrivalModeId: null,
 };
 
