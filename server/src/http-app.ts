@@ -8,6 +8,7 @@ import { notFound } from './refusal';
 import { createHealthRouter } from './routes/health';
 import { createLinkingRouter } from './routes/linking';
 import { createRouter } from './routes/router';
+import { createWebAppRouter } from './routes/web-app';
 
 export function createHttpApp(context: Context): Express {
   const { log, options } = context;
@@ -20,6 +21,7 @@ export function createHttpApp(context: Context): Express {
     .use(logRequests(log))
     .use(createRouter(context))
     .use(createLinkingRouter(context))
+    .use(createWebAppRouter(options.webRoot))
     .use((_request, _response, next) => next(notFound('There is no such route')))
     .use(answerErrors(log));
 }

@@ -6,6 +6,7 @@ import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { createHttpWeatherFeed } from './feeds/weather-feed';
 import { createSmtpMailer } from './mail/mailer';
+import { WEB_APP_FOLDER } from './paths';
 
 await runCommand('Roomtide cannot start', async () => {
   const settings = readSettings(settingsSchema);
@@ -18,13 +19,25 @@ await runCommand('Roomtide cannot start', async () => {
     log,
     clock: { now: () => Date.now() },
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    weather: settings.WEATHER_FEED_URL ? createHttpWeatherFeed(settings.WEATHER_FEED_URL) : null,
-    options: { assistant, trustedProxies: settings.TRUSTED_PROXIES },
+    weather: settings.WEATHER_FEED_URL
+      ? createHttpWeatherFeed(settings.WEATHER_FEED_URL, {
+          times: settings.WEATHER_TIMES,
+          temperatures: settings.WEATHER_TEMPERATURES,
+          sunshine: settings.WEATHER_SUNSHINE,
+        })
+      : null,
+    options: {
+      assistant,
+      trustedProxies: settings.TRUSTED_PROXIES ?? 'loopback',
+      publicUrl: settings.PUBLIC_URL ?? null,
+      webRoot: WEB_APP_FOLDER,
+    },
   });
   const stopSignal = new Promise((resolve) =>
     process.once('SIGTERM', resolve).once('SIGINT', resolve),
   );
   log.info({ port: await server.listen(settings.PORT, settings.HOST) }, 'listening');
+  if (!settings.PUBLIC_URL) log.warn('PUBLIC_URL is not set, so mails have no link to the app');
 
   log.info({ signal: await stopSignal }, 'stopping');
   await server.close();

@@ -29,7 +29,10 @@ async function predicting(tempAt = (_at) => -12) {
   onTestFinished(() => void http.close().closeAllConnections());
 
   const address = `http://127.0.0.1:${http.address().port}/hourly?key=feed-key`;
-  const server = await startServer({ at: MIDNIGHT, weather: createHttpWeatherFeed(address, 2000) });
+  const server = await startServer({
+    at: MIDNIGHT,
+    weather: createHttpWeatherFeed(address, { timeoutMs: 2000 }),
+  });
   const house = await server.addHome();
   const { owner, params, station, room } = house;
   const move = (location) => owner.ok('updateHome', { params, body: { location } });

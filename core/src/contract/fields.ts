@@ -81,11 +81,19 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function inProperCase(typed: string): string {
+  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
+  // The engine may know the zone by a former name, such as Asia/Calcutta.
+  const isOtherName = timeZone.toLowerCase() !== typed.toLowerCase();
+  return isOtherName && /^([A-Z][a-z]+[/_-]?)+$/.test(typed) ? typed : timeZone;
+}
+
 export const timezoneSchema = z
   .string('Choose a time zone')
   .trim()
   .max(64)
-  .refine(isTimeZone, 'Choose a time zone like Europe/Berlin');
+  .refine(isTimeZone, { error: 'Choose a time zone like Europe/Berlin', abort: true })
+  .overwrite(inProperCase);
 
 const LATITUDE = 'Enter a latitude between −90 and 90';
 const LONGITUDE = 'Enter a longitude between −180 and 180';

@@ -3,6 +3,8 @@ import { DAY, HOUR } from '../time';
 export interface OutdoorPoint {
   at: number;
   tempC: number;
+  /** Sunshine on level ground, where the feed gives it. */
+  sunWm2?: number;
 }
 
 export interface Forecast {

@@ -26,7 +26,8 @@ const FORMER_NAMES: Record<string, string> = {
 const zones = new Map<string, Zone>();
 
 function zoneNamed(timeZone: string): Zone {
-  let zone = zones.get(timeZone);
+  // Engines take a name in any letter case, and each spelling must not cost a formatter.
+  let zone = zones.get(timeZone) ?? zones.get(timeZone.toLowerCase());
   if (!zone) {
     const clock = new Intl.DateTimeFormat('en-US', {
       timeZone: FORMER_NAMES[timeZone] ?? timeZone,
@@ -39,7 +40,7 @@ function zoneNamed(timeZone: string): Zone {
       second: 'numeric',
     });
     zone = { clock, periods: new Map() };
-    zones.set(timeZone, zone);
+    zones.set(timeZone, zone).set(timeZone.toLowerCase(), zone);
   }
   return zone;
 }

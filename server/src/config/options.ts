@@ -12,8 +12,12 @@ export interface Assistant {
 
 export interface ServerOptions {
   assistant: Assistant | null;
-  /** How many proxies stand in front, whose X-Forwarded-For entries can be believed. */
-  trustedProxies: number;
+  /** Whose X-Forwarded-For entries are believed: so many proxies in front, or those on this computer. */
+  trustedProxies: number | 'loopback';
+  /** Where people reach the app in a browser, for links in mails. */
+  publicUrl: string | null;
+  /** The folder with the app's build for browsers. */
+  webRoot: string | null;
   /** Web origins that may call the API. The phone app needs none. */
   corsOrigins: string[];
   commandTimeoutMs: number;
@@ -22,7 +26,9 @@ export interface ServerOptions {
 
 export const DEFAULT_OPTIONS: ServerOptions = {
   assistant: null,
-  trustedProxies: 0,
+  trustedProxies: 'loopback',
+  publicUrl: null,
+  webRoot: null,
   corsOrigins: [],
   commandTimeoutMs: COMMAND_TIMEOUT_MS,
   heartbeatMs: HEARTBEAT_MS,

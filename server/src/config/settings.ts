@@ -1,3 +1,4 @@
+import jsonata, { type JsonataError } from 'jsonata';
 import { z } from 'zod';
 import type { Assistant } from './options';
 
@@ -9,20 +10,34 @@ function address(protocol: RegExp, example: string): z.ZodURL {
   });
 }
 
+const querySchema = z.string().superRefine((query, context) => {
+  try {
+    jsonata(query);
+  } catch (error) {
+    context.addIssue(`is not a JSONata query: ${(error as JsonataError).message}`);
+  }
+});
+
 export const settingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgresql://user:password@host/roomtide'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z
     .string('is missing; set a sender like Roomtide <hello@example.com>')
     .includes('@', 'needs an e-mail address'),
+  PUBLIC_URL: address(/^https?$/, 'https://roomtide.example.com')
+    .refine((url) => !URL.canParse(url) || new URL(url).pathname === '/', 'must have no path')
+    .optional(),
   WEATHER_FEED_URL: address(/^https?$/, 'https://weather.example.com/forecast').optional(),
+  WEATHER_TIMES: querySchema.optional(),
+  WEATHER_TEMPERATURES: querySchema.optional(),
+  WEATHER_SUNSHINE: querySchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535).default(8080),
   TRUSTED_PROXIES: z.coerce
     .number('must be the number of proxies in front of the server')
     .int()
     .min(0)
-    .default(0),
+    .optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

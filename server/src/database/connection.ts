@@ -9,6 +9,11 @@ export type Database = Queries & { $client: pg.Pool };
 
 const CASING = { casing: 'snake_case' } as const;
 
+// PostgreSQL must give up on a statement before the pool does, or the abandoned connection would
+// wait on beside its replacement. The second limit frees the lock of a process that has vanished.
+const SESSION_LIMITS =
+  "set statement_timeout = '25s'; set idle_in_transaction_session_timeout = '30s'";
+
 export function connectDatabase(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
@@ -17,8 +22,9 @@ export function connectDatabase(connectionString: string): Database {
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     query_timeout: 30_000,
-    // Frees a home's lock when the process that holds it has vanished.
-    idle_in_transaction_session_timeout: 30_000,
+    // Not as start-up parameters, which PgBouncer refuses.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it.
+    onConnect: (client) => client.query(SESSION_LIMITS),
   });
   // A broken connection fails its query, which reports it; unheard, these events end the process.
   const leaveToTheQuery = (): void => undefined;

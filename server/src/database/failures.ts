@@ -5,9 +5,18 @@ export function withoutQuery(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), and the socket's own codes.
+export const LOCK_NOT_AVAILABLE = '55P03';
+export const CHECK_VIOLATION = '23514';
+
+/** PostgreSQL's SQLSTATE, or the socket's own code. */
+export function codeOf(thrown: unknown): string {
+  const error = withoutQuery(thrown);
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+// Classes 08 (connection), 53 (resources) and 57 (shutdown or time-out), and a lock's time-out.
 const OUTAGE_CODE =
-  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
+  /^(08|53|55P03|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // pg raises these without a code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;
@@ -15,7 +24,5 @@ const OUTAGE_MESSAGE =
 export function isDatabaseOutage(thrown: unknown): boolean {
   const error = withoutQuery(thrown);
   if (!(error instanceof Error)) return false;
-  return (
-    OUTAGE_MESSAGE.test(error.message) || ('code' in error && OUTAGE_CODE.test(String(error.code)))
-  );
+  return OUTAGE_MESSAGE.test(error.message) || OUTAGE_CODE.test(codeOf(error));
 }

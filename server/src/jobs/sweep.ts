@@ -2,7 +2,7 @@ import { lt } from 'drizzle-orm';
 import type { Context } from '../foundation/context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
 import { forgetOldInvitations } from '../services/household/invitations';
-import { dropOldPartitions } from '../services/readings/partitions';
+import { renewPartitions } from '../services/readings/partitions';
 import { dropExpiredVoiceSecrets } from '../services/voice/links';
 
 /** Removes what has expired and needs no home's lock. */
@@ -14,5 +14,5 @@ export async function sweep(context: Context): Promise<void> {
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
   await forgetOldInvitations(context);
   await dropExpiredVoiceSecrets(context);
-  await dropOldPartitions(context);
+  await renewPartitions(context);
 }

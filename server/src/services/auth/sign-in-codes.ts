@@ -17,19 +17,17 @@ export async function mailSignInCode(
   client: string,
 ): Promise<void> {
   await throttle(context, { name: 'code-client', tries: 30, minutes: 15 }, client);
-  await throttle(context, { name: 'code-address', tries: 5, minutes: 15 }, email);
-  await throttle(context, { name: 'code-address-day', tries: 30, minutes: 24 * 60 }, email);
+  const refunds = [
+    await throttle(context, { name: 'code-address', tries: 5, minutes: 15 }, email),
+    await throttle(context, { name: 'code-address-day', tries: 30, minutes: 24 * 60 }, email),
+  ];
   const code = randomCode(6);
   const fresh = {
     codeHash: await hashCode(code),
     tries: 0,
     expiresAt: context.clock.now() + CODE_MINUTES * MINUTE,
   };
-  await context.db
-    .insert(signInCodes)
-    .values({ email, ...fresh })
-    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
-  const mail = composeMail({
+  const letter = {
     to: email,
     subject: `${code} is your Roomtide code`,
     heading: 'Your sign-in code',
@@ -38,17 +36,23 @@ export async function mailSignInCode(
     ],
     code,
     footer: 'If you did not ask for it, ignore this mail. Nobody can sign in without the code.',
-  });
+  };
   try {
-    await context.mailer.send(mail);
+    await context.mailer.send(composeMail(letter, context.options.publicUrl));
   } catch (err) {
     context.log.error({ err }, 'sign-in code not mailed');
+    for (const refund of refunds) await refund();
     throw new Refusal(
       503,
       'mail_unavailable',
       'We could not send the mail. Try again in a few minutes.',
     );
   }
+  // Only now, so that a mail that failed voids no code that arrived.
+  await context.db
+    .insert(signInCodes)
+    .values({ email, ...fresh })
+    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
 }
 
 function refuseCode(code: ErrorCode, message: string): Refusal {

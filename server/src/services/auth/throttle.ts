@@ -10,12 +10,15 @@ export interface Allowance {
   minutes: number;
 }
 
-/** Counts one try for `subject` (an address, a user, a client), across all server processes. */
+/**
+ * Counts one try for `subject` (an address, a user, a client), across all server processes.
+ * Returns the way to give it back.
+ */
 export async function throttle(
   { db }: Context,
   allowance: Allowance,
   subject: string,
-): Promise<void> {
+): Promise<() => Promise<unknown>> {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
@@ -28,6 +31,7 @@ export async function throttle(
   });
   try {
     await limiter.consume(hashToken(subject));
+    return () => limiter.reward(hashToken(subject));
   } catch (outcome) {
     if (!(outcome instanceof RateLimiterRes)) throw outcome;
     const minutes = Math.max(1, Math.ceil(outcome.msBeforeNext / MINUTE));

@@ -16,7 +16,11 @@ export async function queueMail(change: HomeChange, letters: Letter[]): Promise<
   await change.tx
     .insert(mailOutbox)
     .values(
-      letters.map((letter) => ({ homeId: home.id, mail: composeMail(letter), nextAttemptAt: now })),
+      letters.map((letter) => ({
+        homeId: home.id,
+        mail: composeMail(letter, change.context.options.publicUrl),
+        nextAttemptAt: now,
+      })),
     );
 }
 

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
 import { hourlyReadings, type ReadingRow } from '../../models/readings';
-import { ensurePartitions, retentionStart } from './partitions';
+import { retentionStart, withPartitions } from './partitions';
 
 const IMPORT_BATCH = 20_000;
 
@@ -96,15 +96,15 @@ export async function importReadings(
   timezone: string,
   history: Omit<ReadingRow, 'samples'>[],
 ): Promise<void> {
-  await ensurePartitions(
-    db,
-    history.map(({ at }) => at),
-  );
   for (let start = 0; start < history.length; start += IMPORT_BATCH) {
     const batch = history
       .slice(start, start + IMPORT_BATCH)
       .map((reading) => ({ ...reading, samples: reading.temp === null ? 0 : 1 }));
-    await db.$client.query(`${INSERT_READINGS} on conflict do nothing`, [JSON.stringify(batch)]);
+    await withPartitions(
+      db,
+      batch.map(({ at }) => at),
+      () => db.$client.query(`${INSERT_READINGS} on conflict do nothing`, [JSON.stringify(batch)]),
+    );
     await rollUpHours(db, timezone, batch);
   }
 }

@@ -7,7 +7,7 @@ import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHomeOfStation } from '../../foundation/run-change';
 import { stations } from '../../models/stations';
-import { ensurePartitions, retentionStart } from '../readings/partitions';
+import { retentionStart, withPartitions } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
 import { updateLiveState } from '../rooms/live-state';
@@ -76,13 +76,14 @@ export async function takeReports(
   const reports = received.filter(
     (report) => reportedSpan(report)[0] >= oldest && report.at <= now + MAX_AHEAD,
   );
-  await ensurePartitions(context.db, reports.flatMap(reportedSpan));
-  const claimed = await changeHomeOfStation(context, serial, async (change) => {
-    heardFromStation(change);
-    await applyReports(change, reports);
-    change.updateStation({ lastSeq: Math.max(seq, change.station.lastSeq) });
-    return true;
-  });
+  const claimed = await withPartitions(context.db, reports.flatMap(reportedSpan), () =>
+    changeHomeOfStation(context, serial, async (change) => {
+      heardFromStation(change);
+      await applyReports(change, reports);
+      change.updateStation({ lastSeq: Math.max(seq, change.station.lastSeq) });
+      return true;
+    }),
+  );
   if (!claimed) {
     await context.db
       .update(stations)
