@@ -1,3 +1,4 @@
+import type { Definition } from 'zigbee-herdsman-converters';
 import { bridgeDevice, definitionOf, type BridgeDevice } from '../zigbee/definitions';
 
 /** The parts of an expose that say what may be sent. */
@@ -32,20 +33,19 @@ function fits(feature: Feature, value: unknown): boolean {
 /** What a model's real definition lets through. */
 export class Accepted {
   private static readonly byModel = new Map<string, Accepted>();
-  readonly listing: Required<BridgeDevice>;
-  private readonly features: Map<string | undefined, Feature>;
+  private readonly features: Feature[];
   private readonly takesOnTime: boolean;
 
-  private constructor(model: string) {
-    const definition = definitionOf(model);
-    this.listing = bridgeDevice(definition, { address: '', name: '' });
-    const leaves = this.listing.definition.exposes.flatMap(leavesOf);
-    this.features = new Map(leaves.map((leaf) => [leaf.property, leaf]));
+  constructor(
+    definition: Definition,
+    readonly listing: Required<BridgeDevice> = bridgeDevice(definition, { address: '', name: '' }),
+  ) {
+    this.features = listing.definition.exposes.flatMap(leavesOf);
     this.takesOnTime = definition.toZigbee.some(({ key }) => key?.includes('on_time'));
   }
 
   static by(model: string): Accepted {
-    const accepted = Accepted.byModel.get(model) ?? new Accepted(model);
+    const accepted = Accepted.byModel.get(model) ?? new Accepted(definitionOf(model));
     Accepted.byModel.set(model, accepted);
     return accepted;
   }
@@ -53,11 +53,14 @@ export class Accepted {
   canSet(property: string, value: unknown): boolean {
     // Its converter takes this, though no expose names it.
     if (property.startsWith('on_time')) return this.takesOnTime && typeof value === 'number';
-    const feature = this.features.get(property);
-    return !!feature && !!((feature.access ?? 0) & ACCESS.set) && fits(feature, value);
+    return this.named(property, ACCESS.set).some((feature) => fits(feature, value));
   }
 
   canGet(property: string): boolean {
-    return !!((this.features.get(property)?.access ?? 0) & ACCESS.get);
+    return this.named(property, ACCESS.get).length > 0;
+  }
+
+  private named(property: string, access: number): Feature[] {
+    return this.features.filter((it) => it.property === property && (it.access ?? 0) & access);
   }
 }

@@ -1,7 +1,15 @@
 import { LIMITS, type SystemMode } from '@roomtide/core/contract';
-import { findFeature, isGettable, isSettable, keyOf, valueFor, type Feature } from './exposes';
+import {
+  findFeature,
+  isGettable,
+  isSettable,
+  keyOf,
+  valueFor,
+  type Feature,
+  type Value,
+} from './exposes';
 import { manualMode } from './manual-mode';
-import type { ClimateProfile, Range, RoomInputProfile, Toggle } from './profile';
+import type { Assignment, ClimateProfile, Range, RoomInputProfile, Toggle } from './profile';
 import type { Quirk } from './quirks';
 
 const HEATING_SETPOINTS = ['occupied_heating_setpoint', 'current_heating_setpoint'];
@@ -45,6 +53,13 @@ function roomInputOf(features: Feature[]): RoomInputProfile | undefined {
     : { ...rangeOf(input, 0.1), source, scale: 1 };
 }
 
+function offSwitchOf(features: Feature[]): Assignment | undefined {
+  const offIn = (feature: Feature): Value | undefined => valueFor(feature, ['off']);
+  const keys = ['system_mode', 'state', 'preset'];
+  const feature = findFeature(features, keys, (it) => isSettable(it) && offIn(it) !== undefined);
+  return feature && [feature.property, offIn(feature) ?? 'off'];
+}
+
 /** How to drive the valve or thermostat with these features. Null if it has no setpoint to set. */
 export function climateProfile(
   features: Feature[],
@@ -77,15 +92,15 @@ export function climateProfile(
 
   return {
     seasons,
-    gettable: isGettable(anySetpoint),
-    off: mode && hasMode('off') ? [mode.property, 'off'] : undefined,
+    gettable: quirk.gettable ?? isGettable(anySetpoint),
+    off: offSwitchOf(features),
     lowerLimit: published('min_heat_setpoint_limit', 'min_temperature'),
     upperLimit: published('max_heat_setpoint_limit', 'max_temperature'),
     roomInput: isValve ? roomInputOf(features) : undefined,
     activity: published('running_state', 'valve_state', 'valve_status', 'heating_demand'),
     // In cooling, a heating demand of 0 says nothing.
     opening: seasons.cooling ? undefined : published('position', 'pi_heating_demand'),
-    alarm: published('valve_alarm', 'alarm_switch'),
+    alarm: published('valve_alarm', 'alarm_switch', 'valve_adapt_status', 'error_code'),
     childLock: toggle(
       settable('child_lock', 'keypad_lockout'),
       ['lock', 'locked', 'lock1', 'level_1', 'on', 'true'],

@@ -32,6 +32,8 @@ const ACTIVITY: Record<string, boolean> = {
   off: false,
 };
 
+const ALARMS: unknown[] = [true, 'ON', 'error', 'motor_error', 'motor_timeout'];
+
 /** A radiator valve or a thermostat: it regulates by itself, toward a setpoint. */
 export class Climate implements Actuator {
   private dial = new Dial();
@@ -112,7 +114,7 @@ export class Climate implements Actuator {
       likelyActive: active === null ? this.estimate(setpoint, now) : null,
       opening,
       setpoint,
-      alarm: said(alarm) === true || said(alarm) === 'ON',
+      alarm: ALARMS.includes(said(alarm)),
       unansweredSince: this.dial.setting.unansweredSince(now),
     };
   }
@@ -157,6 +159,7 @@ export class Climate implements Actuator {
     if (!isDue) return;
     this.check = { at: now + CHECK_AFTER, askedAt: null };
     this.unit.set({ [range.property]: value }, now);
+    if (this.profile.gettable && this.dial.setting.isRepeat) this.unit.ask(range.property, now);
   }
 
   /** What has to be added to the target for the room to reach it. */
@@ -190,16 +193,20 @@ export class Climate implements Actuator {
     const { unit, dial, check, using } = this;
     const { wanted } = dial.setting;
     if (!using || wanted === null || !dial.setting.isSettled(now)) return;
-    if (!this.profile.gettable) {
-      if (unit.needsProbe(USUAL_SILENCE_UNASKED, now)) unit.set({ [using.property]: wanted }, now);
-    } else if (check && now >= check.at && check.askedAt !== null) {
-      if (unit.silence(now) <= now - check.askedAt) dial.confirm(now);
-      this.check = null;
-    } else if (check && now >= check.at) {
+    const { gettable } = this.profile;
+    if (!gettable || !check || now < check.at) {
+      unit.probe(
+        [using.property, wanted],
+        gettable,
+        gettable ? USUAL_SILENCE : USUAL_SILENCE_UNASKED,
+        now,
+      );
+    } else if (check.askedAt === null) {
       this.check = { at: now + CHECK_AFTER, askedAt: now };
       unit.ask(using.property, now);
-    } else if (unit.needsProbe(USUAL_SILENCE, now)) {
-      unit.ask(using.property, now);
+    } else {
+      if (unit.silence(now) <= now - check.askedAt) dial.confirm(now);
+      this.check = null;
     }
   }
 }

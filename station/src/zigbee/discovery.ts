@@ -15,7 +15,7 @@ type Definition = NonNullable<ListedUnit['definition']>;
 /** One of the devices that a unit holds. */
 type Part = Partial<Profile> & Pick<Profile, 'kind'> & { endpoint?: string };
 
-const VALVE = /valve|radiator thermostat|\bTRV\b/i;
+const VALVE = /valve|radiator thermostat|TRV/i;
 
 function endpointsOf(features: Feature[]): (string | undefined)[] {
   return [...new Set(features.map(({ endpoint }) => endpoint))];
@@ -32,7 +32,7 @@ function thermometerOf(features: Feature[]): Pick<Profile, 'temperature' | 'humi
 
 function climateParts({ exposes, model, description }: Definition): Part[] {
   const quirk = quirkOf(model);
-  const isValve = quirk.valve ?? VALVE.test(description);
+  const isValve = quirk.valve ?? VALVE.test(`${model} ${description}`);
   const endpoints = endpointsOf(exposes.filter(({ group }) => group === 'climate'));
   return endpoints.flatMap((endpoint): Part[] => {
     if (endpoint !== undefined && endpoint === quirk.ignore) return [];
@@ -61,9 +61,20 @@ function relayParts(exposes: Feature[]): Part[] {
       ['countdown'],
       (it) => it.endpoint === endpoint && it.unit === 's' && isGettable(it),
     );
-    const timer = gettable ? (countdown?.property ?? 'on_time') : undefined;
+    const timer = gettable
+      ? (countdown?.property ?? property.replace('state', 'on_time'))
+      : undefined;
     return [{ kind: 'relay', endpoint, relay: { property, on, off, gettable, timer } }];
   });
+}
+
+/** A radiator valve that takes no setpoint is opened and shut like a relay. */
+function positionedParts(exposes: Feature[]): Part[] {
+  const position = findFeature(exposes, ['valve_position'], isSettable);
+  if (!position || !findFeature(exposes, ['pi_heating_demand'])) return [];
+  const { property, value_max: on = 100 } = position;
+  const relay = { property, on, off: 0, gettable: isGettable(position) };
+  return [{ kind: 'valve', relay, ...thermometerOf(exposes) }];
 }
 
 function contactParts(exposes: Feature[]): Part[] {
@@ -96,9 +107,9 @@ function partsOf(unit: ListedUnit): Part[] {
       endpoint !== undefined && climates.every((it) => it.endpoint !== endpoint);
     return [...climates, ...relayParts(exposes).filter(isApart)];
   }
-  if (exposes.some((it) => it.group === 'climate' || it.name === 'pi_heating_demand')) {
-    return unusable('no_setpoint');
-  }
+  const positioned = positionedParts(exposes);
+  if (positioned.length > 0) return positioned;
+  if (exposes.some(({ group }) => group === 'climate')) return unusable('no_setpoint');
 
   const others = [...relayParts(exposes), ...contactParts(exposes)];
   // Without a hygrometer beside it, the temperature of a relay or a contact is its chip's.

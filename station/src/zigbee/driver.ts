@@ -107,6 +107,7 @@ export class Driver implements Devices {
       };
     }
     const reading = device.read(now, now - (this.downSince ?? now) <= OUTAGE_GRACE);
+    if (this.clockShift === 0) return reading;
     for (const time of ['lastSeen', 'measuredAt', 'unansweredSince'] as const) {
       reading[time] = shiftInstant(reading[time], this.clockShift);
     }

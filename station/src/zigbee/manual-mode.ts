@@ -14,7 +14,10 @@ const OVERRULING = [
   'open_window_detect',
   'away_mode',
   'leave_home',
+  'temporary_leaving',
   'vacation_mode',
+  'eco',
+  'eco_mode',
   'summer_mode',
   'heating_stop',
   'schedule',
@@ -33,14 +36,20 @@ const PROGRAMS = [
   'programming_operation_mode',
 ];
 
+/** Other frost protections only add heat when it is needed, and stay on. */
+const OVERRULING_FROST = /kept at 8|heating at the minimum/;
+
 type Rule = [key: string, words: string[]];
 
 /** Modes come last, since some converters choose a mode when one of the others is switched off. */
-function rulesFor(season: SystemMode): Rule[] {
+function rulesFor(season: SystemMode, frost: Feature | undefined): Rule[] {
+  const frostMode = frost && OVERRULING_FROST.test(frost.description) ? ['frost_protection'] : [];
   const word = season === 'heating' ? 'heat' : 'cool';
   return [
     ['state', ['on']],
-    ...OVERRULING.map((key): Rule => [key, ['off', 'false']]),
+    ...[...OVERRULING, ...frostMode].map((key): Rule => [key, ['off', 'false']]),
+    ['heating_cooling_mode', [word]],
+    ['run_mode', [`${word}_mode`]],
     ['system_mode', [word, 'manual', 'auto']],
     ...PROGRAMS.map((key): Rule => [key, ['manual', 'hold', 'setpoint']]),
     ['manual_mode', ['manual', 'on']],
@@ -51,10 +60,12 @@ function rulesFor(season: SystemMode): Rule[] {
 /** What switches a valve or thermostat on, and its own schedule and window detection off. */
 export function manualMode(features: Feature[], season: SystemMode, quirk: Quirk): Assignment[] {
   const settable = (key: string): Feature | undefined => findFeature(features, [key], isSettable);
-  const usual = rulesFor(season).map(([key, words]): [string, Value | undefined] => {
-    const feature = settable(key);
-    return [key, feature && valueFor(feature, words)];
-  });
+  const usual = rulesFor(season, settable('frost_protection')).map(
+    ([key, words]): [string, Value | undefined] => {
+      const feature = settable(key);
+      return [key, feature && valueFor(feature, words)];
+    },
+  );
   return Object.entries({ ...Object.fromEntries(usual), ...quirk.manual }).flatMap(
     ([key, value]): Assignment[] => {
       const feature = settable(key);

@@ -26,17 +26,19 @@ export class Modes {
 
   hear(state: DeviceState, now: number): void {
     for (const [property, setting] of this.settings) {
-      // Some are never reported.
-      setting.hear((state[property] ?? setting.wanted) === setting.wanted, now);
+      // Some are never reported, and some in another letter case.
+      const shown = state[property] ?? setting.wanted;
+      setting.hear(shown === setting.wanted || shown === String(setting.wanted).toLowerCase(), now);
     }
   }
 
-  /** Whether one of these has just changed or is about to. One that never sticks does not count. */
+  /** Whether one of these has just changed or is about to, which can move the setpoint too. */
   areChanging(assignments: readonly Assignment[], now: number): boolean {
     return assignments.some(([property]) => {
       const setting = this.settings.get(property);
       if (!setting || setting.isSettled(now)) return false;
-      return setting.metSince !== null || now - (setting.unansweredSince(now) ?? now) < PATIENCE;
+      const neverSticks = setting.metSince === null && setting.unansweredSince(now) !== null;
+      return !neverSticks || now - setting.sentAt < PATIENCE;
     });
   }
 

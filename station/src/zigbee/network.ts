@@ -6,6 +6,7 @@ import { Device } from './device';
 import { describe, profilesOf } from './discovery';
 import type { ListedUnit } from './payloads';
 import type { Profile } from './profile';
+import { quirkOf } from './quirks';
 import { Unit } from './unit';
 import { profileByHand, wire } from './wiring';
 
@@ -65,6 +66,7 @@ export class Network {
       const { ieee_address: address, friendly_name: name } = entry;
       const unit = before.byAddress.get(address) ?? unlisted(name);
       unit.name = name;
+      unit.hasEndpointTopics = quirkOf(entry.definition?.model ?? '').endpointTopics ?? false;
       this.byAddress.set(address, unit);
       this.add(unit, wire(address, profilesOf(entry), channelsOf(name)), before.devices, now);
     }

@@ -7,9 +7,10 @@ export function fit(value: number, { min, max, step }: Range): number {
   return roundTo(Math.min(Math.max(Math.round(value / step), lowest), highest) * step, 2);
 }
 
-/** Devices send null or nonsense for single values. */
+/** Devices send null or nonsense for single values, and some converters text like "21.0". */
 export function numberWithin(value: unknown, min: number, max: number): number | null {
-  return typeof value === 'number' && value >= min && value <= max ? value : null;
+  const number = typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
+  return typeof number === 'number' && number >= min && number <= max ? number : null;
 }
 
 export function temperatureIn(value: unknown): number | null {

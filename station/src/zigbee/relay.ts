@@ -33,7 +33,7 @@ export class Relay implements Actuator {
     if (!demand.exercise) this.rest = this.position(false);
     // It may be a freezer's plug, so how it was found has to be known first.
     if (this.rest === null && this.shown === null && gettable) {
-      if (unit.needsProbe(0, now)) unit.ask(property, now);
+      if (unit.awaitedSince === null) unit.ask(property, now);
       if (this.shown === null) return;
     }
     this.rest ??= this.shown ?? this.position(false);
@@ -47,10 +47,8 @@ export class Relay implements Actuator {
       unit.set({ [property]: on, [timer]: ON_TIME / SECOND }, now);
       // Zigbee2MQTT does not echo a timed ON.
       unit.ask(property, now);
-    } else if (gettable && unit.needsProbe(USUAL_SILENCE, now)) {
-      unit.ask(property, now);
-    } else if (!gettable && setting.isSettled(now) && unit.needsProbe(USUAL_SILENCE, now)) {
-      unit.set({ [property]: value }, now);
+    } else if (setting.isSettled(now)) {
+      unit.probe([property, value], gettable, USUAL_SILENCE, now);
     }
   }
 
@@ -96,7 +94,9 @@ export class Relay implements Actuator {
 
   private put(value: Value, now: number): void {
     if (!this.setting.want(value, now)) return;
+    const { property, gettable } = this.profile;
     this.timedAt = -Infinity;
-    this.unit.set({ [this.profile.property]: value }, now);
+    this.unit.set({ [property]: value }, now);
+    if (gettable && this.setting.isRepeat) this.unit.ask(property, now);
   }
 }

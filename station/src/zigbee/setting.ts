@@ -10,6 +10,7 @@ export class Setting {
   wanted: Value | null = null;
   /** Since when the device has shown what is wanted. */
   metSince: number | null = null;
+  sentAt = -Infinity;
   private firstSentAt: number | null = null;
   private readonly retries: Retries;
 
@@ -27,8 +28,14 @@ export class Setting {
       this.resend();
     }
     if (this.metSince !== null || !this.retries.take(now)) return false;
+    this.sentAt = now;
     this.firstSentAt ??= now;
     return true;
+  }
+
+  /** A converter may echo nothing, and a device that had the value anyway then reports nothing. */
+  get isRepeat(): boolean {
+    return this.firstSentAt !== null && this.firstSentAt < this.sentAt;
   }
 
   /** Takes as wanted what the device shows anyway. */

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@roomtide/core/time';
 import type { MessageBus } from './bus';
 import type { Value } from './exposes';
 import type { DeviceState } from './payloads';
+import type { Assignment } from './profile';
 import { Retries } from './retries';
 
 /** What Zigbee2MQTT allows a battery device; used where its availability feature is off. */
@@ -35,6 +36,7 @@ export class Unit {
   available: boolean | null = null;
   /** When it was first spoken to since it last spoke. */
   awaitedSince: number | null = null;
+  hasEndpointTopics = false;
   private hasBattery = false;
   private readonly probes = new Retries();
 
@@ -66,9 +68,13 @@ export class Unit {
     return now - (this.lastSeen ?? this.knownSince);
   }
 
-  /** Whether to make it speak now. On default options nothing else shows that it has died. */
-  needsProbe(usualSilence: number, now: number): boolean {
-    return this.awaitedSince === null ? this.silence(now) >= usualSilence : this.probes.take(now);
+  /** Makes it speak if it has been silent. On default options nothing else shows that it has died. */
+  probe([property, value]: Assignment, gettable: boolean, usualSilence: number, now: number): void {
+    const isRetry = this.awaitedSince !== null;
+    if (isRetry ? !this.probes.take(now) : this.silence(now) < usualSilence) return;
+    if (gettable) this.ask(property, now);
+    // Some definitions say that they can be asked, and cannot.
+    if (isRetry || !gettable) this.set({ [property]: value }, now);
   }
 
   recallLowBattery(): void {
@@ -122,6 +128,11 @@ export class Unit {
       this.probes.reset();
       this.probes.take(now);
     }
-    this.bus.publish(`${this.name}/${verb}`, payload);
+    if (!this.hasEndpointTopics) return this.bus.publish(`${this.name}/${verb}`, payload);
+    for (const [property, value] of Object.entries(payload)) {
+      const cut = property.lastIndexOf('_');
+      const topic = `${this.name}/${property.slice(cut + 1)}/${verb}`;
+      this.bus.publish(topic, { [property.slice(0, cut)]: value });
+    }
   }
 }
