@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const WORKSPACES = ['core', 'app', 'server', 'station', 'dev', 'test', 'bench'];
+const WORKSPACES = ['core', 'app', 'web', 'server', 'station', 'dev', 'test', 'bench'];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** Bans importing any other workspace than the allowed ones, by name or by relative path. */
@@ -23,7 +23,7 @@ function mayImport(workspace, allowed, alsoBanned = []) {
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/.state/', 'test-results/']),
   {
-    files: ['app/**', 'dev/app/**', 'test/app/**'],
+    files: ['app/**', 'web/src/**', 'dev/app/**', 'test/app/**'],
     extends: [expo],
     rules: {
       // TypeScript checks these, and far faster.
@@ -49,7 +49,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,app,server,station,dev}/**/*.{ts,tsx}'],
+    files: ['{core,app,web,server,station,dev}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
@@ -79,7 +79,8 @@ export default defineConfig(
   ),
   mayImport('server', ['core']),
   mayImport('station', ['core']),
-  mayImport('dev', ['core', 'app', 'server', 'station']),
+  mayImport('web', ['core', 'app']),
+  mayImport('dev', ['core', 'app', 'web', 'server', 'station']),
   {
     files: ['core/src/**'],
     rules: {

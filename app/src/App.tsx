@@ -13,7 +13,7 @@ import { ThemeProvider, useFontsReady } from './theme';
 
 export function App({ services }: { services: Services }): ReactNode {
   const ready = useStartUp(services);
-  const fontsReady = useFontsReady();
+  const fontsReady = useFontsReady(services);
   const userId = useSession((state) => state.session?.user.id);
 
   function onCrash(error: Error): void {

@@ -1,10 +1,10 @@
 import { App } from '@roomtide/app/src/App';
 import { startPresenceReporter } from '@roomtide/app/src/presence/reporter';
 import { registerRootComponent } from 'expo';
-import { browserServices } from './browser-services';
+import { pretendServices } from './pretend-services';
 
-startPresenceReporter(browserServices);
+startPresenceReporter(pretendServices);
 
 registerRootComponent(function DevApp() {
-  return <App services={browserServices} />;
+  return <App services={pretendServices} />;
 });

@@ -1,8 +1,8 @@
 import { storeSession } from '@roomtide/app/src/store/session';
 import { locationSchema, routes } from '@roomtide/core/contract';
+import { browserSecureStore } from '@roomtide/web/src/secure-store';
 import { z } from 'zod';
 import { createStore } from 'zustand';
-import { browserSecureStore } from './browser-secure-store';
 
 const phoneSchema = z.object({
   position: locationSchema,

@@ -20,6 +20,8 @@ export interface GeofenceListener {
 }
 
 export interface Geofencing {
+  /** False on a device that can never watch a circle. */
+  available: boolean;
   /** Shows the system's prompts, first for location and then for location in the background. */
   requestPermission(): Promise<void>;
   obstacle(): Promise<Obstacle | null>;
@@ -35,6 +37,8 @@ const CHECK_TASK = 'roomtide.geofence-check';
 const CHECK_MINUTES = 15;
 
 export const phoneGeofencing: Geofencing = {
+  available: true,
+
   async requestPermission() {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (granted) await Location.requestBackgroundPermissionsAsync();

@@ -17,6 +17,8 @@ export interface Services {
   crashReporter: CrashReporter;
   geofencing: Geofencing;
   haptics: Haptics;
+  /** Takes the bundled files by the name of their family. */
+  loadFonts(files: Record<string, number>): Promise<unknown>;
   location: LocationService;
   push: PushGateway;
   secureStore: SecureStore;

@@ -9,7 +9,8 @@ export interface LocationService {
   requestPermission(): Promise<boolean>;
   /** Rejects without permission, or when the phone finds no position. */
   currentPosition(): Promise<Coordinates>;
-  openSettings(): Promise<void>;
+  /** Missing where an app cannot open them. */
+  openSettings?(): Promise<void>;
 }
 
 export const phoneLocation: LocationService = {

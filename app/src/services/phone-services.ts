@@ -1,3 +1,4 @@
+import { loadAsync } from 'expo-font';
 import type { Services } from '.';
 import { createPhoneConnectivity } from './connectivity';
 import { createPhoneCrashReporter } from './crash-reporter';
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl: string): Services {
     crashReporter: createPhoneCrashReporter(),
     geofencing: phoneGeofencing,
     haptics: phoneHaptics,
+    loadFonts: loadAsync,
     location: phoneLocation,
     push: createSocketPushGateway(),
     secureStore: phoneSecureStore,

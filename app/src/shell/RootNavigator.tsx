@@ -7,6 +7,14 @@ import { useTheme } from '../theme';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
+/** Makes a browser's back button go back a screen. No screen has an address of its own. */
+const ONE_ADDRESS = {
+  prefixes: [],
+  getInitialURL: () => null,
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
 export function RootNavigator(): ReactNode {
   const token = useSession((state) => state.session?.token);
   const { colors, scheme } = useTheme();
@@ -20,7 +28,12 @@ export function RootNavigator(): ReactNode {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={ONE_ADDRESS}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayProvider>
         {token ? <SignedInStack token={token} /> : <SignedOutStack />}
       </OverlayProvider>

@@ -11,6 +11,7 @@ const SOURCES = [
   '../app/src',
   '../app/assets',
   '../core/src',
+  '../web/src',
   '../package-lock.json',
 ];
 

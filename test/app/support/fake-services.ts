@@ -16,6 +16,7 @@ export function createFakeServices() {
     },
     crashReporter: { record: jest.fn() },
     geofencing: {
+      available: true,
       requestPermission: jest.fn(async () => {}),
       obstacle: jest.fn().mockResolvedValue(null),
       watch: jest.fn(async () => {}),
@@ -23,6 +24,7 @@ export function createFakeServices() {
       listen: jest.fn(),
     },
     haptics: { step: jest.fn(), limit: jest.fn(), success: jest.fn() },
+    loadFonts: async () => {},
     location: {
       hasPermission: jest.fn(async () => false),
       requestPermission: jest.fn(async () => true),

@@ -93,7 +93,9 @@ export function GeofenceSwitches({
           readOnly={!isOwner}
           disabled={disabled}
           onChange={(on) =>
-            on ? setExplaining(true) : update.mutate({ enabled: false }, { onError: toast.failure })
+            on && geofencing.available
+              ? setExplaining(true)
+              : update.mutate({ enabled: on }, { onError: toast.failure })
           }
         />
         {(enabled || (phone !== 'none' && !isOwner)) && (
@@ -102,12 +104,19 @@ export function GeofenceSwitches({
             title="Count me in"
             subtitle={enabled ? PHONE_WORDS[phone] : 'Once geofencing is on again'}
             value={phone !== 'none' || explaining}
-            disabled={disabled}
+            disabled={disabled || (phone === 'none' && !geofencing.available)}
             onChange={(on) => (on ? setExplaining(true) : void optOut())}
           />
         )}
       </ListGroup>
-      {enabled && phone === 'other' && (
+      {!geofencing.available && (
+        <Notice
+          icon={Smartphone}
+          title="Geofencing needs the phone app"
+          message="A browser cannot tell when you leave or come home. To be counted, turn on Count me in with the Roomtide app on your phone."
+        />
+      )}
+      {enabled && phone === 'other' && geofencing.available && (
         <Button
           label="Use this phone instead"
           variant="outline"

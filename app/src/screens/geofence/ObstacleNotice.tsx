@@ -37,7 +37,7 @@ export function ObstacleNotice({ obstacle, onOpenSettings }: ObstacleNoticeProps
         label="Open settings"
         variant="outline"
         size="small"
-        onPress={() => void location.openSettings().then(onOpenSettings)}
+        onPress={() => void location.openSettings?.().then(onOpenSettings)}
       />
     </Notice>
   );

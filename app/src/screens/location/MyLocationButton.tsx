@@ -60,20 +60,22 @@ export function MyLocationButton({
         <Notice
           tone="warning"
           title="Location is off for Roomtide"
-          message="Allow it in your phone’s settings, or type the coordinates."
+          message="Allow it in your settings, or type the coordinates."
         >
-          <Button
-            label="Open settings"
-            variant="outline"
-            size="small"
-            onPress={() => void location.openSettings()}
-          />
+          {location.openSettings && (
+            <Button
+              label="Open settings"
+              variant="outline"
+              size="small"
+              onPress={() => void location.openSettings?.()}
+            />
+          )}
         </Notice>
       )}
       {find.isError && (
         <Notice
           tone="danger"
-          title="Your phone found no position"
+          title="No position was found"
           message="Check that location is switched on and try again, or type the coordinates."
         />
       )}

@@ -1,7 +1,7 @@
 import type { LocationService } from '@roomtide/app/src/services/location';
 import { phoneState } from './phone-state';
 
-export function createBrowserLocation(): LocationService {
+export function createPretendLocation(): LocationService {
   let asked = false;
   const granted = (): boolean => asked && phoneState.getState().locationPermission !== 'denied';
   return {

@@ -2,7 +2,6 @@ import type { WebBrowser } from '@roomtide/app/src/services/web-browser';
 
 const POLL_MS = 200;
 
-/** A small window in place of the phone's browser sheet. */
 export const popUpBrowser: WebBrowser = {
   async open(url) {
     const popUp = window.open(url, '_blank', 'popup,width=390,height=720');

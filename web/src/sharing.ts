@@ -1,6 +1,6 @@
 import type { Sharing } from '@roomtide/app/src/services/sharing';
 
-/** In place of the share sheet, text is offered for copying and a file is downloaded. */
+/** Text is offered for copying, and a file is downloaded. */
 export const browserSharing: Sharing = {
   async shareText(text) {
     window.prompt('Share this text', text);

@@ -3,7 +3,7 @@ import type { Region } from '@roomtide/core/contract';
 import { metresBetween } from '@roomtide/core/presence';
 import { phoneState } from './phone-state';
 
-export function createBrowserGeofencing(): Geofencing {
+export function createPretendGeofencing(): Geofencing {
   let listener: GeofenceListener | undefined;
   let watched: (Region & { inside?: boolean })[] = [];
   const isAllowed = (): boolean => phoneState.getState().locationPermission === 'granted';
@@ -20,6 +20,7 @@ export function createBrowserGeofencing(): Geofencing {
   phoneState.subscribe(look);
 
   return {
+    available: true,
     async requestPermission() {},
     obstacle: async () => (isAllowed() ? null : 'denied'),
     async watch(regions) {
