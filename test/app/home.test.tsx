@@ -219,7 +219,7 @@ describe('modes', () => {
     await screen.findByText('A party lasts at most 24 hours');
 
     api.refuse('startMode', 409, { code: 'holiday_running', message: 'A holiday is running' });
-    await type('Hours', '1,5');
+    await type('Hours', '1:30');
     await press('Start party');
     await screen.findByText('End the holiday?');
     api.restore('startMode');
@@ -231,14 +231,14 @@ describe('modes', () => {
     ]);
   });
 
-  it('offers to end the holds that would outrank Away', async () => {
+  it.each(['Away', 'Home'])('offers to end the holds that would outrank %s', async (mode) => {
     const { api } = await renderApp({ answers: { listRooms: [aRoom({ hold })] } });
-    await press('Away');
+    await press(mode);
     await screen.findByText('23.0° until 20:45');
     await press('End this hold', 'switch');
-    await press('Switch to Away');
+    await press(`Switch to ${mode}`);
     expect(api.calls('startMode')[0].body).toEqual({
-      type: 'away',
+      type: mode.toLowerCase(),
       durationMinutes: null,
       endHolds: true,
     });
@@ -257,6 +257,51 @@ describe('modes', () => {
       startAt: { date: '2027-01-08', time: '08:00' },
       endAt: { date: '2027-01-14', time: '18:00' },
       setbackTemp: 26.5,
+    });
+  });
+
+  const holiday = aMode({
+    id: id(301),
+    type: 'holiday',
+    state: 'scheduled',
+    startAt: '2027-01-11T07:00:00.000Z',
+    endAt: '2027-01-12T17:00:00.000Z',
+    setbackTemp: 16,
+  });
+
+  it('gives the true end of an Away that a booked holiday cuts short', async () => {
+    const { api, emit } = await renderApp({
+      answers: { getModes: { active: null, booked: [holiday] } },
+    });
+    await press('Away');
+    await press('Custom', 'radio');
+    await type('Days', '5');
+    expect(screen.getByText('Ends on Mon 11 Jan at 08:00')).toBeOnTheScreen();
+    await press('Switch to Away');
+    expect(api.calls('startMode')[0].body).toMatchObject({ durationMinutes: 5 * 24 * 60 });
+
+    const active = aMode({ type: 'away', endAt: toIso(NOW + 120 * HOUR) });
+    await emit({ type: 'mode.changed', homeId, modes: { active, booked: [holiday] } });
+    await screen.findByText('Eco until Mon 11 Jan, 08:00, when the holiday takes over');
+  });
+
+  it('extends a booked holiday, and names the room that it turns up', async () => {
+    const { api } = await renderApp({
+      answers: {
+        listRooms: [aRoom({ name: 'Garage', scheduleId: null, manualTarget: 10 })],
+        getModes: { active: null, booked: [holiday] },
+        changeHoliday: holiday,
+      },
+    });
+    await press(/^Home mode/);
+    await screen.findByText(/Back Tue 12 Jan, 18:00/);
+    await press(/^Change: Holiday/);
+    await screen.findByText(/Garage \(10°\)/);
+    await press('Friday 15 January 2027');
+    await press('Save holiday');
+    expect(api.calls('changeHoliday')[0].body).toMatchObject({
+      startAt: { date: '2027-01-11', time: '08:00' },
+      endAt: { date: '2027-01-15', time: '18:00' },
     });
   });
 

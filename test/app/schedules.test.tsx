@@ -1,5 +1,5 @@
 import type { Schedule, ScheduleBlock } from '@roomtide/core/contract';
-import { blocksOn } from '@roomtide/core/schedule';
+import { blocksOn, sortBlocks } from '@roomtide/core/schedule';
 import { DAY, HOUR } from '@roomtide/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -76,21 +76,44 @@ test('an overlap blocks saving until it is undone', async () => {
   expect((await save()).blocks).toEqual([comfort(THURSDAY, '07:00', '09:00')]);
 });
 
-test('a time off the step is refused, a night is split, and a day is copied', async () => {
+test('a time off the step is refused, and a night is changed, copied and deleted whole', async () => {
   const { save } = await openEditor(shifts);
   await addBlock('22:10', '6');
   expect(screen.getByText('Use steps of 15 minutes')).toBeOnTheScreen();
   await type('Start', '22');
   await press('Add block');
+  await press(/22:00 – 06:00/);
+  await type('End', '7');
+  await press('Done');
   await press('Copy to…');
   await press('Monday', 'checkbox');
   await press('Copy to 1 day');
+  await press(/^Friday,/, 'radio');
+  await press(/from Thursday/);
+  await press('Delete block');
 
   expect((await save()).blocks).toEqual([
     comfort(1, '22:00', '24:00'),
-    comfort(THURSDAY, '22:00', '24:00'),
-    comfort(5, '00:00', '06:00'),
+    comfort(2, '00:00', '07:00'),
   ]);
+});
+
+test('a block gets its own temperature, and a room that leaves is told where it goes', async () => {
+  const { save } = await openEditor();
+  await press(/06:00 – 22:00/);
+  await press('Increase this block’s heating temperature');
+  await press('Done');
+  await press(/Rooms/);
+  await press('Bedroom', 'checkbox');
+  await press('Decrease temperature of Bedroom');
+  await press('Done');
+  expect(screen.getByText(/Bedroom will keep 16.5° day and night/)).toBeOnTheScreen();
+
+  const { blocks, leaving } = await save();
+  expect(blocks.filter((block) => block.comfortHeat)).toEqual([
+    { ...comfort(THURSDAY, '06:00', '22:00'), comfortHeat: 21.5 },
+  ]);
+  expect(leaving).toEqual([{ roomId: id(101), scheduleId: null, manualTarget: 16.5 }]);
 });
 
 test("dragging a block's edge moves it in steps", async () => {
@@ -115,30 +138,50 @@ test("dragging a block's edge moves it in steps", async () => {
 test('an exception picked on the calendar shows in the preview before it is saved', async () => {
   const { save } = await openEditor();
   await press('Add days off or shifts');
-  await press('Friday 8 January 2027');
-  await press('Saturday 9 January 2027');
+  await press('Thursday 28 January 2027');
+  await press('Friday 29 January 2027');
   await press('Shifts', 'radio');
-  await press('Use on 8–9 Jan');
+  expect(screen.getByText('This gives no comfort at all on those dates.')).toBeOnTheScreen();
+  await press('Use on 28–29 Jan');
   await press(/Preview/);
+  await press('28–29 Jan', 'radio');
   expect(await screen.findAllByText('00:00 – 24:00')).toHaveLength(2);
   await press('Close');
 
   expect((await save()).exceptions).toEqual([
-    { from: '2027-01-08', to: '2027-01-09', weekday: 0, scheduleId: shifts.id },
+    { from: '2027-01-28', to: '2027-01-29', weekday: null, scheduleId: shifts.id },
   ]);
+});
+
+test('a running exception shows its times, and a later day extends it', async () => {
+  const running = { from: '2027-01-04', to: '2027-01-08', weekday: 0, scheduleId: null };
+  const { save } = await openEditor(everyday, {
+    listSchedules: [{ ...everyday, exceptions: [running] }],
+  });
+  await press(/Mon–Fri: 06:00 – 22:00/);
+  await press('Tuesday 12 January 2027');
+  await press('Use on 4–12 Jan');
+  expect((await save()).exceptions).toEqual([{ ...running, to: '2027-01-12' }]);
 });
 
 test("a conflict loses neither the typing nor the other phone's change", async () => {
   const { api, save } = await openEditor();
   await type('Name', 'Family week');
-  api.answer('listSchedules', [{ ...everyday, comfortHeat: 22, revision: 4 }]);
+  await addBlock('2', '3');
+  const blocks = everyday.blocks.filter(({ weekday }) => weekday !== 6);
+  api.answer('listSchedules', [{ ...everyday, blocks, comfortHeat: 22, revision: 4 }]);
   api.refuse('saveSchedule', 409, { code: 'schedule_changed', message: 'It has changed' });
   await press('Save schedule');
 
   await press('Keep my edits');
   api.restore('saveSchedule');
   expect(screen.queryByText('It has changed')).toBeNull();
-  expect(await save()).toMatchObject({ name: 'Family week', comfortHeat: 22, revision: 4 });
+  expect(await save()).toMatchObject({
+    name: 'Family week',
+    blocks: sortBlocks([...blocks, comfort(THURSDAY, '02:00', '03:00')]),
+    comfortHeat: 22,
+    revision: 4,
+  });
 });
 
 test('a failed save keeps the edits, and leaving asks first', async () => {
@@ -198,6 +241,12 @@ test('a room changes its schedule, or gets a copy of its own', async () => {
   expect(api.calls('assignSchedule')).toMatchObject([{ body: { scheduleId: shifts.id } }]);
 
   await press('Choose');
+  await press('No schedule', 'radio');
+  await press('Keep 17°');
+  await screen.findByText('Living room keeps 17° day and night');
+  expect(api.calls('assignSchedule')[1].body).toEqual({ scheduleId: null, manualTarget: 17 });
+
+  await press('Choose');
   await press('Copy for this room only');
   expect(await save('createSchedule')).toMatchObject({
     name: 'Living room',
@@ -209,11 +258,11 @@ test('a room changes its schedule, or gets a copy of its own', async () => {
 test('Coming up gives each stretch its reason', async () => {
   const getRoomFacts = someFacts({
     maxTarget: 22,
-    hold: { temp: 23, until: NOW + HOUR },
+    hold: { temp: 23, until: NOW + HOUR, kind: 'boost' },
     modes: [{ type: 'holiday', startAt: NOW + 6 * DAY, endAt: NOW + 9 * DAY, setbackTemp: 16 }],
   });
   await open('ComingUp', { roomId: id(100) }, { getRoomFacts });
   expect(await screen.findByText('Now – 18:45')).toBeOnTheScreen();
-  expect(screen.getByText('Hold · Limited to 22°')).toBeOnTheScreen();
+  expect(screen.getByText('Boost · Limited to 22°')).toBeOnTheScreen();
   expect(screen.getAllByText('16.0°')).toHaveLength(2);
 });

@@ -145,6 +145,89 @@ test('a pause lifts the Away of an empty home, which returns on time', async () 
   expect([await mode(), (await call('getGeofence')).pausedUntil]).toEqual(['away', null]);
 });
 
+test('a party started while out outlasts coming and going, and its pause ends with it', async () => {
+  const { server, anna, params, call, mode, allLeave } = await household();
+  await allLeave();
+  const { id: modeId, endAt } = await call('startMode', party);
+  await anna.enter();
+  await server.advance(HOUR);
+  await anna.exit();
+  expect([await mode(), (await call('getGeofence')).pausedUntil]).toEqual(['party', endAt]);
+
+  await anna.ok('cancelMode', { params: { ...params, modeId } });
+  expect([await mode(), (await call('getGeofence')).pausedUntil]).toEqual(['away', null]);
+});
+
+test('a party shortens no pause, and can do without its own', async () => {
+  const { server, anna, call, mode, allLeave } = await household();
+  await call('pauseGeofence', { durationMinutes: 300 });
+  await call('startMode', party);
+  await allLeave();
+  await server.advance(4 * HOUR);
+  expect(await mode()).toBe('none');
+
+  await call('startMode', party);
+  await call('resumeGeofence');
+  expect(await mode()).toBe('away');
+  await call('startMode', { ...party, pauseGeofence: false });
+  await anna.enter();
+  expect(await mode()).toBe('home');
+});
+
+test.each([
+  ['away', 'Away carries on'],
+  ['party', 'Party ended'],
+  ['home', 'Home ended'],
+])('a timed %s that ends with everyone out is followed by Away', async (type, title) => {
+  const { server, anna, call, mode, allLeave } = await household();
+  await allLeave();
+  await call('startMode', { type, durationMinutes: 60 });
+  await server.advance(HOUR);
+  expect(await mode()).toBe('away');
+  expect((await anna.ok('listNotifications')).items.map((notice) => notice.title)).toContain(title);
+  await anna.enter();
+  expect(await mode()).toBe('home');
+});
+
+test('"Someone’s home" ends an Away that a person started, and so does a return meanwhile', async () => {
+  const { anna, call, mode, allLeave } = await household();
+  await call('startMode', { type: 'away' });
+  await allLeave();
+  await call('pauseGeofence', { durationMinutes: 60 });
+  expect(await mode()).toBe('none');
+  await call('startMode', { type: 'away' });
+  await anna.enter();
+  expect(await mode()).toBe('home');
+});
+
+test('twenty crossings in two minutes switch twice, and staying out still starts Away', async () => {
+  const { server, anna, ben, mode } = await household();
+  await ben.exit();
+  const seen = [];
+  for (let crossing = 0; crossing <= 20; crossing += 1) {
+    await anna.report(crossing % 2 === 1);
+    seen.push(await mode());
+    await server.advance(6000);
+  }
+  expect(seen).toEqual(['away', ...Array(20).fill('home')]);
+  await server.advance(5 * MINUTE);
+  expect(await mode()).toBe('away');
+  await anna.enter();
+  expect(await mode()).toBe('home');
+});
+
+test('a new member, and one who signed out, are offered to be counted until they answer', async () => {
+  const { server, anna, ben, params, addMember } = await household();
+  const offered = async (phone) => (await phone.ok('getGeofence', { params })).offerCounting;
+  await ben.ok('signOut');
+  const phones = [anna, await server.signIn('ben@example.com'), await addMember()];
+  expect(await Promise.all(phones.map(offered))).toEqual([false, true, true]);
+
+  await phones[1].ok('joinGeofence', { params });
+  await phones[2].ok('leaveGeofence', { params });
+  expect(await Promise.all(phones.map(offered))).toEqual([false, false, false]);
+});
+
 test('each of the two modes can be switched off', async () => {
   const { anna, call, mode, allLeave } = await household();
   await call('updateGeofence', { awayOnLastExit: false });

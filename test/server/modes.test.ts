@@ -18,6 +18,8 @@ async function furnished() {
     server,
     ...house,
     start: (body) => owner.call('startMode', { params, body }),
+    change: ({ id: modeId }, body) =>
+      owner.call('changeHoliday', { params: { ...params, modeId }, body }),
     modes: () => owner.ok('getModes', { params }),
     endings: async () =>
       (await owner.ok('listNotifications')).items
@@ -159,4 +161,61 @@ test('a holiday that would be over on the new clock stays, and the next waits fo
     active: { endAt: '2027-01-13T17:00:00.000Z' },
     booked: [{ startAt: '2027-01-13T17:00:00.000Z', endAt: '2027-01-14T23:00:00.000Z' }],
   });
+});
+
+test('a holiday is moved while booked and extended while running', async () => {
+  const { server, station, room, start, change, modes, endings } = await furnished();
+  const morning = (date) => ({ date, time: '08:00' });
+  const { body: booked } = await start(holiday('2027-01-14', '2027-01-16'));
+  await start(holiday('2027-01-25', '2027-01-26'));
+
+  await change(booked, { startAt: morning('2027-01-15'), setbackTemp: 12 }).expect(200);
+  await server.advance(DAY);
+  expect((await modes()).active).toBeNull();
+  await server.advance(DAY);
+  expect((await change(booked, { endAt: morning('2027-01-26') })).body.code).toBe(
+    'holiday_overlap',
+  );
+  await change(booked, { startAt: morning('2027-01-16'), endAt: morning('2027-01-20') }).expect(
+    400,
+  );
+  await change(booked, { endAt: morning('2027-01-20') }).expect(200);
+
+  await expect.poll(() => station.targetOf(room.id, Date.parse('2027-01-18T12:00Z'))).toBe(12);
+  await server.advanceTo('2027-01-20T06:59Z');
+  expect([(await modes()).active.id, await endings()]).toEqual([booked.id, []]);
+  await server.advance(MINUTE);
+  expect(await endings()).toEqual(['Holiday ended']);
+  await change(booked, { setbackTemp: 14 }).expect(404);
+});
+
+test('a booked holiday that is brought forward to now replaces the running mode', async () => {
+  const { start, change, modes } = await furnished();
+  await start({ type: 'away' });
+  const { body: booked } = await start(holiday('2027-01-14', '2027-01-16'));
+  await change(booked, { startAt: { date: '2027-01-13', time: '08:00' } }).expect(200);
+  expect(await modes()).toMatchObject({ active: { id: booked.id }, booked: [] });
+});
+
+test('a hold that a booked holiday ends runs until the holiday starts, wherever that moves', async () => {
+  const { server, owner, room, start, change, readRoom } = await furnished();
+  const today = (time) => ({ startAt: { date: '2027-01-13', time } });
+  await owner.ok('setTarget', { params: room, body: { targetTemp: 25, holdHours: 10 } });
+  const { body } = await start(holiday('', '2027-01-20', { ...today('15:00'), endHolds: true }));
+  expect(await readRoom()).toMatchObject({ targetTemp: 25, holdUntil: '2027-01-13T14:00:00.000Z' });
+
+  await change(body, today('18:00'));
+  await server.advance(6 * HOUR - 1);
+  expect((await readRoom()).targetTemp).toBe(25);
+  await server.advance(1);
+  expect(await readRoom()).toMatchObject({ targetTemp: 16, hold: null });
+  await start({ type: 'home', replaceHoliday: true });
+  expect((await readRoom()).targetTemp).toBe(21);
+});
+
+test('a timed Home does not say that it ended, since Home still shows', async () => {
+  const { server, start, endings } = await furnished();
+  await start({ type: 'home', durationMinutes: 60 });
+  await server.advance(HOUR);
+  expect(await endings()).toEqual(['Home carries on']);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@roomtide/core/contract';
 import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { DAY } from '@roomtide/core/time';
@@ -5,7 +6,13 @@ import { expect, test } from 'vitest';
 import { startServer } from './support/test-server';
 
 const comfort = (weekday, start, end) => ({ weekday, start, end, level: 'comfort' });
-const draft = (changes?) => ({ ...DEFAULT_SCHEDULE, exceptions: [], roomIds: [], ...changes });
+const draft = (changes?) => ({
+  ...DEFAULT_SCHEDULE,
+  name: randomUUID(),
+  exceptions: [],
+  roomIds: [],
+  ...changes,
+});
 /** The server's clock starts on Wednesday 13 January, at noon in Berlin. */
 const tomorrowFollows = (weekday, scheduleId) => ({
   exceptions: [{ from: '2027-01-14', to: '2027-01-14', weekday, scheduleId }],
@@ -159,4 +166,35 @@ test('the limit on schedules is named', async () => {
     status: 409,
     body: { message: 'A home can have at most 50 schedules' },
   });
+});
+
+test('a block’s own temperature and a followed night reach the station', async () => {
+  const { everyday, create, save, station, room } = await furnished();
+  const nights = await create({
+    blocks: [comfort(4, '22:00', '24:00'), comfort(5, '00:00', '06:00')],
+  });
+  const blocks = [{ ...comfort(3, '11:00', '13:00'), comfortHeat: 23 }];
+  await save(everyday, { blocks, ...tomorrowFollows(null, nights.id) }).expect(200);
+
+  await expect.poll(() => station.targetOf(room.id)).toBe(23);
+  expect(station.targetOf(room.id, Date.parse('2027-01-15T04:59Z'))).toBe(21);
+});
+
+test('rooms that leave a schedule go to another, or to the chosen temperature', async () => {
+  const { everyday, create, save, list, rooms, readRoom } = await furnished();
+  const other = await create();
+  const leaving = [
+    { roomId: rooms[0].id, scheduleId: null, manualTarget: 12 },
+    { roomId: rooms[1].id, scheduleId: other.id },
+  ];
+  await save(everyday, { roomIds: [], leaving }).expect(200);
+
+  expect(await readRoom()).toMatchObject({ targetTemp: 12, manualTarget: 12, next: null });
+  expect((await list())[0]).toMatchObject({ roomIds: [rooms[1].id], revision: other.revision + 1 });
+});
+
+test('two schedules cannot share a name', async () => {
+  const { create, save } = await furnished();
+  const { body } = await save(await create(), { name: 'every\u200bDAY' });
+  expect(body.fields).toEqual({ name: 'Another schedule has this name' });
 });

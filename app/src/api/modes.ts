@@ -26,10 +26,17 @@ export function useModes(homeId: string): UseQueryResult<HomeModes> {
   });
 }
 
-export function useStartMode(homeId: string): UseMutationResult<Mode, Error, StartMode> {
+/** With `holidayId`, it changes that holiday instead of adding one. */
+export function useStartMode(
+  homeId: string,
+  holidayId?: string,
+): UseMutationResult<Mode, Error, StartMode> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (body) => request('startMode', { params: { id: homeId }, body }),
+    mutationFn: (body) =>
+      holidayId && body.type === 'holiday'
+        ? request('changeHoliday', { params: { id: homeId, modeId: holidayId }, body })
+        : request('startMode', { params: { id: homeId }, body }),
     onSettled: () => void client.invalidateQueries({ queryKey: modesKey(homeId) }),
   });
 }

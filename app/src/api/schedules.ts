@@ -1,4 +1,9 @@
-import type { Schedule, ScheduleDraft } from '@roomtide/core/contract';
+import type {
+  RoomDestination,
+  SaveSchedule,
+  Schedule,
+  ScheduleDraft,
+} from '@roomtide/core/contract';
 import {
   useMutation,
   useQuery,
@@ -29,7 +34,7 @@ export function useSchedules(homeId: string): UseQueryResult<Schedule[]> {
   });
 }
 
-interface Saving {
+interface Saving extends Pick<SaveSchedule, 'leaving'> {
   draft: ScheduleDraft;
   /** Left out for a new schedule. */
   replaces?: Pick<Schedule, 'id' | 'revision'>;
@@ -38,11 +43,11 @@ interface Saving {
 export function useSaveSchedule(homeId: string): UseMutationResult<Schedule, Error, Saving> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: ({ draft, replaces }) =>
+    mutationFn: ({ draft, replaces, leaving }) =>
       replaces
         ? request('saveSchedule', {
             params: { id: replaces.id },
-            body: { ...draft, revision: replaces.revision },
+            body: { ...draft, revision: replaces.revision, leaving },
           })
         : request('createSchedule', { params: { id: homeId }, body: draft }),
     onSuccess: (saved) =>
@@ -64,11 +69,10 @@ export function useDeleteSchedule(homeId: string): UseMutationResult<unknown, Er
 export function useAssignSchedule(
   homeId: string,
   roomId: string,
-): UseMutationResult<unknown, Error, string | null> {
+): UseMutationResult<unknown, Error, RoomDestination> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (scheduleId) =>
-      request('assignSchedule', { params: { id: roomId }, body: { scheduleId } }),
+    mutationFn: (body) => request('assignSchedule', { params: { id: roomId }, body }),
     onSettled: () => refetchAffected(client, homeId),
   });
 }

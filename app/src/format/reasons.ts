@@ -1,4 +1,4 @@
-import type { Reason } from '@roomtide/core/contract';
+import type { Hold, Reason } from '@roomtide/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -11,6 +11,7 @@ import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sun from 'lucide-react-native/icons/sun';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import Zap from 'lucide-react-native/icons/zap';
 import type { Tone } from '../theme';
 
 /** How each reason for a target is shown. Each can be spread into a `Badge`. */
@@ -27,6 +28,11 @@ export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: To
   eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
   manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },
 };
+
+/** A Boost is a hold to the rules, and goes by its own name for people. */
+export function holdSign(kind: Hold['kind'] | undefined): (typeof REASONS)['hold'] {
+  return kind === 'boost' ? { ...REASONS.hold, label: 'Boost', icon: Zap } : REASONS.hold;
+}
 
 export function isWarmUp(reason: Reason): boolean {
   return reason === 'earlyStart' || reason === 'warmOnTime';

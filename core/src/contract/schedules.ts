@@ -17,7 +17,8 @@ const scheduleExceptionSchema = z
     name: nameSchema.optional(),
     from: localDateSchema,
     to: localDateSchema,
-    weekday: weekdaySchema,
+    /** Null is each date's own weekday. */
+    weekday: weekdaySchema.nullable(),
     /** The schedule whose `weekday` is followed; null is this one. Temperatures stay this one's. */
     scheduleId: idSchema.nullable(),
   })
@@ -59,7 +60,7 @@ const contentSchema = scheduleTempsSchema.extend({
   name: nameSchema,
   blocks: scheduleBlocksSchema,
   exceptions: scheduleExceptionsSchema,
-  /** Exactly these rooms follow it. One that is left out keeps its target as a manual one. */
+  /** Exactly these rooms follow it. */
   roomIds: z.array(idSchema, 'List the rooms').max(LIMITS.roomsPerHome),
 });
 
@@ -87,7 +88,21 @@ export type ScheduleDraft = z.output<typeof scheduleDraftSchema>;
 
 const revisionSchema = z.int('Give the revision that was edited').min(0);
 
-export const saveScheduleSchema = scheduleDraftSchema.safeExtend({ revision: revisionSchema });
+const roomDestinationSchema = z.object({
+  scheduleId: idSchema.nullable(),
+  /** For a room with no schedule, in this season. Without it, the room keeps its scheduled target. */
+  manualTarget: targetTempSchema.optional(),
+});
+export type RoomDestination = z.output<typeof roomDestinationSchema>;
+
+export const saveScheduleSchema = scheduleDraftSchema.safeExtend({
+  revision: revisionSchema,
+  /** Where the rooms go that `roomIds` leaves out. One that is not listed gets no schedule. */
+  leaving: z
+    .array(roomDestinationSchema.extend({ roomId: idSchema }))
+    .max(LIMITS.roomsPerHome)
+    .optional(),
+});
 export type SaveSchedule = z.output<typeof saveScheduleSchema>;
 
 export const scheduleSchema = contentSchema.extend({
@@ -137,7 +152,7 @@ export const scheduleRoutes = defineRoutes({
     path: '/rooms/:id/schedule',
     access: 'owner',
     summary: 'Put a room on a schedule, or with null on a manual target',
-    body: z.object({ scheduleId: idSchema.nullable() }),
+    body: roomDestinationSchema,
     response: doneSchema,
   },
 });

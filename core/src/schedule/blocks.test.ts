@@ -129,3 +129,9 @@ describe('a block’s own temperature', () => {
     expect(fromMonday(facts)).toBe('00:00 17, 06:00 21, 08:00 17');
   });
 });
+
+it('follows a week of night shifts day by day', () => {
+  const shifts = { to: '2027-01-17', weekday: null, scheduleId: 'other' };
+  const facts = room(DEFAULT_SCHEDULE.blocks, [shifts], [1, 2, 3, 4, 5].map(night));
+  expect(fromMonday(facts, 7)).toBe(`00:00 17${', 22:00 21, 06:00 17'.repeat(5)}`);
+});

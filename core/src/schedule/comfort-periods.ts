@@ -82,8 +82,3 @@ export function scheduledTemp(facts: ScheduledRoom, at: number): number {
   const comfort = periods.find(({ start, end }) => start <= at && at < end);
   return comfort?.temp ?? levelTemp(facts.schedule, facts.systemMode, 'eco');
 }
-
-export function scheduledLevel(facts: ScheduledRoom, at: number): 'comfort' | 'eco' {
-  const periods = Array.from(comfortPeriods(facts, at, at));
-  return periods.some(({ start, end }) => start <= at && at < end) ? 'comfort' : 'eco';
-}

@@ -1,5 +1,7 @@
-import { SCHEDULE_STEP_MINUTES, type ScheduleBlock } from '../contract';
-import { MINUTES_PER_DAY, minutesOf, timeOf } from '../time';
+import { SCHEDULE_STEP_MINUTES, blockMinutes, isOvernight, type ScheduleBlock } from '../contract';
+import { MINUTES_PER_DAY, timeOf } from '../time';
+import type { Period } from './comfort-calendar';
+import { placedAround, placedOn } from './editing';
 
 export interface Grip {
   block: ScheduleBlock;
@@ -11,37 +13,64 @@ export function nearestStep(minutes: number): number {
 }
 
 /**
- * What a finger at minute `at` of the day takes hold of. An edge is caught from up to `reach`
- * minutes outside its block, so that the middle of even a short block is left for moving it.
+ * What a finger at minute `at` of a weekday takes hold of, which may be the night before's block.
+ * An edge is caught from up to `reach` minutes outside its block, so that the middle of even a
+ * short block is left for moving it.
  */
-export function gripAt(day: readonly ScheduleBlock[], at: number, reach: number): Grip | null {
-  const distance = ({ start, end }: ScheduleBlock): number =>
-    Math.max(minutesOf(start) - at, at - minutesOf(end), 0);
-  const [block] = [...day].sort((a, b) => distance(a) - distance(b));
-  if (!block || distance(block) > reach) return null;
+export function gripAt(
+  week: readonly ScheduleBlock[],
+  weekday: number,
+  at: number,
+  reach: number,
+): Grip | null {
+  const distance = ({ start, end }: Period): number => Math.max(start - at, at - end, 0);
+  const [nearest] = placedOn(week, weekday).sort((a, b) => distance(a) - distance(b));
+  if (!nearest || distance(nearest) > reach) return null;
 
-  const [start, end] = [minutesOf(block.start), minutesOf(block.end)];
+  const { block, start, end } = nearest;
   const inside = Math.min(reach, (end - start) / 4);
-  if (at <= start + inside) return { block, part: 'start' };
-  return { block, part: at >= end - inside ? 'end' : 'whole' };
+  if (start >= 0 && at <= start + inside) return { block, part: 'start' };
+  return { block, part: end <= MINUTES_PER_DAY && at >= end - inside ? 'end' : 'whole' };
 }
 
-/** The block after a drag by `minutes`: in whole steps, stopped by its neighbours and midnight. */
+/**
+ * The block after a drag by `minutes`: in whole steps, and stopped by its neighbours. No edge
+ * crosses midnight, where it would leave the bar that the finger is on.
+ */
 export function dragBlock(
-  day: readonly ScheduleBlock[],
+  week: readonly ScheduleBlock[],
   { block, part }: Grip,
   minutes: number,
 ): ScheduleBlock {
-  const [start, end] = [minutesOf(block.start), minutesOf(block.end)];
-  const endsBefore = day.map((other) => minutesOf(other.end)).filter((edge) => edge <= start);
-  const startsAfter = day.map((other) => minutesOf(other.start)).filter((edge) => edge >= end);
-  const spare = end - start - SCHEDULE_STEP_MINUTES;
-  const least = part === 'end' ? -spare : Math.max(0, ...endsBefore) - start;
-  const most = part === 'start' ? spare : Math.min(MINUTES_PER_DAY, ...startsAfter) - end;
-  const shift = Math.max(least, Math.min(most, nearestStep(minutes)));
+  const { start, end } = blockMinutes(block);
+  const others = placedAround(week, block.weekday);
+  const endsBefore = others.map((other) => other.end).filter((edge) => edge <= start);
+  const startsAfter = others.map((other) => other.start).filter((edge) => edge >= end);
+  const lastStep = MINUTES_PER_DAY - SCHEDULE_STEP_MINUTES;
+  const endDay = isOvernight(block) ? MINUTES_PER_DAY : 0;
+  const [shrink, grow] = [
+    end - start - SCHEDULE_STEP_MINUTES,
+    endDay ? lastStep - (end - start) : Infinity,
+  ];
+
+  const startRoom = { least: Math.max(0, ...endsBefore) - start, most: lastStep - start };
+  const endRoom = {
+    least: endDay - end,
+    most: Math.min(endDay + MINUTES_PER_DAY, ...startsAfter) - end,
+  };
+  const shift = {
+    start: [startRoom, { least: -grow, most: shrink }],
+    end: [endRoom, { least: -shrink, most: grow }],
+    whole: [startRoom, endRoom],
+  }[part].reduce(
+    (asked, { least, most }) => Math.max(least, Math.min(most, asked)),
+    nearestStep(minutes),
+  );
+
+  const newEnd = part === 'start' ? end : end + shift;
   return {
     ...block,
     start: timeOf(part === 'end' ? start : start + shift),
-    end: timeOf(part === 'start' ? end : end + shift),
+    end: timeOf(newEnd > MINUTES_PER_DAY ? newEnd - MINUTES_PER_DAY : newEnd),
   };
 }

@@ -1,4 +1,4 @@
-import { LIMITS, blockMinutes, nameKey, storedBlocks, type ScheduleBlock } from '../contract';
+import { LIMITS, blockMinutes, nameKey, type ScheduleBlock } from '../contract';
 import { MINUTES_PER_DAY, minutesOf, timeOf } from '../time';
 import type { Period } from './comfort-calendar';
 
@@ -15,11 +15,12 @@ export function blocksOn(blocks: readonly ScheduleBlock[], weekday: number): Sch
   return sortBlocks(blocks.filter((block) => block.weekday === weekday));
 }
 
+export interface PlacedBlock extends Period {
+  block: ScheduleBlock;
+}
+
 /** The whole blocks of a weekday and the days beside it, in minutes from that weekday's start. */
-export function placedAround(
-  week: readonly ScheduleBlock[],
-  weekday: number,
-): (Period & { block: ScheduleBlock })[] {
+export function placedAround(week: readonly ScheduleBlock[], weekday: number): PlacedBlock[] {
   return [-1, 0, 1].flatMap((days) =>
     blocksOn(week, (weekday + days + 7) % 7).map((block) => {
       const { start, end } = blockMinutes(block);
@@ -28,9 +29,9 @@ export function placedAround(
   );
 }
 
-/** 22:00–06:00 becomes 22:00–24:00 and 00:00–06:00 of the next day. */
-export function splitOverMidnight(block: ScheduleBlock): ScheduleBlock[] {
-  return storedBlocks([{ ...block, end: block.end === '00:00' ? '24:00' : block.end }]);
+/** Those that are on the weekday itself, starting with the night before's. */
+export function placedOn(week: readonly ScheduleBlock[], weekday: number): PlacedBlock[] {
+  return placedAround(week, weekday).filter(({ start, end }) => start < MINUTES_PER_DAY && end > 0);
 }
 
 /** Replaces the whole blocks that start on the other days. */

@@ -1,10 +1,4 @@
-export {
-  comfortPeriods,
-  comfortStarts,
-  nextLevelChange,
-  scheduledLevel,
-  scheduledTemp,
-} from './comfort-periods';
+export { comfortPeriods, comfortStarts, nextLevelChange, scheduledTemp } from './comfort-periods';
 export * from './coming-days';
 export * from './defaults';
 export * from './dragging';

@@ -15,7 +15,5 @@ export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
   deleteSchedule: (context, { homeId, params }) =>
     done(changeHome(context, homeId, (change) => deleteSchedule(change, params.id))),
   assignSchedule: (context, { homeId, params, body }) =>
-    done(
-      changeHome(context, homeId, (change) => assignSchedule(change, params.id, body.scheduleId)),
-    ),
+    done(changeHome(context, homeId, (change) => assignSchedule(change, params.id, body))),
 };

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, radius, size, space, useTheme, type Tone } from '../../theme';
 import { Touchable } from '../base/Touchable';
 import { Icon } from '../display/Icon';
@@ -49,11 +49,17 @@ function ChipGroup<Value extends ChipValue>({
   const styles = useStyles();
   const { colors, fill } = useTheme();
   const { background, foreground } = fill(tone);
+  const line = useWindowDimensions().width - 2 * space.lg + space.xs;
+  const tooMany = options.length * (size.touch + space.xs) > line;
   return (
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={[styles.group, wrap ? styles.wrapping : options.length > 4 && styles.tight]}
+      style={[
+        styles.group,
+        (wrap || tooMany) && styles.wrapping,
+        !wrap && options.length > 4 && styles.tight,
+      ]}
     >
       {options.map((option) => {
         const chosen = isChosen(option.value);
@@ -69,6 +75,7 @@ function ChipGroup<Value extends ChipValue>({
             style={[
               styles.chip,
               wrap ? styles.hugging : { flex: 1, minWidth: leastWidth(option.label) },
+              !wrap && tooMany && styles.fiveToALine,
               chosen && { backgroundColor: background, borderColor: background },
             ]}
           >
@@ -130,5 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Seven days then break into working week and weekend.
+  fiveToALine: { minWidth: '17%' },
   hugging: { minWidth: size.touch, maxWidth: '100%', paddingHorizontal: 14 },
 }));

@@ -28,6 +28,8 @@ interface RangeCalendarProps {
   min?: string;
   max?: string;
   tone?: Tone;
+  /** For a saved range: a later date extends it, and a running one keeps its start. */
+  editing?: 'booked' | 'running';
 }
 
 const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
@@ -40,8 +42,9 @@ export function RangeCalendar({
   min = today,
   max,
   tone = 'primary',
+  editing,
 }: RangeCalendarProps): ReactNode {
-  const [month, setMonth] = useState(monthOf(from ?? today));
+  const [month, setMonth] = useState(monthOf((editing === 'running' ? to : from) ?? today));
   const { calendarRowMonth, weekDaysList, weeksList } = useCalendar({
     calendarMonthId: month,
     calendarMinDateId: min,
@@ -55,11 +58,13 @@ export function RangeCalendar({
   useChangeAnnouncement(calendarRowMonth);
 
   const turn = (months: number): void => setMonth(toDateId(addMonths(fromDateId(month), months)));
-  const choose = (date: string): void =>
-    onChange(from && !to && date >= from ? { from, to: date } : { from: date, to: null });
+  function choose(date: string): void {
+    const movesEnd = to ? editing === 'running' || (editing && date > to) : from && date >= from;
+    onChange(movesEnd ? { from, to: date } : { from: date, to: null });
+  }
 
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.month}>
       <Row>
         <IconButton
           icon={ChevronLeft}
@@ -137,6 +142,8 @@ function Day({ day, isToday, tone, onPress }: DayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phone, seven days reach into the page's margins.
+  month: { alignSelf: 'center', width: '100%', minWidth: 7 * size.touch },
   day: {
     flex: 1,
     height: size.touch,

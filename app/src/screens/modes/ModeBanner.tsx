@@ -22,7 +22,7 @@ export function ModeBanner({
   const type = active?.type ?? 'home';
   const { background, foreground } = useTheme().fill(type);
   const lines = [
-    modeSummary(active, zone, now),
+    modeSummary({ active, booked }, zone, now),
     ...booked.slice(0, 1).map((holiday) => bookingTitle(holiday, zone)),
   ];
 

@@ -1,21 +1,25 @@
 import type { Home, HomeModes, Mode } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCancelMode } from '../../api/modes';
 import { useOnline } from '../../api/useOnline';
-import { Button, confirm, ListGroup, ListRow } from '../../components';
+import { Button, confirm, ListGroup, ListRow, Row } from '../../components';
 import { formatTemp, formatWhen } from '../../format';
 import { useNow } from '../../store/useNow';
 import { outcomeOnceDelivered } from '../station/delivery-toast';
+import { space } from '../../theme';
 import { bookingTitle, MODES, modeSummary } from './mode-signs';
 
 interface ModesInForceProps {
   home: Home;
   modes: HomeModes;
+  onChange: (holiday: Mode) => void;
   onCancelled: () => void;
 }
 
 /** The active mode and the booked holidays, each with its way out. */
-export function ModesInForce({ modes: { active, booked }, ...row }: ModesInForceProps): ReactNode {
+export function ModesInForce(row: ModesInForceProps): ReactNode {
+  const { active, booked } = row.modes;
   const modes = active ? [active, ...booked] : booked;
   if (modes.length === 0) return null;
   return (
@@ -40,9 +44,11 @@ function confirmCancellingHoliday({ state }: Mode): Promise<boolean> {
 
 function ModeRow({
   home,
+  modes,
   mode,
+  onChange,
   onCancelled,
-}: Omit<ModesInForceProps, 'modes'> & { mode: Mode }): ReactNode {
+}: ModesInForceProps & { mode: Mode }): ReactNode {
   const now = useNow();
   const online = useOnline();
   const cancelMode = useCancelMode(home.id);
@@ -50,10 +56,10 @@ function ModeRow({
   const zone = home.timezone;
   const [title, subtitle] =
     mode.state === 'active'
-      ? [`${label} is on`, modeSummary(mode, zone, now)]
+      ? [`${label} is on`, modeSummary(modes, zone, now)]
       : [
           bookingTitle(mode, zone),
-          `${formatTemp(mode.setbackTemp)} from ${formatWhen(mode.startAt, zone, now)}`,
+          `${formatTemp(mode.setbackTemp)} from ${formatWhen(mode.startAt, zone, now)}\nBack ${formatWhen(mode.endAt ?? mode.startAt, zone, now)}`,
         ];
 
   async function cancel(): Promise<void> {
@@ -63,23 +69,34 @@ function ModeRow({
     if (await outcomeOnceDelivered(mode.homeId, cancelling, { done })) onCancelled();
   }
 
+  const words = { icon, tone: mode.type, title, subtitle };
+  const button = { size: 'small', disabled: !online } as const;
+  const cancelButton = {
+    ...button,
+    label: 'Cancel',
+    'aria-label': `Cancel: ${title}`,
+    loading: cancelMode.isPending,
+    onPress: cancel,
+  };
+  if (mode.type !== 'holiday') {
+    return <ListRow {...words} right={<Button {...cancelButton} variant="ghost" />} />;
+  }
   return (
-    <ListRow
-      icon={icon}
-      tone={mode.type}
-      title={title}
-      subtitle={subtitle}
-      right={
+    <>
+      <ListRow {...words} />
+      <Row style={styles.buttons}>
         <Button
-          label="Cancel"
-          aria-label={`Cancel: ${title}`}
-          variant="ghost"
-          size="small"
-          disabled={!online}
-          loading={cancelMode.isPending}
-          onPress={cancel}
+          {...button}
+          label="Change"
+          aria-label={`Change: ${title}`}
+          variant="outline"
+          grow
+          onPress={() => onChange(mode)}
         />
-      }
-    />
+        <Button {...cancelButton} variant="outline" grow />
+      </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { paddingBottom: space.md } });

@@ -1,9 +1,9 @@
 import type { Home, Hold } from '@roomtide/core/contract';
-import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useRooms } from '../../api/rooms';
 import { ListGroup, ListRow, Section, SwitchRow } from '../../components';
 import { formatTemp, formatWhen } from '../../format';
+import { holdSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 
 interface HeldRoom {
@@ -23,6 +23,8 @@ export function useHeldRooms(homeId: string, at: number): HeldRoom[] {
 interface OutrankingHoldsProps {
   home: Home;
   rooms: HeldRoom[];
+  /** The mode starts later, and the holds run until then. */
+  later?: boolean;
   ending: boolean;
   onChange: (ending: boolean) => void;
 }
@@ -30,6 +32,7 @@ interface OutrankingHoldsProps {
 export function OutrankingHolds({
   home,
   rooms,
+  later,
   ending,
   onChange,
 }: OutrankingHoldsProps): ReactNode {
@@ -41,14 +44,14 @@ export function OutrankingHolds({
         {rooms.map(({ id, name, hold }) => (
           <ListRow
             key={id}
-            icon={Hand}
+            icon={holdSign(hold.kind).icon}
             title={name}
             subtitle={`${formatTemp(hold.temp)} until ${formatWhen(hold.until, home.timezone, now)}`}
           />
         ))}
         <SwitchRow
           title={rooms.length === 1 ? 'End this hold' : 'End these holds'}
-          subtitle="Otherwise a hold comes first until it runs out."
+          subtitle={`${later ? 'When the holiday starts. ' : ''}Otherwise a hold comes first until it runs out.`}
           value={ending}
           onChange={onChange}
         />

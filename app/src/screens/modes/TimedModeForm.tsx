@@ -1,15 +1,16 @@
-import type { Home, ModeType } from '@roomtide/core/contract';
+import type { Home, Mode, ModeType } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '../../api/useOnline';
-import { Button, FieldError, ListGroup, ListRow, Section } from '../../components';
-import { formatDayAt, zoneLabel } from '../../format';
+import { Button, FieldError, ListGroup, Section } from '../../components';
 import { useNow } from '../../store/useNow';
 import { DurationPicker, type DurationChoices } from './DurationPicker';
+import { ModeEnd } from './ModeEnd';
 import { OutrankingHolds, useHeldRooms } from './OutrankingHolds';
 import { PartyPause } from './PartyPause';
+import { trueEnd } from './true-end';
 import { useModeStarter } from './useModeStarter';
+import { WarmOnReturnRow } from './WarmOnReturnRow';
 
 const PARTY: DurationChoices = { presets: [120, 240, 360], customUnits: ['Hours', 'Minutes'] };
 const OPEN_ENDED: DurationChoices = {
@@ -22,10 +23,11 @@ const ACTIONS = { home: 'Switch to Home', away: 'Switch to Away', party: 'Start 
 interface TimedModeFormProps {
   home: Home;
   type: Exclude<ModeType, 'holiday'>;
+  booked: Mode[];
   onStarted: () => void;
 }
 
-export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): ReactNode {
+export function TimedModeForm({ home, type, booked, onStarted }: TimedModeFormProps): ReactNode {
   const now = useNow();
   const online = useOnline();
   const heldRooms = useHeldRooms(home.id, now);
@@ -33,12 +35,15 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
   const [minutes, setMinutes] = useState(type === 'party' ? USUAL_PARTY_MINUTES : null);
   const [endHolds, setEndHolds] = useState(false);
   const [pauseGeofence, setPauseGeofence] = useState<boolean>();
-  const endAt = minutes !== null && minutes > 0 ? now + minutes * MINUTE : null;
+  const [warmOnReturn, setWarmOnReturn] = useState<boolean>();
+  const askedEnd = minutes !== null && minutes > 0 ? now + minutes * MINUTE : null;
+  // After a holiday the home is at Home anyway.
+  const end = trueEnd(askedEnd, type === 'home' && askedEnd === null ? [] : booked);
 
   function submit(): void {
     if (type === 'party')
       start({ type, durationMinutes: minutes ?? USUAL_PARTY_MINUTES, pauseGeofence, endHolds });
-    else start({ type, durationMinutes: minutes, endHolds });
+    else start({ type, durationMinutes: minutes, warmOnReturn, endHolds });
   }
 
   return (
@@ -53,28 +58,28 @@ export function TimedModeForm({ home, type, onStarted }: TimedModeFormProps): Re
           }}
         />
         <FieldError message={refusal} />
-        {endAt !== null && (
+        {end && (
           <ListGroup>
-            <ListRow
-              icon={Clock}
-              tone="muted"
-              title={`Ends ${formatDayAt(endAt, home.timezone, now)}`}
-              subtitle={zoneLabel(home.timezone, endAt) ?? undefined}
-            />
+            <ModeEnd {...end} zone={home.timezone} />
+            {type === 'away' && !end.holiday && (
+              <WarmOnReturnRow
+                season={home.systemMode}
+                value={warmOnReturn ?? true}
+                onChange={setWarmOnReturn}
+              />
+            )}
           </ListGroup>
         )}
       </Section>
-      {type === 'party' && endAt !== null && (
+      {type === 'party' && end && (
         <PartyPause
           home={home}
-          until={endAt}
-          value={pauseGeofence ?? false}
+          until={end.at}
+          value={pauseGeofence ?? true}
           onChange={setPauseGeofence}
         />
       )}
-      {type !== 'home' && (
-        <OutrankingHolds home={home} rooms={heldRooms} ending={endHolds} onChange={setEndHolds} />
-      )}
+      <OutrankingHolds home={home} rooms={heldRooms} ending={endHolds} onChange={setEndHolds} />
       <Button
         label={ACTIONS[type]}
         tone={type}

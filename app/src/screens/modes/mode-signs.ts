@@ -1,9 +1,10 @@
-import type { Mode, ModeType } from '@roomtide/core/contract';
+import type { HomeModes, Mode, ModeType } from '@roomtide/core/contract';
 import { localDate } from '@roomtide/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import { formatDateRange, formatTemp, formatWhen } from '../../format';
 import { REASONS } from '../../format/reasons';
+import { trueEnd } from './true-end';
 
 /** A mode's colour is the theme's tone of the same name. */
 export const MODES: Record<ModeType, { label: string; icon: LucideIcon; effect: string }> = {
@@ -14,16 +15,22 @@ export const MODES: Record<ModeType, { label: string; icon: LucideIcon; effect: 
 };
 
 /** What a mode does, and until when: "Comfort until 23:45". */
-export function modeSummary(mode: Mode | null, zone: string, now: number): string {
+export function modeSummary(
+  { active: mode, booked }: HomeModes,
+  zone: string,
+  now: number,
+): string {
   const effect = {
     home: 'Following your schedules',
     away: 'Eco',
     party: 'Comfort',
     holiday: formatTemp(mode?.setbackTemp ?? null),
   }[mode?.type ?? 'home'];
-  if (mode?.endAt) return `${effect} until ${formatWhen(mode.endAt, zone, now)}`;
-  if (mode?.type !== 'away') return effect;
-  return `${effect}${mode.source === 'geofence' ? ', because everyone left' : ' until you change it'}`;
+  if (!mode || (mode.type === 'home' && !mode.endAt)) return effect;
+  if (mode.source === 'geofence') return `${effect}, because everyone left`;
+  const end = trueEnd(mode.endAt ? Date.parse(mode.endAt) : null, booked);
+  if (!end) return `${effect} until you change it`;
+  return `${effect} until ${formatWhen(end.at, zone, now)}${end.holiday ? ', when the holiday takes over' : ''}`;
 }
 
 export function bookingTitle({ startAt, endAt }: Mode, zone: string): string {

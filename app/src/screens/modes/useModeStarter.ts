@@ -30,13 +30,15 @@ const confirmReplacingHoliday = ({ type }: StartMode): Promise<boolean> =>
     destructive: true,
   });
 
-export function useModeStarter(home: Home, onStarted: () => void): ModeStarter {
-  const startMode = useStartMode(home.id);
+/** With `changing`, the holiday that is asked for takes that one's place. */
+export function useModeStarter(home: Home, onStarted: () => void, changing?: Mode): ModeStarter {
+  const startMode = useStartMode(home.id, changing?.id);
   const [refusal, setRefusal] = useState<string>();
 
   function onSuccess(mode: Mode): void {
     const { label } = MODES[mode.type];
-    if (mode.state === 'scheduled') toast.success(bookingTitle(mode, home.timezone));
+    if (changing) void toastOnceDelivered(home.id, { done: 'Holiday changed' });
+    else if (mode.state === 'scheduled') toast.success(bookingTitle(mode, home.timezone));
     else void toastOnceDelivered(home.id, { done: `${label} is on`, saved: `${label} is saved` });
     onStarted();
   }

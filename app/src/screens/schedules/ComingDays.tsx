@@ -1,12 +1,13 @@
-import type { Home, ScheduleFacts } from '@roomtide/core/contract';
+import type { Home, RoomFacts, ScheduleFacts } from '@roomtide/core/contract';
 import { comingDays, type ComingDay } from '@roomtide/core/schedule';
+import { daysBetween, localDate } from '@roomtide/core/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRoomFacts } from '../../api/rooms';
 import { Badge, Card, IconTile, QueryView, Row, Stack, Text, ZoneNote } from '../../components';
 import { formatLocalDate, formatTarget, formatTempShort } from '../../format';
-import { REASONS } from '../../format/reasons';
+import { REASONS, holdSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { makeStyles, useTheme } from '../../theme';
 import { placeOnDay } from './week/day-geometry';
@@ -14,6 +15,7 @@ import { HourAxis } from './week/HourAxis';
 import { formatSpan } from './wording';
 
 const DAYS_AHEAD = 7;
+const MOST_DAYS_OF_A_RANGE = 14;
 const NEAR_DAYS = ['Today', 'Tomorrow'];
 
 interface ComingDaysProps {
@@ -21,22 +23,39 @@ interface ComingDaysProps {
   roomId: string;
   /** Tried in place of the room's own. */
   schedule?: ScheduleFacts;
+  /** Shown in place of the next 7 days. */
+  dates?: { from: string; to: string };
 }
 
-/** A room's next 7 days as they will really run, each stretch with its reason. */
-export function ComingDays({ home, roomId, schedule }: ComingDaysProps): ReactNode {
+function daysToShow(facts: RoomFacts, now: number, dates: ComingDaysProps['dates']): ComingDay[] {
+  if (!dates) return comingDays(facts, now, DAYS_AHEAD);
+  const today = localDate(now, facts.timezone);
+  const first = dates.from < today ? today : dates.from;
+  // The day after shows how the last night ends.
+  return comingDays(
+    facts,
+    now,
+    Math.min(MOST_DAYS_OF_A_RANGE, daysBetween(first, dates.to) + 1),
+    first,
+  );
+}
+
+/** A room's coming days as they will really run, each stretch with its reason. */
+export function ComingDays({ home, roomId, schedule, dates }: ComingDaysProps): ReactNode {
   const now = useNow();
   return (
     <QueryView query={useRoomFacts(home.id, roomId)}>
       {(facts) => (
         // It holds no control, so it takes the focus itself for scrolling by keyboard.
-        <Stack role="group" aria-label="The next 7 days" tabIndex={0}>
+        <Stack
+          role="group"
+          aria-label={dates ? 'The exception’s days' : 'The next 7 days'}
+          tabIndex={0}
+        >
           <ZoneNote zone={facts.timezone} at={now} />
-          {comingDays(schedule ? { ...facts, schedule } : facts, now, DAYS_AHEAD).map(
-            (day, ahead) => (
-              <DayCard key={day.date} day={day} name={NEAR_DAYS[ahead]} now={now} />
-            ),
-          )}
+          {daysToShow(schedule ? { ...facts, schedule } : facts, now, dates).map((day) => (
+            <DayCard key={day.date} day={day} facts={facts} now={now} />
+          ))}
           {home.predictionEnabled && facts.systemMode === 'heating' && (
             <Text variant="caption" tone="muted" align="center">
               Early starts appear here once the forecast reaches them.
@@ -48,7 +67,15 @@ export function ComingDays({ home, roomId, schedule }: ComingDaysProps): ReactNo
   );
 }
 
-function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: number }): ReactNode {
+function DayCard({
+  day,
+  facts,
+  now,
+}: {
+  day: ComingDay;
+  facts: RoomFacts;
+  now: number;
+}): ReactNode {
   const styles = useStyles();
   const { fill } = useTheme();
   const { date, isException, stretches } = day;
@@ -56,7 +83,8 @@ function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: numbe
     <Card>
       <Row wrap>
         <Text variant="heading" role="heading" aria-level={2}>
-          {name ?? formatLocalDate(date, 'EEEE')}
+          {NEAR_DAYS[daysBetween(localDate(now, facts.timezone), date)] ??
+            formatLocalDate(date, 'EEEE')}
         </Text>
         <Text variant="caption" tone="muted" style={styles.date}>
           {formatLocalDate(date, 'd MMM')}
@@ -86,7 +114,8 @@ function DayCard({ day, name, now }: { day: ComingDay; name?: string; now: numbe
         <HourAxis />
       </Stack>
       {stretches.map(({ at, start, end, target, reason, limitedFrom }) => {
-        const { icon, tone, label } = REASONS[reason];
+        const { icon, tone, label } =
+          reason === 'hold' ? holdSign(facts.hold?.kind) : REASONS[reason];
         return (
           <Row key={at} accessible gap="md">
             <IconTile icon={icon} tone={tone} size={32} />

@@ -7,18 +7,19 @@ import { useSchedules } from '../../api/schedules';
 import { useOnline } from '../../api/useOnline';
 import { ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, formatTemp } from '../../format';
-import { isWarmUp, REASONS } from '../../format/reasons';
+import { holdSign, isWarmUp, REASONS } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
 /** To be followed by a temperature. */
-function nameOf(reason: Reason): string {
-  return isWarmUp(reason) ? 'warm-up to' : REASONS[reason].label.toLowerCase();
+function nameOf(reason: Reason, hold: Room['hold']): string {
+  const { label } = reason === 'hold' ? holdSign(hold?.kind) : REASONS[reason];
+  return isWarmUp(reason) ? 'warm-up to' : label.toLowerCase();
 }
 
-function describeNext({ next, why }: Room, zone: string, now: number): string {
+function describeNext({ next, why, hold }: Room, zone: string, now: number): string {
   if (!next) return 'No change is planned';
-  const what = nameOf(next.reason);
+  const what = nameOf(next.reason, hold);
   const target = next.target === null ? '' : ` ${formatTemp(next.target)}`;
   // A pause can end at any moment, and an open contact's end keeps moving.
   if (why.reason === 'window') return `Afterwards: ${what}${target}`;

@@ -1,5 +1,5 @@
-import type { Room, Schedule, SystemMode } from '@roomtide/core/contract';
-import { comingExceptions, levelTemp } from '@roomtide/core/schedule';
+import type { Level, Room, Schedule, SystemMode } from '@roomtide/core/contract';
+import { blockTemp, comingExceptions, levelTemp } from '@roomtide/core/schedule';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -15,6 +15,17 @@ interface ScheduleCardProps {
   season: SystemMode;
   today: string;
   onPress: () => void;
+}
+
+/** "21.0°", or "21.0°–23.0°" where blocks differ. */
+function describeTemps(schedule: Schedule, season: SystemMode, level: Level): string {
+  const temps = schedule.blocks
+    .filter((block) => block.level === level)
+    .map((block) => blockTemp(schedule, season, block));
+  if (temps.length === 0) return formatTemp(levelTemp(schedule, season, level));
+  return [...new Set([Math.min(...temps), Math.max(...temps)])]
+    .map((temp) => formatTemp(temp))
+    .join('–');
 }
 
 export function ScheduleCard({
@@ -42,7 +53,7 @@ export function ScheduleCard({
           <Badge
             key={level}
             {...REASONS[level]}
-            label={`${REASONS[level].label} ${formatTemp(levelTemp(schedule, season, level))}`}
+            label={`${REASONS[level].label} ${describeTemps(schedule, season, level)}`}
           />
         ))}
         {exception && (

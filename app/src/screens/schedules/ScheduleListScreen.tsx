@@ -17,7 +17,7 @@ import {
   TabHeader,
   toast,
 } from '../../components';
-import { ROOM_ICONS } from '../../format';
+import { ROOM_ICONS, formatTemp } from '../../format';
 import { useNow } from '../../store/useNow';
 import { withHome } from '../no-home/withHome';
 import { StationNotice } from '../station/StationNotice';
@@ -94,7 +94,7 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
                 key={room.id}
                 icon={ROOM_ICONS[room.icon].icon}
                 title={room.name}
-                subtitle="Keeps a manual target"
+                subtitle={`Keeps ${formatTemp(room.manualTarget ?? room.targetTemp)} day and night`}
                 disabled={!online}
                 onPress={isOwner ? () => setChoosingFor(room) : undefined}
               />
@@ -105,6 +105,7 @@ export const ScheduleListScreen = withHome(function ScheduleList({ home }: { hom
 
       {adding && (
         <TemplateSheet
+          season={home.systemMode}
           onChoose={(template) => {
             setAdding(false);
             navigation.navigate('ScheduleEditor', { template });

@@ -1,4 +1,5 @@
-import { levelTemp, scheduledLevel } from '@roomtide/core/schedule';
+import type { RoomDestination, SystemMode } from '@roomtide/core/contract';
+import { scheduledTemp } from '@roomtide/core/schedule';
 import { inArray, sql } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomFacts } from '../../foundation/room-facts';
@@ -7,14 +8,27 @@ import type { RoomRow } from '../../models/rooms';
 import { schedules } from '../../models/schedules';
 import { scheduleIn } from './schedule-view';
 
-/** The room stays at its schedule's present temperature, not at a passing hold's or window's. */
-export function takeOffSchedule(change: HomeChange, home: HomeFacts, room: RoomRow): void {
+/**
+ * Puts a room on a schedule, or on none. Unless a temperature is chosen for that, the room stays at
+ * its schedule's present one, not at a passing hold's or window's.
+ */
+export function moveRoom(
+  change: HomeChange,
+  home: HomeFacts,
+  room: RoomRow,
+  { scheduleId, manualTarget }: RoomDestination,
+): void {
+  if (scheduleId !== null)
+    return change.updateRoom(room, { scheduleId: scheduleIn(home, scheduleId).id });
   const facts = roomFacts(home, room);
-  const level = scheduledLevel(facts, change.now);
+  const manual = (systemMode: SystemMode, kept: number): number => {
+    if (manualTarget !== undefined && systemMode === facts.systemMode) return manualTarget;
+    return facts.schedule ? scheduledTemp({ ...facts, systemMode }, change.now) : kept;
+  };
   change.updateRoom(room, {
-    scheduleId: null,
-    manualHeat: levelTemp(facts.schedule, 'heating', level),
-    manualCool: levelTemp(facts.schedule, 'cooling', level),
+    scheduleId,
+    manualHeat: manual('heating', room.manualHeat),
+    manualCool: manual('cooling', room.manualCool),
   });
 }
 
@@ -34,13 +48,13 @@ export async function markRoomsChanged(
 export async function assignSchedule(
   change: HomeChange,
   roomId: string,
-  scheduleId: string | null,
+  destination: RoomDestination,
 ): Promise<void> {
+  const { scheduleId } = destination;
   const room = change.room(roomId);
   const previousId = room.scheduleId;
-  if (previousId === scheduleId) return;
+  if (previousId === scheduleId && destination.manualTarget === undefined) return;
   const home = await loadHomeFacts(change.tx, change.home);
-  if (scheduleId === null) takeOffSchedule(change, home, room);
-  else change.updateRoom(room, { scheduleId: scheduleIn(home, scheduleId).id });
+  moveRoom(change, home, room, destination);
   await markRoomsChanged(change, [previousId, scheduleId]);
 }

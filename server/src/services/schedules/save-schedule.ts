@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   LIMITS,
   TOO_MANY_SCHEDULES,
+  nameKey,
   type SaveSchedule,
   type Schedule,
   type ScheduleDraft,
@@ -13,7 +14,7 @@ import type { HomeChange } from '../../foundation/home-change';
 import { type HomeFacts, loadHomeFacts } from '../../foundation/snapshot';
 import { type ScheduleRow, schedules } from '../../models/schedules';
 import { conflict, invalid } from '../../refusal';
-import { markRoomsChanged, takeOffSchedule } from './assign-rooms';
+import { markRoomsChanged, moveRoom } from './assign-rooms';
 import { scheduleIn, scheduleView } from './schedule-view';
 
 function exceptionsToKeep(
@@ -30,12 +31,24 @@ function exceptionsToKeep(
   });
 }
 
+/** Schedules that already share a name can still be saved under it. */
+function requireOwnName(
+  { schedules }: HomeFacts,
+  { id, name }: Pick<Schedule, 'id' | 'name'>,
+): void {
+  const bearers = schedules.filter((other) => nameKey(other.name) === nameKey(name));
+  if (bearers.length > 0 && !bearers.some((bearer) => bearer.id === id)) {
+    throw invalid({ name: 'Another schedule has this name' });
+  }
+}
+
 async function store(
   change: HomeChange,
   home: HomeFacts,
-  { roomIds, ...schedule }: Omit<Schedule, 'homeId'>,
+  { roomIds, leaving: destinations = [], ...schedule }: SaveSchedule & { id: string },
 ): Promise<Schedule> {
   const { id } = schedule;
+  requireOwnName(home, schedule);
   const exceptions = exceptionsToKeep(home, schedule, change.now);
   const row: ScheduleRow = { ...schedule, homeId: change.home.id, exceptions };
   await change.tx
@@ -49,11 +62,16 @@ async function store(
   const joining = roomIds
     .map((roomId) => change.room(roomId))
     .filter((room) => room.scheduleId !== id);
+  for (const room of leaving) {
+    const destination = destinations.find(
+      ({ roomId, scheduleId }) => roomId === room.id && scheduleId !== id,
+    );
+    moveRoom(change, home, room, destination ?? { scheduleId: null });
+  }
   await markRoomsChanged(
     change,
-    joining.map(({ scheduleId }) => scheduleId),
+    [...leaving, ...joining].map(({ scheduleId }) => scheduleId),
   );
-  for (const room of leaving) takeOffSchedule(change, home, room);
   for (const room of joining) change.updateRoom(room, { scheduleId: id });
 
   return scheduleView(row, change.rooms);

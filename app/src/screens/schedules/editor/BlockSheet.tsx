@@ -1,12 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { scheduleBlockSchema, weekdayName, type ScheduleBlock } from '@roomtide/core/contract';
-import { splitOverMidnight } from '@roomtide/core/schedule';
+import {
+  isOvernight,
+  scheduleBlockSchema,
+  weekdayAfter,
+  weekdayName,
+  type ScheduleBlock,
+  type ScheduleTemps,
+} from '@roomtide/core/contract';
 import Moon from 'lucide-react-native/icons/moon';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, Chips, Notice, Row, Sheet, TimeField } from '../../../components';
 import { REASONS } from '../../../format/reasons';
+import { BlockTemperatures, type OwnTemps } from './BlockTemperatures';
 
 /** Unlike a stored block, a typed one may run past midnight. */
 const typedBlockSchema = z
@@ -15,7 +22,8 @@ const typedBlockSchema = z
   .refine(({ start, end }) => start !== end || end === '00:00', {
     path: ['end'],
     error: 'End after the start',
-  });
+  })
+  .overwrite((block) => (block.end === '00:00' ? { ...block, end: '24:00' } : block));
 
 const LEVELS = (['comfort', 'eco'] as const).map((value) => ({ value, ...REASONS[value] }));
 const TIME_FIELDS = [
@@ -25,24 +33,34 @@ const TIME_FIELDS = [
 
 interface BlockSheetProps {
   block: ScheduleBlock;
-  onDone: (blocks: ScheduleBlock[]) => void;
+  temps: ScheduleTemps;
+  onDone: (block: ScheduleBlock) => void;
   /** Left out for a block that is being added. */
   onDelete?: () => void;
   onClose: () => void;
 }
 
-export function BlockSheet({ block, onDone, onDelete, onClose }: BlockSheetProps): ReactNode {
+export function BlockSheet({
+  block,
+  temps,
+  onDone,
+  onDelete,
+  onClose,
+}: BlockSheetProps): ReactNode {
+  const { weekday, start, end, level, ...savedTemps } = block;
+  const [ownTemps, setOwnTemps] = useState<OwnTemps>(savedTemps);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(typedBlockSchema),
-    defaultValues: block,
+    defaultValues: { weekday, start, end, level },
   });
-  const typed = typedBlockSchema.safeParse(useWatch({ control })).data;
-  const nextDay = typed && splitOverMidnight(typed)[1];
+  const values = useWatch({ control });
+  const typed = typedBlockSchema.safeParse(values).data;
+  const isComfort = values.level === 'comfort';
 
   return (
     <Sheet
       title={onDelete ? 'Change block' : 'New block'}
-      subtitle={`${weekdayName(block.weekday)}, in steps of 15 minutes`}
+      subtitle={`${weekdayName(weekday)}, in steps of 15 minutes`}
       onClose={onClose}
     >
       <Row gap="md" align="flex-start">
@@ -70,15 +88,16 @@ export function BlockSheet({ block, onDone, onDelete, onClose }: BlockSheetProps
           <Chips label="Level" options={LEVELS} value={value} onChange={onChange} />
         )}
       />
-      {nextDay && (
+      {isComfort && <BlockTemperatures own={ownTemps} schedule={temps} onChange={setOwnTemps} />}
+      {typed && isOvernight(typed) && (
         <Notice
           icon={Moon}
-          message={`This runs past midnight, so ${weekdayName(nextDay.weekday)} gets a block until ${nextDay.end}.`}
+          message={`This runs overnight, until ${typed.end} on ${weekdayName(weekdayAfter(weekday))}.`}
         />
       )}
       <Button
         label={onDelete ? 'Done' : 'Add block'}
-        onPress={handleSubmit((valid) => onDone(splitOverMidnight(valid)))}
+        onPress={handleSubmit((valid) => onDone({ ...valid, ...(isComfort && ownTemps) }))}
       />
       {onDelete && <Button label="Delete block" variant="ghost" tone="danger" onPress={onDelete} />}
     </Sheet>

@@ -1,13 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
   scheduleDraftSchema,
+  storedBlocks,
   type Home,
   type Schedule,
   type ScheduleDraft,
 } from '@roomtide/core/contract';
+import { blocksPastEco } from '@roomtide/core/schedule';
 import { localDate, weekdayOf } from '@roomtide/core/time';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { ApiError } from '../../../api/errors';
 import { useDeleteSchedule, useSaveSchedule } from '../../../api/schedules';
 import { useOnline } from '../../../api/useOnline';
 import {
@@ -24,14 +27,15 @@ import {
 import { useDiscardPrompt } from '../../../navigation/useDiscardPrompt';
 import { useNow } from '../../../store/useNow';
 import { DraftEstimate } from '../../estimates/DraftEstimate';
-import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 import { toastOnceDelivered } from '../../station/delivery-toast';
+import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 import { DeleteSchedule } from './DeleteSchedule';
 import { ExceptionsSection } from './ExceptionsSection';
 import { PreviewRow } from './PreviewRow';
 import { RoomsRow } from './RoomsRow';
 import { SaveBar } from './SaveBar';
 import { Temperatures } from './Temperatures';
+import { useDepartures } from './useDepartures';
 import { useDraft } from './useDraft';
 import { WeekSection } from './WeekSection';
 
@@ -53,7 +57,9 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
   const remove = useDeleteSchedule(home.id);
   const history = useDraft(base, saved?.revision);
   const { draft, edit } = history;
-  const { data: valid, error } = useMemo(() => scheduleDraftSchema.safeParse(draft), [draft]);
+  const toSend = useMemo(() => ({ ...draft, blocks: storedBlocks(draft.blocks) }), [draft]);
+  const { data: valid, error } = useMemo(() => scheduleDraftSchema.safeParse(toSend), [toSend]);
+  const [departures, setDeparture] = useDepartures(saved, draft, lists.rooms, home.systemMode);
 
   const today = localDate(now, home.timezone);
   const isOwner = home.role === 'owner';
@@ -63,6 +69,7 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
   const finished = save.isSuccess || remove.isSuccess;
   // Once a newer version has arrived, the choice between the two takes the refusal's place.
   const refusal = save.variables?.replaces?.revision === saved?.revision ? save.error : null;
+  const refusedName = refusal instanceof ApiError ? refusal.fields.name : undefined;
 
   useDiscardPrompt(history.changed && !finished);
   useEffect(() => {
@@ -72,7 +79,11 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
   function submit(): void {
     if (!valid) return;
     const onSuccess = (): void => void toastOnceDelivered(home.id, { done: 'Schedule saved' });
-    save.mutate({ draft: valid, replaces: saved }, { onSuccess });
+    const leaving = departures.map(({ room, ...destination }) => ({
+      roomId: room.id,
+      ...destination,
+    }));
+    save.mutate({ draft: valid, replaces: saved, leaving }, { onSuccess });
   }
 
   const duplicate = isOwner && saved && (
@@ -104,8 +115,11 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
     <TextField
       label="Name"
       value={draft.name}
-      onChangeText={(name) => edit({ name }, 'name')}
-      error={error?.issues.find(({ path }) => path[0] === 'name')?.message}
+      onChangeText={(name) => {
+        edit({ name }, 'name');
+        if (refusedName) save.reset();
+      }}
+      error={error?.issues.find(({ path }) => path[0] === 'name')?.message ?? refusedName}
       disabled={!online || saving}
     />
   );
@@ -123,6 +137,8 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
         {!saved && nameField}
         <WeekSection
           blocks={draft.blocks}
+          temps={draft}
+          season={home.systemMode}
           firstDay={weekdayOf(today)}
           editable={editable}
           onChange={(blocks) => edit({ blocks })}
@@ -131,7 +147,9 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
         <Temperatures
           temps={draft}
           editable={editable}
-          onChange={edit}
+          onChange={(temps) =>
+            edit({ ...temps, blocks: blocksPastEco(draft.blocks, { ...draft, ...temps }) })
+          }
           estimates={{ [home.systemMode]: estimate }}
         />
         <ListGroup>
@@ -141,11 +159,14 @@ export function Editor({ home, lists, base, saved, gone }: EditorProps): ReactNo
             roomIds={draft.roomIds}
             editable={editable}
             onChange={(roomIds) => edit({ roomIds })}
+            departures={departures}
+            onDeparture={setDeparture}
           />
-          <PreviewRow {...lists} home={home} draft={valid} unsaved={unsaved} />
+          <PreviewRow {...lists} home={home} draft={valid} unsaved={unsaved} today={today} />
         </ListGroup>
         <ExceptionsSection
           exceptions={draft.exceptions}
+          ownBlocks={toSend.blocks}
           otherSchedules={lists.schedules.filter(({ id }) => id !== saved?.id)}
           today={today}
           editable={editable}

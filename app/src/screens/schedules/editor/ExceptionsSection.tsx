@@ -1,4 +1,4 @@
-import { weekdayName, type Schedule, type ScheduleException } from '@roomtide/core/contract';
+import { weekdayName, type ScheduleException } from '@roomtide/core/contract';
 import { comingExceptions } from '@roomtide/core/schedule';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactNode } from 'react';
@@ -6,10 +6,10 @@ import { ListGroup, ListRow, Section, Sheet } from '../../../components';
 import { formatDateRange } from '../../../format';
 import { AddRow } from './AddRow';
 import { ExceptionForm } from './ExceptionForm';
+import { exceptionTimes, type Followable } from './exception-times';
 
-interface ExceptionsSectionProps {
+interface ExceptionsSectionProps extends Followable {
   exceptions: ScheduleException[];
-  otherSchedules: Schedule[];
   today: string;
   editable: boolean;
   onChange: (exceptions: ScheduleException[]) => void;
@@ -17,19 +17,25 @@ interface ExceptionsSectionProps {
 
 export function ExceptionsSection({
   exceptions,
-  otherSchedules,
   today,
   editable,
   onChange,
+  ...followable
 }: ExceptionsSectionProps): ReactNode {
   const [open, setOpen] = useState<ScheduleException | 'new' | null>(null);
   const coming = comingExceptions(exceptions, today);
   if (!editable && coming.length === 0) return null;
 
-  function describe({ name, from, to, weekday, scheduleId }: ScheduleException): string {
-    const other = otherSchedules.find(({ id }) => id === scheduleId);
-    const follows = `Follows ${weekdayName(weekday)}${other ? ` of ${other.name}` : ''}`;
-    return name ? `${formatDateRange(from, to)} · ${follows}` : follows;
+  function describe(exception: ScheduleException): string {
+    const { name, from, to, weekday, scheduleId } = exception;
+    const other = followable.otherSchedules.find(({ id }) => id === scheduleId);
+    const followed = [weekday !== null && weekdayName(weekday), other?.name]
+      .filter(Boolean)
+      .join(' of ');
+    return [
+      `${name ? `${formatDateRange(from, to)} · ` : ''}Follows ${followed || 'the usual week'}`,
+      ...exceptionTimes(exception, followable).map(({ days, times }) => `${days}: ${times}`),
+    ].join('\n');
   }
 
   return (
@@ -56,7 +62,7 @@ export function ExceptionsSection({
           <ExceptionForm
             exception={open === 'new' ? undefined : open}
             otherExceptions={coming.filter((exception) => exception !== open)}
-            otherSchedules={otherSchedules}
+            {...followable}
             today={today}
             onDone={(changed) => {
               onChange(comingExceptions(changed, today));

@@ -1,8 +1,9 @@
 import type { Home, ScheduleDraft } from '@roomtide/core/contract';
-import { scheduleFacts } from '@roomtide/core/schedule';
+import { comingExceptions, scheduleFacts } from '@roomtide/core/schedule';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { Chips, ListRow, Sheet } from '../../../components';
+import { formatDateRange } from '../../../format';
 import { ComingDays } from '../ComingDays';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 
@@ -11,14 +12,25 @@ interface PreviewRowProps extends SchedulesAndRooms {
   /** Undefined while the draft is not valid. */
   draft: ScheduleDraft | undefined;
   unsaved: boolean;
+  today: string;
 }
 
-/** A room's next 7 days as they would run on the draft, with its modes, holds and limits. */
-export function PreviewRow({ home, draft, unsaved, rooms, schedules }: PreviewRowProps): ReactNode {
+/** A room's next 7 days, or an exception's, as they would run on the draft with its modes and limits. */
+export function PreviewRow({
+  home,
+  draft,
+  unsaved,
+  today,
+  rooms,
+  schedules,
+}: PreviewRowProps): ReactNode {
   const [roomId, setRoomId] = useState<string>();
   const followers = rooms.filter(({ id }) => draft?.roomIds.includes(id));
   const choices = followers.length > 0 ? followers : rooms;
-  const subtitle = `The next 7 days${unsaved ? ', with your changes' : ''}`;
+  const [exceptionFrom, setExceptionFrom] = useState<string | null>(null);
+  const exceptions = comingExceptions(draft?.exceptions ?? [], today);
+  const dates = exceptions.find(({ from }) => from === exceptionFrom);
+  const subtitle = `The next 7 days${exceptions.length > 0 ? ' and exceptions' : ''}${unsaved ? ', with your changes' : ''}`;
 
   return (
     <>
@@ -42,7 +54,27 @@ export function PreviewRow({ home, draft, unsaved, rooms, schedules }: PreviewRo
             onChange={setRoomId}
             wrap
           />
-          <ComingDays home={home} roomId={roomId} schedule={scheduleFacts(draft, schedules)} />
+          {exceptions.length > 0 && (
+            <Chips<string | null>
+              label="Dates"
+              options={[
+                { value: null, label: 'Next 7 days' },
+                ...exceptions.map(({ name, from, to }) => ({
+                  value: from,
+                  label: name ?? formatDateRange(from, to),
+                })),
+              ]}
+              value={dates?.from ?? null}
+              onChange={setExceptionFrom}
+              wrap
+            />
+          )}
+          <ComingDays
+            home={home}
+            roomId={roomId}
+            dates={dates}
+            schedule={scheduleFacts(draft, schedules)}
+          />
         </Sheet>
       )}
     </>

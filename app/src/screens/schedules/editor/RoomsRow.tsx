@@ -2,15 +2,18 @@ import type { Room } from '@roomtide/core/contract';
 import Sofa from 'lucide-react-native/icons/sofa';
 import { useState, type ReactNode } from 'react';
 import { Button, CheckRow, ListGroup, ListRow, Sheet } from '../../../components';
-import { ROOM_ICONS } from '../../../format';
+import { ROOM_ICONS, formatTempShort } from '../../../format';
 import type { SchedulesAndRooms } from '../useSchedulesAndRooms';
 import { describeUse } from '../wording';
+import { LeavingRoom, type Departure } from './LeavingRoom';
 
 interface RoomsRowProps extends SchedulesAndRooms {
   scheduleId: string | undefined;
   roomIds: string[];
   editable: boolean;
   onChange: (roomIds: string[]) => void;
+  departures: Departure[];
+  onDeparture: (departure: Departure) => void;
 }
 
 export function RoomsRow({
@@ -20,6 +23,8 @@ export function RoomsRow({
   roomIds,
   editable,
   onChange,
+  departures,
+  onDeparture,
 }: RoomsRowProps): ReactNode {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -28,9 +33,15 @@ export function RoomsRow({
     onChange(rooms.map(({ id }) => id).filter((id) => roomIds.includes(id) !== (id === room.id)));
   }
 
+  function fate({ scheduleId: next, manualTarget }: Departure): string {
+    const other = schedules.find(({ id }) => id === next);
+    return other ? `follow ${other.name}` : `keep ${formatTempShort(manualTarget)} day and night`;
+  }
+
   function consequence(room: Room): string | undefined {
     const chosen = roomIds.includes(room.id);
-    if (room.scheduleId === scheduleId) return chosen ? undefined : 'Will keep a manual target';
+    const departure = departures.find((one) => one.room.id === room.id);
+    if (room.scheduleId === scheduleId) return departure && `Will ${fate(departure)}`;
     const other = schedules.find(({ id }) => id === room.scheduleId);
     if (other) return `${chosen ? 'Will leave' : 'Follows'} ${other.name}`;
     return chosen ? undefined : 'Has no schedule';
@@ -41,7 +52,10 @@ export function RoomsRow({
       <ListRow
         icon={Sofa}
         title="Rooms"
-        subtitle={describeUse(roomIds, rooms)}
+        subtitle={[
+          describeUse(roomIds, rooms),
+          ...departures.map((one) => `${one.room.name} will ${fate(one)}`),
+        ].join('\n')}
         onPress={editable && rooms.length > 0 ? () => setOpen(true) : undefined}
       />
       <Sheet open={open} title="Rooms" subtitle="Which rooms follow this schedule?" onClose={close}>
@@ -57,6 +71,14 @@ export function RoomsRow({
             />
           ))}
         </ListGroup>
+        {departures.map((departure) => (
+          <LeavingRoom
+            key={departure.room.id}
+            departure={departure}
+            otherSchedules={schedules.filter(({ id }) => id !== scheduleId)}
+            onChange={onDeparture}
+          />
+        ))}
         <Button label="Done" onPress={close} />
       </Sheet>
     </>

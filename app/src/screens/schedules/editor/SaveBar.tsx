@@ -20,7 +20,7 @@ export function SaveBar({ history, problem, canSave, saving, onSave }: SaveBarPr
       <Notice
         tone="warning"
         title="Changed while you were editing"
-        message="Your edits are still here. If you keep them, they replace those parts of the newer version."
+        message="Your edits are still here. If you keep them, the days and settings that you left alone stay as in the newer version."
       >
         <Row>
           <Button

@@ -1,28 +1,43 @@
-import { blockProblems, weekdayName, type ScheduleBlock } from '@roomtide/core/contract';
-import { blocksOn, copyDay, freeSlot, sortBlocks } from '@roomtide/core/schedule';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {
+  blockProblems,
+  weekdayName,
+  type ScheduleBlock,
+  type ScheduleTemps,
+  type SystemMode,
+} from '@roomtide/core/contract';
+import { blockTemp, copyDay, freeSlot, placedOn, sortBlocks } from '@roomtide/core/schedule';
 import { useState, type ReactNode } from 'react';
 import { ListGroup, ListRow, Section } from '../../../components';
 import { REASONS } from '../../../format/reasons';
 import type { DayEditing } from '../week/DraggableDay';
 import { WeekGrid } from '../week/WeekGrid';
-import { formatSpan } from '../wording';
 import { AddRow } from './AddRow';
+import { BlockRow } from './BlockRow';
 import { BlockSheet } from './BlockSheet';
 import { CopyDaySheet } from './CopyDaySheet';
 
 interface WeekSectionProps {
+  /** Whole blocks. */
   blocks: ScheduleBlock[];
+  temps: ScheduleTemps;
+  season: SystemMode;
   firstDay: number;
   editable: boolean;
   onChange: (blocks: ScheduleBlock[]) => void;
 }
 
 /** The week's grid, and under it the chosen day as a list: the plain twin of every gesture. */
-export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectionProps): ReactNode {
+export function WeekSection({
+  blocks,
+  temps,
+  season,
+  firstDay,
+  editable,
+  onChange,
+}: WeekSectionProps): ReactNode {
   const [weekday, setWeekday] = useState(firstDay);
   const [sheet, setSheet] = useState<ScheduleBlock | 'copy' | null>(null);
-  const day = blocksOn(blocks, weekday);
+  const day = placedOn(blocks, weekday).map(({ block }) => block);
   const refused = new Set(blockProblems(blocks).flatMap(({ index }) => blocks[index] ?? []));
   const close = (): void => setSheet(null);
 
@@ -38,8 +53,8 @@ export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectio
     if (slot) setSheet({ weekday, ...slot, level: 'comfort' });
   }
   const editing: DayEditing = {
-    onMove(block, moved) {
-      setWeekday(block.weekday);
+    onMove(block, moved, draggedOn) {
+      setWeekday(draggedOn);
       replace(block, [moved]);
     },
     onOpen: setSheet,
@@ -50,6 +65,7 @@ export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectio
     <>
       <WeekGrid
         blocks={blocks}
+        season={season}
         refused={refused}
         chosenDay={weekday}
         onChooseDay={setWeekday}
@@ -62,12 +78,12 @@ export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectio
         <ListGroup>
           {day.length === 0 && <ListRow title="Eco all day" icon={REASONS.eco.icon} tone="muted" />}
           {day.map((block, place) => (
-            <ListRow
+            <BlockRow
               key={place}
-              title={formatSpan(block)}
-              value={REASONS[block.level].label}
-              icon={refused.has(block) ? TriangleAlert : REASONS[block.level].icon}
-              tone={refused.has(block) ? 'danger' : REASONS[block.level].tone}
+              block={block}
+              weekday={weekday}
+              temp={blockTemp(temps, season, block)}
+              refused={refused.has(block)}
               onPress={editable ? () => setSheet(block) : undefined}
             />
           ))}
@@ -87,7 +103,8 @@ export function WeekSection({ blocks, firstDay, editable, onChange }: WeekSectio
       {sheet && sheet !== 'copy' && (
         <BlockSheet
           block={sheet}
-          onDone={(parts) => replace(sheet, parts)}
+          temps={temps}
+          onDone={(edited) => replace(sheet, [edited])}
           onDelete={blocks.includes(sheet) ? () => replace(sheet, []) : undefined}
           onClose={close}
         />

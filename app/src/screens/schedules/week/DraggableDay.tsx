@@ -11,7 +11,7 @@ import { formatSpan } from '../wording';
 import { DayBar, type DayBarProps } from './DayBar';
 
 export interface DayEditing {
-  onMove: (block: ScheduleBlock, moved: ScheduleBlock) => void;
+  onMove: (block: ScheduleBlock, moved: ScheduleBlock, draggedOn: number) => void;
   onOpen: (block: ScheduleBlock) => void;
   onAddAt: (minutes: number) => void;
 }
@@ -35,14 +35,14 @@ interface Touch {
 
 /** Runs in JavaScript: a drag moves in steps, and each step redraws only one block and its label. */
 function dayGesture(
-  { blocks, width, chosen, editing }: DraggableDayProps,
+  { blocks, weekday, width, chosen, editing }: DraggableDayProps,
   touch: Touch,
   show: (drag: Drag | null) => void,
 ): ReturnType<typeof Gesture.Race> {
   const toMinutes = (points: number): number => (points / width) * MINUTES_PER_DAY;
 
   function dragTo(x: number): Drag | null {
-    const grip = gripAt(blocks, toMinutes(touch.downAt), toMinutes(size.touch / 2));
+    const grip = gripAt(blocks, weekday, toMinutes(touch.downAt), toMinutes(size.touch / 2));
     return (
       grip && { block: grip.block, moved: dragBlock(blocks, grip, toMinutes(x - touch.downAt)) }
     );
@@ -67,7 +67,7 @@ function dayGesture(
     })
     .onEnd(({ x }, completed) => {
       const drag = completed && dragTo(x);
-      if (drag) editing.onMove(drag.block, drag.moved);
+      if (drag) editing.onMove(drag.block, drag.moved, weekday);
     })
     .onFinalize(() => show(null));
 
@@ -78,7 +78,7 @@ function dayGesture(
     .maxDistance(6)
     .onEnd(({ x }, completed) => {
       if (!completed) return;
-      const grip = gripAt(blocks, toMinutes(x), toMinutes(space.md));
+      const grip = gripAt(blocks, weekday, toMinutes(x), toMinutes(space.md));
       if (grip) editing.onOpen(grip.block);
       else editing.onAddAt(nearestStep(toMinutes(x)));
     });
@@ -87,7 +87,7 @@ function dayGesture(
 }
 
 export function DraggableDay(props: DraggableDayProps): ReactNode {
-  const { blocks, refused, width, chosen } = props;
+  const { blocks, weekday, season, refused, width, chosen } = props;
   const styles = useStyles();
   const { haptics } = useServices();
   const [drag, setDrag] = useState<Drag | null>(null);
@@ -102,6 +102,8 @@ export function DraggableDay(props: DraggableDayProps): ReactNode {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} testID={chosen ? 'chosen-day' : undefined} style={styles.day}>
         <DayBar
+          weekday={weekday}
+          season={season}
           refused={refused}
           width={width}
           blocks={blocks.map((block) => (block === drag?.block ? drag.moved : block))}

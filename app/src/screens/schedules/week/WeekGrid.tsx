@@ -1,4 +1,4 @@
-import { weekdayName } from '@roomtide/core/contract';
+import { storedBlocks, weekdayName } from '@roomtide/core/contract';
 import { blocksOn } from '@roomtide/core/schedule';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { HourAxis } from './HourAxis';
 
 const LABEL_WIDTH = 42;
 
-interface WeekGridProps extends Omit<DayBarProps, 'width'> {
+interface WeekGridProps extends Omit<DayBarProps, 'width' | 'weekday'> {
   chosenDay: number;
   onChooseDay: (weekday: number) => void;
   /** Left out where the week is only shown. */
@@ -21,6 +21,7 @@ interface WeekGridProps extends Omit<DayBarProps, 'width'> {
 /** The week at a glance. The chosen day grows and shows its blocks' handles. */
 export function WeekGrid({
   blocks,
+  season,
   refused,
   chosenDay,
   onChooseDay,
@@ -36,13 +37,13 @@ export function WeekGrid({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - LABEL_WIDTH)}
       >
         {MONDAY_FIRST.map((weekday) => {
-          const bar = { blocks: blocksOn(blocks, weekday), refused, width };
+          const bar = { blocks, weekday, season, refused, width };
           const chosen = weekday === chosenDay;
           return (
             <Pressable
               key={weekday}
               role="radio"
-              aria-label={`${weekdayName(weekday)}, ${describeDay(bar.blocks)}`}
+              aria-label={`${weekdayName(weekday)}, ${describeDay(blocksOn(storedBlocks(blocks), weekday))}`}
               aria-checked={chosen}
               onPress={() => onChooseDay(weekday)}
               style={[styles.row, chosen && styles.chosenRow]}
