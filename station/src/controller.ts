@@ -86,7 +86,8 @@ export class Controller {
 
   turnDial(deviceId: string, value: number): void {
     const room = this.house.roomOf(deviceId);
-    if (room) this.turns.add(room, value, this.parts.time.now(), this.nextSeq);
+    if (room)
+      this.turns.add(room, this.plan.systemMode, value, this.parts.time.now(), this.nextSeq);
   }
 
   repeatTurnsAfter(heardSeq: number): void {

@@ -1,4 +1,10 @@
-import { LIMITS, type Plan, type RoomPlan, type RoomSample } from '@roomtide/core/contract';
+import {
+  LIMITS,
+  type Plan,
+  type RoomPlan,
+  type RoomSample,
+  type SystemMode,
+} from '@roomtide/core/contract';
 import { turnEnd } from '@roomtide/core/house';
 import { clampTarget, roundTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
@@ -38,10 +44,11 @@ export class DialTurns {
     return turn ? { ...sample, dial: turn.target, dialAt: turn.at } : sample;
   }
 
-  add(room: RoomPlan, value: number, at: number, seq: number): void {
+  add(room: RoomPlan, systemMode: SystemMode, value: number, at: number, seq: number): void {
     const target = clampTarget(roundTarget(value), LIMITS);
+    const until = turnEnd(room, systemMode, target, at);
     const others = this.turns.filter(({ roomId }) => roomId !== room.roomId);
-    this.replace([...others, { roomId: room.roomId, target, at, until: turnEnd(room, at), seq }]);
+    this.replace([...others, { roomId: room.roomId, target, at, until, seq }]);
   }
 
   /** The server takes no turn from an old report, so one made offline has to be told again. */

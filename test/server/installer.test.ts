@@ -195,7 +195,10 @@ describe('changeover', () => {
 
     await changeOver('heating');
     expect(await readRoom()).toMatchObject({ targetTemp: 21, hold: null });
-    await station.link.next('plan', ({ plan }) => plan.version === version + 1);
+    await station.link.next(
+      'plan',
+      ({ plan }) => plan.version > version && plan.systemMode === 'heating',
+    );
     expect([station.plan.systemMode, station.targetOf(room.id)]).toEqual(['heating', 21]);
     await phone.next('home.changed', ({ topic }) => topic === 'home');
     await phone.next('room.update', (event) => event.room.targetTemp === 21);

@@ -48,12 +48,14 @@ test('an unconfirmed target is withdrawn, never broadcast, and not revived by a 
     options: { commandTimeoutMs: 500 },
   });
   const phone = await owner.listen();
-  const commandVersion = station.plan.version + 1;
   station.acknowledges = false;
 
   const { status, body } = await setTarget(25);
   expect([status, body.message]).toEqual([504, 'Not confirmed by the system']);
 
+  const commandVersion = (
+    await station.link.next('plan', ({ plan }) => plan.rooms[0].unlessCommitted)
+  ).plan.version;
   await station.link.next('plan', ({ plan }) => plan.version > commandVersion);
   station.link.send({ type: 'plan.ack', version: commandVersion });
   await station.report();

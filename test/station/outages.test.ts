@@ -100,6 +100,7 @@ test('with the server down, a hold and a party end on time and are announced onc
   });
   await owner.ok('startMode', { params, body: { type: 'party', durationMinutes: 120 } });
   await setTarget({ targetTemp: 24, holdHours: 1 });
+  await owner.ok('awaitDelivery', { params });
 
   await server.stop();
   expect(await pass(3 * HOUR)).toEqual(['13T21:30 21', '13T22:30 17']);

@@ -12,6 +12,7 @@ import {
 } from './fields';
 import { roomSchema } from './rooms';
 import { defineRoutes } from './route';
+import { boilerStateSchema } from './station-report';
 
 export const roleSchema = z.enum(['owner', 'member']);
 export type Role = z.infer<typeof roleSchema>;
@@ -21,6 +22,12 @@ export const stationStatusSchema = z.object({
   stationLastSeen: dateTimeSchema.nullable(),
   /** Changes are stored that the station has not received. */
   waitingForStation: z.boolean(),
+  /** The station's program is too old for the home's plan, and keeps to the last one that it got. */
+  stationOutdated: z.boolean().default(false),
+  /** Null where the house has no relay for a boiler or pump. */
+  boiler: boilerStateSchema.nullable().default(null),
+  /** By the house's own sensor. */
+  outdoorTemp: z.number().nullable().default(null),
 });
 export type StationStatus = z.infer<typeof stationStatusSchema>;
 

@@ -20,6 +20,8 @@ export * from './route';
 export * from './routes';
 export * from './schedules';
 export * from './station';
+export * from './station-plan';
+export * from './station-report';
 export * from './support';
 export * from './timeline';
 export * from './voice';

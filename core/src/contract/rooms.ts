@@ -8,6 +8,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { defineRoutes } from './route';
+import { restraintSchema } from './station-report';
 import { holdKindSchema, reasonSchema, roomFactsSchema } from './timeline';
 import { roomWatchSchema } from './windows';
 
@@ -62,7 +63,15 @@ export const roomSchema = z.object({
   maxTarget: z.number(),
   allowHeating: z.boolean(),
   allowCooling: z.boolean(),
+  /** What really happens, which is not always what is wanted. `idle` while that is unknown. */
   activeState: activeStateSchema,
+  /** How `activeState` is known: by the devices' own word, by inference, or not at all. */
+  activity: z.enum(['measured', 'estimated', 'unknown']).default('estimated'),
+  restraint: restraintSchema.nullable().default(null),
+  /** Nothing in the room can heat it, or cool it in that season. */
+  noValve: z.boolean().default(false),
+  /** Nothing in the room measures its temperature. */
+  noSensor: z.boolean().default(false),
   windowOpen: z.boolean(),
   windowSensitivity: windowSensitivitySchema,
   scheduleId: idSchema.nullable(),
@@ -101,6 +110,11 @@ export const setTargetSchema = z.object({
 });
 export type SetTarget = z.output<typeof setTargetSchema>;
 
+const commandQuerySchema = z.object({
+  /** When the person asked, by the server's clock. The 15 s run from then, and a later change wins. */
+  madeAt: dateTimeSchema.optional(),
+});
+
 export const roomLabelSchema = z.object({ name: nameSchema, icon: roomIconSchema });
 
 export const roomRoutes = defineRoutes({
@@ -137,6 +151,7 @@ export const roomRoutes = defineRoutes({
     path: '/rooms/:id/target',
     access: 'household',
     summary: 'Hold a target. Answers once the station confirms it, or 504 after 15 s',
+    query: commandQuerySchema,
     body: setTargetSchema,
     response: roomSchema,
   },
@@ -145,6 +160,7 @@ export const roomRoutes = defineRoutes({
     path: '/rooms/:id/boost',
     access: 'household',
     summary: 'Hold 2 °C past comfort or the present target for an hour, confirmed like a target',
+    query: commandQuerySchema,
     response: roomSchema,
   },
   resumeSchedule: {
@@ -152,6 +168,7 @@ export const roomRoutes = defineRoutes({
     path: '/rooms/:id/hold',
     access: 'household',
     summary: 'End the hold, confirmed like a target',
+    query: commandQuerySchema,
     response: roomSchema,
   },
   getRoomFacts: {

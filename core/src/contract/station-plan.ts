@@ -18,7 +18,7 @@ const roomProgramSchema = z.object({
   fallbackFrom: instantSchema,
   /** Repeats from `fallbackFrom`; its times are offsets into the week, the first being 0. */
   fallbackWeek: z.array(segmentSchema).min(1),
-  /** Where a turn of a wall dial would end, in order. A hold or a mode hides that in `segments`. */
+  /** The schedule's changes that a hold or a mode hides in `segments`. A dial's turn ends at one. */
   turnEnds: z.array(instantSchema).optional(),
 });
 export type RoomProgram = z.infer<typeof roomProgramSchema>;

@@ -11,9 +11,6 @@ import { LIMITS } from './limits';
 import { planSchema } from './station-plan';
 import { reportSchema } from './station-report';
 
-export * from './station-plan';
-export * from './station-report';
-
 export const STATION_SOCKET_PATH = '/station';
 /** Rises when plans gain something that a station must not ignore. */
 export const STATION_PROTOCOL = 2;

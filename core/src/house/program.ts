@@ -1,5 +1,12 @@
-import { LIMITS, type Reason, type RoomPlan, type RoomProgram, type Segment } from '../contract';
-import { clampTarget } from '../schedule';
+import {
+  LIMITS,
+  type Reason,
+  type RoomPlan,
+  type RoomProgram,
+  type Segment,
+  type SystemMode,
+} from '../contract';
+import { asksMore, clampTarget, hidesSchedule } from '../schedule';
 import { DAY, HOUR, WEEK } from '../time';
 
 /** A person's turn of a wall dial, which stands over the plan. */
@@ -58,15 +65,26 @@ export function aimOf(room: RoomPlan, turn: Turn | undefined, now: number): Aim 
   };
 }
 
-/** Where a turn made now ends: at the schedule's next change, as the server would have it. */
-export function turnEnd(room: RoomPlan, now: number): number {
+/** A turn ends as the server would have it: at the schedule's next change, or the warm-up for it. */
+export function turnEnd(
+  room: RoomPlan,
+  systemMode: SystemMode,
+  target: number,
+  now: number,
+): number {
   const program = programAt(room, now);
-  const told = program.turnEnds?.find((at) => at > now);
-  if (told !== undefined) return told;
-  const longest = now + LIMITS.maxHoldHours * HOUR;
-  if (program.turnEnds?.length === 0) return longest;
+  const [current, ...coming] = segmentsFrom(program, now);
+  const hidden = hidesSchedule(current[2]);
+  const told = hidden ? program.turnEnds?.find((at) => at > now) : undefined;
   // The end of a pause that the turn waits for, or of a hold that it replaces, is not its own.
-  const segments = segmentsFrom(program, now);
-  const [, next] = segments.filter(([, , reason]) => reason !== 'window' && reason !== 'hold');
-  return next?.[0] ?? longest;
+  const changes = hidden
+    ? coming.filter(([, , reason]) => !hidesSchedule(reason)).slice(1)
+    : coming;
+  const shown = changes.find(
+    ([, next, reason]) =>
+      (reason !== 'earlyStart' && reason !== 'warmOnTime') ||
+      asksMore(systemMode, next ?? target, target),
+  )?.[0];
+  const end = Math.min(told ?? Infinity, shown ?? Infinity);
+  return end <= now + WEEK ? end : now + LIMITS.maxHoldHours * HOUR;
 }

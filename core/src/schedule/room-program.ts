@@ -1,10 +1,13 @@
-import type { RoomFacts, RoomProgram, Segment, Stretch } from '../contract';
+import type { Reason, RoomFacts, RoomProgram, Segment, Stretch } from '../contract';
 import { DAY, WEEK, zoneOffset } from '../time';
+import { comfortPeriods } from './comfort-periods';
 import { NO_EARLY_START } from './defaults';
 import { modeRuns } from './overrides';
 import { firstStretches, timeline } from './timeline';
 
 const PLANNED_SPAN = 14 * DAY;
+
+const SCHEDULED: readonly Reason[] = ['comfort', 'eco', 'manual', 'earlyStart', 'warmOnTime'];
 
 /** A program reaches on to a later holiday only within this size, so a plan fits one message. */
 const MAX_REACHING_SEGMENTS = 200;
@@ -46,6 +49,26 @@ function fallbackWeek(facts: RoomFacts, start: number): Segment[] {
   return toSegments(timeline(lasting, wallStart, wallStart + WEEK), wallStart);
 }
 
+/** Whether a target with this reason says nothing of the schedule that runs beneath it. */
+export function hidesSchedule(reason: Reason): boolean {
+  return !SCHEDULED.includes(reason);
+}
+
+/** The schedule's changes of level during, and next after, the stretches that hide it. */
+function hiddenChanges(facts: RoomFacts, stretches: Stretch[], now: number): number[] | undefined {
+  const horizon = now + PLANNED_SPAN;
+  const hidden = stretches.flatMap(({ at, reason }, index) =>
+    hidesSchedule(reason) ? { start: at, end: stretches[index + 1]?.at ?? horizon } : [],
+  );
+  if (hidden.length === 0) return undefined;
+  const changes = [...comfortPeriods(facts, now, horizon)]
+    .flatMap(({ start, end }) => [start, end])
+    .filter((at) => at > now && at < horizon);
+  return changes.filter((at, index) =>
+    hidden.some(({ start, end }) => start < at && (changes[index - 1] ?? now) < end),
+  );
+}
+
 /** What a base station needs to run the room alone, knowing no rules and no time zones. */
 export function roomProgram(facts: RoomFacts, now: number): RoomProgram {
   const { stretches, end } = plannedSpan(facts, now);
@@ -53,5 +76,6 @@ export function roomProgram(facts: RoomFacts, now: number): RoomProgram {
     segments: toSegments(stretches, 0),
     fallbackFrom: end,
     fallbackWeek: fallbackWeek(facts, end),
+    turnEnds: hiddenChanges(facts, stretches, now),
   };
 }

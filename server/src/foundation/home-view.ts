@@ -8,8 +8,15 @@ import { voiceLinks } from '../models/voice';
 import { homeGone } from '../refusal';
 
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
-  const { stationOnline, waitingForStation } = home;
-  return { stationOnline, waitingForStation, stationLastSeen: toIso(lastSeen) };
+  const { stationOnline, waitingForStation, stationOutdated } = home;
+  return {
+    stationOnline,
+    waitingForStation,
+    stationOutdated,
+    stationLastSeen: toIso(lastSeen),
+    boiler: home.boiler && (stationOnline ? home.boiler : 'unknown'),
+    outdoorTemp: stationOnline ? home.outdoorTemp : null,
+  };
 }
 
 export async function listHomes(queries: Queries, userId: string): Promise<Home[]> {

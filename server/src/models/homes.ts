@@ -1,4 +1,4 @@
-import type { Role, SystemMode } from '@roomtide/core/contract';
+import type { BoilerState, Role, SystemMode } from '@roomtide/core/contract';
 import {
   boolean,
   doublePrecision,
@@ -6,6 +6,7 @@ import {
   integer,
   pgTable,
   primaryKey,
+  real,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -51,6 +52,10 @@ export const homes = pgTable(
     geofenceRadiusM: integer().notNull().default(500),
     stationOnline: boolean().notNull(),
     waitingForStation: boolean().notNull().default(false),
+    stationOutdated: boolean().notNull().default(false),
+    boiler: text().$type<BoilerState>(),
+    /** The latest word of the house's own sensor. */
+    outdoorTemp: real(),
     deadlines: parsedJson<Partial<Record<DutyName, number>>>(z.record(z.string(), z.number()))
       .notNull()
       .default({}),
@@ -90,6 +95,9 @@ export const HOME_EFFECTS: ColumnEffects<HomeRow> = {
   geofenceRadiusM: ['home', 'geofence'],
   stationOnline: ['station'],
   waitingForStation: ['station'],
+  stationOutdated: ['station'],
+  boiler: ['station'],
+  outdoorTemp: ['station'],
   deadlines: [],
   nextDeadlineAt: [],
   settleFailures: [],

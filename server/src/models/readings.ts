@@ -1,5 +1,14 @@
 import type { Reason, SystemMode } from '@roomtide/core/contract';
-import { integer, pgTable, primaryKey, real, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  integer,
+  pgTable,
+  primaryKey,
+  real,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { affects } from './effects';
 import { rooms } from './rooms';
@@ -19,9 +28,16 @@ export const readings = pgTable(
     humidity: real(),
     target: real(),
     outdoor: real(),
+    /** In W/m². */
+    sun: real(),
     /** How many temperatures `temp` averages. */
     samples: integer().notNull(),
-    activeSeconds: smallint().notNull(),
+    /** Null where the devices told of none of this time. */
+    activeSeconds: smallint(),
+    /** `activeSeconds` weighted by how far the valves were open. Null where none said. */
+    openSeconds: real(),
+    /** True of all that release 1.0 stored, which counted the time that heat was wanted. */
+    estimated: boolean().notNull().default(true),
     systemMode: text().$type<SystemMode>().notNull(),
     reason: text().$type<Reason>().notNull(),
   },
@@ -46,6 +62,10 @@ export const hourlyReadings = pgTable(
     coolingSeconds: smallint().notNull(),
     readingCount: smallint().notNull(),
     coolingModeCount: smallint().notNull(),
+    /** Readings without `activeSeconds`. */
+    unknownCount: smallint().notNull().default(0),
+    /** Readings whose `activeSeconds` are the devices' own word. The rest are estimates. */
+    measuredCount: smallint().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.roomId, table.at] })],
 );

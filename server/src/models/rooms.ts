@@ -2,7 +2,7 @@ import {
   type ChannelType,
   type PlannedStart,
   type RoomIcon,
-  type RoomSample,
+  roomSampleSchema,
   type WindowSensitivity,
   holdSchema,
   systemModeSchema,
@@ -41,10 +41,22 @@ const limitsSchema = z.record(
 const WIDEST = { minTarget: 5, maxTarget: 30 };
 
 /** The station's latest word on a room. Measurements keep their last value while a sensor is lost. */
-export type RoomLive = Pick<
-  RoomSample,
-  'temp' | 'humidity' | 'measuredAt' | 'sensorLost' | 'batteryLow' | 'state' | 'target' | 'reason'
->;
+const roomLiveSchema = roomSampleSchema.pick({
+  temp: true,
+  humidity: true,
+  measuredAt: true,
+  sensorLost: true,
+  batteryLow: true,
+  noSensor: true,
+  noValve: true,
+  state: true,
+  estimated: true,
+  restraint: true,
+  target: true,
+  reason: true,
+});
+export type RoomLive = z.infer<typeof roomLiveSchema>;
+const SHOWN_LIVE = roomLiveSchema.omit({ measuredAt: true }).keyof().options;
 
 export interface StoredWatch {
   window: WindowState;
@@ -75,7 +87,9 @@ export const rooms = pgTable(
     manualHeat: real().notNull().default(21),
     manualCool: real().notNull().default(24),
     hold: parsedJson(storedHoldSchema),
-    live: json().$type<RoomLive>(),
+    /** When a person last chose its target, so that an older choice which arrives late gives way. */
+    targetMadeAt: instant(),
+    live: parsedJson(roomLiveSchema),
     windowSensitivity: text().$type<WindowSensitivity>().notNull().default('medium'),
     windowOpenUntil: instant(),
     watch: json().$type<StoredWatch>(),
@@ -102,7 +116,8 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   manualHeat: ['plan', 'room'],
   manualCool: ['plan', 'room'],
   hold: ['plan', 'room'],
-  live: { parts: [{ of: (live) => ({ ...live, measuredAt: null }), effects: ['room'] }] },
+  targetMadeAt: [],
+  live: { parts: [{ of: (live) => SHOWN_LIVE.map((field) => live?.[field]), effects: ['room'] }] },
   windowSensitivity: ['room', 'installer'],
   windowOpenUntil: ['plan', 'room'],
   watch: {
@@ -127,8 +142,13 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
 };
 
 /** What a target command does to its room. */
-export type TargetChange = Pick<RoomRow, 'hold'> &
-  Partial<Pick<RoomRow, 'manualHeat' | 'manualCool'>>;
+const targetChangeSchema = z.object({
+  hold: storedHoldSchema.nullable(),
+  manualHeat: z.number().optional(),
+  manualCool: z.number().optional(),
+  targetMadeAt: z.number().optional(),
+});
+export type TargetChange = z.infer<typeof targetChangeSchema>;
 
 export const commands = pgTable(
   'commands',
@@ -138,7 +158,7 @@ export const commands = pgTable(
       .notNull()
       .references(() => homes.id, { onDelete: 'cascade' }),
     roomId: uuid().notNull(),
-    change: json().$type<TargetChange>().notNull(),
+    change: parsedJson(targetChangeSchema).notNull(),
     /** The first plan that contains it. */
     planVersion: bigint({ mode: 'number' }).notNull(),
     deadline: instant().notNull(),

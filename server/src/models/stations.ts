@@ -1,6 +1,7 @@
-import type { ChannelStatus, WiredChannel } from '@roomtide/core/contract';
-import { bigint, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { channelStatusSchema, wiredChannelSchema } from '@roomtide/core/contract';
+import { bigint, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { instant, parsedJson } from './columns';
 import { affects, type ColumnEffects } from './effects';
 
 export const stations = pgTable('stations', {
@@ -9,9 +10,12 @@ export const stations = pgTable('stations', {
   pairingCodeHash: text().notNull(),
   /** The PIN printed with the unit. */
   installerPinHash: text().notNull(),
-  wiring: json().$type<WiredChannel[]>().notNull().default([]),
-  channelStatus: json().$type<ChannelStatus[]>().notNull().default([]),
+  wiring: parsedJson(z.array(wiredChannelSchema)).notNull().default([]),
+  channelStatus: parsedJson(z.array(channelStatusSchema)).notNull().default([]),
+  protocol: integer().notNull().default(1),
   logId: uuid(),
+  /** Until then another log told the history, so this one's older reports would count twice. */
+  logSince: instant(),
   lastSeq: bigint({ mode: 'number' }).notNull().default(0),
   planVersion: bigint({ mode: 'number' }).notNull().default(0),
   ackedVersion: bigint({ mode: 'number' }).notNull().default(0),
@@ -27,7 +31,9 @@ export const STATION_EFFECTS: ColumnEffects<StationRow> = {
   installerPinHash: [],
   wiring: [],
   channelStatus: [],
+  protocol: [],
   logId: [],
+  logSince: [],
   lastSeq: [],
   planVersion: [],
   ackedVersion: [],
@@ -40,6 +46,8 @@ export const stationPlans = pgTable('station_plans', {
     .primaryKey()
     .references(() => stations.serial, { onDelete: 'cascade' }),
   version: bigint({ mode: 'number' }).notNull(),
+  /** The oldest protocol whose stations can follow it. */
+  protocol: integer().notNull().default(1),
   /** The `plan` message as it is sent. */
   message: text().notNull(),
 });

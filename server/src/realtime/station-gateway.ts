@@ -9,8 +9,8 @@ import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../foundation/context';
 import { acknowledgePlan } from '../services/stations/acknowledge';
-import { loadNewerPlan } from '../services/stations/plans';
-import { takeReports } from '../services/stations/reports';
+import { loadPlanUnless } from '../services/stations/plan-store';
+import { DatabaseRestored, takeReports } from '../services/stations/reports';
 import { signInStation } from '../services/stations/sign-in';
 import { OrderedTasks } from './ordered-tasks';
 import { sendText, TRY_AGAIN_LATER } from './socket-server';
@@ -24,7 +24,10 @@ const BULK_CONCURRENCY = 4;
 interface Link {
   socket: WebSocket;
   serial?: string;
-  sentVersion: number;
+  protocol: number;
+  /** The plan that the station has or was sent, and the last report that it was told is stored. */
+  planVersion: number;
+  lastSeq: number;
   waiting: number;
 }
 
@@ -54,7 +57,7 @@ export class StationGateway {
   }
 
   accept(socket: WebSocket): void {
-    const link: Link = { socket, sentVersion: 0, waiting: 0 };
+    const link: Link = { socket, protocol: 0, planVersion: 0, lastSeq: 0, waiting: 0 };
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
     socket.on('close', () => {
       clearTimeout(helloTimer);
@@ -83,8 +86,8 @@ export class StationGateway {
     if (message.type === 'plan.ack') return acknowledgePlan(this.context, serial, message.version);
     if (message.type === 'devices') return;
     return this.inBulk(link, async () => {
-      const seq = await takeReports(this.context, serial, message.reports);
-      this.send(link, { type: 'reports.ack', seq });
+      link.lastSeq = await takeReports(this.context, serial, message.reports, { ...link });
+      this.send(link, { type: 'reports.ack', seq: link.lastSeq });
     });
   }
 
@@ -95,16 +98,20 @@ export class StationGateway {
     this.links.get(hello.serial)?.socket.close(CLOSE_CODES.replaced);
     this.links.set(hello.serial, link);
     link.serial = hello.serial;
-    link.sentVersion = hello.planVersion;
+    link.protocol = hello.protocol;
+    link.planVersion = hello.planVersion;
+    link.lastSeq = station.lastSeq;
     this.send(link, { type: 'welcome', now: this.context.clock.now(), lastSeq: station.lastSeq });
     await this.sendPlan(link);
   }
 
   private async sendPlan(link: Link): Promise<void> {
     const plan =
-      link.serial && (await loadNewerPlan(this.context.db, link.serial, link.sentVersion));
-    if (!plan) return;
-    link.sentVersion = plan.version;
+      link.serial && (await loadPlanUnless(this.context.db, link.serial, link.planVersion));
+    // A station that is too old for it keeps the plan that it has.
+    if (!plan || plan.protocol > link.protocol) return;
+    if (plan.version < link.planVersion) throw new DatabaseRestored();
+    link.planVersion = plan.version;
     sendText(link.socket, plan.message);
   }
 

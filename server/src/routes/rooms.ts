@@ -25,20 +25,22 @@ export const roomHandlers: Handlers<typeof roomRoutes> = {
     await changeHome(context, homeId, (change) => orderRooms(change, body.roomIds));
     return listRooms(context, homeId);
   },
-  setTarget: (context, { homeId, params, body, user }) =>
+  setTarget: (context, { homeId, params, query, body, user }) =>
     commandRoom(context, {
       homeId,
       roomId: params.id,
+      ...query,
       decide: (facts, now) => targetChange(facts, now, body, { source: 'app', authorId: user.id }),
     }),
-  boostRoom: (context, { homeId, params, user }) =>
+  boostRoom: (context, { homeId, params, query, user }) =>
     commandRoom(context, {
       homeId,
       roomId: params.id,
+      ...query,
       decide: (facts, now) => boostChange(facts, now, { source: 'app', authorId: user.id }),
     }),
-  resumeSchedule: (context, { homeId, params }) =>
-    commandRoom(context, { homeId, roomId: params.id, decide: () => ({ hold: null }) }),
+  resumeSchedule: (context, { homeId, params, query }) =>
+    commandRoom(context, { homeId, roomId: params.id, ...query, decide: () => ({ hold: null }) }),
   async getRoomFacts({ db }, { homeId, params }) {
     const snapshot = await requireSnapshot(db, homeId);
     return roomFacts(snapshot, roomIn(snapshot, params.id));

@@ -40,6 +40,9 @@ export const aHome = (overrides: Partial<Home> = {}): Home => ({
   stationOnline: true,
   stationLastSeen: toIso(NOW),
   waitingForStation: false,
+  stationOutdated: false,
+  boiler: null,
+  outdoorTemp: null,
   ...overrides,
 });
 
@@ -58,6 +61,10 @@ export const aRoom = (overrides: Partial<Room> = {}): Room => ({
   allowHeating: true,
   allowCooling: true,
   activeState: 'heating',
+  activity: 'measured',
+  restraint: null,
+  noValve: false,
+  noSensor: false,
   windowOpen: false,
   windowSensitivity: 'medium',
   scheduleId: id(200),

@@ -3,7 +3,7 @@ import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
-import { hourlyReadings, type ReadingRow } from '../../models/readings';
+import { hourlyReadings } from '../../models/readings';
 import { retentionStart, withPartitions } from './partitions';
 
 const IMPORT_BATCH = 20_000;
@@ -15,12 +15,24 @@ function mergedMean(column: string): string {
     excluded.${column}, readings.${column})`;
 }
 
+/** Null only where both are. Time that comes without an opening counts in full. */
+function mergedSeconds(column: string): string {
+  const [stored, added] = ['readings', 'excluded'].map(
+    (row) => `coalesce(${row}.${column}, ${row}.active_seconds, 0)`,
+  );
+  return `${column} = case when coalesce(readings.${column}, excluded.${column}) is not null
+    then least(${stored} + ${added}, 300) end`;
+}
+
 const INSERT_READINGS = `
-  insert into readings (room_id, at, temp, humidity, target, outdoor, samples, active_seconds, system_mode, reason)
-  select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, samples, coalesce("activeSeconds", 0), "systemMode", reason
+  insert into readings (room_id, at, temp, humidity, target, outdoor, sun, samples,
+    active_seconds, open_seconds, estimated, system_mode, reason)
+  select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, sun, samples,
+    "activeSeconds", "openSeconds", estimated, "systemMode", reason
   from json_to_recordset($1) as added(
-    "roomId" uuid, at bigint, temp real, humidity real, target real, outdoor real,
-    samples integer, "activeSeconds" smallint, "systemMode" text, reason text)`;
+    "roomId" uuid, at bigint, temp real, humidity real, target real, outdoor real, sun real,
+    samples integer, "activeSeconds" smallint, "openSeconds" real, estimated boolean,
+    "systemMode" text, reason text)`;
 
 const MERGE_READINGS = `${INSERT_READINGS}
   on conflict (room_id, at) do update set
@@ -28,17 +40,22 @@ const MERGE_READINGS = `${INSERT_READINGS}
     ${mergedMean('humidity')},
     outdoor = coalesce(readings.outdoor, excluded.outdoor),
     samples = readings.samples + excluded.samples,
-    active_seconds = least(readings.active_seconds + excluded.active_seconds, 300)`;
+    sun = coalesce(readings.sun, excluded.sun),
+    estimated = readings.estimated or excluded.estimated,
+    ${mergedSeconds('active_seconds')},
+    ${mergedSeconds('open_seconds')}`;
 
 const HOURLY_COLUMNS = {
   temp: 'avg(temp)',
   humidity: 'avg(humidity)',
-  target: 'avg(target)',
+  target: "avg(target) filter (where reason <> 'window')",
   outdoor: 'avg(outdoor)',
   heating_seconds: "coalesce(sum(active_seconds) filter (where system_mode = 'heating'), 0)",
   cooling_seconds: "coalesce(sum(active_seconds) filter (where system_mode = 'cooling'), 0)",
   reading_count: 'count(*)',
   cooling_mode_count: "count(*) filter (where system_mode = 'cooling')",
+  unknown_count: 'count(*) filter (where active_seconds is null)',
+  measured_count: 'count(active_seconds) filter (where not estimated)',
 };
 const hourlyNames = Object.keys(HOURLY_COLUMNS);
 
@@ -55,7 +72,7 @@ const ROLL_UP_HOURS = `
 async function rollUpHours(
   queries: Queries,
   timezone: string,
-  added: Pick<ReadingRow, 'roomId' | 'at'>[],
+  added: Pick<FoldedReading, 'roomId' | 'at'>[],
 ): Promise<void> {
   const hours = added.map(({ at }) => localHourStart(at, timezone));
   const roomIds = [...new Set(added.map(({ roomId }) => roomId))];
@@ -94,12 +111,12 @@ export async function storeReadings(
 export async function importReadings(
   db: Database,
   timezone: string,
-  history: Omit<ReadingRow, 'samples'>[],
+  history: Omit<FoldedReading, 'samples' | 'sun' | 'openSeconds' | 'estimated'>[],
 ): Promise<void> {
   for (let start = 0; start < history.length; start += IMPORT_BATCH) {
     const batch = history
       .slice(start, start + IMPORT_BATCH)
-      .map((reading) => ({ ...reading, samples: reading.temp === null ? 0 : 1 }));
+      .map((reading) => ({ estimated: false, ...reading, samples: reading.temp === null ? 0 : 1 }));
     await withPartitions(
       db,
       batch.map(({ at }) => at),

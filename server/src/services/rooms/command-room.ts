@@ -9,30 +9,46 @@ import { loadHomeFacts } from '../../foundation/snapshot';
 import { commands, type TargetChange } from '../../models/rooms';
 import { conflict, Refusal } from '../../refusal';
 import type { Signal } from '../../signals/signal';
-import { withdrawCommands } from './commands';
+import { isSuperseded, withdrawCommands } from './commands';
 import { loadRoomView } from './room-view';
 
 interface RoomCommand {
   homeId: string;
   roomId: string;
+  /** When the person asked, where the caller says so. */
+  madeAt?: string | undefined;
   decide(facts: RoomFacts, now: number): TargetChange;
 }
+
+const notConfirmed = (): Refusal => new Refusal(504, 'not_confirmed', NOT_CONFIRMED_MESSAGE);
 
 async function place(
   change: HomeChange,
   id: string,
   { homeId, roomId, decide }: RoomCommand,
+  madeAt: number = change.now,
 ): Promise<void> {
   const { tx, home, now } = change;
   const room = change.room(roomId);
   if (!home.stationOnline) throw conflict('station_offline', 'The base station is offline');
-  const decided = decide(roomFacts(await loadHomeFacts(tx, home), room), now);
-  const deadline = now + change.context.options.commandTimeoutMs;
+  if (home.stationOutdated) {
+    throw conflict(
+      'station_outdated',
+      'The base station needs an update before it can take changes',
+    );
+  }
+  const deadline = madeAt + change.context.options.commandTimeoutMs;
+  // Its sender has stopped waiting, and has told the person that nothing changed.
+  if (deadline <= now) throw notConfirmed();
+  const facts = roomFacts(await loadHomeFacts(tx, home), room);
+  if (await isSuperseded(change, room, facts, madeAt)) {
+    throw conflict('superseded', 'A newer change has replaced this one');
+  }
   await tx.insert(commands).values({
     id,
     homeId,
     roomId,
-    change: decided,
+    change: { ...decide(facts, now), targetMadeAt: madeAt },
     planVersion: change.station.planVersion + 1,
     deadline,
   });
@@ -50,19 +66,22 @@ async function confirmedInTime(change: HomeChange, id: string): Promise<boolean>
 export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
   const { homeId, roomId } = command;
   const id = randomUUID();
+  const now = context.clock.now();
+  const madeAt = command.madeAt ? Math.min(Date.parse(command.madeAt), now) : undefined;
+  const timeLeft = (madeAt ?? now) + context.options.commandTimeoutMs - now;
   let report: (confirmed?: boolean) => void;
   const outcome = new Promise<boolean | undefined>((resolve) => (report = resolve));
   const hear = (signal: Signal): void => {
     if (signal.kind === 'command' && signal.commandId === id) report(signal.confirmed);
   };
-  const timer = setTimeout(() => report(), context.options.commandTimeoutMs);
+  const timer = setTimeout(() => report(), Math.max(0, timeLeft));
   context.signals.on('signal', hear);
   try {
-    await changeHome(context, homeId, (change) => place(change, id, command));
+    await changeHome(context, homeId, (change) => place(change, id, command, madeAt));
     const confirmed =
       (await outcome) ??
       (await changeHome(context, homeId, (change) => confirmedInTime(change, id)));
-    if (!confirmed) throw new Refusal(504, 'not_confirmed', NOT_CONFIRMED_MESSAGE);
+    if (!confirmed) throw notConfirmed();
   } finally {
     clearTimeout(timer);
     context.signals.off('signal', hear);

@@ -1,9 +1,10 @@
+import type { RoomFacts } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
 import { and, eq, lte, not, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../database/connection';
 import { type Duty, earliest } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
-import { commands, type RoomRow } from '../../models/rooms';
+import { commands, type RoomRow, type TargetChange } from '../../models/rooms';
 import { applyTargetChange } from './holds';
 
 /** A confirmed command stays this long, for a waiting request that missed the signal. */
@@ -29,15 +30,40 @@ const confirmUpTo = prepared((tx) =>
     .prepare('confirm_commands'),
 );
 
-/** The rooms as they will be if the station confirms every pending command. */
-export async function roomsWithCommands({ tx, home, rooms }: HomeChange): Promise<RoomRow[]> {
-  if (home.deadlines.commands === undefined) return rooms;
-  const pending = await pendingCommands(tx).execute({ homeId: home.id });
-  return rooms.map((room) =>
-    pending.reduce(
-      (edited, { roomId, change }) => (roomId === room.id ? { ...edited, ...change } : edited),
-      room,
-    ),
+/** A turn of a wall dial can overtake a command that is waiting for its confirmation. */
+function isOvertaken({ targetMadeAt = Infinity }: TargetChange, room: RoomRow): boolean {
+  return targetMadeAt < (room.targetMadeAt ?? 0);
+}
+
+/** By id, each room with pending commands as it will be if they are confirmed, and the last deadline. */
+export async function roomsWithCommands(
+  change: HomeChange,
+): Promise<Map<string, { room: RoomRow; deadline: number }>> {
+  const { tx, home } = change;
+  const pending =
+    home.deadlines.commands === undefined
+      ? []
+      : await pendingCommands(tx).execute({ homeId: home.id });
+  const commanded = new Map<string, { room: RoomRow; deadline: number }>();
+  for (const { roomId, change: asked, deadline } of pending) {
+    const room = commanded.get(roomId)?.room ?? change.rooms.find(({ id }) => id === roomId);
+    if (room && !isOvertaken(asked, room))
+      commanded.set(roomId, { room: { ...room, ...asked }, deadline });
+  }
+  return commanded;
+}
+
+/** Whether the room's target has been chosen, or a mode has started, since a change was made. */
+export async function isSuperseded(
+  change: HomeChange,
+  room: RoomRow,
+  { modes }: RoomFacts,
+  madeAt: number,
+): Promise<boolean> {
+  const latest = (await roomsWithCommands(change)).get(room.id)?.room ?? room;
+  return (
+    madeAt < (latest.targetMadeAt ?? 0) ||
+    modes.some(({ type, startAt }) => type !== 'home' && madeAt < startAt && startAt <= change.now)
   );
 }
 
@@ -45,7 +71,8 @@ export async function confirmCommands(change: HomeChange, version: number): Prom
   if (change.home.deadlines.commands === undefined) return;
   const confirmed = await confirmUpTo(change.tx).execute({ homeId: change.home.id, version });
   for (const command of confirmed.sort((a, b) => a.planVersion - b.planVersion)) {
-    applyTargetChange(change, change.room(command.roomId), command.change);
+    const room = change.room(command.roomId);
+    if (!isOvertaken(command.change, room)) applyTargetChange(change, room, command.change);
     change.signal({ kind: 'command', commandId: command.id, confirmed: true });
   }
 }

@@ -35,14 +35,18 @@ export async function updateLiveState(
   room: RoomRow,
   sample: RoomSample,
 ): Promise<void> {
-  const before = room.live;
+  const before = sample.noSensor ? null : room.live;
   const live: RoomLive = {
     temp: sample.temp === null ? (before?.temp ?? null) : roundTo(sample.temp, 1),
     humidity: sample.humidity === null ? (before?.humidity ?? null) : Math.round(sample.humidity),
     measuredAt: sample.temp === null ? (before?.measuredAt ?? null) : sample.measuredAt,
     sensorLost: sample.sensorLost,
     batteryLow: sample.batteryLow,
+    noSensor: sample.noSensor,
+    noValve: sample.noValve,
     state: sample.state,
+    estimated: sample.estimated,
+    restraint: sample.restraint,
     target: sample.target,
     reason: sample.reason,
   };

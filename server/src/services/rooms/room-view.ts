@@ -19,6 +19,11 @@ function origin(
   return { author: snapshot.memberNames[userId ?? ''] ?? null, source: source ?? null };
 }
 
+function activityOf(live: RoomRow['live']): Room['activity'] {
+  if (!live?.state) return 'unknown';
+  return live.estimated ? 'estimated' : 'measured';
+}
+
 export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Room {
   const facts = roomFacts(snapshot, room);
   const { current, next } = currentAndNext(facts, now);
@@ -42,6 +47,10 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
     allowHeating: room.allowHeating,
     allowCooling: room.allowCooling,
     activeState: live?.state ?? 'idle',
+    activity: activityOf(live),
+    restraint: live?.restraint ?? null,
+    noValve: live?.noValve ?? false,
+    noSensor: live?.noSensor ?? false,
     windowSensitivity: room.windowSensitivity,
     scheduleId: room.scheduleId,
     holdUntil: hold && toIso(hold.until),

@@ -1,4 +1,4 @@
-import type { Report, RoomSample } from '@roomtide/core/contract';
+import { reasonSchema, type Report, type RoomSample } from '@roomtide/core/contract';
 import { foldReports, reportedSpan } from '@roomtide/core/readings';
 import { roundTo } from '@roomtide/core/rounding';
 import { MINUTE } from '@roomtide/core/time';
@@ -6,7 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHomeOfStation } from '../../foundation/run-change';
-import { stations } from '../../models/stations';
+import { type StationRow, stations } from '../../models/stations';
 import { retentionStart, withPartitions } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
@@ -19,6 +19,10 @@ import { heardFromStation } from './heartbeat';
 const LIVE_AGE = 5 * MINUTE;
 const MAX_AHEAD = 2 * MINUTE;
 
+export class DatabaseRestored extends Error {
+  override message = 'The database is behind this station, as after a restore';
+}
+
 function within(value: number | null, low: number, high: number): number | null {
   return value !== null && value >= low && value <= high ? roundTo(value, 2) : null;
 }
@@ -28,47 +32,57 @@ function plausible(sample: RoomSample, now: number): RoomSample {
   return {
     ...sample,
     temp: fromTheFuture ? null : within(sample.temp, -40, 80),
+    reason: reasonSchema.options.includes(sample.reason) ? sample.reason : 'manual',
     humidity: within(sample.humidity, 0, 100),
   };
 }
 
-function unseen(reports: Report[], lastSeq: number): Report[] {
+function unseen(reports: Report[], { lastSeq, logSince }: StationRow): Report[] {
   let highest = lastSeq;
-  return reports.filter(({ seq }) => seq > highest && (highest = seq));
+  return reports.filter(({ seq, at }) => seq > highest && (highest = seq) && at >= (logSince ?? 0));
 }
 
 async function applyReports(change: HomeChange, received: Report[]): Promise<void> {
   const { home, now } = change;
-  const reports = unseen(received, change.station.lastSeq).map((report) => ({
+  const reports = unseen(received, change.station).map((report) => ({
     ...report,
+    outdoor: within(report.outdoor ?? null, -60, 60) ?? undefined,
     rooms: report.rooms
       .filter(({ roomId }) => change.rooms.some(({ id }) => id === roomId))
       .map((sample) => plausible(sample, now)),
   }));
   if (reports.length === 0) return;
-  const outdoorAt = await outdoorLookup(change, Math.min(...reports.map(({ at }) => at)));
-  await storeReadings(change.tx, home.timezone, foldReports(reports, outdoorAt));
+  const { outdoorAt, sunAt } = await outdoorLookup(
+    change,
+    Math.min(...reports.map(({ at }) => at)),
+  );
+  await storeReadings(change.tx, home.timezone, foldReports(reports, outdoorAt, sunAt));
 
   for (const report of reports) {
-    const { at, rooms, channels } = report;
+    const { at, rooms, channels, boiler = null, outdoor = null } = report;
     // The station keeps a turn until a plan answers it, also one that is not taken.
     if (rooms.some(({ dial }) => dial !== undefined)) change.renewPlan();
     if (now - at > LIVE_AGE) continue;
     change.updateStation({ channelStatus: channels });
+    change.updateHome({ boiler, outdoorTemp: outdoor });
     for (const sample of rooms) {
       const room = change.room(sample.roomId);
-      if (sample.dial !== undefined) await takeDialTurn(change, room, sample.dial, report);
+      await takeDialTurn(change, room, sample, report);
       await updateLiveState(change, room, sample);
-      await watchRoom(change, room, { ...sample, at, outdoor: outdoorAt(at) });
+      await watchRoom(change, room, { ...sample, at, outdoor: outdoor ?? outdoorAt(at) });
     }
   }
 }
 
-/** Stores a station's reports once each, and returns the sequence number to acknowledge. */
+/**
+ * Stores a station's reports once each, and returns the sequence number to acknowledge. It fails
+ * where the database is behind what this connection was `told`, so that the station signs in anew.
+ */
 export async function takeReports(
   context: Context,
   serial: string,
   received: Report[],
+  told: Pick<StationRow, 'planVersion' | 'lastSeq'>,
 ): Promise<number> {
   const now = context.clock.now();
   const seq = Math.max(...received.map((report) => report.seq));
@@ -78,9 +92,11 @@ export async function takeReports(
   );
   const claimed = await withPartitions(context.db, reports.flatMap(reportedSpan), () =>
     changeHomeOfStation(context, serial, async (change) => {
+      const { planVersion, lastSeq } = change.station;
+      if (planVersion < told.planVersion || lastSeq < told.lastSeq) throw new DatabaseRestored();
       heardFromStation(change);
       await applyReports(change, reports);
-      change.updateStation({ lastSeq: Math.max(seq, change.station.lastSeq) });
+      change.updateStation({ lastSeq: Math.max(seq, lastSeq) });
       return true;
     }),
   );

@@ -29,30 +29,36 @@ const stationWithSecret = prepared((queries) =>
 function compare(
   station: StationRow,
   hello: Hello,
-): { patch: Partial<StationRow>; needsPlan: boolean } {
+): { patch: Partial<StationRow>; rewired: boolean; needsPlan: boolean } {
   const newLog = hello.logId !== station.logId;
+  const rewired = !isDeepStrictEqual(hello.channels, station.wiring);
   return {
     patch: {
+      protocol: hello.protocol,
       wiring: hello.channels,
-      logId: hello.logId,
-      lastSeq: newLog ? 0 : station.lastSeq,
+      ...(newLog && { logId: hello.logId, logSince: station.lastSeen, lastSeq: 0 }),
       // A station is ahead after the database was restored from a backup. Versions only grow.
       planVersion: Math.max(station.planVersion, hello.planVersion),
     },
+    rewired,
     needsPlan:
       newLog ||
-      hello.planVersion > station.planVersion ||
-      !isDeepStrictEqual(hello.channels, station.wiring),
+      rewired ||
+      hello.protocol !== station.protocol ||
+      hello.planVersion > station.planVersion,
   };
 }
 
 async function greetClaimed(change: HomeChange, hello: Hello): Promise<StationRow> {
   const { patch, needsPlan } = compare(change.station, hello);
   heardFromStation(change);
-  await planInForce(change, hello.planVersion);
+  // Any other version may be one that a restored database never issued.
+  if (hello.planVersion === change.station.planVersion)
+    await planInForce(change, hello.planVersion);
   if (needsPlan) {
     change.updateStation(patch);
     await adoptWiring(change);
+    change.renewPlan();
   }
   return change.station;
 }
@@ -61,7 +67,7 @@ async function greetClaimed(change: HomeChange, hello: Hello): Promise<StationRo
 function greetUnclaimed({ db, clock }: Context, hello: Hello): Promise<StationRow | undefined> {
   return transaction(db, async (tx) => {
     const thisStation = eq(stations.serial, hello.serial);
-    const { patch, needsPlan } = compare(
+    const { patch, rewired, needsPlan } = compare(
       only(await tx.select().from(stations).where(thisStation).for('update')),
       hello,
     );
@@ -73,7 +79,7 @@ function greetUnclaimed({ db, clock }: Context, hello: Hello): Promise<StationRo
         .where(thisStation)
         .returning(),
     );
-    if (needsPlan) await issueDefaultPlan(tx, station, 'UTC', clock.now());
+    if (needsPlan) await issueDefaultPlan(tx, station, 'UTC', clock.now(), rewired);
     return station;
   });
 }
