@@ -1,21 +1,37 @@
 import type { Geofence, GeofenceSettings } from '@roomtide/core/contract';
 import {
   useMutation,
+  useQueries,
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { request } from './client';
-import { homesKey } from './homes';
+import { homesKey, useHomes } from './homes';
 import { homeKey } from './keys';
 
 type GeofenceChange<Input = void> = UseMutationResult<Geofence, Error, Input>;
 
-export function useGeofence(homeId: string): UseQueryResult<Geofence> {
-  return useQuery({
+function geofenceQuery(homeId: string): UseQueryOptions<Geofence> {
+  return {
     queryKey: homeKey(homeId, 'geofence'),
     queryFn: () => request('getGeofence', { params: { id: homeId } }),
+  };
+}
+
+export function useGeofence(homeId: string): UseQueryResult<Geofence> {
+  return useQuery(geofenceQuery(homeId));
+}
+
+/** The user's homes that have geofencing on, as far as they have loaded. */
+export function useGeofencedHomes(): { name: string; geofence: Geofence }[] {
+  const homes = useHomes().data?.filter(({ geofenceEnabled }) => geofenceEnabled) ?? [];
+  const results = useQueries({ queries: homes.map(({ id }) => geofenceQuery(id)) });
+  return homes.flatMap(({ name }, index) => {
+    const geofence = results[index]?.data;
+    return geofence ? { name, geofence } : [];
   });
 }
 

@@ -76,6 +76,14 @@ export function useNameRooms(homeId: string): UseMutationResult<Room[], Error, B
   });
 }
 
+export function useOrderRooms(homeId: string): UseMutationResult<Room[], Error, string[]> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (roomIds) => request('orderRooms', { params: { id: homeId }, body: { roomIds } }),
+    onSuccess: (rooms) => updateCached(client, roomsKey(homeId), () => rooms),
+  });
+}
+
 export type RoomCommand =
   { route: 'setTarget'; body: SetTarget } | { route: 'boostRoom' | 'resumeSchedule' };
 

@@ -11,14 +11,13 @@ export interface NewHold extends Pick<Hold, 'temp' | 'kind'> {
   until: number;
 }
 
+export type UntimedSpan = 'untilNextSchedule' | 'forADay' | 'forGood';
+
 /**
  * How long a target lasts that is set without a duration. A mode outranks a manual target, so
  * under one only a hold would give what the person asked for.
  */
-export function untimedSpan(
-  hasSchedule: boolean,
-  mode: ModeType,
-): 'untilNextSchedule' | 'forADay' | 'forGood' {
+export function untimedSpan(hasSchedule: boolean, mode: ModeType): UntimedSpan {
   if (hasSchedule) return 'untilNextSchedule';
   return mode === 'home' ? 'forGood' : 'forADay';
 }

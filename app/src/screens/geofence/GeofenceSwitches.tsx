@@ -1,33 +1,22 @@
 import type { Geofence, Home, MemberPresence } from '@roomtide/core/contract';
-import { occupancyOf } from '@roomtide/core/presence';
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useMe } from '../../api/auth';
 import { useCountMe, useUpdateGeofence } from '../../api/geofence';
 import { useOnline } from '../../api/useOnline';
 import { Button, confirm, ListGroup, Notice, SwitchRow, toast } from '../../components';
 import { usePresenceSync } from '../../presence/usePresenceSync';
 import { useServices } from '../../services';
-import { PermissionExplainer } from '../location/PermissionExplainer';
 import { ObstacleNotice } from './ObstacleNotice';
-import { PERMISSION_STORY } from './permission-story';
-import { countedSides } from './presence-words';
+import { wouldStartAway } from './presence-words';
+import { useOptIn } from './useOptIn';
 
 const PHONE_WORDS: Record<MemberPresence['phone'], string> = {
   none: 'Or Away may start while you’re in',
   this: 'Using this phone’s location',
   other: 'Using another of your phones',
 };
-
-function wouldStartAway(
-  { members, awayOnLastExit, pausedUntil }: Geofence,
-  me?: MemberPresence,
-): boolean {
-  const others = countedSides(members.filter((member) => member !== me));
-  return awayOnLastExit && !pausedUntil && me?.inside !== false && occupancyOf(others) === 'empty';
-}
 
 /** The owner's switch for the home, and everyone's for themselves. Either asks for permission. */
 export function GeofenceSwitches({
@@ -42,25 +31,11 @@ export function GeofenceSwitches({
   const sync = usePresenceSync();
   const update = useUpdateGeofence(home.id);
   const countMe = useCountMe(home.id);
-  const [explaining, setExplaining] = useState(false);
   const myId = useMe()?.id;
   const me = geofence.members.find(({ userId }) => userId === myId);
   const phone = me?.phone ?? 'none';
   const { enabled } = geofence;
-
-  const optIn = useMutation({
-    async mutationFn() {
-      await geofencing.requestPermission();
-      const obstacle = await geofencing.obstacle();
-      if (obstacle) return obstacle;
-      if (!enabled) await update.mutateAsync({ enabled: true });
-      await countMe.mutateAsync(true);
-      await sync.refetch();
-      return null;
-    },
-    onError: toast.failure,
-    onSettled: () => setExplaining(false),
-  });
+  const optIn = useOptIn(home.id, enabled);
 
   async function optOut(): Promise<void> {
     const confirmed =
@@ -75,7 +50,7 @@ export function GeofenceSwitches({
 
   const disabled = !online || update.isPending || countMe.isPending;
   const isReporting = enabled && phone === 'this';
-  const obstacle = isReporting ? sync.data : optIn.data;
+  const obstacle = isReporting ? sync.data : optIn.obstacle;
   const isOwner = home.role === 'owner';
 
   return (
@@ -89,12 +64,12 @@ export function GeofenceSwitches({
               ? 'Save energy when nobody’s home'
               : 'The home’s owner can turn it on'
           }
-          value={enabled || explaining}
+          value={enabled || optIn.underWay}
           readOnly={!isOwner}
           disabled={disabled}
           onChange={(on) =>
             on && geofencing.available
-              ? setExplaining(true)
+              ? optIn.begin()
               : update.mutate({ enabled: on }, { onError: toast.failure })
           }
         />
@@ -103,9 +78,9 @@ export function GeofenceSwitches({
             icon={Smartphone}
             title="Count me in"
             subtitle={enabled ? PHONE_WORDS[phone] : 'Once geofencing is on again'}
-            value={phone !== 'none' || explaining}
+            value={phone !== 'none' || optIn.underWay}
             disabled={disabled || (phone === 'none' && !geofencing.available)}
-            onChange={(on) => (on ? setExplaining(true) : void optOut())}
+            onChange={(on) => (on ? optIn.begin() : void optOut())}
           />
         )}
       </ListGroup>
@@ -122,11 +97,11 @@ export function GeofenceSwitches({
           variant="outline"
           size="small"
           disabled={disabled}
-          onPress={() => setExplaining(true)}
+          onPress={optIn.begin}
         />
       )}
-      {obstacle && !explaining && (
-        <ObstacleNotice obstacle={obstacle} onOpenSettings={optIn.reset} />
+      {obstacle && !optIn.underWay && (
+        <ObstacleNotice obstacle={obstacle} onOpenSettings={optIn.forgetObstacle} />
       )}
       {isReporting && online && sync.isError && (
         <Notice
@@ -135,13 +110,7 @@ export function GeofenceSwitches({
           message="Your home goes by what it last heard. Roomtide keeps trying."
         />
       )}
-      <PermissionExplainer
-        {...PERMISSION_STORY}
-        open={explaining}
-        asking={optIn.isPending}
-        onContinue={() => optIn.mutate()}
-        onClose={() => setExplaining(false)}
-      />
+      {optIn.explainer}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useOnline } from '../../api/useOnline';
 import { Button, ListGroup, Notice, Row, toast } from '../../components';
 import { formatTemp } from '../../format';
 import { usePresenceSync } from '../../presence/usePresenceSync';
+import { CountingOffer } from './CountingOffer';
 import { ObstacleNotice } from './ObstacleNotice';
 import { PausedRow } from './PausedRow';
 
@@ -20,6 +21,7 @@ export function PresenceNotices({ home }: { home: Home }): ReactNode {
   return (
     <>
       {active && active.id === geofence.earlyArrivalModeId && <EarlyArrival holiday={active} />}
+      <CountingOffer homeId={home.id} geofence={geofence} />
       {isCounted && obstacle && <ObstacleNotice obstacle={obstacle} />}
       {geofence.pausedUntil !== null && (
         <ListGroup>

@@ -28,7 +28,7 @@ export function SomeonesHomeSheet({
   return (
     <Sheet
       title="Someone’s home"
-      subtitle="Away won’t start if you all leave."
+      subtitle="Away ends, and won’t start if you all leave."
       icon={UserRoundCheck}
       onClose={onClose}
     >
@@ -38,7 +38,7 @@ export function SomeonesHomeSheet({
         minutes={minutes}
         onChange={setMinutes}
       />
-      <FieldError message={(error?.issues[0] ?? pause.error)?.message} />
+      {minutes !== 0 && <FieldError message={(error?.issues[0] ?? pause.error)?.message} />}
       {until !== undefined && (
         <ListGroup>
           <ListRow

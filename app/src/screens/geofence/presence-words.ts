@@ -1,8 +1,31 @@
-import type { MemberPresence } from '@roomtide/core/contract';
-import { formatAge } from '../../format';
+import type { Geofence, MemberPresence } from '@roomtide/core/contract';
+import { occupancyOf } from '@roomtide/core/presence';
+import { formatAge, formatNames } from '../../format';
 
 export function countedSides(members: MemberPresence[]): (boolean | null)[] {
   return members.filter(({ phone }) => phone !== 'none').map(({ inside }) => inside);
+}
+
+/** Whether the home would count as empty without this member's phone. */
+export function wouldStartAway(
+  { members, awayOnLastExit, pausedUntil }: Geofence,
+  me?: MemberPresence,
+): boolean {
+  const others = countedSides(members.filter((member) => member !== me));
+  return awayOnLastExit && !pausedUntil && me?.inside !== false && occupancyOf(others) === 'empty';
+}
+
+/** What signing out does to the homes that count this phone; null where none does. */
+export function signOutWarning(homes: { name: string; geofence: Geofence }[]): string | null {
+  const counting = homes.flatMap(({ name, geofence }) => {
+    const me = geofence.members.find(({ phone }) => phone === 'this');
+    return me ? { name, empties: wouldStartAway(geofence, me) } : [];
+  });
+  if (counting.length === 0) return null;
+  const emptied = counting.filter(({ empties }) => empties).map(({ name }) => name);
+  return emptied.length > 0
+    ? `Geofencing stops counting you. Everyone else is out, so ${formatNames(emptied)} will switch to Away.`
+    : 'Geofencing stops counting you, so it won’t notice when you leave or come home.';
 }
 
 export function lastHeard({ phone, inside, reportedAt }: MemberPresence, now: number): string {

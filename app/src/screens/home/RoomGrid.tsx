@@ -9,6 +9,7 @@ import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../compo
 import { useNow } from '../../store/useNow';
 import { size, space } from '../../theme';
 import { NoRoomsReported } from '../setup/NoRoomsReported';
+import { ReorderRooms } from './ReorderRooms';
 import { RoomCard } from './RoomCard';
 
 const NARROWEST_CARD = 160;
@@ -69,6 +70,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
         ))}
       </View>
       <ZoneNote zone={home.timezone} at={now} />
+      {home.role === 'owner' && rooms.length > 1 && <ReorderRooms homeId={home.id} rooms={rooms} />}
     </Section>
   );
 }

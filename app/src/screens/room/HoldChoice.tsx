@@ -1,15 +1,19 @@
 import { LIMITS } from '@roomtide/core/contract';
+import type { UntimedSpan } from '@roomtide/core/schedule';
 import type { ReactNode } from 'react';
 import { Chips, ListGroup, Stepper } from '../../components';
 import { plural } from '../../format';
 
 const USUAL_HOURS = 2;
+const UNTIMED: Record<UntimedSpan, string> = {
+  untilNextSchedule: 'Until next schedule',
+  forADay: 'For a day',
+  forGood: 'Until I change it',
+};
 
 interface HoldChoiceProps {
   hours: number | null;
-  hasSchedule: boolean;
-  /** A mode outranks a room's own target, so a change there is a hold and has an end. */
-  underMode: boolean;
+  untimed: UntimedSpan;
   holding: boolean;
   disabled: boolean;
   onChange: (hours: number | null) => void;
@@ -17,20 +21,18 @@ interface HoldChoiceProps {
 
 export function HoldChoice({
   hours,
-  hasSchedule,
-  underMode,
+  untimed,
   holding,
   disabled,
   onChange,
 }: HoldChoiceProps): ReactNode {
   const offered = hours ?? USUAL_HOURS;
-  const unscheduled = underMode ? 'For a day' : 'Until I change it';
   return (
     <>
       <Chips
         label="How long a change lasts"
         options={[
-          { value: null, label: hasSchedule ? 'Until next schedule' : unscheduled },
+          { value: null, label: UNTIMED[untimed] },
           { value: offered, label: `For ${plural(offered, 'hour')}` },
         ]}
         value={hours}

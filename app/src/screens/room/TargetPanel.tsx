@@ -1,5 +1,5 @@
 import type { Home, Room } from '@roomtide/core/contract';
-import { levelTemp } from '@roomtide/core/schedule';
+import { levelTemp, untimedSpan } from '@roomtide/core/schedule';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -59,8 +59,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
       {!isOff && (
         <HoldChoice
           hours={holdHours}
-          hasSchedule={room.scheduleId !== null}
-          underMode={mode !== 'home'}
+          untimed={untimedSpan(room.scheduleId !== null, mode)}
           holding={room.hold !== null || asked !== undefined}
           disabled={disabled}
           onChange={setHoldHours}

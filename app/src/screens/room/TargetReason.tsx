@@ -2,6 +2,7 @@ import type { Home, Room } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { Badge, Row, Stack, Text } from '../../components';
 import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format';
+import { holdSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { activityBadge } from './room-badges';
 import { targetReason } from './room-status';
@@ -16,7 +17,8 @@ function details(room: Room, zone: string, now: number): string[] {
     why.reason !== 'off' && why.limitedFrom !== null && target && `Limited to ${target}`,
     // The window's own card says what ends the pause.
     why.reason !== 'window' && next && `Until ${when(next.at)}`,
-    hold?.waiting && `A hold of ${formatTemp(hold.temp)} until ${when(hold.until)} is waiting`,
+    hold?.waiting &&
+      `A ${holdSign(hold.kind).label.toLowerCase()} of ${formatTemp(hold.temp)} until ${when(hold.until)} is waiting`,
   ].filter((detail) => typeof detail === 'string');
 }
 

@@ -79,12 +79,19 @@ export function useTargetControl(room: Room): TargetControl {
 
   const settledHours = room.hold ? hoursLeft(room, now) : preferredHours;
   const holdHours = pending?.route === 'setTarget' ? pending.body.holdHours : settledHours;
+  // A hold's end moves only when its hours are changed.
+  const keepEnd = pending
+    ? pending.route === 'setTarget' && pending.body.keepEnd
+    : room.hold
+      ? true
+      : undefined;
 
   return {
     pending,
     holdHours,
     send,
-    setTarget: (targetTemp) => send({ route: 'setTarget', body: { targetTemp, holdHours } }),
+    setTarget: (targetTemp) =>
+      send({ route: 'setTarget', body: { targetTemp, holdHours, keepEnd } }),
     setHoldHours(hours) {
       setPreferredHours(hours);
       const targetTemp = askedTarget(pending) ?? room.hold?.temp;

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { WEATHER_UNAVAILABLE_MESSAGE, type Home, type Prediction } from '@roomtide/core/contract';
+import {
+  WEATHER_UNAVAILABLE_MESSAGE,
+  type Home,
+  type Prediction,
+  type Room,
+} from '@roomtide/core/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useModes } from '../../api/modes';
+import { useRooms } from '../../api/rooms';
 import { usePrediction } from '../../api/weather';
 import { Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
-import { formatTemp } from '../../format';
+import { formatNames, formatTemp } from '../../format';
 import { useNow } from '../../store/useNow';
 import { makeStyles } from '../../theme';
 import { advice, freshForecast, headline, outsideNow } from './weather-words';
@@ -19,6 +25,13 @@ function withoutForecast(home: Home, prediction: Prediction | undefined): string
     : `${WEATHER_UNAVAILABLE_MESSAGE}. Your rooms carry on as usual.`;
 }
 
+/** Whatever is said of the whole home is not true of these rooms. */
+function describeHolds(rooms: Room[]): string {
+  const held = rooms.filter(({ hold }) => hold).map(({ name }) => name);
+  if (held.length === 0) return '';
+  return ` ${held.length > 2 ? `${held.length} rooms` : formatNames(held)} ${held.length > 1 ? 'are' : 'is'} on hold.`;
+}
+
 /** The weather on Home, and what the home does about it. */
 export function WeatherCard({ home }: { home: Home }): ReactNode {
   const styles = useStyles();
@@ -26,6 +39,7 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
   const now = useNow();
   const { data: prediction, isLoading } = usePrediction(home.id);
   const mode = useModes(home.id).data?.active ?? null;
+  const { data: holds = '' } = useRooms(home.id, describeHolds);
   if (isLoading) return <Skeleton height={76} />;
   // Nobody in the household can change this, so Home does not keep saying it.
   if (prediction?.status === 'noFeed') return null;
@@ -33,7 +47,7 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
   const forecast = prediction && freshForecast(prediction, now);
   const outside = forecast && outsideNow(forecast, now);
   const message = forecast
-    ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode)}`
+    ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode)}${holds}`
     : withoutForecast(home, prediction);
 
   return (

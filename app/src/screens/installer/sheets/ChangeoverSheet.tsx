@@ -37,7 +37,7 @@ export function ChangeoverSheet({ installation, to, onClose }: ChangeoverSheetPr
           icon={CalendarDays}
           tone={to}
           title="Targets change at once"
-          subtitle={`Schedules use their ${to} temperatures.`}
+          subtitle={`Rooms use their ${to} temperatures and limits.`}
         />
         <ListRow
           icon={REASONS.hold.icon}
@@ -49,7 +49,7 @@ export function ChangeoverSheet({ installation, to, onClose }: ChangeoverSheetPr
           icon={REASONS.holiday.icon}
           tone={to}
           title={`Holidays go to ${formatTempShort(PROPOSED_SETBACK[to])}`}
-          subtitle="If one is running or booked."
+          subtitle={`Or back to what was chosen for them in ${to}.`}
         />
         {leftOut.length > 0 && (
           <ListRow

@@ -59,7 +59,7 @@ export function RoomSettingsSheet({
           icon={SEASONS.heating.icon}
           tone="heating"
           title="Heating allowed"
-          subtitle={`Off still keeps ${floor}`}
+          subtitle={`Off still keeps ${installation.systemMode === 'heating' ? floor : 'frost away'}`}
           value={shown.allowHeating}
           onChange={(allowHeating) => edit({ allowHeating })}
         />
@@ -74,6 +74,7 @@ export function RoomSettingsSheet({
         <Stepper
           {...LIMIT}
           label="Minimum target"
+          subtitle={`For ${installation.systemMode}`}
           value={shown.minTarget}
           min={LIMITS.minTarget}
           max={shown.maxTarget}
@@ -82,6 +83,7 @@ export function RoomSettingsSheet({
         <Stepper
           {...LIMIT}
           label="Maximum target"
+          subtitle={`For ${installation.systemMode}`}
           value={shown.maxTarget}
           min={shown.minTarget}
           max={LIMITS.maxTarget}
