@@ -40,6 +40,8 @@ const TABLE = [
       'POST /me/presence',
       'GET /me/notification-settings',
       'PATCH /me/notification-settings',
+      'GET /me/mail-settings',
+      'PATCH /me/mail-settings',
       'GET /homes',
       'POST /homes/claim',
       'GET /invitations',

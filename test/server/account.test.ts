@@ -25,6 +25,8 @@ test('a new name is cleaned, and reaches the household', async () => {
 test('every table goes with its home, except those of accounts and stations', async () => {
   const { db } = await startServer();
   expect(await tablesOutliving(db, 'homes')).toEqual([
+    'first_answers',
+    'notifications',
     'rate_limits',
     'sessions',
     'sign_in_codes',

@@ -1,5 +1,7 @@
 import {
   fillPath,
+  IDEMPOTENCY_HEADER,
+  isCreate,
   routes,
   type RouteInput,
   type RouteName,
@@ -10,6 +12,7 @@ import {
 import { SECOND } from '@roomtide/core/time';
 import { create, isAxiosError } from 'axios';
 import { setSession, useSession } from '../store/session';
+import { attemptKey, endAllAttempts, endAttempt } from './attempts';
 import { toApiError } from './errors';
 
 export const http = create({ timeout: 20 * SECOND, transitional: { clarifyTimeoutError: true } });
@@ -46,15 +49,21 @@ export function request<Name extends RouteName>(
 export async function request(name: RouteName, input: AnyInput = {}): Promise<unknown> {
   const { params, query, body, token = useSession.getState().session?.token, ...options } = input;
   const { method, path } = routes[name];
+  const url = fillPath(path, params);
   try {
     const response = await http.request({
       ...options,
       method,
-      url: fillPath(path, params),
+      url,
       params: query,
       data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(isCreate(routes[name]) && { [IDEMPOTENCY_HEADER]: attemptKey(url, body) }),
+      },
     });
+    if (method === 'post') endAttempt(url);
+    else if (method !== 'get') endAllAttempts();
     return response.data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;

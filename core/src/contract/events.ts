@@ -18,6 +18,7 @@ export const topicSchema = z.enum([
   'voice',
   'support',
   'installer',
+  'health',
 ]);
 export type Topic = z.infer<typeof topicSchema>;
 

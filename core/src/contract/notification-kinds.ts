@@ -4,7 +4,9 @@ import { z } from 'zod';
 export type NotificationSign =
   | 'battery'
   | 'clock'
+  | 'fault'
   | 'frost'
+  | 'heat'
   | 'landing'
   | 'people'
   | 'signal'
@@ -21,10 +23,10 @@ export interface NotificationKind {
   sign: NotificationSign;
   /** A user can turn it off. */
   mutable?: true;
-  /** A closed app gets no push, so what cannot wait also goes by mail. */
-  mailed?: true;
-  /** The screen that says more about it. */
-  shownOn?: 'room' | 'home' | 'support';
+  /** A closed app gets no push, so what cannot wait also goes by mail: `first` ahead of the rest. */
+  mailed?: true | 'first';
+  /** The screen that says more about it. With `health`, that is its room if it has one. */
+  shownOn?: 'room' | 'home' | 'health' | 'support';
 }
 
 const KINDS = {
@@ -37,13 +39,15 @@ const KINDS = {
   },
   roomOffline: {
     title: 'Room offline',
-    hint: 'A sensor stops answering',
+    hint: 'A sensor is silent, wrong or missing',
     sign: 'signal',
     mutable: true,
+    mailed: true,
+    shownOn: 'health',
   },
   stationOffline: {
     title: 'Station offline',
-    hint: 'Also sent by e-mail',
+    hint: 'It is silent for 10 minutes',
     sign: 'station',
     mutable: true,
     mailed: true,
@@ -61,6 +65,8 @@ const KINDS = {
     hint: 'A device needs a new one',
     sign: 'battery',
     mutable: true,
+    mailed: true,
+    shownOn: 'health',
   },
   supportRequest: {
     title: 'Support request',
@@ -74,13 +80,30 @@ const KINDS = {
     hint: 'A room heats but stays cold',
     sign: 'thermometer',
     mutable: true,
-    shownOn: 'room',
+    mailed: true,
+    shownOn: 'health',
+  },
+  deviceFault: {
+    title: 'Valve or boiler fault',
+    hint: 'One does not respond, or is missing',
+    sign: 'fault',
+    mutable: true,
+    mailed: true,
+    shownOn: 'health',
+  },
+  tooWarm: {
+    title: 'Too warm',
+    hint: 'A valve sticks open, or a room does not cool',
+    sign: 'heat',
+    mutable: true,
+    mailed: true,
+    shownOn: 'health',
   },
   frost: {
     title: 'Risk of frost',
-    hint: 'A room falls below 5°. Also sent by e-mail',
+    hint: 'A room falls below 5°',
     sign: 'frost',
-    mailed: true,
+    mailed: 'first',
     shownOn: 'room',
   },
   installerChange: {
@@ -88,7 +111,11 @@ const KINDS = {
     hint: 'With the old and the new value',
     sign: 'wrench',
   },
-  household: { title: 'Household', hint: 'Someone joins or leaves', sign: 'people' },
+  household: {
+    title: 'Household',
+    hint: 'Someone joins, leaves or cancels a holiday',
+    sign: 'people',
+  },
   earlyArrival: {
     title: 'Home early',
     hint: 'You arrive during a holiday',
@@ -101,6 +128,10 @@ export type NotificationType = keyof typeof KINDS;
 export type MutableNotificationType = {
   [Type in NotificationType]: (typeof KINDS)[Type] extends { mutable: true } ? Type : never;
 }[NotificationType];
+/** Its mail has a switch of its own. */
+export type MailedNotificationType = {
+  [Type in MutableNotificationType]: (typeof KINDS)[Type] extends { mailed: true } ? Type : never;
+}[MutableNotificationType];
 
 export const NOTIFICATION_KINDS: Record<NotificationType, NotificationKind> = KINDS;
 
@@ -108,5 +139,10 @@ export const notificationTypeSchema = z.enum(Object.keys(KINDS) as NotificationT
 export const mutableTypeSchema = z.enum(
   notificationTypeSchema.options.filter(
     (type): type is MutableNotificationType => 'mutable' in KINDS[type],
+  ),
+);
+export const mailedTypeSchema = z.enum(
+  mutableTypeSchema.options.filter(
+    (type): type is MailedNotificationType => 'mailed' in KINDS[type],
   ),
 );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateTimeSchema, doneSchema, idSchema } from './fields';
-import { mutableTypeSchema, notificationTypeSchema } from './notification-kinds';
+import { mailedTypeSchema, mutableTypeSchema, notificationTypeSchema } from './notification-kinds';
 import { defineRoutes } from './route';
 
 export * from './notification-kinds';
@@ -8,7 +8,8 @@ export * from './notification-kinds';
 export const notificationSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  homeId: idSchema,
+  /** Null for word that the user no longer has a home. */
+  homeId: idSchema.nullable(),
   roomId: idSchema.nullable(),
   type: notificationTypeSchema,
   title: z.string(),
@@ -27,6 +28,9 @@ export type NotificationPage = z.infer<typeof notificationPageSchema>;
 
 const notificationSettingsSchema = z.record(mutableTypeSchema, z.boolean());
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+const mailSettingsSchema = z.record(mailedTypeSchema, z.boolean());
+export type MailSettings = z.infer<typeof mailSettingsSchema>;
 
 export const notificationRoutes = defineRoutes({
   listNotifications: {
@@ -76,5 +80,20 @@ export const notificationRoutes = defineRoutes({
     summary: 'Turn one type on or off',
     body: z.object({ type: mutableTypeSchema, enabled: z.boolean() }),
     response: notificationSettingsSchema,
+  },
+  getMailSettings: {
+    method: 'get',
+    path: '/me/mail-settings',
+    access: 'signedIn',
+    summary: 'Which of the types that the user gets also come by e-mail',
+    response: mailSettingsSchema,
+  },
+  setMailSetting: {
+    method: 'patch',
+    path: '/me/mail-settings',
+    access: 'signedIn',
+    summary: 'Turn the e-mail of one type on or off',
+    body: z.object({ type: mailedTypeSchema, enabled: z.boolean() }),
+    response: mailSettingsSchema,
   },
 });

@@ -13,6 +13,8 @@ interface RouteShape {
   body?: z.ZodType;
   /** Set where a standard prescribes a form body instead of JSON. */
   encoding?: 'form';
+  /** Set on a POST that makes nothing lasting, so that each repeat is meant to act again. */
+  creates?: false;
   response: z.ZodType;
 }
 
@@ -26,6 +28,13 @@ export type RouteTable = Record<string, RouteDefinition>;
 
 export function defineRoutes<const Table extends RouteTable>(table: Table): Table {
   return table;
+}
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+
+/** Sent again with the same idempotency key and body, such a route only repeats its answer. */
+export function isCreate({ method, access, creates }: RouteDefinition): boolean {
+  return method === 'post' && creates !== false && access !== 'public' && access !== 'assistant';
 }
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`

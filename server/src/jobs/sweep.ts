@@ -3,6 +3,8 @@ import type { Context } from '../foundation/context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
 import { forgetOldInvitations } from '../services/household/invitations';
 import { renewPartitions } from '../services/readings/partitions';
+import { forgetOldFarewells } from '../services/notifications/farewell';
+import { forgetOldAnswers } from '../services/repeats/once';
 import { dropExpiredVoiceSecrets } from '../services/voice/links';
 
 /** Removes what has expired and needs no home's lock. */
@@ -12,6 +14,8 @@ export async function sweep(context: Context): Promise<void> {
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, clock.now()));
   // Throttles run on real time.
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  await forgetOldAnswers(context);
+  await forgetOldFarewells(context);
   await forgetOldInvitations(context);
   await dropExpiredVoiceSecrets(context);
   await renewPartitions(context);

@@ -1,4 +1,5 @@
 import type { BoilerState, Role, SystemMode } from '@roomtide/core/contract';
+import { faultEpisodeSchema } from '@roomtide/core/faults';
 import {
   boolean,
   doublePrecision,
@@ -51,11 +52,14 @@ export const homes = pgTable(
     geofenceEnabled: boolean().notNull().default(false),
     geofenceRadiusM: integer().notNull().default(500),
     stationOnline: boolean().notNull(),
+    /** Its socket is open. It counts as online for ten minutes after that has closed. */
+    stationConnected: boolean().notNull().default(true),
     waitingForStation: boolean().notNull().default(false),
     stationOutdated: boolean().notNull().default(false),
     boiler: text().$type<BoilerState>(),
     /** The latest word of the house's own sensor. */
     outdoorTemp: real(),
+    faults: parsedJson(z.array(faultEpisodeSchema)).notNull().default([]),
     deadlines: parsedJson<Partial<Record<DutyName, number>>>(z.record(z.string(), z.number()))
       .notNull()
       .default({}),
@@ -94,10 +98,12 @@ export const HOME_EFFECTS: ColumnEffects<HomeRow> = {
   geofenceEnabled: ['home', 'geofence'],
   geofenceRadiusM: ['home', 'geofence'],
   stationOnline: ['station'],
+  stationConnected: ['station'],
   waitingForStation: ['station'],
   stationOutdated: ['station'],
   boiler: ['station'],
   outdoorTemp: ['station'],
+  faults: ['everyRoom', 'health', 'installer'],
   deadlines: [],
   nextDeadlineAt: [],
   settleFailures: [],

@@ -1,7 +1,8 @@
 import type { NotificationType } from '@roomtide/core/contract';
-import { bigserial, boolean, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
 import type { Mail } from '../mail/mailer';
-import { instant } from './columns';
+import { instant, parsedJson } from './columns';
 import { affects } from './effects';
 import { homes } from './homes';
 import { users } from './users';
@@ -15,9 +16,8 @@ export const notifications = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    homeId: uuid()
-      .notNull()
-      .references(() => homes.id, { onDelete: 'cascade' }),
+    /** Null for word that a home was deleted, or the user removed from it. */
+    homeId: uuid().references(() => homes.id, { onDelete: 'cascade' }),
     roomId: uuid(),
     type: text().$type<NotificationType>().notNull(),
     title: text().notNull(),
@@ -32,6 +32,13 @@ export const notifications = pgTable(
 affects(notifications, ['inbox']);
 export type NotificationRow = typeof notifications.$inferSelect;
 
+const mailSchema = z.object({
+  to: z.string(),
+  subject: z.string(),
+  text: z.string(),
+  html: z.string(),
+});
+
 export const mailOutbox = pgTable(
   'mail_outbox',
   {
@@ -39,10 +46,18 @@ export const mailOutbox = pgTable(
     homeId: uuid()
       .notNull()
       .references(() => homes.id, { onDelete: 'cascade' }),
-    mail: json().$type<Mail>().notNull(),
+    mail: parsedJson<Mail>(mailSchema).notNull(),
+    /** The fault that it tells of. */
+    faultKey: text(),
+    urgent: boolean().notNull().default(false),
+    /** Its fault is gone for the moment, so it would not be true. */
+    held: boolean().notNull().default(false),
     attempts: integer().notNull().default(0),
     nextAttemptAt: instant().notNull(),
   },
-  (table) => [index().on(table.nextAttemptAt)],
+  (table) => [
+    index().on(table.urgent.desc().nullsFirst(), table.nextAttemptAt),
+    index().on(table.homeId),
+  ],
 );
 affects(mailOutbox, []);

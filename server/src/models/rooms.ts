@@ -7,6 +7,8 @@ import {
   holdSchema,
   systemModeSchema,
 } from '@roomtide/core/contract';
+import { vitalsSchema } from '@roomtide/core/faults';
+import { trustSchema } from '@roomtide/core/thermometer';
 import type { HeatingState, WindowState } from '@roomtide/core/window';
 import {
   bigint,
@@ -90,6 +92,9 @@ export const rooms = pgTable(
     /** When a person last chose its target, so that an older choice which arrives late gives way. */
     targetMadeAt: instant(),
     live: parsedJson(roomLiveSchema),
+    vitals: parsedJson(vitalsSchema),
+    /** In its thermometer, where the station does not check that itself. */
+    trust: parsedJson(trustSchema),
     windowSensitivity: text().$type<WindowSensitivity>().notNull().default('medium'),
     windowOpenUntil: instant(),
     watch: json().$type<StoredWatch>(),
@@ -107,7 +112,7 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   position: ['rooms', 'installer', 'weather', 'insights'],
   number: [],
   wiredRoom: [],
-  name: ['room', 'installer'],
+  name: ['room', 'installer', 'health'],
   icon: ['room', 'installer'],
   limits: ['plan', 'room', 'insights', 'installer'],
   allowHeating: ['plan', 'room', 'insights', 'installer'],
@@ -118,6 +123,8 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   hold: ['plan', 'room'],
   targetMadeAt: [],
   live: { parts: [{ of: (live) => SHOWN_LIVE.map((field) => live?.[field]), effects: ['room'] }] },
+  vitals: [],
+  trust: [],
   windowSensitivity: ['room', 'installer'],
   windowOpenUntil: ['plan', 'room'],
   watch: {

@@ -9,6 +9,7 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   displayName: text().notNull(),
   mutedTypes: parsedJson(z.array(mutableTypeSchema)).notNull().default([]),
+  unmailedTypes: parsedJson(z.array(mutableTypeSchema)).notNull().default([]),
   createdAt: instant().notNull(),
 });
 affects(users, ['access', 'household', 'rooms', 'geofence', 'voice', 'support', 'modes']);

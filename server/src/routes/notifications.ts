@@ -1,4 +1,8 @@
-import type { notificationRoutes } from '@roomtide/core/contract';
+import {
+  mailedTypeSchema,
+  mutableTypeSchema,
+  type notificationRoutes,
+} from '@roomtide/core/contract';
 import { changeUser } from '../foundation/change-user';
 import {
   countUnread,
@@ -6,7 +10,7 @@ import {
   loadInboxPage,
   markRead,
 } from '../services/notifications/inbox';
-import { notificationSettings, setNotificationType } from '../services/notifications/settings';
+import { setSwitch, switchesOf } from '../services/notifications/settings';
 import { done, type Handlers } from './handler';
 
 export const notificationHandlers: Handlers<typeof notificationRoutes> = {
@@ -16,7 +20,11 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
     done(changeUser(db, user.id, (tx) => markRead(tx, user.id, body.id))),
   deleteNotification: ({ db }, { user, params }) =>
     done(changeUser(db, user.id, (tx) => deleteNotification(tx, user.id, params.id))),
-  getNotificationSettings: (_context, { user }) => notificationSettings(user.mutedTypes),
-  setNotificationSetting: ({ db }, { user, body }) =>
-    setNotificationType(db, user.id, body.type, body.enabled),
+  getNotificationSettings: (_context, { user }) =>
+    switchesOf(mutableTypeSchema.options, user.mutedTypes),
+  setNotificationSetting: async ({ db }, { user, body }) =>
+    switchesOf(mutableTypeSchema.options, await setSwitch(db, user.id, 'mutedTypes', body)),
+  getMailSettings: (_context, { user }) => switchesOf(mailedTypeSchema.options, user.unmailedTypes),
+  setMailSetting: async ({ db }, { user, body }) =>
+    switchesOf(mailedTypeSchema.options, await setSwitch(db, user.id, 'unmailedTypes', body)),
 };

@@ -1,8 +1,16 @@
-import { LIMITS, type RouteDefinition, type RouteName, routes } from '@roomtide/core/contract';
+import {
+  IDEMPOTENCY_HEADER,
+  isCreate,
+  LIMITS,
+  type RouteDefinition,
+  type RouteName,
+  routes,
+} from '@roomtide/core/contract';
 import { json, Router, urlencoded } from 'express';
 import type { Context } from '../foundation/context';
 import { admit } from '../middleware/access';
 import { pathIds, validate } from '../middleware/validate';
+import { once } from '../services/repeats/once';
 import { handlers } from './handlers';
 
 type AnyHandler = (context: Context, call: object) => unknown;
@@ -17,14 +25,19 @@ export function createRouter(context: Context): Router {
     router[route.method](route.path, readBody, async (request, response) => {
       const params = pathIds(request);
       const caller = await admit(context, route, request, params.id);
-      const answer = await handle(context, {
+      const call = {
         ...caller,
         params,
         query: route.query && validate(route.query, request.query),
         body: route.body && validate(route.body, request.body),
         client: request.ip ?? '',
         http: { request, response },
-      });
+      };
+      const work = (): unknown => handle(context, call);
+      const key = isCreate(route) && request.get(IDEMPOTENCY_HEADER);
+      const answer = await (key
+        ? once(context, [key, request.get('authorization'), request.path, request.body], work)
+        : work());
       response.set('cache-control', 'no-store').json(answer);
     });
   }

@@ -12,6 +12,8 @@ import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Router from 'lucide-react-native/icons/router';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -25,6 +27,8 @@ interface Sign {
 const SIGNS: Record<NotificationSign, Sign> = {
   window: { icon: Grid2x2, tone: 'window' },
   thermometer: { icon: Thermometer, tone: 'warning' },
+  fault: { icon: TriangleAlert, tone: 'warning' },
+  heat: { icon: ThermometerSun, tone: 'warning' },
   frost: { icon: ThermometerSnowflake, tone: 'danger' },
   signal: { icon: WifiOff, tone: 'warning' },
   station: { icon: Router, tone: 'danger' },

@@ -30,7 +30,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       const { id, read, homeId, roomId } = notification;
       if (!read && online) markRead({ id }, { onError: toast.failure });
       if (!leadsSomewhere(notification)) return;
-      if (!homes?.some((home) => home.id === homeId)) {
+      if (!homeId || !homes?.some((home) => home.id === homeId)) {
         return toast.error('You no longer belong to that home');
       }
       if (homeId !== currentId) {

@@ -8,12 +8,17 @@ interface Notice {
   type: NotificationType;
   title: string;
   body: string;
-  roomId?: string;
+  roomId?: string | null;
+  /** Its mail goes out only while this fault lasts. */
+  faultKey?: string;
   /** The whole household unless given. */
   to?: 'owner' | { userId: string };
 }
 
-export async function notify(change: HomeChange, { to, ...notice }: Notice): Promise<void> {
+export async function notify(
+  change: HomeChange,
+  { to, faultKey, ...notice }: Notice,
+): Promise<void> {
   const { tx, home, now } = change;
   const recipients = (await loadMembers(tx, home.id))
     .filter(({ user, role }) => !to || (to === 'owner' ? role === to : user.id === to.userId))
@@ -29,15 +34,17 @@ export async function notify(change: HomeChange, { to, ...notice }: Notice): Pro
     .returning({ notificationId: notifications.id, userId: notifications.userId });
   for (const ids of stored) change.signal({ kind: 'notification', ...ids });
 
-  if (!NOTIFICATION_KINDS[notice.type].mailed) return;
-  await queueMail(
-    change,
-    recipients.map(({ email }) => ({
+  const { mailed, mutable } = NOTIFICATION_KINDS[notice.type];
+  if (!mailed) return;
+  const wayOut = mutable ? ' You can turn it off under More, Notifications.' : '';
+  const letters = recipients
+    .filter(({ unmailedTypes }) => !unmailedTypes.some((type) => type === notice.type))
+    .map(({ email }) => ({
       to: email,
       subject: `${home.name}: ${notice.title}`,
       heading: notice.title,
       paragraphs: [notice.body],
-      footer: `You get this mail because you belong to ${home.name} in Roomtide.`,
-    })),
-  );
+      footer: `You get this mail because you belong to ${home.name} in Roomtide.${wayOut}`,
+    }));
+  await queueMail(change, letters, { faultKey, urgent: mailed === 'first' });
 }

@@ -1,27 +1,50 @@
 import { HOUR, MINUTE } from '@roomtide/core/time';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lte, not, notInArray, sql } from 'drizzle-orm';
 import { transaction } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { composeMail, type Letter } from '../../mail/letter';
 import { mailOutbox } from '../../models/notifications';
 
-/** With waits that double up to an hour, this keeps trying for about a day. */
-const MAX_ATTEMPTS = 30;
+type OutboxRow = typeof mailOutbox.$inferSelect;
+
+const KEEP_TRYING_FOR = 30 * HOUR;
+
+/** Waits double up to this. Urgent mail must not still be waiting when the mail server is back. */
+function longestWait({ urgent }: OutboxRow): number {
+  return urgent ? MINUTE : HOUR;
+}
 
 /** The mail goes out after the change commits, and is retried until the mail server takes it. */
-export async function queueMail(change: HomeChange, letters: Letter[]): Promise<void> {
+export async function queueMail(
+  change: HomeChange,
+  letters: Letter[],
+  about: Partial<Pick<OutboxRow, 'faultKey' | 'urgent'>> = {},
+): Promise<void> {
   if (letters.length === 0) return;
   const { home, now } = change;
-  await change.tx
-    .insert(mailOutbox)
-    .values(
-      letters.map((letter) => ({
-        homeId: home.id,
-        mail: composeMail(letter, change.context.options.publicUrl),
-        nextAttemptAt: now,
-      })),
-    );
+  await change.tx.insert(mailOutbox).values(
+    letters.map((letter) => ({
+      ...about,
+      homeId: home.id,
+      mail: composeMail(letter, change.context.options.publicUrl),
+      nextAttemptAt: now,
+    })),
+  );
+}
+
+/** Unsent mail waits while its fault is gone, and is dropped once the episode is over. */
+export async function reviseFaultMail(
+  { tx, home }: HomeChange,
+  keys: { ongoing: string[]; remembered: string[] },
+): Promise<void> {
+  const { faultKey, homeId } = mailOutbox;
+  const ofFaults = and(eq(homeId, home.id), isNotNull(faultKey));
+  await tx.delete(mailOutbox).where(and(ofFaults, notInArray(faultKey, keys.remembered)));
+  await tx
+    .update(mailOutbox)
+    .set({ held: notInArray(faultKey, keys.ongoing) })
+    .where(ofFaults);
 }
 
 /** Retries last a day, and must not reach someone whom the home no longer concerns. */
@@ -32,19 +55,19 @@ export async function cancelUnsentMail({ tx, home }: HomeChange, email: string):
 }
 
 /** Books the retry before sending, so that no lock is held while the mail server answers. */
-function takeDueMail({ db, clock }: Context): Promise<typeof mailOutbox.$inferSelect | undefined> {
+function takeDueMail({ db, clock }: Context): Promise<OutboxRow | undefined> {
   return transaction(db, async (tx) => {
     const [due] = await tx
       .select()
       .from(mailOutbox)
-      .where(lte(mailOutbox.nextAttemptAt, clock.now()))
-      .orderBy(mailOutbox.nextAttemptAt)
+      .where(and(not(mailOutbox.held), lte(mailOutbox.nextAttemptAt, clock.now())))
+      .orderBy(desc(mailOutbox.urgent), mailOutbox.nextAttemptAt)
       .limit(1)
       .for('update', { skipLocked: true });
     if (!due) return undefined;
     const retry = {
       attempts: due.attempts + 1,
-      nextAttemptAt: clock.now() + Math.min(MINUTE * 2 ** due.attempts, HOUR),
+      nextAttemptAt: clock.now() + Math.min(MINUTE * 2 ** due.attempts, longestWait(due)),
     };
     await tx.update(mailOutbox).set(retry).where(eq(mailOutbox.id, due.id));
     return { ...due, ...retry };
@@ -59,7 +82,7 @@ export async function deliverMail(context: Context, stopping: AbortSignal): Prom
       await context.mailer.send(due.mail);
     } catch (err) {
       context.log.warn({ err, attempts: due.attempts }, 'mail not delivered');
-      if (due.attempts < MAX_ATTEMPTS) continue;
+      if (due.attempts * longestWait(due) < KEEP_TRYING_FOR) continue;
     }
     await context.db.delete(mailOutbox).where(eq(mailOutbox.id, due.id));
   }

@@ -1,30 +1,33 @@
-import {
-  type MutableNotificationType,
-  mutableTypeSchema,
-  type NotificationSettings,
-} from '@roomtide/core/contract';
+import type { MutableNotificationType } from '@roomtide/core/contract';
 import { eq } from 'drizzle-orm';
 import { type Database, only, transaction } from '../../database/connection';
 import { users } from '../../models/users';
 
-export function notificationSettings(mutedTypes: MutableNotificationType[]): NotificationSettings {
-  const entries = mutableTypeSchema.options.map((type) => [type, !mutedTypes.includes(type)]);
-  return Object.fromEntries(entries) as NotificationSettings;
+export function switchesOf<Type extends MutableNotificationType>(
+  types: readonly Type[],
+  turnedOff: MutableNotificationType[],
+): Record<Type, boolean> {
+  const entries = types.map((type) => [type, !turnedOff.includes(type)]);
+  return Object.fromEntries(entries) as Record<Type, boolean>;
 }
 
-export function setNotificationType(
+/** Returns the types that are off afterwards. */
+export function setSwitch(
   db: Database,
   userId: string,
-  type: MutableNotificationType,
-  enabled: boolean,
-): Promise<NotificationSettings> {
+  list: 'mutedTypes' | 'unmailedTypes',
+  { type, enabled }: { type: MutableNotificationType; enabled: boolean },
+): Promise<MutableNotificationType[]> {
   return transaction(db, async (tx) => {
     const user = only(
       await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
     );
-    const others = user.mutedTypes.filter((muted) => muted !== type);
-    const mutedTypes = enabled ? others : [...others, type];
-    await tx.update(users).set({ mutedTypes }).where(eq(users.id, userId));
-    return notificationSettings(mutedTypes);
+    const others = user[list].filter((off) => off !== type);
+    const turnedOff = enabled ? others : [...others, type];
+    await tx
+      .update(users)
+      .set({ [list]: turnedOff })
+      .where(eq(users.id, userId));
+    return turnedOff;
   });
 }
