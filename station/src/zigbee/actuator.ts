@@ -18,7 +18,9 @@ export interface Actuator {
   stop(now: number): void;
   /** Returns the target that a person has turned it to, if any. */
   hear(state: DeviceState, now: number): number | null;
-  /** It may have missed commands, and if it has restarted, lost its state. */
-  resend(restarted: boolean, now: number): void;
+  /** The bridge is back. What it was handed from that time on may never have been sent. */
+  reconnected(blamelessFrom: number): void;
+  /** The device is back, and may have lost its state. */
+  restarted(now: number): void;
   doing(now: number): Doing;
 }

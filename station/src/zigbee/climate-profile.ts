@@ -49,8 +49,8 @@ function roomInputOf(features: Feature[]): RoomInputProfile | undefined {
   const chooser = findFeature(features, ROOM_INPUT_SOURCES, isSettable);
   const source = toggle(chooser, ['external', 'true'], ['internal', 'false']);
   return keyOf(input) === DANFOSS_INPUT
-    ? { ...rangeOf(input, 10), source, scale: 100, none: -8000 }
-    : { ...rangeOf(input, 0.1), source, scale: 1 };
+    ? { ...rangeOf(input, 10), source, scale: 100, none: -8000, isMirrored: false }
+    : { ...rangeOf(input, 0.1), source, scale: 1, isMirrored: true };
 }
 
 function offSwitchOf(features: Feature[]): Assignment | undefined {

@@ -1,6 +1,7 @@
 import { LIMITS, type DeviceDemand, type SystemMode } from '@roomtide/core/contract';
 import { FROST_FLOOR } from '@roomtide/core/schedule';
 import { HOUR, MINUTE } from '@roomtide/core/time';
+import { activityIn, type Activity } from './activity';
 import type { Actuator, Doing, TempSource } from './actuator';
 import { Dial } from './dial';
 import { Modes } from './modes';
@@ -20,20 +21,6 @@ const CHECK_AFTER = 5 * MINUTE;
 /** A target further than this beyond its range is kept by switching it off and on. */
 const RANGE_TOLERANCE = 1;
 
-const ACTIVITY: Record<string, boolean> = {
-  heat: true,
-  cool: true,
-  open: true,
-  on: true,
-  idle: false,
-  fan_only: false,
-  close: false,
-  closed: false,
-  off: false,
-};
-
-const ALARMS: unknown[] = [true, 'ON', 'error', 'motor_error', 'motor_timeout'];
-
 /** A radiator valve or a thermostat: it regulates by itself, toward a setpoint. */
 export class Climate implements Actuator {
   private dial = new Dial();
@@ -45,6 +32,8 @@ export class Climate implements Actuator {
   private using: { property: string; modes: readonly Assignment[] } | null = null;
   /** What a turn's value stands above the target that it means. Null where no turn counts. */
   private turnOffset: number | null = null;
+  private setpoint: number | null = null;
+  private activity: Activity = { active: null, opening: null, alarm: false };
   private check: { at: number; askedAt: number | null } | null = null;
 
   constructor(
@@ -81,47 +70,42 @@ export class Climate implements Actuator {
   }
 
   hear(state: DeviceState, now: number): number | null {
-    const { using, modes, turnOffset } = this;
-    if (!using) return null;
+    const { profile, using, modes, turnOffset } = this;
+    const range = using ?? (profile.seasons.heating ?? profile.seasons.cooling)?.setpoint;
+    const value = numberWithin(range && state[range.property], 0, 100);
+    this.setpoint = value ?? this.setpoint;
+    this.activity = activityIn(state, profile);
     modes.hear(state, now);
-    const value = numberWithin(state[using.property], 0, 100);
-    if (value === null) return null;
+    if (!using || value === null) return null;
     const counts = turnOffset !== null && !modes.areChanging(using.modes, now);
     if (!this.dial.hear(value, counts, now) || turnOffset === null) return null;
     this.shift?.holdAt(value - turnOffset, now);
     return value - turnOffset;
   }
 
-  resend(restarted: boolean, now: number): void {
-    this.dial.setting.resend();
+  reconnected(blamelessFrom: number): void {
+    this.dial.setting.resend(blamelessFrom);
     this.roomInput?.resend();
-    if (!restarted) return;
+  }
+
+  restarted(now: number): void {
     this.dial.restarted(now);
     this.modes.resend();
+    this.roomInput?.resend();
   }
 
   doing(now: number): Doing {
-    const { activity, opening: position, alarm, seasons } = this.profile;
-    const said = (property: string | undefined): unknown => property && this.unit.state?.[property];
-    const percent = numberWithin(said(position), 0, 100);
-    const opening = percent === null ? null : percent / 100;
-    const active =
-      ACTIVITY[String(said(activity)).toLowerCase()] ?? (opening === null ? null : opening > 0);
-    const property = (this.using ?? (seasons.heating ?? seasons.cooling)?.setpoint)?.property;
-    const setpoint = numberWithin(said(property), 0, 100);
+    const { active, opening, alarm } = this.activity;
+    const { setpoint } = this;
+    const felt = active === null ? (this.roomInput?.temp ?? this.head?.temp(now) ?? null) : null;
     return {
       active,
-      likelyActive: active === null ? this.estimate(setpoint, now) : null,
+      likelyActive: felt === null || setpoint === null ? null : felt < setpoint,
       opening,
       setpoint,
-      alarm: ALARMS.includes(said(alarm)),
+      alarm,
       unansweredSince: this.dial.setting.unansweredSince(now),
     };
-  }
-
-  private estimate(setpoint: number | null, now: number): boolean | null {
-    const felt = this.roomInput?.temp ?? this.head?.temp(now) ?? null;
-    return felt === null || setpoint === null ? null : felt < setpoint;
   }
 
   private apply(demand: DeviceDemand, source: TempSource, now: number): void {
@@ -154,7 +138,7 @@ export class Climate implements Actuator {
       this.modes.keep([childLock.property, demand.childLock ? childLock.on : childLock.off], now);
     }
     const fed = source === 'room' && inSeason ? roomTemp : null;
-    if (this.roomInput) this.head?.mirror(fed !== null);
+    if (this.head) this.head.isFed = fed !== null;
     this.roomInput?.feed(fed, this.modes, now);
     if (!isDue) return;
     this.check = { at: now + CHECK_AFTER, askedAt: null };
@@ -181,10 +165,10 @@ export class Climate implements Actuator {
 
   private narrowed(range: Range, season: SystemMode): Range {
     if (season === 'cooling') return range;
-    const limit = (property: string | undefined): number | null =>
-      numberWithin(property && this.unit.state?.[property], range.min, range.max);
-    const min = limit(this.profile.lowerLimit) ?? range.min;
-    const max = limit(this.profile.upperLimit) ?? range.max;
+    const { lowerLimit = '', upperLimit = '' } = this.profile;
+    const { state } = this.unit;
+    const min = numberWithin(state?.[lowerLimit], range.min, range.max) ?? range.min;
+    const max = numberWithin(state?.[upperLimit], range.min, range.max) ?? range.max;
     return min < max ? { ...range, min, max } : range;
   }
 

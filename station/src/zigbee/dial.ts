@@ -15,6 +15,12 @@ function isRounded(value: number, command: number): boolean {
   return Number.isInteger(value) && Math.abs(value - command) < 1;
 }
 
+/** One occasion for the valve to show this value by itself. */
+interface Leftover {
+  value: number;
+  until: number;
+}
+
 /**
  * A setpoint that a person can turn too. A value that has another explanation is doubted: the
  * command is sent once more, and whoever then turns to that value again is believed.
@@ -23,8 +29,8 @@ export class Dial {
   readonly setting = new Setting();
   shown: number | null = null;
   private heardAt = -Infinity;
-  /** Until when the valve may show each of these by itself: what it had, and what it was sent. */
-  private readonly leftovers = new Map<number, number>();
+  /** Each command that may yet arrive, and without an end, what it had before the newest. */
+  private leftovers: Leftover[] = [];
   private doubted: number | null = null;
   private waryUntil = -Infinity;
   private keepsHalves = false;
@@ -33,57 +39,41 @@ export class Dial {
 
   /** Whether the value has to be sent now. */
   want(value: number, now: number): boolean {
-    const { command } = this;
-    if (value !== command) {
-      this.forgetLeftovers(now + LATEST_DELIVERY, now);
-      for (const old of [command, this.shown]) if (old !== null) this.leftovers.set(old, Infinity);
-      this.doubted = null;
-    }
-    return this.setting.want(value, now);
+    if (value !== this.command) this.replaceCommand(now);
+    if (!this.setting.want(value, now)) return false;
+    this.endLeftovers(Infinity, now);
+    this.leftovers.push({ value, until: now + LATEST_DELIVERY });
+    return true;
   }
 
   /** The valve may have been reset, so its next surprise is no turn. */
   restarted(now: number): void {
     this.waryUntil = now + RESTART_TIME;
-    this.doubted = null;
+    this.setting.resend();
   }
 
   /** The valve was asked for its setpoint, and has not contradicted the command. */
-  confirm(now: number): void {
-    this.forgetLeftovers(now, now);
+  confirm(): void {
+    this.leftovers = [];
     this.keepsHalves ||= !Number.isInteger(this.shown);
   }
 
   /** Takes the value in a message, and tells whether a person has turned the dial to it. */
   hear(value: number, inManualMode: boolean, now: number): boolean {
-    const { command, setting, shown: before, heardAt } = this;
+    const { command, shown: before } = this;
+    if (command !== null && before === null) this.keepLeftover(value);
+    const isTurn =
+      inManualMode &&
+      command !== null &&
+      before !== null &&
+      value !== before &&
+      !this.meets(value, command) &&
+      !this.explain(value, before, command, now);
     this.shown = value;
     this.heardAt = now;
-    if (command === null) return false;
-
-    if (before === null) this.leftovers.set(value, Infinity);
-    const isAnswer = setting.metSince !== null && !setting.isSettled(now);
-    const isSurprise = before !== null && value !== before && !this.meets(value, command);
-    if (isSurprise && inManualMode) {
-      const isLeftover = this.isLeftover(value, now);
-      const leapt =
-        value === FACTORY_SETPOINT &&
-        Math.abs(value - before) >= FACTORY_LEAP &&
-        now - heardAt >= BATTERY_CHANGE_TIME;
-      const isDoubtful = isLeftover || leapt || now < this.waryUntil;
-      if (isAnswer && !isDoubtful && this.fallsShort(value, command)) {
-        this.endStop = { value, side: Math.sign(command - value) };
-      } else if (!isDoubtful || (value === this.doubted && setting.isSettled(now))) {
-        this.believe(value, now);
-        return true;
-      } else {
-        this.doubted = value;
-        this.leftovers.set(value, Infinity);
-        if (!isLeftover) this.waryUntil = now;
-      }
-    }
-    setting.hear(this.meets(value, command), now);
-    return false;
+    if (isTurn) this.believe(value, now);
+    else if (command !== null) this.setting.hear(this.meets(value, command), now);
+    return isTurn;
   }
 
   private get command(): number | null {
@@ -100,35 +90,60 @@ export class Dial {
     return isStopped || this.answers(value, command);
   }
 
-  private isLeftover(value: number, now: number): boolean {
-    return [...this.leftovers].some(([old, until]) => now < until && this.answers(value, old));
+  /** Looks for another cause than a person, and uses it up. */
+  private explain(value: number, before: number, command: number, now: number): boolean {
+    const { setting, leftovers } = this;
+    const leftover = leftovers.findIndex((it) => now < it.until && this.answers(value, it.value));
+    const followsEcho = setting.metSince !== null && !setting.isSettled(now);
+    // It rejects the command, or its reports trail behind.
+    if (followsEcho && (leftover >= 0 || value === this.doubted)) return true;
+
+    if (leftover >= 0) leftovers.splice(leftover, 1);
+    else if (now < this.waryUntil) this.waryUntil = now;
+    else if (followsEcho && this.fallsShort(value, command)) {
+      this.endStop = { value, side: Math.sign(command - value) };
+    } else if (value === this.doubted || !this.isFactoryLeap(value, before, now)) return false;
+    this.doubted = value;
+    return true;
   }
 
   /** Whether it has moved toward the command, but not all the way. */
   private fallsShort(value: number, command: number): boolean {
-    return [...this.leftovers].some(
-      ([old, until]) => until === Infinity && (value - old) * (command - value) > 0,
+    return this.leftovers.some(
+      (old) => old.until === Infinity && (value - old.value) * (command - value) > 0,
     );
   }
 
+  /** Not every valve announces a change of batteries. */
+  private isFactoryLeap(value: number, before: number, now: number): boolean {
+    const wasSilent = now - this.heardAt >= BATTERY_CHANGE_TIME;
+    return wasSilent && value === FACTORY_SETPOINT && Math.abs(value - before) >= FACTORY_LEAP;
+  }
+
   private believe(value: number, now: number): void {
-    const { command, setting } = this;
-    this.leftovers.clear();
     // A command that is still on its way will overwrite the turn, which is then sent back.
-    if (command !== null && setting.metSince === null) {
-      this.leftovers.set(command, now + LATEST_DELIVERY);
-    }
+    this.endLeftovers(this.setting.metSince === null ? now + LATEST_DELIVERY : now, now);
     this.keepsHalves ||= !Number.isInteger(value);
     this.doubted = null;
     this.endStop = null;
-    this.waryUntil = now;
-    setting.adopt(value, now);
+    this.setting.adopt(value, now);
   }
 
-  private forgetLeftovers(by: number, now: number): void {
-    for (const [old, until] of this.leftovers) {
-      if (Math.min(until, by) <= now) this.leftovers.delete(old);
-      else this.leftovers.set(old, Math.min(until, by));
-    }
+  private replaceCommand(now: number): void {
+    this.endLeftovers(now + LATEST_DELIVERY, now);
+    for (const old of [this.command, this.shown]) if (old !== null) this.keepLeftover(old);
+    this.doubted = null;
+  }
+
+  private keepLeftover(value: number): void {
+    const known = this.leftovers.findLast((it) => it.value === value);
+    if (known) known.until = Infinity;
+    else this.leftovers.push({ value, until: Infinity });
+  }
+
+  private endLeftovers(by: number, now: number): void {
+    this.leftovers = this.leftovers
+      .map(({ value, until }) => ({ value, until: Math.min(until, by) }))
+      .filter(({ until }) => now < until);
   }
 }

@@ -24,8 +24,9 @@ function endpointsOf(features: Feature[]): (string | undefined)[] {
 function thermometerOf(features: Feature[]): Pick<Profile, 'temperature' | 'humidity'> {
   const measures = (it: Feature): boolean =>
     it.type === 'numeric' && isPublished(it) && it.unit !== '°F';
+  const thermometer = findFeature(features, ['local_temperature', 'temperature'], measures);
   return {
-    temperature: findFeature(features, ['local_temperature', 'temperature'], measures)?.property,
+    temperature: thermometer && [thermometer.property],
     humidity: findFeature(features, ['humidity'], measures)?.property,
   };
 }

@@ -1,36 +1,33 @@
 import {
-  MAX_PAIRING_SECONDS,
   unitOf,
   type DeviceDemand,
   type DeviceReading,
   type FoundDevice,
 } from '@roomtide/core/contract';
-import { MINUTE, SECOND, type Clock } from '@roomtide/core/time';
+import { MINUTE, type Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
-import type { z } from 'zod';
+import { ZodError } from 'zod';
 import type { DeviceEvent, Devices } from '../devices';
 import type { ChannelSettings } from '../settings';
 import { isClockJump, shiftInstant } from '../station-time';
 import type { TempSource } from './actuator';
 import type { MessageBus } from './bus';
+import { Membership } from './membership';
 import { Network } from './network';
 import {
   announcementSchema,
   availabilitySchema,
-  bridgeInfoSchema,
-  failureSchema,
   groupNamesSchema,
   stateSchema,
   unitListSchema,
   type DeviceState,
 } from './payloads';
-import type { Unit } from './unit';
+import { PATIENCE, type Unit } from './unit';
 
 /** Lets the broker or Zigbee2MQTT restart without every room being called offline. */
 const OUTAGE_GRACE = 3 * MINUTE;
 const CACHE_REPLAY_TIME = MINUTE;
 const MAX_EARLY_MESSAGES = 1000;
-const AVAILABILITY = '/availability';
 
 const SILENT: Omit<DeviceReading, 'id' | 'online' | 'asleep'> = {
   batteryPct: null,
@@ -60,11 +57,11 @@ export interface DriverOptions {
 /** Devices behind Zigbee2MQTT. It has no timers: all that is due happens in `drive`. */
 export class Driver implements Devices {
   private readonly network: Network;
+  private readonly membership: Membership;
   private readonly listeners = new Set<(event: DeviceEvent) => void>();
   /** Retained messages can arrive before the list that says whose they are. */
   private readonly early = new Map<string, [payload: unknown, retained: boolean]>();
   private readonly lowBatteries = new Set<string>();
-  private readonly removalsAskedAt = new Map<string, number>();
   /** Events of answers that arrive within `drive`, whose listeners would drive again. */
   private heldEvents: DeviceEvent[] | null = null;
   private lastClock: number;
@@ -72,13 +69,12 @@ export class Driver implements Devices {
   private readonly startedAt: number;
   private downSince: number | null;
   private bridgeStartedAt = -Infinity;
-  private openUntil: number | null = null;
-  private askedOpenUntil = -Infinity;
 
   constructor(private readonly options: DriverOptions) {
     const { bus, clock, channels = [] } = options;
     this.startedAt = this.lastClock = this.downSince = clock.now();
     this.network = new Network(channels, bus, this.startedAt);
+    this.membership = new Membership(bus);
     bus.subscribe({
       connected: (up) => this.setUp(up),
       message: (topic, payload, retained) => this.hear(topic, payload, retained),
@@ -141,28 +137,20 @@ export class Driver implements Devices {
   }
 
   openNetwork(seconds: number): boolean {
-    if (this.downSince !== null) return false;
-    const time = Math.min(Math.max(Math.round(seconds), 0), MAX_PAIRING_SECONDS);
-    this.askedOpenUntil = this.now() + time * SECOND;
-    this.options.bus.publish('bridge/request/permit_join', { time });
-    return true;
+    if (this.downSince === null) this.membership.open(seconds, this.now());
+    return this.downSince === null;
   }
 
   networkOpenUntil(): number | null {
-    const isOpen = this.openUntil !== null && this.now() < this.openUntil;
-    return isOpen ? shiftInstant(this.openUntil, this.clockShift) : null;
+    return shiftInstant(this.membership.openUntil(this.now()), this.clockShift);
   }
 
   remove(id: string): boolean {
-    const { network, removalsAskedAt } = this;
     const now = this.now();
-    const address = unitOf(id);
-    const unit = network.unitAt(address);
+    const unit = this.network.unitAt(unitOf(id));
     if (!unit || this.downSince !== null) return false;
-    if (now - (removalsAskedAt.get(address) ?? -Infinity) < MINUTE) return true;
-    removalsAskedAt.set(address, now);
-    for (const { actuator } of network.devicesOf(unit)) actuator?.release(now);
-    this.options.bus.publish('bridge/request/device/remove', { id: address, transaction: address });
+    for (const { actuator } of this.network.devicesOf(unit)) actuator?.release(now);
+    this.membership.remove(unitOf(id), now);
     return true;
   }
 
@@ -191,52 +179,62 @@ export class Driver implements Devices {
   }
 
   private setUp(up: boolean): void {
-    const now = this.now();
-    const returned = up && this.downSince !== null;
-    this.downSince = up ? null : (this.downSince ?? now);
-    if (!returned) return;
-    for (const { actuator } of this.network.devices.values()) actuator?.resend(false, now);
+    const { downSince } = this;
+    this.downSince = up ? null : (downSince ?? this.now());
+    if (!up || downSince === null) return;
+    // It takes a while to notice that the bridge or the broker is gone.
+    const blamelessFrom = downSince - PATIENCE;
+    for (const { unit, actuator } of this.network.devices.values()) {
+      if ((unit.awaitedSince ?? -Infinity) >= blamelessFrom) unit.awaitedSince = null;
+      actuator?.reconnected(blamelessFrom);
+    }
   }
 
   private hear(topic: string, payload: unknown, retained: boolean): void {
-    const { network } = this;
-    const on = <T>(schema: z.ZodType<T>, handle: (value: T) => void): void => {
-      const { success, data } = schema.safeParse(payload);
-      if (success) handle(data);
-      else this.options.log.warn({ topic }, 'Ignored an MQTT message');
-    };
-
-    const speaker = network.unitNamed(topic);
-    if (speaker) return on(stateSchema, (state) => this.hearState(speaker, state, retained));
-    const unit =
-      topic.endsWith(AVAILABILITY) && network.unitNamed(topic.slice(0, -AVAILABILITY.length));
-    if (unit) {
-      return on(availabilitySchema, (available) => {
-        if (available && unit.available === false) this.restarted(unit);
-        unit.available = available;
-      });
+    try {
+      this.route(topic, payload, retained);
+    } catch (error) {
+      if (!(error instanceof ZodError)) throw error;
+      this.options.log.warn({ topic }, 'Ignored an MQTT message');
     }
+  }
+
+  private route(topic: string, payload: unknown, retained: boolean): void {
+    const { network, membership } = this;
+    const speaker = network.unitNamed(topic);
+    if (speaker) return this.hearState(speaker, stateSchema.parse(payload), retained);
+    const unit = network.unitNamed(topic.replace(/\/availability$/, ''));
+    if (unit) return this.hearAvailability(unit, availabilitySchema.parse(payload));
 
     switch (topic) {
       case 'bridge/state':
-        return on(availabilitySchema, (up) => {
-          if (up && !retained) this.bridgeStartedAt = this.now();
-          this.setUp(up);
-        });
+        return this.hearBridge(availabilitySchema.parse(payload), retained);
       case 'bridge/devices':
-        return on(unitListSchema, (listed) => this.hearList({ listed }));
+        return this.hearList({ listed: unitListSchema.parse(payload) });
       case 'bridge/groups':
-        return on(groupNamesSchema, (groups) => this.hearList({ groups }));
-      case 'bridge/info':
-        return on(bridgeInfoSchema, (info) => this.hearPairing(info));
+        return this.hearList({ groups: groupNamesSchema.parse(payload) });
       case 'bridge/event':
         return this.restarted(network.unitAt(announcementSchema.safeParse(payload).data ?? ''));
       case 'bridge/response/device/remove':
-        return this.forceRemoval(failureSchema.safeParse(payload).data ?? '');
+        return membership.hearRemoval(payload);
+      case 'bridge/info':
+        if (membership.hearInfo(payload, this.now(), this.clockShift))
+          this.emit({ type: 'network' });
+        return;
     }
     if (!network.isListed && this.early.size < MAX_EARLY_MESSAGES) {
       this.early.set(topic, [payload, retained]);
     }
+  }
+
+  private hearBridge(up: boolean, retained: boolean): void {
+    if (up && !retained) this.bridgeStartedAt = this.now();
+    this.setUp(up);
+  }
+
+  private hearAvailability(unit: Unit, available: boolean): void {
+    if (available && unit.available === false) this.restarted(unit);
+    unit.available = available;
   }
 
   private hearState(unit: Unit, state: DeviceState, retained: boolean): void {
@@ -266,27 +264,9 @@ export class Driver implements Devices {
     early.clear();
   }
 
-  private hearPairing(info: z.infer<typeof bridgeInfoSchema>): void {
-    const now = this.now();
-    const latest = now + MAX_PAIRING_SECONDS * SECOND;
-    // Its own word is by another computer's clock, and is needed only if someone else has asked.
-    const itsEnd = Math.min((info.permit_join_end ?? Infinity) - this.clockShift, latest);
-    const end = this.askedOpenUntil > now ? this.askedOpenUntil : itsEnd;
-    const until = info.permit_join ? end : null;
-    if (until === this.openUntil) return;
-    this.openUntil = until;
-    this.emit({ type: 'network' });
-  }
-
   private restarted(unit: Unit | undefined): void {
     if (!unit) return;
-    for (const { actuator } of this.network.devicesOf(unit)) actuator?.resend(true, this.now());
-  }
-
-  /** A dead or sleeping unit cannot agree to leave, so it is struck off the list. */
-  private forceRemoval(address: string): void {
-    if (!this.removalsAskedAt.has(address) || !this.network.unitAt(address)) return;
-    this.options.bus.publish('bridge/request/device/remove', { id: address, force: true });
+    for (const { actuator } of this.network.devicesOf(unit)) actuator?.restarted(this.now());
   }
 }
 

@@ -6,17 +6,9 @@ function ifValid<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
   return schema.optional().catch(undefined);
 }
 
-const temperature = ifValid(z.number().min(-40).max(80));
-const percentage = ifValid(z.number().min(0).max(100));
-
 /** `<base>/<friendly name>`. Zigbee2MQTT repeats every value it has cached in each message. */
 export const stateSchema = z.looseObject({
-  temperature,
-  local_temperature: temperature,
-  humidity: percentage,
-  /** True is closed. */
-  contact: ifValid(z.boolean()),
-  battery: percentage,
+  battery: ifValid(z.number().min(0).max(100)),
   battery_low: ifValid(z.boolean()),
   battery_state: ifValid(z.string()),
   power_outage_count: ifValid(z.number()),
@@ -31,9 +23,6 @@ export type DeviceState = z.infer<typeof stateSchema>;
 export const availabilitySchema = z
   .object({ state: z.enum(['online', 'offline']) })
   .transform(({ state }) => state === 'online');
-
-export const setpointSchema = z.number().min(0).max(50);
-export const switchSchema = z.enum(['ON', 'OFF']);
 
 const listedUnitSchema = z.object({
   ieee_address: z.string().regex(/^\w{1,18}$/),

@@ -33,6 +33,8 @@ export interface RoomInputProfile extends Range {
   scale: number;
   /** Chooses between this input and the valve's own thermometer. */
   source?: Toggle;
+  /** Whether the valve then reports that temperature as its own. */
+  isMirrored: boolean;
   /** The value that says that there is none. */
   none?: number;
 }
@@ -56,7 +58,8 @@ export interface ClimateProfile {
 /** A device, and the properties by which it is read and driven. */
 export interface Profile extends Omit<FoundDevice, 'abilities'> {
   battery?: boolean;
-  temperature?: string;
+  /** The first of these that has a value counts. */
+  temperature?: string[];
   humidity?: string;
   /** True is closed. */
   contact?: string;

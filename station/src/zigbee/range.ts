@@ -12,7 +12,3 @@ export function numberWithin(value: unknown, min: number, max: number): number |
   const number = typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
   return typeof number === 'number' && number >= min && number <= max ? number : null;
 }
-
-export function temperatureIn(value: unknown): number | null {
-  return numberWithin(value, -40, 80);
-}

@@ -73,7 +73,11 @@ export class Relay implements Actuator {
     return null;
   }
 
-  resend(): void {
+  reconnected(blamelessFrom: number): void {
+    this.setting.resend(blamelessFrom);
+  }
+
+  restarted(): void {
     this.setting.resend();
   }
 

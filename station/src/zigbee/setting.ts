@@ -51,7 +51,8 @@ export class Setting {
   }
 
   /** The device may have missed commands or lost its state. */
-  resend(): void {
+  resend(blamelessFrom = Infinity): void {
+    if ((this.firstSentAt ?? -Infinity) >= blamelessFrom) this.firstSentAt = null;
     this.metSince = null;
     this.retries.reset();
   }

@@ -1,7 +1,7 @@
 import { HOUR } from '@roomtide/core/time';
 import type { DeviceState } from './payloads';
 import type { Profile } from './profile';
-import { numberWithin, temperatureIn } from './range';
+import { numberWithin } from './range';
 import type { Unit } from './unit';
 
 /** Thermometers speak about hourly even in a room that does not change. */
@@ -11,15 +11,16 @@ const LONGEST_SILENCE = 2.5 * HOUR;
 export class Thermometer {
   /** Every message repeats the cached value, so only a different one is known to be new. */
   measuredAt: number | null = null;
+  /** Whether its valve is being told the room's temperature. */
+  isFed = false;
   private lastTemp: number | null = null;
   private lastHumidity: number | null = null;
   private heardAt: number | null = null;
-  private mirrors = false;
   /** Whether the last value is only what the station has told the valve. */
   private isMirrored = false;
 
   constructor(
-    private readonly properties: Pick<Profile, 'temperature' | 'humidity'>,
+    private readonly properties: Pick<Profile, 'temperature' | 'humidity' | 'climate'>,
     private readonly unit: Unit,
   ) {}
 
@@ -39,20 +40,20 @@ export class Thermometer {
     return Boolean(this.properties.temperature) && this.heardAt === null && !this.isOverdue(now);
   }
 
-  /** A valve that is fed the room's temperature reports that as its own. */
-  mirror(mirrors: boolean): void {
-    this.mirrors = mirrors;
-  }
-
   hear(state: DeviceState, at: number): void {
-    const { temperature, humidity } = this.properties;
+    const { temperature = [], humidity, climate } = this.properties;
     this.lastHumidity = numberWithin(humidity && state[humidity], 0, 100) ?? this.lastHumidity;
-    const temp = temperatureIn(temperature && state[temperature]);
+    const temp = temperature.reduce<number | null>(
+      (first, it) => first ?? numberWithin(state[it], -40, 80),
+      null,
+    );
     if (temp === null) return;
     this.heardAt = at;
     if (temp === this.lastTemp) return;
     this.lastTemp = temp;
     this.measuredAt = at;
-    this.isMirrored = this.mirrors;
+    const { isMirrored = false, source } = climate?.roomInput ?? {};
+    const isExternal = source !== undefined && state[source.property] === source.on;
+    this.isMirrored = isMirrored && (this.isFed || isExternal);
   }
 }

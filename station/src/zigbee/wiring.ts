@@ -4,6 +4,8 @@ import type { ClimateProfile, Profile } from './profile';
 
 type DialChannel = Extract<ChannelSettings, { step: number }>;
 
+const THERMOMETER = { temperature: ['local_temperature', 'temperature'], humidity: 'humidity' };
+
 /** The settings name one season's property, and the other's follows from it. */
 function climateByHand({ kind, property, step }: DialChannel): ClimateProfile {
   const season = (name: string): ClimateProfile['seasons']['heating'] => ({
@@ -23,15 +25,14 @@ function climateByHand({ kind, property, step }: DialChannel): ClimateProfile {
 function propertiesByHand(channel: ChannelSettings): Partial<Profile> {
   switch (channel.kind) {
     case 'sensor':
-      return { temperature: 'temperature', humidity: 'humidity' };
+      return THERMOMETER;
     case 'contact':
       return { contact: 'contact' };
     case 'relay':
       return { relay: { property: channel.property, on: 'ON', off: 'OFF', gettable: false } };
     default:
       return {
-        temperature: 'local_temperature',
-        humidity: 'humidity',
+        ...THERMOMETER,
         climate: climateByHand(channel),
       };
   }
