@@ -54,7 +54,7 @@ const settings = await orExit(`Cannot use the settings in ${path}.`, () => readS
 
 if (values.check) {
   console.log(`Station ${settings.serial} reports to ${settings.serverUrl}`);
-  console.table(settings.channels);
+  if (settings.channels.length > 0) console.table(settings.channels);
 } else {
   await run(settings);
 }

@@ -26,6 +26,10 @@ test('takes what an editor and a person add, and keeps data beside the file', as
   });
 });
 
+test('needs only a server, credentials and a broker', async () => {
+  expect(await read({})).toMatchObject({ mqtt: { baseTopic: 'zigbee2mqtt' }, channels: [] });
+});
+
 test.each([
   [{ serverUrl: 'http://example.com' }, /Use https.*serverUrl/s],
   [{ serverUrl: 'example.com' }, /address like.*serverUrl/s],

@@ -189,7 +189,7 @@ export class Climate implements Actuator {
       this.check = { at: now + CHECK_AFTER, askedAt: now };
       unit.ask(using.property, now);
     } else {
-      if (unit.silence(now) <= now - check.askedAt) dial.confirm(now);
+      if (unit.silence(now) <= now - check.askedAt) dial.confirm();
       this.check = null;
     }
   }
