@@ -1,4 +1,4 @@
-import type { Notification, NotificationPage, NotificationSettings } from '@roomtide/core/contract';
+import type { Notification, NotificationPage } from '@roomtide/core/contract';
 import {
   useInfiniteQuery,
   useMutation,
@@ -9,7 +9,6 @@ import {
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { updateCached } from './cache';
@@ -23,7 +22,6 @@ type Inbox = InfiniteData<NotificationPage>;
 const inboxKey = accessKey('inbox');
 const unreadKey = accessKey('unread');
 const firstPageKey = ['inbox first page'];
-const settingsKey = ['notification settings'];
 const deleteKey = ['delete notification'];
 
 function editInbox(
@@ -118,26 +116,5 @@ export function useDeletingIds(): unknown[] {
   return useMutationState({
     filters: { mutationKey: deleteKey, status: 'pending' },
     select: (mutation) => mutation.state.variables,
-  });
-}
-
-export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
-  return useQuery({ queryKey: settingsKey, queryFn: () => request('getNotificationSettings') });
-}
-
-export function useSetNotificationSetting(): UseMutationResult<
-  NotificationSettings,
-  Error,
-  Body<'setNotificationSetting'>
-> {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => request('setNotificationSetting', { body }),
-    // Only this type: the answer may predate a switch that was flipped just after.
-    onSuccess: (_, { type, enabled }) =>
-      updateCached<NotificationSettings>(client, settingsKey, (all) => ({
-        ...all,
-        [type]: enabled,
-      })),
   });
 }

@@ -8,8 +8,8 @@ import { throttle } from '../services/auth/throttle';
 import { listInvitations, loadHousehold } from '../services/household/household-view';
 import { answerInvitation, invite, withdrawInvitation } from '../services/household/invitations';
 import {
-  dropMember,
   leaveHome,
+  removeMember,
   requireStillOwner,
   transferHome,
 } from '../services/household/membership';
@@ -42,7 +42,7 @@ export const householdHandlers: Handlers<typeof householdRoutes> = {
   withdrawInvitation: (context, call) =>
     changeAsOwner(context, call, (change) => withdrawInvitation(change, call.params.invitationId)),
   removeMember: (context, call) =>
-    changeAsOwner(context, call, (change) => dropMember(change, call.params.userId)),
+    changeAsOwner(context, call, (change) => removeMember(change, call.params.userId)),
   transferHome: (context, call) =>
     changeAsOwner(context, call, (change) => transferHome(change, call.user, call.body.userId)),
   leaveHome: (context, { homeId, user }) =>

@@ -14,15 +14,15 @@ export const modeHandlers: Handlers<typeof modeRoutes> = {
     );
     return modeView(mode, user.displayName);
   },
-  async changeHoliday(context, { homeId, params, body }) {
+  async changeHoliday(context, { homeId, params, body, user }) {
     const mode = await changeHome(context, homeId, (change) =>
-      changeHoliday(change, params.modeId, body),
+      changeHoliday(change, params.modeId, { ...body, byUserId: user.id }),
     );
     const { memberNames } = await requireSnapshot(context.db, homeId);
     return modeView(mode, memberNames[mode.createdBy ?? ''] ?? null);
   },
-  async cancelMode(context, { homeId, params }) {
-    await changeHome(context, homeId, (change) => cancelMode(change, params.modeId));
+  async cancelMode(context, { homeId, params, user }) {
+    await changeHome(context, homeId, (change) => cancelMode(change, params.modeId, user.id));
     return modesView(await requireSnapshot(context.db, homeId));
   },
 };

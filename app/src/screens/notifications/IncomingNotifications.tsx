@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS, type Notification } from '@roomtide/core/contract';
+import type { Notification } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useHomes } from '../../api/homes';
@@ -8,13 +8,14 @@ import { toast } from '../../components';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { useAppEvent } from '../../realtime/useAppEvent';
 import { useServices } from '../../services';
-import { notificationSign } from './signs';
+import { KINDS, notificationSign } from './signs';
 import { leadsSomewhere, useOpenNotification } from './useOpenNotification';
 
 function isOnScreen({ type, roomId }: Notification): boolean {
   const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
   const inItsRoom = name === 'RoomDetail' && 'roomId' in params && params.roomId === roomId;
-  return name === 'Notifications' || (inItsRoom && NOTIFICATION_KINDS[type].shownOn === 'room');
+  const { shownOn } = KINDS[type];
+  return name === 'Notifications' || (inItsRoom && (shownOn === 'room' || shownOn === 'health'));
 }
 
 /** Keeps the inbox and the bell current, and shows what the push gateway delivers as a banner. */

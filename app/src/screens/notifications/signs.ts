@@ -1,10 +1,12 @@
 import {
   NOTIFICATION_KINDS,
+  type NotificationKind,
   type NotificationSign,
   type NotificationType,
 } from '@roomtide/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -17,6 +19,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { orGeneric } from '../../format';
 import type { Tone } from '../../theme';
 
 interface Sign {
@@ -40,6 +43,10 @@ const SIGNS: Record<NotificationSign, Sign> = {
   people: { icon: Users, tone: 'primary' },
 };
 
+/** A type from a newer server has nothing but its own words. */
+export const KINDS = orGeneric<NotificationType, Partial<NotificationKind>>(NOTIFICATION_KINDS, {});
+
 export function notificationSign(type: NotificationType): Sign {
-  return SIGNS[NOTIFICATION_KINDS[type].sign];
+  const { sign } = KINDS[type];
+  return sign ? SIGNS[sign] : { icon: Bell, tone: 'primary' };
 }

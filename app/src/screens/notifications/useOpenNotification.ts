@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS, type Notification } from '@roomtide/core/contract';
+import type { Notification } from '@roomtide/core/contract';
 import { useCallback } from 'react';
 import { useHomes } from '../../api/homes';
 import { useMarkRead } from '../../api/notifications';
@@ -7,10 +7,10 @@ import { useOnline } from '../../api/useOnline';
 import { toast } from '../../components';
 import { goHome, navigationRef } from '../../navigation/navigation-ref';
 import { selectHome } from '../../store/preferences';
+import { KINDS } from './signs';
 
 export function leadsSomewhere({ roomId, type }: Notification): boolean {
-  const { shownOn } = NOTIFICATION_KINDS[type];
-  return roomId !== null || shownOn === 'home' || shownOn === 'support';
+  return roomId !== null || KINDS[type].shownOn !== undefined;
 }
 
 function showsScreenOfHome(): boolean {
@@ -39,9 +39,9 @@ export function useOpenNotification(): (notification: Notification) => void {
         if (showsScreenOfHome()) return;
         selectHome(homeId);
       }
+      const { shownOn } = KINDS[notification.type];
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
-      else if (NOTIFICATION_KINDS[notification.type].shownOn === 'support')
-        navigationRef.navigate('RemoteSupport');
+      else if (shownOn === 'support') navigationRef.navigate('RemoteSupport');
       else goHome();
     },
     [currentId, homes, markRead, online],

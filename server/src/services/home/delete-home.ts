@@ -10,6 +10,7 @@ import { invitations } from '../../models/invitations';
 import { users } from '../../models/users';
 import { sendSignals, type Signal } from '../../signals/signal';
 import { requireStillOwner } from '../household/membership';
+import { bidFarewell } from '../notifications/farewell';
 import { issueDefaultPlan } from '../stations/default-plan';
 import { isOpenIn } from '../support/end-grants';
 
@@ -28,6 +29,12 @@ export function deleteHome({ db, clock }: Context, caller: HomeCaller): Promise<
     const grants = await tx.select().from(supportGrants).where(isOpenIn(homeId));
     await tx.delete(homes).where(eq(homes.id, homeId));
     await issueDefaultPlan(tx, station, home.timezone, clock.now());
+    const others = members.map(({ user }) => user.id).filter((id) => id !== caller.user.id);
+    await bidFarewell(tx, others, {
+      title: `${home.name} was deleted`,
+      body: 'Its owner deleted it, with its rooms, schedules and history.',
+      createdAt: clock.now(),
+    });
     await sendSignals(tx, [
       ...[...members, ...invitees].map(({ user }): Signal => ({ kind: 'access', userId: user.id })),
       ...grants.flatMap(({ id: grantId, installerUserId: userId }): Signal[] =>

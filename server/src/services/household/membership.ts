@@ -10,6 +10,7 @@ import { notifications } from '../../models/notifications';
 import type { UserRow } from '../../models/users';
 import { conflict, notFound } from '../../refusal';
 import { reviewPresence } from '../geofence/review';
+import { bidFarewell } from '../notifications/farewell';
 import { notify } from '../notifications/notify';
 import { cancelUnsentMail } from '../notifications/outbox';
 import { endGrants } from '../support/end-grants';
@@ -50,6 +51,16 @@ export async function dropMember(change: HomeChange, userId: string): Promise<vo
   }
   await reviewPresence(change);
   change.signal({ kind: 'access', userId });
+}
+
+export async function removeMember(change: HomeChange, userId: string): Promise<void> {
+  const { tx, home, now } = change;
+  await dropMember(change, userId);
+  await bidFarewell(tx, [userId], {
+    title: `You were removed from ${home.name}`,
+    body: 'You can no longer see or change its rooms. Its owner can invite you again.',
+    createdAt: now,
+  });
 }
 
 export async function leaveHome(change: HomeChange, user: UserRow): Promise<void> {

@@ -3,7 +3,7 @@ import { loadGeofence, loadPhones } from '../../foundation/geofence';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { notFound } from '../../refusal';
-import { setModeState } from './mode-state';
+import { callOff } from './mode-state';
 import { switchByGeofence } from './start-mode';
 
 /** For when a mode is over. Starts Away if everyone is still out, and returns whether it did. */
@@ -17,9 +17,13 @@ export async function awayIfEmpty(change: HomeChange): Promise<boolean> {
   return empty;
 }
 
-export async function cancelMode(change: HomeChange, modeId: string): Promise<void> {
+export async function cancelMode(
+  change: HomeChange,
+  modeId: string,
+  byUserId: string,
+): Promise<void> {
   const mode = (await loadOpenModes(change.tx, change.home.id)).find(({ id }) => id === modeId);
   if (!mode) throw notFound('This mode has already ended');
-  await setModeState(change, mode, 'cancelled');
+  await callOff(change, mode, byUserId);
   if (mode.type === 'party') await awayIfEmpty(change);
 }

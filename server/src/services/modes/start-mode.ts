@@ -8,9 +8,9 @@ import { conflict, invalid, notFound } from '../../refusal';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { checkHoliday, edgeInstant } from './holiday-period';
-import { setModeState } from './mode-state';
+import { callOff } from './mode-state';
 
-type ModeChoices = Pick<StartMode, 'replaceHoliday' | 'endHolds'>;
+type ModeChoices = Pick<StartMode, 'replaceHoliday' | 'endHolds'> & { byUserId: string | null };
 
 /** A booked holiday only marks the holds, so that they keep their own ends if it moves or goes. */
 async function endHoldsFor(change: HomeChange, mode: ModeRow): Promise<void> {
@@ -38,7 +38,7 @@ async function putInForce(
     if (active.type === 'holiday' && !choices.replaceHoliday) {
       throw conflict('holiday_running', 'A holiday is running. End it first.');
     }
-    await setModeState(change, active, 'cancelled');
+    await callOff(change, active, choices.byUserId);
   }
   if (choices.endHolds) await endHoldsFor(change, mode);
   await change.tx.insert(modes).values(mode).onConflictDoUpdate({ target: modes.id, set: mode });
@@ -64,21 +64,22 @@ export async function startMode(
       request.type !== 'party' && request.type !== 'home' && (request.warmOnReturn ?? true),
     pausesGeofence: request.type === 'party' && (request.pauseGeofence ?? true),
   };
+  const choices = { ...request, byUserId: origin.createdBy };
   if (request.type !== 'holiday') {
     const endAt = request.durationMinutes && now + request.durationMinutes * MINUTE;
-    return putInForce(change, { ...mode, startAt: now, endAt }, open, request);
+    return putInForce(change, { ...mode, startAt: now, endAt }, open, choices);
   }
   const startAt = edgeInstant(request.startAt, home.timezone);
   const endAt = edgeInstant(request.endAt, home.timezone);
   checkHoliday({ startAt, endAt }, open, now);
   const holiday = { startAt: Math.max(startAt, now), endAt, setbackTemp: request.setbackTemp };
-  return putInForce(change, { ...mode, ...holiday }, open, request);
+  return putInForce(change, { ...mode, ...holiday }, open, choices);
 }
 
 export async function changeHoliday(
   change: HomeChange,
   modeId: string,
-  request: ChangeHoliday,
+  request: ChangeHoliday & ModeChoices,
 ): Promise<ModeRow> {
   const { tx, home, now } = change;
   const open = await loadOpenModes(tx, home.id);

@@ -20,11 +20,11 @@ const commandSchema = z.object({
   params: z.object({ deactivate: z.boolean() }).partial().optional(),
 });
 
-async function endMode(change: HomeChange, { type }: StartMode): Promise<void> {
+async function endMode(change: HomeChange, { type }: StartMode, userId: string): Promise<void> {
   const open = await loadOpenModes(change.tx, change.home.id);
   const running = open.find((mode) => mode.type === type);
   if (!running) throw new DeviceError('alreadyOff');
-  await cancelMode(change, running.id);
+  await cancelMode(change, running.id, userId);
 }
 
 export function scenes(context: Context, { homeId, userId }: Speaker): Device[] {
@@ -41,7 +41,7 @@ export function scenes(context: Context, { homeId, userId }: Speaker): Device[] 
       const command = commandSchema.safeParse(execution).data;
       if (!command) throw new DeviceError('functionNotSupported');
       return changeHome(context, homeId, async (change) => {
-        if (command.params?.deactivate) await endMode(change, mode);
+        if (command.params?.deactivate) await endMode(change, mode, userId);
         else await startMode(change, mode, { source: 'voice', createdBy: userId });
         return { status: change.home.stationOnline ? 'SUCCESS' : 'PENDING' };
       });
