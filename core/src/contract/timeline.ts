@@ -45,11 +45,13 @@ const dayBlockSchema = z.object({
 export type DayBlock = z.infer<typeof dayBlockSchema>;
 export const storedBlockSchema = z.object({ weekday: z.int(), ...dayBlockSchema.shape });
 
-const plannedStartSchema = z.object({
+export const plannedStartSchema = z.object({
   startAt: instantSchema,
-  /** The scheduled start that this one brings forward. Ignored once the schedule has none there. */
+  /** The start of comfort or the homecoming that this is for. Ignored once there is none then. */
   comfortAt: instantSchema,
   reason: z.enum(['earlyStart', 'warmOnTime']),
+  /** It can start no sooner, and the room is not expected to make it. */
+  late: z.boolean().optional(),
 });
 export type PlannedStart = z.infer<typeof plannedStartSchema>;
 
@@ -95,7 +97,12 @@ export const roomFactsSchema = z.object({
     }),
   ),
   hold: z
-    .object({ temp: z.number(), until: instantSchema, kind: holdKindSchema.optional() })
+    .object({
+      temp: z.number(),
+      until: instantSchema,
+      kind: holdKindSchema.optional(),
+      setAt: instantSchema.optional(),
+    })
     .nullable(),
   windowOpenUntil: instantSchema.nullable(),
   /** The earlier of the two starts applies, never their sum. */

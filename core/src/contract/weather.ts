@@ -52,14 +52,16 @@ export type ForecastHour = z.infer<typeof forecastHourSchema>;
 const roomPredictionSchema = z.object({
   roomId: idSchema,
   warmOnTime: z.boolean(),
-  /** False is "Still learning". */
+  /** False is "Still learning": Warm on time then starts with time to spare. */
   learned: z.boolean(),
-  /** The next change from eco to comfort within 24 hours, and when heating for it starts. */
+  /** The next step up to comfort or homecoming within 24 hours, and when the room starts for it. */
   next: z
     .object({
       comfortAt: dateTimeSchema,
       startAt: dateTimeSchema,
       reason: z.enum(['earlyStart', 'warmOnTime']).nullable(),
+      /** It can start no sooner, and the room is not expected to make it. */
+      late: z.boolean().optional(),
     })
     .nullable(),
 });

@@ -1,4 +1,5 @@
-import type { SystemMode } from '../contract';
+import type { Emitter, SystemMode } from '../contract';
+import type { OutsideHours } from '../room-model';
 import { HOUR } from '../time';
 
 /** How far ahead the regulator wants to know the targets. */
@@ -25,9 +26,9 @@ export interface Situation {
   /** From the house's own sensor. Without it the outlook stands in, and then the last known value. */
   outdoor: number | null;
   /** The hourly forecast, oldest first. It may be empty or have run out. */
-  outlook: readonly { at: number; tempC: number; sunWm2?: number | undefined }[];
+  outlook: OutsideHours;
   /** The first guess at the room's lag, where the household has said which it has. */
-  emitter: 'radiator' | 'floor' | null;
+  emitter: Emitter | null;
   /** Another room called for the boiler at the last step, so one that is nearly due joins that run. */
   othersCalling: boolean;
 }

@@ -2,6 +2,7 @@ import { MAX_PARTY_MINUTES, type Reason, type RoomFacts, type ScheduleTemps } fr
 import { MINUTE } from '../time';
 import type { Period } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
+import { warmUpsBefore } from './scheduled-stretches';
 import { FROST_FLOOR, asksMore, leastAsking, levelTemp, mayRun } from './temperatures';
 
 /** Something that outranks the schedule for a time. */
@@ -23,6 +24,36 @@ export function modeRuns(modes: RoomFacts['modes']): ModeRun[] {
       start: mode.startAt,
       end: Math.min(mode.endAt ?? Infinity, inOrder[index + 1]?.startAt ?? Infinity),
     }));
+}
+
+function endsInHomecoming({ mode, end }: ModeRun, runs: ModeRun[]): boolean {
+  const isAbsence = ({ type }: ModeRun['mode']): boolean => type === 'away' || type === 'holiday';
+  const staysAway = runs.some((next) => next.start === end && isAbsence(next.mode));
+  return isAbsence(mode) && mode.warmOnReturn === true && end === mode.endAt && !staysAway;
+}
+
+/** When the household is back from a mode with "Warm when we're back". */
+export function homecomings(modes: RoomFacts['modes']): number[] {
+  return modeRuns(modes).flatMap((run, _, runs) => (endsInHomecoming(run, runs) ? run.end : []));
+}
+
+/** The warm-ups that take the last part of an override, because they ask for more. Most asking first. */
+function warmUpsOver(facts: RoomFacts, end: number, target: number): Override[] {
+  return warmUpsBefore(facts, end)
+    .filter((warmUp) => asksMore(facts.systemMode, warmUp.target, target))
+    .sort((a, b) => Math.abs(b.target - target) - Math.abs(a.target - target))
+    .map((warmUp) => ({ ...warmUp, end }));
+}
+
+/** Whoever sets a target during a warm-up means to overrule it. */
+function holdOverrides(facts: RoomFacts): Override[] {
+  if (!facts.hold) return [];
+  const { temp, until, kind, setAt = -Infinity } = facts.hold;
+  const warmUps = kind === 'nextSchedule' ? warmUpsOver(facts, until, temp) : [];
+  return [
+    ...warmUps.filter(({ start }) => start > setAt),
+    { start: -Infinity, end: until, target: temp, reason: 'hold' },
+  ];
 }
 
 /** Eco, but never more than a room with no schedule is kept at. */
@@ -50,16 +81,24 @@ function partyOverrides(facts: RoomFacts, { start, end }: Period): Override[] {
     .map((part) => ({ ...part, reason: 'party' }));
 }
 
-function modeOverrides(facts: RoomFacts, { mode, start, end }: ModeRun): Override[] {
+function modeOverrides(facts: RoomFacts, run: ModeRun, runs: ModeRun[]): Override[] {
+  const { mode, start, end } = run;
   if (mode.type === 'home') return [];
   if (mode.type === 'party') return partyOverrides(facts, { start, end });
   const setback = mode.type === 'holiday' ? mode.setbackTemp : null;
-  return [{ start, end, target: setback ?? awayTemp(facts), reason: mode.type }];
+  const target = setback ?? awayTemp(facts);
+  const warmUps = endsInHomecoming(run, runs) ? warmUpsOver(facts, end, target) : [];
+  // Or else a slow floor would warm up from the first minute of a short Away.
+  const halfway = end - Math.floor((end - start) / 2 / MINUTE) * MINUTE;
+  return [
+    ...warmUps.map((warmUp) => ({ ...warmUp, start: Math.max(warmUp.start, halfway) })),
+    { start, end, target, reason: mode.type },
+  ];
 }
 
 /** Everything that outranks the room's schedule, highest priority first. */
 export function overridesOf(facts: RoomFacts): Override[] {
-  const { systemMode, hold, windowOpenUntil } = facts;
+  const { systemMode, windowOpenUntil } = facts;
   const resting = systemMode === 'heating' ? FROST_FLOOR : null;
   const overrides: Override[] = [];
 
@@ -69,8 +108,8 @@ export function overridesOf(facts: RoomFacts): Override[] {
   if (windowOpenUntil !== null) {
     overrides.push({ start: -Infinity, end: windowOpenUntil, target: resting, reason: 'window' });
   }
-  if (hold) {
-    overrides.push({ start: -Infinity, end: hold.until, target: hold.temp, reason: 'hold' });
-  }
-  return overrides.concat(modeRuns(facts.modes).flatMap((run) => modeOverrides(facts, run)));
+  return overrides.concat(
+    holdOverrides(facts),
+    modeRuns(facts.modes).flatMap((run, _, runs) => modeOverrides(facts, run, runs)),
+  );
 }

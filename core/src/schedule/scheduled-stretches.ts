@@ -1,11 +1,18 @@
 import type { PlannedStart, RoomFacts, Stretch } from '../contract';
 import { MINUTE } from '../time';
 import type { ComfortPeriod } from './comfort-calendar';
-import { comfortPeriods } from './comfort-periods';
+import { comfortPeriods, scheduledTemp } from './comfort-periods';
 import { NO_EARLY_START } from './defaults';
 import { asksMore, levelTemp } from './temperatures';
 
 type EarlyStart = RoomFacts['earlyStart'];
+
+/** The lead for cold weather is for heating alone. */
+function earlyStartOf({ systemMode, earlyStart }: RoomFacts): EarlyStart {
+  if (systemMode === 'heating') return earlyStart;
+  const planned = earlyStart.planned.filter(({ reason }) => reason === 'warmOnTime');
+  return { ...NO_EARLY_START, planned };
+}
 
 function longestLead({ coldLeadMinutes, planned }: EarlyStart): number {
   return planned.reduce(
@@ -23,13 +30,32 @@ function earliestStart(earlyStart: EarlyStart, comfortAt: number): PlannedStart 
   );
 }
 
+interface WarmUp {
+  start: number;
+  target: number;
+  reason: PlannedStart['reason'];
+}
+
+/** The warm-ups that are under way just before `end`: for that very time, or for comfort after it. */
+export function warmUpsBefore(facts: RoomFacts, end: number): WarmUp[] {
+  const earlyStart = earlyStartOf(facts);
+  const temp = facts.schedule ? scheduledTemp(facts, end) : facts.manualTarget;
+  return [
+    { start: end, temp },
+    ...comfortPeriods(facts, end, end + longestLead(earlyStart)),
+  ].flatMap(({ start, temp }) => {
+    const { startAt, reason } = earliestStart(earlyStart, start);
+    return start >= end && startAt < end ? { start: startAt, target: temp, reason } : [];
+  });
+}
+
 type Phase = Omit<Stretch, 'at'> & { until: number };
 
 /** The schedule's phases in order. One that ends no later than the one before it does not happen. */
 function* phases(facts: RoomFacts, from: number, to: number): Generator<Phase> {
   const { schedule, systemMode } = facts;
   const eco = { target: levelTemp(schedule, systemMode, 'eco'), reason: 'eco' } as const;
-  const earlyStart = systemMode === 'heating' ? facts.earlyStart : NO_EARLY_START;
+  const earlyStart = earlyStartOf(facts);
 
   let before: ComfortPeriod | undefined;
   for (const period of comfortPeriods(facts, from, to + longestLead(earlyStart))) {

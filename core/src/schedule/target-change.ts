@@ -9,6 +9,7 @@ const BOOST_DEGREES = { heating: 2, cooling: -2 };
 
 export interface NewHold extends Pick<Hold, 'temp' | 'kind'> {
   until: number;
+  setAt: number;
 }
 
 export type UntimedSpan = 'untilNextSchedule' | 'forADay' | 'forGood';
@@ -31,12 +32,17 @@ export function holdFor(
   const temp = clampTarget(targetTemp, facts);
   const { hold } = facts;
   if (keepEnd && hold && hold.until > now) {
-    return { temp, until: hold.until, kind: hold.kind === 'nextSchedule' ? hold.kind : 'hours' };
+    return {
+      temp,
+      until: hold.until,
+      kind: hold.kind === 'nextSchedule' ? hold.kind : 'hours',
+      setAt: now,
+    };
   }
-  if (holdHours !== null) return { temp, until: now + holdHours * HOUR, kind: 'hours' };
+  if (holdHours !== null) return { temp, until: now + holdHours * HOUR, kind: 'hours', setAt: now };
   const running = modeRuns(facts.modes).find(({ start, end }) => start <= now && now < end);
   if (untimedSpan(facts.schedule !== null, running?.mode.type ?? 'home') === 'forGood') return null;
-  return { temp, until: nextLevelChange(facts, now), kind: 'nextSchedule' };
+  return { temp, until: nextLevelChange(facts, now), kind: 'nextSchedule', setAt: now };
 }
 
 /** An hour at 2 °C past comfort, or past a target that asks for more. Repeating it adds nothing. */
@@ -54,5 +60,5 @@ export function boostHold(facts: RoomFacts, now: number): NewHold {
     from + BOOST_DEGREES[systemMode],
     boosting ? hold.temp : from,
   ]);
-  return { temp: clampTarget(temp, facts), until: now + HOUR, kind: 'boost' };
+  return { temp: clampTarget(temp, facts), until: now + HOUR, kind: 'boost', setAt: now };
 }

@@ -1,117 +1,138 @@
-import type {
-  PlannedStart,
-  RoomFacts,
-  RoomPrediction,
-  ThermalModel,
-  ThermalState,
-} from '../contract';
-import { NO_EARLY_START, comfortStarts, timeline } from '../schedule';
-import { DAY, HOUR, MINUTE, toIso } from '../time';
+import type { PlannedStart, RoomFacts } from '../contract';
+import { outsideAt, weatherAhead, type RoomModel } from '../room-model';
+import { NO_EARLY_START, comfortStarts, homecomings, timeline } from '../schedule';
+import { DAY, HOUR, MINUTE } from '../time';
 import { warmUpLead } from './lead';
-import { coldLeadMinutes, type Outlook } from './outdoor';
+import { isStepUp, nextWarmUp } from './next-warm-up';
+import { coldLeadMinutes, nextColdLeadChange, outlookAt, type Forecast } from './outdoor';
 
 type EarlyStart = RoomFacts['earlyStart'];
 
+/** Warm-ups are planned this far ahead, so none is longer. */
+const HORIZON = DAY;
 /** How often a learned start that is near is checked against the room's real temperature. */
 const REPLAN = { every: 15 * MINUTE, within: 90 * MINUTE };
 /** Every change is a new plan for the station, so a distant start is not moved by a little. */
 const STEADY = { beyond: HOUR, within: 15 * MINUTE };
 /** Without a newer reading, nobody knows how cold the room is. */
 const STATE_MAX_AGE = 6 * HOUR;
+/** A hold that has just been set lasts this long before it gives way. */
+const HOLD_RESPITE = 30 * MINUTE;
+/** Comfort that starts so soon after a homecoming is part of it. */
+const SETTLING_IN = 2 * HOUR;
 
-interface EarlyStartInputs {
+export interface EarlyStartInputs {
   /** With the early starts that have applied until now. */
   facts: RoomFacts;
   now: number;
   predictionEnabled: boolean;
   warmOnTime: boolean;
-  outlook: Outlook | null;
-  learned: { model: ThermalModel; state: ThermalState } | null;
+  forecast: Forecast | null;
+  /** Without one that knows how the room now is, learned starts stay as they are. */
+  model: RoomModel | null;
+}
+type Wishes = Pick<EarlyStartInputs, 'facts' | 'now' | 'warmOnTime'>;
+
+/** The times at which the room is to be at its target already, in order. */
+function occasionsOf({ facts, now, warmOnTime }: Wishes): number[] {
+  const returns = homecomings(facts.modes);
+  const starts = comfortStarts(facts, now + 1, now + HORIZON).filter(
+    (at) => warmOnTime || returns.some((back) => back < at && at <= back + SETTLING_IN),
+  );
+  const near = returns.filter((at) => at > now && at <= now + HORIZON);
+  return [...new Set([...near, ...starts])].sort((a, b) => a - b);
 }
 
-/** A coming change from eco to comfort. Without an early start, `startAt` is `comfortAt`. */
-interface WarmUpTime extends Omit<PlannedStart, 'reason'> {
-  reason: PlannedStart['reason'] | null;
+export function needsModel(wishes: Wishes): boolean {
+  return wishes.warmOnTime || (wishes.facts.modes.length > 0 && occasionsOf(wishes).length > 0);
 }
 
-/** The room's next or running warm-up within a day, as it will really happen. */
-function nextWarmUp(facts: RoomFacts, now: number): WarmUpTime | null {
-  // Looking back as well finds the start of one that is running.
-  const stretches = timeline(facts, now - DAY, now + DAY);
-  for (const [index, { at, reason }] of stretches.entries()) {
-    const before = stretches[index - 1];
-    if (at <= now || reason !== 'comfort' || !before) continue;
-    if (before.reason === 'eco') return { startAt: at, comfortAt: at, reason: null };
-    if (before.reason === 'earlyStart' || before.reason === 'warmOnTime') {
-      return { startAt: before.at, comfortAt: at, reason: before.reason };
-    }
-  }
-  return null;
-}
-
-export function describeWarmUp(facts: RoomFacts, now: number): RoomPrediction['next'] {
-  const next = nextWarmUp(facts, now);
-  return next && { ...next, startAt: toIso(next.startAt), comfortAt: toIso(next.comfortAt) };
-}
-
-function begunStart({ facts, now, warmOnTime }: EarlyStartInputs): PlannedStart | null {
+function coldStart({ facts, now, predictionEnabled, forecast }: EarlyStartInputs): EarlyStart {
+  if (!predictionEnabled || facts.systemMode !== 'heating') return NO_EARLY_START;
+  const outlook = outlookAt(forecast, now);
+  const lead = outlook ? coldLeadMinutes(outlook.low.tempC) : 0;
   // An airing or a short hold interrupts a warm-up without ending it.
-  const warmUp = nextWarmUp({ ...facts, hold: null, windowOpenUntil: null, modes: [] }, now);
-  if (!warmUp?.reason || warmUp.startAt > now) return null;
-  const { reason } = warmUp;
-  return reason === 'warmOnTime' && !warmOnTime ? null : { ...warmUp, reason };
+  const next = nextWarmUp({ ...facts, hold: null, windowOpenUntil: null, modes: [] }, now);
+  return {
+    coldLeadMinutes: lead,
+    // Past every start that the app names, and the same for a day at a time.
+    coldLeadUntil: lead > 0 ? Math.ceil((now + HORIZON + HOUR) / DAY) * DAY : 0,
+    planned:
+      next?.reason === 'earlyStart' && next.startAt <= now
+        ? [{ ...next, reason: next.reason }]
+        : [],
+  };
 }
 
-function withLearnedStarts(inputs: EarlyStartInputs, fixed: EarlyStart): EarlyStart {
-  const { facts, now, warmOnTime, outlook, learned } = inputs;
-  if (!warmOnTime || !outlook || !learned) return fixed;
-  const { model, state } = learned;
-  if (!model.good || model.systemMode !== 'heating' || now - state.at > STATE_MAX_AGE) return fixed;
-
-  const planned = [...fixed.planned];
-  for (const comfortAt of comfortStarts(facts, now + 1, now + DAY)) {
-    if (planned.some((start) => start.comfortAt === comfortAt)) continue;
-    const soFar = { ...facts, windowOpenUntil: null, earlyStart: { ...NO_EARLY_START, planned } };
-    const stretches = timeline(soFar, now, comfortAt + 1);
-    const [eco, comfort] = stretches.slice(-2);
-    if (eco?.reason !== 'eco' || comfort?.reason !== 'comfort' || comfort.target === null) continue;
-
-    const lead = warmUpLead(model, {
-      state,
-      timeline: stretches,
-      outdoor: outlook.hours,
-      earliest: eco.at,
-      comfortAt,
-      comfortTemp: comfort.target,
-    });
-    const startAt = comfortAt - lead;
-    const steady = facts.earlyStart.planned.find(
-      (start) =>
-        start.comfortAt === comfortAt &&
-        startAt - now > STEADY.beyond &&
-        Math.abs(start.startAt - startAt) <= STEADY.within,
+function learnedStart(
+  inputs: EarlyStartInputs,
+  model: RoomModel,
+  earlier: PlannedStart[],
+  comfortAt: number,
+): PlannedStart | null {
+  const { facts, now, forecast } = inputs;
+  const timelineWith = (planned: PlannedStart[]): ReturnType<typeof timeline> =>
+    timeline(
+      { ...facts, windowOpenUntil: null, earlyStart: { ...NO_EARLY_START, planned } },
+      now,
+      comfortAt + 1,
     );
-    if (steady) planned.push(steady);
-    else if (lead > 0) planned.push({ startAt, comfortAt, reason: 'warmOnTime' });
-  }
-  return { ...fixed, planned };
+
+  // The timeline knows what gives way to a warm-up, so the earliest one imaginable is put to it.
+  const soonest = Math.max(now, (facts.hold?.setAt ?? -Infinity) + HOLD_RESPITE);
+  const start = { startAt: soonest, comfortAt, reason: 'warmOnTime' } as const;
+  const longest = timelineWith([...earlier, start]).at(-2);
+  const without = timelineWith(earlier);
+  const [before, comfort] = without.slice(-2);
+  if (!before || comfort?.at !== comfortAt || !isStepUp(facts, before, comfort)) return null;
+  if (longest?.reason !== 'warmOnTime' || longest.target === null) return null;
+
+  const hours = forecast && outlookAt(forecast, now) ? forecast.hourly : [];
+  const { lead, late } = warmUpLead(model, {
+    timeline: without,
+    weather: weatherAhead(hours, now, outsideAt(hours, now)?.tempC ?? model.course.outdoor),
+    earliest: longest.at,
+    comfortAt,
+    comfortTemp: longest.target,
+  });
+  return lead > 0 ? { ...start, startAt: comfortAt - lead, ...(late && { late }) } : null;
 }
 
 /** A room's early starts from now on. No forecast, newer or missing, undoes one that has begun. */
 export function planEarlyStart(inputs: EarlyStartInputs): EarlyStart {
-  const { facts, predictionEnabled, outlook } = inputs;
-  if (!predictionEnabled || facts.systemMode !== 'heating') return NO_EARLY_START;
-  const lead = outlook ? coldLeadMinutes(outlook.low.tempC) : 0;
-  const begun = begunStart(inputs);
-  return withLearnedStarts(inputs, {
-    coldLeadMinutes: lead,
-    coldLeadUntil: outlook && lead > 0 ? outlook.until : 0,
-    planned: begun ? [begun] : [],
-  });
+  const { facts, now, model } = inputs;
+  const isKnown = model !== null && now - model.sensor.believedAt <= STATE_MAX_AGE;
+  const cold = coldStart(inputs);
+  const planned = [...cold.planned];
+  for (const comfortAt of occasionsOf(inputs)) {
+    if (planned.some((start) => start.comfortAt === comfortAt)) continue;
+    const old = facts.earlyStart.planned.find(
+      (start) => start.comfortAt === comfortAt && start.reason === 'warmOnTime',
+    );
+    const fresh =
+      !isKnown || (old && old.startAt <= now)
+        ? old
+        : learnedStart(inputs, model, planned, comfortAt);
+    if (!fresh) continue;
+    const isSteady =
+      old &&
+      fresh.startAt - now > STEADY.beyond &&
+      Math.abs(old.startAt - fresh.startAt) <= STEADY.within;
+    planned.push(isSteady ? { ...fresh, startAt: old.startAt } : fresh);
+  }
+  return { ...cold, planned };
 }
 
-/** When the room's early starts want planning again, even if nothing that they rest on changes. */
-export function nextReplanAt({ planned }: EarlyStart, now: number): number {
-  const near = planned.some(({ startAt }) => startAt > now && startAt - now <= REPLAN.within);
-  return now + (near ? REPLAN.every : HOUR);
+/** When a room's early starts want planning again, even if nothing that they rest on changes. */
+export function nextReplanAt(inputs: EarlyStartInputs, { planned }: EarlyStart): number {
+  const { facts, now, predictionEnabled, forecast, model } = inputs;
+  const times = homecomings(facts.modes).map((at) => at - HORIZON);
+  if (needsModel(inputs)) {
+    const near = planned.some(({ startAt }) => startAt > now && startAt - now <= REPLAN.within);
+    times.push(now + (near || !model ? REPLAN.every : HOUR));
+  }
+  if (predictionEnabled && forecast && outlookAt(forecast, now)) {
+    times.push(now + HOUR, nextColdLeadChange(forecast, now));
+  }
+  return Math.min(...times.filter((at) => at > now));
 }

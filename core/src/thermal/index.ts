@@ -1,7 +1,10 @@
 export type { ThermalModel, ThermalState } from '../contract';
-export { describeWarmUp, nextReplanAt, planEarlyStart } from './early-start';
+export * from './early-start';
 export { FIT_HISTORY, fitThermalModel } from './fit';
-export { MAX_LEAD } from './lead';
+export * from './from-readings';
+export { DAY as MAX_LEAD } from '../time';
+export { isLearned } from './lead';
 export { THERMAL_STEP, coolingHours, settledState, stateAfter, type ThermalReading } from './model';
+export { describeWarmUp } from './next-warm-up';
 export * from './outdoor';
 export * from './simulate';

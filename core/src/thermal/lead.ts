@@ -1,56 +1,76 @@
-import type { Stretch, ThermalModel, ThermalState } from '../contract';
-import { HOUR, MINUTE } from '../time';
-import { THERMAL_STEP } from './model';
-import type { OutdoorPoint } from './outdoor';
-import { simulateRoom } from './simulate';
+import { READING_SPAN, type Stretch } from '../contract';
+import { simulate } from '../regulation';
+import {
+  copyOf,
+  directionOf,
+  glide,
+  spanOf,
+  type Course,
+  type Outside,
+  type RoomModel,
+} from '../room-model';
+import { MINUTE } from '../time';
 
-export const MAX_LEAD = 4 * HOUR;
-/** A room counts as warm within 0.5 °C. Aiming a little nearer and sooner absorbs the model's error. */
-const AIM = { short: 0.4, ahead: 5 * MINUTE };
+export const L = { short: 0.05, spare: 0.05, novice: 0.5, sun: 0.8, stay: 30 };
+/** Starts lie on this grid before the time that they are for. */
+const GRID = READING_SPAN;
+const STRIDE = 15 * MINUTE;
+/** With so many hours of flow behind it, a room counts as learned, and its caution has halved. */
+const LEARNED_AFTER = 6;
+
+export function isLearned(model: RoomModel | null | undefined): boolean {
+  return (model?.flowHours ?? 0) >= LEARNED_AFTER;
+}
 
 interface WarmUp {
-  /** The room as it is now. */
-  state: ThermalState;
-  /** The targets until comfort starts, without this early start. */
-  timeline: readonly Pick<Stretch, 'at' | 'target'>[];
-  outdoor: readonly OutdoorPoint[];
-  /** Heating cannot start before this. */
+  /** The targets until the room is to be warm, without this early start. */
+  timeline: readonly Stretch[];
+  weather(at: number): Outside;
   earliest: number;
   comfortAt: number;
   comfortTemp: number;
 }
 
-/** The shortest lead in milliseconds that has the room warm when comfort starts, or else the longest. */
-export function warmUpLead(model: ThermalModel, warmUp: WarmUp): number {
-  const { state, timeline, outdoor, earliest, comfortAt, comfortTemp } = warmUp;
-  const longest = Math.ceil(Math.min(MAX_LEAD, comfortAt - earliest) / THERMAL_STEP);
-  const { end: cooled } = simulateRoom(model, {
-    from: state.at,
-    to: comfortAt - longest * THERMAL_STEP,
-    timeline,
-    outdoor,
-    start: state,
-  });
+function runFlatOut(course: Course, until: number, weather: WarmUp['weather']): number {
+  while (course.at < until) {
+    const length = Math.min(STRIDE, until - course.at);
+    glide(course, spanOf(length), 1, weather(course.at + length / 2));
+  }
+  return course.temp;
+}
 
-  function isEnough(lead: number): boolean {
-    // Flat out: the thermostat's swing after arriving is no reason to start sooner still.
-    const heating = { at: comfortAt - lead, target: Infinity };
-    const { end } = simulateRoom(model, {
-      from: cooled.at,
-      to: comfortAt - AIM.ahead,
-      timeline: [...timeline.filter(({ at }) => at < heating.at), heating],
-      outdoor,
-      start: cooled,
-    });
-    return end.temp >= comfortTemp - AIM.short;
+/** The lead that has the room warm in time, or else the longest, which is then `late`. */
+export function warmUpLead(model: RoomModel, warmUp: WarmUp): { lead: number; late: boolean } {
+  const { earliest, comfortAt, comfortTemp } = warmUp;
+  const direction = directionOf(model.course.systemMode);
+  const targets = warmUp.timeline.map(({ at, target }) => [at, target] as const);
+  const weather = (at: number): Outside => {
+    const { tempC, sunWm2 } = warmUp.weather(at);
+    return { tempC, sunWm2: sunWm2 * (direction > 0 ? L.sun : 1) };
+  };
+  const longest = Math.ceil((comfortAt - earliest) / GRID);
+  let before = simulate(model.course, targets, weather, comfortAt - longest * GRID);
+
+  function shortfallFrom(start: Course): number {
+    const course = copyOf(start);
+    // A floor that the sun has warmed may be on its way down just then.
+    const temps = [comfortAt, comfortAt + L.stay * MINUTE].map((at) =>
+      runFlatOut(course, at, weather),
+    );
+    return Math.max(...temps.map((temp) => direction * (comfortTemp - temp)));
   }
 
-  let tooShort = -1;
-  let enough = longest;
+  const unavoidable = shortfallFrom(before);
+  let [tooShort, enough] = [unavoidable > L.short ? longest - 1 : -1, longest];
   while (enough - tooShort > 1) {
     const middle = Math.floor((tooShort + enough) / 2);
-    if (isEnough(middle * THERMAL_STEP)) enough = middle;
-    else tooShort = middle;
+    const start = simulate(before, targets, weather, comfortAt - middle * GRID);
+    if (shortfallFrom(start) > L.short) tooShort = middle;
+    else [enough, before] = [middle, start];
   }
-  return enough * THERMAL_STEP;
+  const caution = L.spare + L.novice / (1 + model.flowHours / LEARNED_AFTER);
+  return {
+    lead: Math.min(longest, Math.ceil(enough * (1 + caution))) * GRID,
+    late: unavoidable > 0.5,
+  };
 }

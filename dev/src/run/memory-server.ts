@@ -33,7 +33,7 @@ export class ServedRoom {
   ) {
     this.facts = setup.facts;
     this.windows = new WindowWatch(setup.windows || {});
-    this.planner = new RoomPlanner(setup.warmOnTime);
+    this.planner = new RoomPlanner(setup.warmOnTime, setup.plan.emitter ?? null);
   }
 
   get id(): string {
@@ -48,6 +48,7 @@ export class ServedRoom {
   change(facts: Partial<RoomFacts>): void {
     this.facts = { ...this.facts, ...facts };
     this.planned = null;
+    this.planner.dueAt = 0;
   }
 
   planAt(now: number): RoomPlan {
@@ -60,9 +61,9 @@ export class ServedRoom {
   }
 
   /** Like the server, it troubles the station only if a target of the coming day moves. */
-  reviseEarlyStart(now: number, forecast: Forecast | null): void {
+  reviseEarlyStart(now: number, forecast: Forecast | null, predictionEnabled: boolean): void {
     const { facts, readings } = this;
-    const earlyStart = this.planner.revise({ now, facts, readings, forecast });
+    const earlyStart = this.planner.revise({ now, facts, readings, forecast, predictionEnabled });
     if (isDeepStrictEqual(earlyStart, facts.earlyStart)) return;
     this.facts = { ...facts, earlyStart };
     const [before, after] = [facts, this.facts].map((each) => timeline(each, now, now + DAY));
@@ -104,14 +105,14 @@ export class MemoryServer {
     this.store.fold();
     const past = this.forecast?.hourly.filter(({ at }) => at < (forecast.hourly[0]?.at ?? 0)) ?? [];
     this.forecast = { ...forecast, hourly: [...past.slice(-1), ...forecast.hourly] };
+    for (const { planner } of this.rooms) planner.dueAt = 0;
   }
 
   /** The same object until something in it changes. */
   planAt(now: number): Plan {
     const { plan, forecast, setup } = this;
     const rooms = this.rooms.map((room) => {
-      if (setup.predictionEnabled && now >= room.planner.dueAt)
-        room.reviseEarlyStart(now, forecast);
+      if (now >= room.planner.dueAt) room.reviseEarlyStart(now, forecast, setup.predictionEnabled);
       return room.planAt(now);
     });
     const outlook = forecast?.hourly;

@@ -1,68 +1,45 @@
-import type { RoomFacts, SystemMode, ThermalModel, ThermalState } from '@roomtide/core/contract';
+import type { Emitter, RoomFacts, SystemMode } from '@roomtide/core/contract';
+import type { RoomModel } from '@roomtide/core/room-model';
 import {
-  FIT_HISTORY,
-  THERMAL_STEP,
-  fitThermalModel,
+  learnFromReadings,
+  needsModel,
   nextReplanAt,
-  outlookAt,
   planEarlyStart,
-  stateAfter,
-  type Forecast,
-  type ThermalReading,
+  unseenReadings,
+  type EarlyStartInputs,
+  type Lesson,
 } from '@roomtide/core/thermal';
-import { DAY } from '@roomtide/core/time';
-import type { Reading } from './reading-store';
 
-interface Knowledge {
-  now: number;
-  facts: RoomFacts;
-  /** All so far, oldest first. */
-  readings: Reading[];
-  forecast: Forecast | null;
+interface Knowledge extends Omit<EarlyStartInputs, 'warmOnTime' | 'model'> {
+  /** The finished ones so far, oldest first. */
+  readings: Lesson[];
 }
 
-const isComplete = (reading: Reading): reading is Reading & ThermalReading =>
-  reading.temp !== null && reading.activeSeconds !== null;
-
-/** The server's nightly fit of a room and its planning of early starts, without the database. */
+/** The server's learning of a room and its planning of early starts, without the database. */
 export class RoomPlanner {
-  /** Each season's last good model. */
-  readonly models: Partial<Record<SystemMode, ThermalModel>> = {};
+  readonly models: Partial<Record<SystemMode, RoomModel | null>> = {};
   dueAt = 0;
-  private fitAt = 0;
-  private state: ThermalState | undefined;
 
-  constructor(private readonly warmOnTime: boolean) {}
+  constructor(
+    private readonly warmOnTime: boolean,
+    private readonly emitter: Emitter | null,
+  ) {}
 
   revise(knowledge: Knowledge): RoomFacts['earlyStart'] {
-    const { now, facts, forecast } = knowledge;
-    const earlyStart = planEarlyStart({
-      facts,
-      now,
-      predictionEnabled: true,
-      warmOnTime: this.warmOnTime,
-      outlook: outlookAt(forecast, now),
-      learned: this.warmOnTime ? this.learn(knowledge) : null,
-    });
-    this.dueAt = nextReplanAt(earlyStart, now);
+    const wishes = { ...knowledge, warmOnTime: this.warmOnTime };
+    const inputs = { ...wishes, model: needsModel(wishes) ? this.learn(knowledge) : null };
+    const earlyStart = planEarlyStart(inputs);
+    this.dueAt = nextReplanAt(inputs, earlyStart);
     return earlyStart;
   }
 
-  private learn({
-    now,
-    facts,
-    readings,
-  }: Knowledge): { model: ThermalModel; state: ThermalState } | null {
-    const since = (at: number): ThermalReading[] =>
-      readings.slice((at - now) / THERMAL_STEP - 1).filter(isComplete);
-    if (now >= this.fitAt) {
-      this.fitAt = now + DAY;
-      const fitted = fitThermalModel(since(now - FIT_HISTORY), facts.systemMode);
-      if (fitted?.good) [this.models[facts.systemMode], this.state] = [fitted, fitted.state];
-    }
-    const model = this.models[facts.systemMode];
-    if (!model || !this.state) return null;
-    this.state = stateAfter({ ...model, state: this.state }, since(this.state.at));
-    return { model, state: this.state };
+  private learn({ now, facts: { systemMode }, readings }: Knowledge): RoomModel | null {
+    const known = this.models[systemMode] ?? null;
+    const [from] = unseenReadings(known, now);
+    const unseen = readings.slice(readings.findLastIndex(({ at }) => at < from) + 1);
+    return (this.models[systemMode] = learnFromReadings(known, unseen, {
+      systemMode,
+      emitter: this.emitter,
+    }));
   }
 }

@@ -22,7 +22,12 @@ export function roomFacts({ home, schedules, modes }: HomeFacts, room: RoomRow):
       setbackTemp,
       warmOnReturn,
     })),
-    hold: hold && { temp: hold.temp, until: Math.min(hold.until, holdEndedAt), kind: hold.kind },
+    hold: hold && {
+      temp: hold.temp,
+      until: Math.min(hold.until, holdEndedAt),
+      kind: hold.kind,
+      setAt: hold.setAt,
+    },
     windowOpenUntil: room.windowOpenUntil,
     earlyStart: {
       coldLeadMinutes: home.coldLeadMinutes,

@@ -4,11 +4,11 @@ import { eq, lte } from 'drizzle-orm';
 import { isDatabaseOutage } from '../database/failures';
 import type { WeatherFeed } from '../feeds/weather-feed';
 import type { Context } from '../foundation/context';
+import { settleDuty } from '../foundation/duty';
 import { changeHome } from '../foundation/run-change';
 import { weatherCache } from '../models/weather';
 import { Refusal } from '../refusal';
 import { noteFeedFailure, storeForecast, type ForecastPlace } from '../services/weather/cache';
-import { keepEarlyStartsCurrent } from '../services/weather/early-starts';
 
 const AT_ONCE = 16;
 const RETRY_AFTER = 10 * MINUTE;
@@ -67,7 +67,7 @@ async function record(
       if (!hourly) return noteFeedFailure(change, home);
       await storeForecast(change, home, hourly);
       // In the same transaction, so that nobody sees a forecast without the starts that follow from it.
-      await keepEarlyStartsCurrent(change);
+      await settleDuty(change, 'weather');
     });
   } catch (err) {
     if (isDatabaseOutage(err)) throw err;

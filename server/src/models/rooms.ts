@@ -1,6 +1,6 @@
 import {
   type ChannelType,
-  type PlannedStart,
+  plannedStartSchema,
   type RoomIcon,
   roomSampleSchema,
   type WindowSensitivity,
@@ -30,6 +30,7 @@ import { schedules } from './schedules';
 
 export const storedHoldSchema = holdSchema.pick({ temp: true, kind: true, source: true }).extend({
   until: z.number(),
+  setAt: z.number().optional(),
   authorId: z.string().nullable(),
   /** The booked holiday whose start ends it early. */
   endedBy: z.string().optional(),
@@ -99,7 +100,7 @@ export const rooms = pgTable(
     windowOpenUntil: instant(),
     watch: json().$type<StoredWatch>(),
     warmOnTime: boolean().notNull().default(false),
-    plannedStarts: json().$type<PlannedStart[]>().notNull().default([]),
+    plannedStarts: parsedJson(z.array(plannedStartSchema)).notNull().default([]),
   },
   (table) => [index().on(table.homeId), index().on(table.scheduleId)],
 );

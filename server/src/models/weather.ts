@@ -1,4 +1,5 @@
 import type { SystemMode, ThermalModel } from '@roomtide/core/contract';
+import { roomModelSchema } from '@roomtide/core/room-model';
 import {
   boolean,
   doublePrecision,
@@ -53,3 +54,17 @@ export const thermalModels = pgTable(
   (table) => [primaryKey({ columns: [table.roomId, table.systemMode] })],
 );
 affects(thermalModels, ['weather']);
+
+/** One for each season, so that autumn starts with what last winter taught. */
+export const roomModels = pgTable(
+  'room_models',
+  {
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    systemMode: text().$type<SystemMode>().notNull(),
+    model: parsedJson(roomModelSchema).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.roomId, table.systemMode] })],
+);
+affects(roomModels, ['weather']);

@@ -1,5 +1,6 @@
 import type { weatherRoutes } from '@roomtide/core/contract';
 import { changeHome } from '../foundation/run-change';
+import { keepEarlyStartsCurrent } from '../services/weather/early-starts';
 import { loadForecastView, loadPrediction } from '../services/weather/prediction-view';
 import type { Handlers } from './handler';
 
@@ -14,8 +15,8 @@ export const weatherHandlers: Handlers<typeof weatherRoutes> = {
   },
   async setWarmOnTime(context, { homeId, params, body }) {
     await changeHome(context, homeId, (change) => {
-      const room = change.room(params.id);
-      change.updateRoom(room, { warmOnTime: body.enabled });
+      change.updateRoom(change.room(params.id), { warmOnTime: body.enabled });
+      return keepEarlyStartsCurrent(change);
     });
     return loadPrediction(context, homeId);
   },

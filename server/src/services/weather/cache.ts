@@ -65,6 +65,7 @@ export async function storeForecast(
     .set({ fetchedAt: now, hourly, past, failed: false, refreshAt })
     .where(stillAt(place));
   change.updateHome({ outdoor: hourly.filter(({ at }) => at <= trustedUntil) });
+  change.renewPlan();
 }
 
 export async function noteFeedFailure(change: HomeChange, place: ForecastPlace): Promise<void> {
@@ -88,5 +89,5 @@ export async function locationChanged(change: HomeChange): Promise<void> {
     change.wake('weather', refitAt);
   }
   change.updateHome({ outdoor: [] });
-  if (home.predictionEnabled) change.renewPlan();
+  if (cached?.forecast) change.renewPlan();
 }

@@ -3,14 +3,14 @@ import {
   type ForecastHour,
   type Prediction,
 } from '@roomtide/core/contract';
-import { describeWarmUp, outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
+import { describeWarmUp, isLearned, outlookAt, type OutdoorPoint } from '@roomtide/core/thermal';
 import { toIso } from '@roomtide/core/time';
 import type { Context } from '../../foundation/context';
 import { roomFacts } from '../../foundation/room-facts';
 import { requireSnapshot } from '../../foundation/snapshot';
 import { Refusal } from '../../refusal';
 import { loadForecast, loadWeather } from './cache';
-import { loadRoomModels } from './room-models';
+import { loadLearnedRooms } from './learned-rooms';
 
 function hourView({ at, tempC }: OutdoorPoint): ForecastHour {
   return { time: toIso(at), tempC };
@@ -32,7 +32,7 @@ export async function loadPrediction(context: Context, homeId: string): Promise<
     requireSnapshot(db, homeId),
     loadWeather(db, homeId),
   ]);
-  const models = await loadRoomModels(db, snapshot.rooms, 'heating');
+  const models = await loadLearnedRooms(db, snapshot.rooms, snapshot.home.systemMode);
   const forecast = cached?.forecast ?? null;
   const outlook = outlookAt(forecast, now);
 
@@ -57,7 +57,7 @@ export async function loadPrediction(context: Context, homeId: string): Promise<
     rooms: snapshot.rooms.map((room) => ({
       roomId: room.id,
       warmOnTime: room.warmOnTime,
-      learned: models.has(room.id),
+      learned: isLearned(models.get(room.id)),
       next: describeWarmUp(roomFacts(snapshot, room), now),
     })),
   };

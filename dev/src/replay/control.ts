@@ -1,0 +1,69 @@
+import { LIMITS, instantSchema, planSchema, roomFactsSchema } from '@roomtide/core/contract';
+import { newRoomFacts } from '@roomtide/core/schedule';
+import { z } from 'zod';
+import { MemoryServer } from '../run/memory-server';
+import { MemoryStation } from '../run/memory-station';
+import { IdealDevices } from './ideal-devices';
+import { parseJsonLine } from './json-lines';
+
+const ZONE = 'UTC';
+
+const setupSchema = z.object({
+  rooms: z.int().min(1).max(LIMITS.roomsPerHome),
+  schedule: roomFactsSchema.shape.schedule.unwrap().omit({ exceptions: true }),
+});
+
+const messageSchema = z.discriminatedUnion('report', [
+  z.object({
+    at: instantSchema,
+    report: z.undefined().optional(),
+    temps: z.array(z.number()),
+    outdoor: z.number(),
+    forecast: planSchema.shape.outlook,
+  }),
+  z.object({ at: instantSchema, report: z.literal(true) }),
+]);
+
+/** A heated home with prediction and Warm on time, whose building is simulated by somebody else. */
+function controlledHome(
+  setup: z.infer<typeof setupSchema>,
+): (message: z.infer<typeof messageSchema>) => unknown {
+  const devices = new IdealDevices(Array.from({ length: setup.rooms }, (_, index) => index + 1));
+  const facts = { ...newRoomFacts(ZONE), schedule: { ...setup.schedule, exceptions: [] } };
+  const server = new MemoryServer({
+    rooms: devices.channels.map((channel) => ({
+      plan: { roomId: `room-${channel}`, channels: [channel] },
+      facts,
+      warmOnTime: true,
+      windows: {},
+    })),
+    layout: devices.layout,
+    predictionEnabled: true,
+  });
+  let station: MemoryStation | undefined;
+
+  return (message) => {
+    const { at } = message;
+    if (message.report) return { savings: null };
+    if (message.forecast) server.takeForecast({ fetchedAt: at, hourly: message.forecast });
+    devices.measure(at, message.temps, message.outdoor);
+    const plan = server.planAt(at);
+    station ??= new MemoryStation(devices, plan);
+    server.receive(station.tick(plan, at));
+    return { open: devices.open };
+  };
+}
+
+/** Runs a building in closed loop: the first line sets the home up, and each later one is answered. */
+export async function* replayControl(
+  lines: AsyncIterable<string> | Iterable<string>,
+): AsyncGenerator<unknown> {
+  let answer: ReturnType<typeof controlledHome> | undefined;
+  let number = 0;
+  for await (const line of lines) {
+    number++;
+    if (!line.trim()) continue;
+    if (answer) yield answer(parseJsonLine(line, number, messageSchema));
+    else answer = controlledHome(parseJsonLine(line, number, setupSchema));
+  }
+}
