@@ -14,6 +14,7 @@ const aGeofence = (overrides: Partial<Geofence> = {}): Geofence => ({
   homeOnFirstEntry: true,
   pausedUntil: null,
   earlyArrivalModeId: null,
+  offerCounting: false,
   members: [
     { userId: user.id, name: 'Anna', phone: 'none', inside: null, reportedAt: null },
     {
@@ -65,6 +66,21 @@ describe('geofencing', () => {
     api.refuse('getPrediction', 401, { code: 'signed_out', message: 'Sign in again' });
     await navigate('Weather');
     await waitFor(() => expect(geofencing.stop).toHaveBeenCalled());
+  });
+
+  it('offers to count someone on Home, and warns that signing out would start Away', async () => {
+    const { api, navigate } = await start({ getGeofence: aGeofence({ offerCounting: true }) });
+    const [anna, ben] = aGeofence().members;
+    const counted = aGeofence({ members: [{ ...anna, phone: 'this', inside: true }, ben] });
+    await press('Count me');
+    api.answer('joinGeofence', counted);
+    api.answer('getGeofence', counted);
+    await press('Continue');
+    await waitFor(() => expect(screen.queryByText('Should geofencing count you?')).toBeNull());
+
+    await navigate('Tabs', { screen: 'More' });
+    await press('Sign out');
+    await screen.findByText(/Everyone else is out, so Elm Street will switch to Away/);
   });
 
   it('lets the owner place a home that has no location, and keeps the edits if saving fails', async () => {

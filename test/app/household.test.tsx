@@ -138,8 +138,17 @@ describe('account', () => {
     ['kiev', 'Europe/Kyiv'],
     ['india', 'Asia/Kolkata'],
     ['united kingdom', 'Europe/London'],
+    ['UK', 'Europe/London'],
+    ['England', 'Europe/London'],
+    ['utc', 'UTC'],
   ])('finds the zone of "%s" first', (query, zone) => {
     expect(findZones(query)[0]?.zone).toBe(zone);
+  });
+
+  it.each(['USA', 'U.S.', 'united states'])('finds both coasts under "%s"', (query) => {
+    expect(findZones(query).map(({ title }) => title)).toEqual(
+      expect.arrayContaining(['New York', 'Los Angeles']),
+    );
   });
 
   it('deletes the account once each owned home is transferred or deleted', async () => {

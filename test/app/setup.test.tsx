@@ -21,9 +21,13 @@ describe('signing in', () => {
     api.refuse('verifyCode', 400, { code: 'wrong_code', message: 'That code is not right' });
     await type('Sign-in code', '000000');
     await screen.findByText('That code is not right');
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+    api.refuse('verifyCode', 503, { code: 'unavailable', message: 'Try again' });
+    await type('Sign-in code', '000000');
+    await screen.findByText('Try again');
 
     api.restore('verifyCode');
-    await type('Sign-in code', '123 456');
+    await type('Sign-in code', '000000123 456');
     await press('Skip for now');
     await screen.findByText('No rooms yet – add your base station');
     expect(api.calls('verifyCode')[1].body).toEqual({ email: 'anna@example.com', code: '123456' });

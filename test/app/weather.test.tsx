@@ -135,6 +135,11 @@ describe('the home location', () => {
     ['52.52, 13.41', { lat: 52.52, lon: 13.41 }],
     ['33,87° S, 151,21° E', { lat: -33.87, lon: 151.21 }],
     ['(40.71,-74.01)', { lat: 40.71, lon: -74.01 }],
+    [
+      `52°31'12.0"N 13°24'18.0"E`,
+      { lat: expect.closeTo(52.52, 6), lon: expect.closeTo(13.405, 6) },
+    ],
+    ['33° 52′ 12″ S, 0° 7,2′ W', { lat: expect.closeTo(-33.87, 6), lon: expect.closeTo(-0.12, 6) }],
     ['51.5n 0.12w', { lat: 51.5, lon: -0.12 }],
   ])('reads %s as pasted from a map', (pasted, place) => {
     expect(typedLocationSchema.parse(splitPastedPair(pasted))).toEqual(place);

@@ -16,6 +16,39 @@ test('a double tap saves one schedule', async ({ phone, home }) => {
   expect(await home.owner.ok('listSchedules', { params: home.params })).toHaveLength(2);
 });
 
+test('the second tap on Resume schedule starts no Boost', async ({ phone, home }) => {
+  const { id } = await home.room('Kitchen');
+  await home.owner.ok('setTarget', { params: { id }, body: { targetTemp: 16 } });
+  await roomCard(phone, 'Kitchen').click();
+  await button(phone, 'Resume schedule').hover();
+  const { x, y } = await button(phone, 'Resume schedule').boundingBox();
+  await phone.evaluate(() => (window.impatient = true));
+  const boosts = [];
+  phone.on('request', (request) => request.url().endsWith('/boost') && boosts.push(request));
+  // Stamped as one double tap, however long the station takes to answer the first.
+  const input = await phone.context().newCDPSession(phone);
+  const press = {
+    x: x + 60,
+    y: y + 20,
+    button: 'left',
+    clickCount: 1,
+    timestamp: Date.now() / 1000,
+  };
+  async function tap() {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await input.send('Input.dispatchMouseEvent', { type, ...press });
+    }
+  }
+
+  await tap();
+  await expect(button(phone, 'Resume schedule')).toBeHidden();
+  await tap();
+  await button(phone, 'Warmer').click();
+
+  await expect.poll(async () => (await home.room('Kitchen')).hold?.temp).toBe(21.5);
+  expect(boosts).toEqual([]);
+});
+
 test('a party offers to end a forgotten hold', async ({ phone, home }) => {
   const { id } = await home.room('Kitchen');
   await home.owner.ok('setTarget', { params: { id }, body: { targetTemp: 16, holdHours: 8 } });

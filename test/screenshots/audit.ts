@@ -2,8 +2,6 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 const SMALLEST_TEXT = 11;
 const SMALLEST_TARGET = 44;
-/** Seven days side by side on the narrowest phone. */
-const NARROWEST_TARGET = 36;
 
 async function axeFindings(page) {
   // There are no frames to visit, and this mode spares a second page for each run.
@@ -21,14 +19,13 @@ async function axeFindings(page) {
 }
 
 function sizeFindings(page) {
-  const narrowest = page.viewportSize().width < 390 ? NARROWEST_TARGET : SMALLEST_TARGET;
   return page.evaluate(
-    ([leastText, leastWidth, leastHeight]) => {
+    ([leastText, leastSide]) => {
       const controls = '[role=button],[role=radio],[role=checkbox],[role=switch],[role=tab],input';
       return [...document.body.querySelectorAll('*')].flatMap((element) => {
         const { width, height, right } = element.getBoundingClientRect();
         if (width === 0) return [];
-        if (element.matches(controls) && (width < leastWidth - 0.5 || height < leastHeight - 0.5)) {
+        if (element.matches(controls) && Math.min(width, height) < leastSide - 0.5) {
           const name = element.ariaLabel ?? element.textContent;
           return `"${name}" is only ${Math.round(width)} by ${Math.round(height)}`;
         }
@@ -41,7 +38,7 @@ function sizeFindings(page) {
           : [];
       });
     },
-    [SMALLEST_TEXT, narrowest, SMALLEST_TARGET],
+    [SMALLEST_TEXT, SMALLEST_TARGET],
   );
 }
 

@@ -239,6 +239,16 @@ test('each of the two modes can be switched off', async () => {
   expect(await mode()).toBe('away');
 });
 
+test('turning geofencing off ends its Away, also one that a return left on', async () => {
+  const { anna, call, mode, allLeave } = await household();
+  await call('updateGeofence', { homeOnFirstEntry: false });
+  await allLeave();
+  await anna.enter();
+  expect(await mode()).toBe('away');
+  await call('updateGeofence', { enabled: false });
+  expect(await mode()).toBe('none');
+});
+
 test('only the phone that opted in last speaks for a member', async () => {
   const { server, ben, params, sides } = await household();
   const tablet = phoneOf(await server.signIn('ben@example.com'));

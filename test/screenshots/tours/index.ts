@@ -4,6 +4,7 @@ export { home } from './home';
 export { household } from './household';
 export { insights } from './insights';
 export { installer } from './installer';
+export { modes } from './modes';
 export { readme } from './readme';
 export { room } from './room';
 export { schedules } from './schedules';

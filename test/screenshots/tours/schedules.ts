@@ -24,6 +24,29 @@ export const schedules = {
       await phone.shot('discard');
     },
 
+    async nights(phone) {
+      await phone.signIn();
+      await phone.openTab('Schedules', 'Working hours', 'Add a block');
+      await phone.type('Start', '22:00');
+      await phone.type('End', '06:00');
+      await phone.tap('Decrease this block’s heating', 'Decrease this block’s heating');
+      await phone.shot('overnight-block');
+      await phone.tap('Add block', 'Copy to', 'Weekdays', 'Copy to 4 days');
+      await phone.tap('Add days off', 'Monday 25 January', 'Sunday 31 January', 'Family week');
+      await phone.shot('exception-times');
+      await phone.tap('Use on', 'Preview', '25–31 Jan');
+      await phone.shot('exception-preview');
+      await phone.tap('Close', 'Rooms', 'Office');
+      await phone.shot('leaving-room');
+      await phone.tap('Done');
+      await phone.shot('nights');
+      await phone.tap('Save schedule');
+      await phone.see('day and night');
+      await phone.shot('without-schedule');
+      await phone.openTab('Home', 'Kitchen', 'Choose', 'No schedule');
+      await phone.shot('no-schedule');
+    },
+
     async member(phone) {
       await phone.signIn(MEMBER.email);
       await phone.openTab('Schedules', 'Family');
