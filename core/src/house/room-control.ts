@@ -103,8 +103,8 @@ export class RoomControl {
       othersCalling: callers > Number(this.calls),
     });
     memory.sensorLost = climate.sensorLost;
-    memory.humid = plan.systemMode === 'cooling' && this.wouldSweat(climate.humidity ?? humidity);
     this.climate = climate;
+    memory.humid = plan.systemMode === 'cooling' && this.wouldSweat(humidity);
     this.wanted = memory.regulation.demand !== 'idle' && !memory.humid;
     this.flow = flowOf(fittings.actuators, read, this.openSince, this.asked, now);
   }
@@ -211,13 +211,15 @@ export class RoomControl {
     return this.aim;
   }
 
-  /** A hygrometer that falls silent does not make the air drier. */
-  private wouldSweat(humidity: number | null): boolean {
-    if (humidity === null) {
-      const { all } = this.setup.fittings;
-      return this.isHumid && all.some((it) => !it.kind || it.abilities.includes('humidity'));
-    }
-    const limit = this.setup.room.humidityLimit ?? DEFAULT_HUMIDITY_LIMIT;
+  private wouldSweat(houseHumidity: number | null): boolean {
+    const { room, fittings } = this.setup;
+    // A hygrometer that falls silent does not make the air drier.
+    const isSilent =
+      this.climate.humidity === null &&
+      fittings.all.some(({ kind, abilities }) => !kind || abilities.includes('humidity'));
+    if (isSilent && this.isHumid) return true;
+    const humidity = this.climate.humidity ?? houseHumidity ?? 0;
+    const limit = room.humidityLimit ?? DEFAULT_HUMIDITY_LIMIT;
     return this.isHumid ? humidity > limit - DRIER_BY : humidity >= limit;
   }
 }
