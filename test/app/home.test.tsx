@@ -1,7 +1,12 @@
 import { pointAt, RING_RADIUS } from '@roomtide/app/src/components/dial/geometry';
 import { roomBadges } from '@roomtide/app/src/screens/room/room-badges';
-import { NOT_CONFIRMED_MESSAGE, type Hold, type Room } from '@roomtide/core/contract';
-import { HOUR, toIso } from '@roomtide/core/time';
+import {
+  NOT_CONFIRMED_MESSAGE,
+  type Hold,
+  type Room,
+  type StationStatus,
+} from '@roomtide/core/contract';
+import { HOUR, MINUTE, toIso } from '@roomtide/core/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { aHome, aMode, aRoom, id, NOW } from './support/fixtures';
@@ -112,9 +117,33 @@ describe('Home', () => {
     expect(screen.getByText('Waiting for the base station')).toBeOnTheScreen();
     expect(dial()).toBeDisabled();
   });
+
+  it('shows the boiler and the outdoor sensor, and says when the station needs an update', async () => {
+    const { emit } = await renderApp();
+    await screen.findByText('Living room');
+    const says = (status: Partial<StationStatus>) =>
+      emit({ type: 'station.status', homeId, status: { ...aHome(), ...status } });
+    expect(screen.queryByText(/boiler/i)).toBeNull();
+    await says({ boiler: 'waiting', outdoorTemp: -13.2 });
+    await screen.findByText('Boiler starts in a few minutes');
+    await screen.findByText('−13°');
+    await says({ boiler: 'running', stationOutdated: true, waitingForStation: true });
+    await screen.findByText('Boiler running for 1 room');
+    expect(screen.getByText('Update the base station')).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting for the base station')).toBeNull();
+  });
 });
 
 describe('Room Detail', () => {
+  it('dates each command by the server’s clock', async () => {
+    const { api, emit } = await openRoom({ hold });
+    await emit({ type: 'server.time', now: NOW + HOUR });
+    await press('Resume schedule');
+    await waitFor(() => expect(api.calls('resumeSchedule')).toHaveLength(1));
+    const madeAt = Date.parse(api.calls('resumeSchedule')[0].query.madeAt);
+    expect(Math.floor((madeAt - NOW) / MINUTE)).toBe(60);
+  });
+
   it('stops a drag at the room’s limit, also one that runs on through the gap', async () => {
     const { sends, services } = await openRoom({ maxTarget: 24 });
     await dragThrough(21, 22, 26, 30, 5);

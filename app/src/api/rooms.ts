@@ -5,7 +5,7 @@ import {
   type RoomFacts,
   type SetTarget,
 } from '@roomtide/core/contract';
-import { HOUR, SECOND } from '@roomtide/core/time';
+import { HOUR, SECOND, toIso } from '@roomtide/core/time';
 import {
   useMutation,
   useQuery,
@@ -88,8 +88,10 @@ export type RoomCommand =
   { route: 'setTarget'; body: SetTarget } | { route: 'boostRoom' | 'resumeSchedule' };
 
 async function sendCommand(id: string, command: RoomCommand): Promise<Room> {
+  // Lets the server refuse a request that arrives after we have given up, or after a newer one.
+  const query = { madeAt: toIso(serverNow()) };
   // The server's verdict is due at the time-out; the margin lets it arrive.
-  const input = { params: { id }, timeout: COMMAND_TIMEOUT_MS + 3 * SECOND };
+  const input = { params: { id }, query, timeout: COMMAND_TIMEOUT_MS + 3 * SECOND };
   try {
     return await (command.route === 'setTarget'
       ? request('setTarget', { ...input, body: command.body })

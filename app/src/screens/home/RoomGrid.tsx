@@ -9,6 +9,7 @@ import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../compo
 import { useNow } from '../../store/useNow';
 import { size, space } from '../../theme';
 import { NoRoomsReported } from '../setup/NoRoomsReported';
+import { BoilerLine } from './BoilerLine';
 import { ReorderRooms } from './ReorderRooms';
 import { RoomCard } from './RoomCard';
 
@@ -54,6 +55,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
           onPress={() => navigation.navigate('RoomsSetup')}
         />
       )}
+      <BoilerLine home={home} rooms={rooms} />
       <View style={styles.grid}>
         {rooms.slice(0, drawn).map((room) => (
           <View

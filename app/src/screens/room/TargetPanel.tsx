@@ -30,7 +30,7 @@ interface TargetPanelProps {
 
 export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNode {
   const { pending, holdHours, setTarget, setHoldHours, send } = useTargetControl(room);
-  const reachable = useOnline() && home.stationOnline;
+  const reachable = useOnline() && home.stationOnline && !home.stationOutdated;
   const mode = useModes(home.id).data?.active?.type ?? 'home';
   const isOff = room.why.reason === 'off';
   const isPaused = room.why.reason === 'window';

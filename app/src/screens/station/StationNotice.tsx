@@ -1,4 +1,5 @@
 import type { Home } from '@roomtide/core/contract';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
@@ -21,7 +22,15 @@ export function StationNotice({ home }: { home: Home }): ReactNode {
           message={`${history} Check its plug and its internet connection.`}
         />
       )}
-      {home.waitingForStation && (
+      {home.stationOutdated && (
+        <Notice
+          tone="warning"
+          icon={CircleArrowUp}
+          title="Update the base station"
+          message="It keeps to the schedules that it has, but its program is too old to take changes. Ask whoever set it up to install the newest one."
+        />
+      )}
+      {home.waitingForStation && !home.stationOutdated && (
         <Notice
           icon={Hourglass}
           title="Waiting for the base station"

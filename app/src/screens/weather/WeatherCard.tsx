@@ -16,12 +16,14 @@ import { Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
 import { formatNames, formatTemp } from '../../format';
 import { useNow } from '../../store/useNow';
 import { makeStyles } from '../../theme';
-import { advice, freshForecast, headline, outsideNow } from './weather-words';
+import { advice, freshForecast, headline, outsideNow, outsideSign } from './weather-words';
 
 function withoutForecast(home: Home, prediction: Prediction | undefined): string {
   if (prediction?.status === 'fetching') return 'Getting the forecast…';
+  if (prediction?.status === 'noFeed') return 'Measured by your outdoor sensor.';
+  const missing = home.outdoorTemp === null ? 'the weather and what you save' : 'the forecast';
   return prediction?.status === 'noLocation' && home.role === 'owner'
-    ? 'Add your home’s location to see the weather and what you save.'
+    ? `Add your home’s location to see ${missing}.`
     : `${WEATHER_UNAVAILABLE_MESSAGE}. Your rooms carry on as usual.`;
 }
 
@@ -42,10 +44,11 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
   const { data: holds = '' } = useRooms(home.id, describeHolds);
   if (isLoading) return <Skeleton height={76} />;
   // Nobody in the household can change this, so Home does not keep saying it.
-  if (prediction?.status === 'noFeed') return null;
+  if (prediction?.status === 'noFeed' && home.outdoorTemp === null) return null;
 
   const forecast = prediction && freshForecast(prediction, now);
-  const outside = forecast && outsideNow(forecast, now);
+  const temp = forecast ? outsideNow(home, forecast, now) : home.outdoorTemp;
+  const outside = temp !== null && outsideSign(temp);
   const message = forecast
     ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode)}${holds}`
     : withoutForecast(home, prediction);

@@ -15,13 +15,13 @@ export function freshForecast({ forecast }: Prediction, now: number): Forecast |
   return forecast && now - Date.parse(forecast.fetchedAt) <= FORECAST_MAX_AGE ? forecast : null;
 }
 
-export function outsideNow(
-  { hours }: Forecast,
-  now: number,
-): { temp: number; icon: LucideIcon; tone: Tone } {
-  const temp = outdoorReader(hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC })))(
-    now,
-  );
+/** The house's own sensor is believed before the forecast. */
+export function outsideNow({ outdoorTemp }: Home, { hours }: Forecast, now: number): number {
+  const points = hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC }));
+  return outdoorTemp ?? outdoorReader(points)(now);
+}
+
+export function outsideSign(temp: number): { temp: number; icon: LucideIcon; tone: Tone } {
   if (temp < 3) return { temp, icon: ThermometerSnowflake, tone: 'cooling' };
   return temp < 22
     ? { temp, icon: Thermometer, tone: 'primary' }

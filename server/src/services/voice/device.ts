@@ -10,6 +10,7 @@ export type DeviceErrorCode =
   | 'deviceNotReady'
   | 'functionNotSupported'
   | 'inOffMode'
+  | 'needsSoftwareUpdate'
   | 'offline'
   | 'sceneCannotBeApplied'
   | 'transientError'

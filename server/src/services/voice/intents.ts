@@ -27,6 +27,7 @@ const REFUSAL_CODES: Partial<Record<ErrorCode, DeviceErrorCode>> = {
   not_found: 'deviceNotFound',
   room_off: 'inOffMode',
   station_offline: 'offline',
+  station_outdated: 'needsSoftwareUpdate',
 };
 
 async function loadDevices(context: Context, speaker: Speaker): Promise<Map<string, Device>> {
