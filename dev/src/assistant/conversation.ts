@@ -35,6 +35,7 @@ const EXCUSES: Record<DeviceErrorCode, string> = {
   deviceNotReady: 'has no temperature yet',
   functionNotSupported: 'can’t do that',
   inOffMode: 'is turned off',
+  needsSoftwareUpdate: 'needs a software update',
   offline: 'is offline',
   sceneCannotBeApplied: 'can’t start during a holiday',
   transientError: 'didn’t confirm the change',

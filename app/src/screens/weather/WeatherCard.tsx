@@ -16,7 +16,7 @@ import { Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
 import { formatNames, formatTemp } from '../../format';
 import { useNow } from '../../store/useNow';
 import { makeStyles } from '../../theme';
-import { advice, freshForecast, headline, outsideNow, outsideSign } from './weather-words';
+import { advice, freshForecast, headline, outsideAt, outsideNow } from './weather-words';
 
 function withoutForecast(home: Home, prediction: Prediction | undefined): string {
   if (prediction?.status === 'fetching') return 'Getting the forecast…';
@@ -47,8 +47,8 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
   if (prediction?.status === 'noFeed' && home.outdoorTemp === null) return null;
 
   const forecast = prediction && freshForecast(prediction, now);
-  const temp = forecast ? outsideNow(home, forecast, now) : home.outdoorTemp;
-  const outside = temp !== null && outsideSign(temp);
+  const outside =
+    home.outdoorTemp === null ? forecast && outsideNow(forecast, now) : outsideAt(home.outdoorTemp);
   const message = forecast
     ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode)}${holds}`
     : withoutForecast(home, prediction);

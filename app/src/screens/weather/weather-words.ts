@@ -15,13 +15,14 @@ export function freshForecast({ forecast }: Prediction, now: number): Forecast |
   return forecast && now - Date.parse(forecast.fetchedAt) <= FORECAST_MAX_AGE ? forecast : null;
 }
 
-/** The house's own sensor is believed before the forecast. */
-export function outsideNow({ outdoorTemp }: Home, { hours }: Forecast, now: number): number {
+type Outside = { temp: number; icon: LucideIcon; tone: Tone };
+
+export function outsideNow({ hours }: Forecast, now: number): Outside {
   const points = hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC }));
-  return outdoorTemp ?? outdoorReader(points)(now);
+  return outsideAt(outdoorReader(points)(now));
 }
 
-export function outsideSign(temp: number): { temp: number; icon: LucideIcon; tone: Tone } {
+export function outsideAt(temp: number): Outside {
   if (temp < 3) return { temp, icon: ThermometerSnowflake, tone: 'cooling' };
   return temp < 22
     ? { temp, icon: Thermometer, tone: 'primary' }
