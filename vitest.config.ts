@@ -7,6 +7,7 @@ export default defineConfig({
       '{core,station,server,dev}/src/**/*.test.ts',
       'test/{server,station,system,upgrade}/**/*.test.ts',
     ],
+    globalSetup: 'test/prepare.ts',
     // Uses both of two cores, and stays within PostgreSQL's default of 100 connections on many.
     maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,

@@ -1,7 +1,13 @@
 import { createServer } from 'node:http';
+import pg from 'pg';
 import { closeNow, listenOnLoopback } from './listen';
 import { Obstacle } from './obstacle';
-import { createDatabaseIfMissing, databaseUrl } from './world/database';
+import {
+  createDatabaseIfMissing,
+  createScratchDatabase,
+  databaseUrl,
+  tryWriting,
+} from './world/database';
 
 export async function requireFreePort(port: number): Promise<void> {
   const probe = createServer();
@@ -16,13 +22,22 @@ export async function requireFreePort(port: number): Promise<void> {
   await closeNow(probe);
 }
 
-export async function requireDatabase(): Promise<void> {
-  const advice = 'set DATABASE_URL, like postgresql://user:password@localhost/roomtide_dev';
-  await createDatabaseIfMissing().catch((cause: NodeJS.ErrnoException) => {
-    if (cause instanceof TypeError)
-      throw new Obstacle(`Not a database address: ${advice}`, { cause });
-    const { host } = new URL(databaseUrl());
-    const problem = `Cannot use PostgreSQL at ${host} (${cause.message || cause.code})`;
-    throw new Obstacle(`${problem}. Start it, or ${advice}`, { cause });
-  });
+function nameTheSetting(cause: NodeJS.ErrnoException): never {
+  const advice = 'DATABASE_URL, like postgresql://user:password@localhost/roomtide_dev';
+  if (cause instanceof TypeError)
+    throw new Obstacle(`Not a database address: set ${advice}`, { cause });
+  const { host } = new URL(databaseUrl());
+  const problem = `Cannot use PostgreSQL at ${host} (${cause.message || cause.code})`;
+  const remedy = cause instanceof pg.DatabaseError ? 'Set' : 'Start it, or set';
+  throw new Obstacle(`${problem}. ${remedy} ${advice}`, { cause });
+}
+
+export function requireDatabase(): Promise<void> {
+  return createDatabaseIfMissing().then(tryWriting).catch(nameTheSetting);
+}
+
+export async function requireScratchDatabases(): Promise<void> {
+  await createScratchDatabase()
+    .then(({ drop }) => drop())
+    .catch(nameTheSetting);
 }

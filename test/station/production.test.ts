@@ -1,9 +1,8 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { registerStation } from '@roomtide/server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../server/support/test-server';
@@ -14,7 +13,6 @@ const workspace = join(import.meta.dirname, '../../station');
 const directory = await mkdtemp(join(tmpdir(), 'roomtide-house-'));
 
 beforeAll(async () => {
-  await promisify(execFile)(process.execPath, [join(workspace, 'build.js')]);
   await copyFile(join(workspace, 'dist/main.js'), join(directory, 'main.js'));
 });
 afterAll(() => rm(directory, { recursive: true }));

@@ -1,29 +1,22 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { openApiDocument } from '@roomtide/server/openapi';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../server/support/database';
 import { ScriptedStation } from '../server/support/scripted-station';
+import { runBuiltServer } from './support/built-server';
 
 const SERVER = join(import.meta.dirname, '../../server');
 const node = (script, env) =>
   promisify(execFile)(process.execPath, [join(SERVER, script)], { env });
 
 async function startBuiltServer(env) {
-  const child = spawn(process.execPath, [join(SERVER, 'dist/main.js')], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const [line] = await once(createInterface(child.stdout), 'line');
-  return { child, url: `http://127.0.0.1:${JSON.parse(line).port}` };
+  const server = await runBuiltServer(env);
+  onTestFinished(server.stop);
+  return server;
 }
-
-beforeAll(() => node('build.js'));
 
 test('the built server holds nothing but the server, core and their libraries', async () => {
   const { sources } = JSON.parse(await readFile(join(SERVER, 'dist/main.js.map'), 'utf8'));
@@ -52,12 +45,7 @@ test('it refuses to start, naming each missing or wrong setting', async () => {
 test('two servers and the register command start together on an empty database, and stop cleanly', async () => {
   const database = await createTestDatabase({ migrated: false });
   onTestFinished(database.drop);
-  const env = {
-    DATABASE_URL: database.url,
-    SMTP_URL: 'smtp://127.0.0.1:1',
-    MAIL_FROM: 'hello@example.com',
-    PORT: '0',
-  };
+  const env = { DATABASE_URL: database.url };
 
   const [{ stdout }, ...servers] = await Promise.all([
     node('dist/register-station.js', env),
@@ -68,11 +56,10 @@ test('two servers and the register command start together on an empty database, 
   const [, serial, secret] = stdout.match(
     /Serial: +(\w{12})\s+Pairing code: +\w{8}\s+Installer PIN: \d{6}.*Secret: +(\S+)/s,
   );
-  for (const { child, url } of servers) {
+  for (const { stop, url } of servers) {
     expect((await fetch(`${url}/ready`)).status).toBe(200);
     await new ScriptedStation(() => url, Date, { serial, secret }, 1).connect();
-    child.kill('SIGTERM');
-    expect(await once(child, 'exit')).toEqual([0, null]);
+    expect(await stop()).toEqual([0, null]);
   }
 });
 

@@ -36,6 +36,14 @@ export async function createDatabaseIfMissing(): Promise<void> {
   }
 }
 
+/** Rejects where the database is read-only, or not this user's to change. */
+export async function tryWriting(): Promise<void> {
+  await runOnce(
+    databaseUrl(),
+    'begin; create schema trial; create table public.trial (); rollback',
+  );
+}
+
 interface ScratchDatabase {
   name: string;
   url: string;

@@ -1,1 +1,7 @@
-export { exportWebApp as default } from '@roomtide/dev/web/export';
+import { exportWebApp } from '@roomtide/dev/web/export';
+import prepare from '../../prepare';
+
+export default async function buildApp() {
+  await prepare();
+  await exportWebApp();
+}
