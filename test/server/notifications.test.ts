@@ -105,4 +105,8 @@ test("the inbox pages without repeats, and one member's reading and deleting lea
     { count: 0 },
     { count: 6 },
   ]);
+
+  await member.call('restoreNotification', { params: { id: newest } }).expect(404);
+  await owner.ok('restoreNotification', { params: { id: newest } });
+  expect((await owner.ok('listNotifications')).items[1]).toEqual(first.items[0]);
 });

@@ -111,6 +111,14 @@ export function useDeleteNotification(): UseMutationResult<unknown, Error, strin
   });
 }
 
+export function useRestoreNotification(): UseMutationResult<unknown, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => request('restoreNotification', { params: { id } }),
+    onSuccess: () => refreshInbox(client),
+  });
+}
+
 /** The ids whose deletion is under way. Hiding these brings one back by itself if that fails. */
 export function useDeletingIds(): unknown[] {
   return useMutationState({

@@ -66,6 +66,14 @@ export const notificationRoutes = defineRoutes({
     summary: 'Delete a notification',
     response: doneSchema,
   },
+  restoreNotification: {
+    method: 'post',
+    path: '/notifications/:id/restore',
+    access: 'signedIn',
+    summary: 'Bring back a notification that was deleted in the last few minutes',
+    creates: false,
+    response: doneSchema,
+  },
   getNotificationSettings: {
     method: 'get',
     path: '/me/notification-settings',

@@ -2,6 +2,7 @@ import { lt } from 'drizzle-orm';
 import type { Context } from '../foundation/context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
 import { forgetOldInvitations } from '../services/household/invitations';
+import { dropDeletedNotifications } from '../services/notifications/inbox';
 import { renewPartitions } from '../services/readings/partitions';
 import { forgetOldFarewells } from '../services/notifications/farewell';
 import { forgetOldAnswers } from '../services/repeats/once';
@@ -16,6 +17,7 @@ export async function sweep(context: Context): Promise<void> {
   await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
   await forgetOldAnswers(context);
   await forgetOldFarewells(context);
+  await dropDeletedNotifications(db, clock.now());
   await forgetOldInvitations(context);
   await dropExpiredVoiceSecrets(context);
   await renewPartitions(context);

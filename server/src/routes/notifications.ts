@@ -4,12 +4,7 @@ import {
   type notificationRoutes,
 } from '@roomtide/core/contract';
 import { changeUser } from '../foundation/change-user';
-import {
-  countUnread,
-  deleteNotification,
-  loadInboxPage,
-  markRead,
-} from '../services/notifications/inbox';
+import { countUnread, loadInboxPage, markRead, setDeleted } from '../services/notifications/inbox';
 import { setSwitch, switchesOf } from '../services/notifications/settings';
 import { done, type Handlers } from './handler';
 
@@ -18,8 +13,10 @@ export const notificationHandlers: Handlers<typeof notificationRoutes> = {
   countUnread: async ({ db }, { user }) => ({ count: await countUnread(db, user.id) }),
   markRead: ({ db }, { user, body }) =>
     done(changeUser(db, user.id, (tx) => markRead(tx, user.id, body.id))),
-  deleteNotification: ({ db }, { user, params }) =>
-    done(changeUser(db, user.id, (tx) => deleteNotification(tx, user.id, params.id))),
+  deleteNotification: ({ db, clock }, { user, params }) =>
+    done(changeUser(db, user.id, (tx) => setDeleted(tx, user.id, params.id, clock.now()))),
+  restoreNotification: ({ db }, { user, params }) =>
+    done(changeUser(db, user.id, (tx) => setDeleted(tx, user.id, params.id, null))),
   getNotificationSettings: (_context, { user }) =>
     switchesOf(mutableTypeSchema.options, user.mutedTypes),
   setNotificationSetting: async ({ db }, { user, body }) =>

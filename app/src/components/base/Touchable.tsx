@@ -21,8 +21,8 @@ export function Touchable({
   return (
     <Pressable
       role="button"
-      onPressIn={({ nativeEvent: { pageX: x, pageY: y } }) => {
-        stray.current = isStrayTap({ control: stray, x, y });
+      onPressIn={({ nativeEvent: { pageX: x, pageY: y, timestamp: at } }) => {
+        stray.current = isStrayTap({ control: stray, x, y, at });
       }}
       onPress={(event) => {
         if (!stray.current) onPress?.(event);

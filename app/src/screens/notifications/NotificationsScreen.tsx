@@ -10,6 +10,7 @@ import {
   useDeletingIds,
   useInbox,
   useMarkRead,
+  useRestoreNotification,
   useUnreadCount,
 } from '../../api/notifications';
 import { useOnline } from '../../api/useOnline';
@@ -53,10 +54,14 @@ function Inbox(): ReactNode {
   const now = useNow();
   const online = useOnline();
   const open = useOpenNotification();
-  const { mutateAsync } = useDeleteNotification();
+  const { mutateAsync: erase } = useDeleteNotification();
+  const { mutateAsync: restore } = useRestoreNotification();
   const remove = useCallback(
-    (id: string) => void mutateAsync(id).catch(toast.failure),
-    [mutateAsync],
+    (id: string) => {
+      const undo = { label: 'Undo', onPress: () => void restore(id).catch(toast.failure) };
+      erase(id).then(() => toast.success('Notification deleted', undo), toast.failure);
+    },
+    [erase, restore],
   );
 
   const pages = inbox.data?.pages;

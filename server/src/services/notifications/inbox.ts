@@ -1,16 +1,27 @@
 import type { Notification, NotificationPage } from '@roomtide/core/contract';
-import { toIso } from '@roomtide/core/time';
-import { and, desc, eq, lt, not, type SQL } from 'drizzle-orm';
+import { MINUTE, toIso } from '@roomtide/core/time';
+import { and, desc, eq, isNull, lt, not, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { type NotificationRow, notifications } from '../../models/notifications';
 import { notFound } from '../../refusal';
 
-function notificationView({ sequence, createdAt, ...row }: NotificationRow): Notification {
+const UNDO_TIME = 10 * MINUTE;
+
+function notificationView({
+  sequence,
+  deletedAt,
+  createdAt,
+  ...row
+}: NotificationRow): Notification {
   return { ...row, createdAt: toIso(createdAt) };
 }
 
+function inboxOf(userId: string): SQL | undefined {
+  return and(eq(notifications.userId, userId), isNull(notifications.deletedAt));
+}
+
 function unreadOf(userId: string): SQL | undefined {
-  return and(eq(notifications.userId, userId), not(notifications.read));
+  return and(inboxOf(userId), not(notifications.read));
 }
 
 export async function loadNotification(
@@ -29,12 +40,7 @@ export async function loadInboxPage(
   const rows = await queries
     .select()
     .from(notifications)
-    .where(
-      and(
-        eq(notifications.userId, userId),
-        before ? lt(notifications.sequence, before) : undefined,
-      ),
-    )
+    .where(and(inboxOf(userId), before ? lt(notifications.sequence, before) : undefined))
     .orderBy(desc(notifications.sequence))
     .limit(limit + 1);
   const page = rows.slice(0, limit);
@@ -55,13 +61,21 @@ export async function markRead(queries: Queries, userId: string, id?: string): P
     .where(and(unreadOf(userId), id ? eq(notifications.id, id) : undefined));
 }
 
-export async function deleteNotification(
+/** Null undoes the deletion. */
+export async function setDeleted(
   queries: Queries,
   userId: string,
   id: string,
+  deletedAt: number | null,
 ): Promise<void> {
+  const among = deletedAt === null ? eq(notifications.userId, userId) : inboxOf(userId);
   const { rowCount } = await queries
-    .delete(notifications)
-    .where(and(eq(notifications.userId, userId), eq(notifications.id, id)));
+    .update(notifications)
+    .set({ deletedAt })
+    .where(and(among, eq(notifications.id, id)));
   if (rowCount === 0) throw notFound('This notification no longer exists');
+}
+
+export async function dropDeletedNotifications(queries: Queries, now: number): Promise<void> {
+  await queries.delete(notifications).where(lt(notifications.deletedAt, now - UNDO_TIME));
 }
