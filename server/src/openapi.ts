@@ -1,5 +1,5 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { apiErrorSchema, idSchema, type RouteDefinition, routes } from '@roomtide/core/contract';
+import { apiErrorSchema, paramSchema, type RouteDefinition, routes } from '@roomtide/core/contract';
 import { z } from 'zod';
 import manifest from '../package.json' with { type: 'json' };
 
@@ -10,10 +10,11 @@ const WHO: Record<RouteDefinition['access'], string> = {
   household: "The home's owner and members.",
   owner: "The home's owner.",
   installer: 'Whoever is in installer mode for the home.',
+  ownerOrInstaller: "The home's owner, or whoever is in installer mode for it.",
 };
 
 function operation(operationId: string, route: RouteDefinition): RouteConfig {
-  const ids = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, idSchema]);
+  const ids = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, paramSchema(name)]);
   const bodyType =
     route.encoding === 'form' ? 'application/x-www-form-urlencoded' : 'application/json';
   return {

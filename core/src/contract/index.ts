@@ -19,6 +19,7 @@ export * from './rooms';
 export * from './route';
 export * from './routes';
 export * from './schedules';
+export * from './setup';
 export * from './station';
 export * from './station-plan';
 export * from './station-report';

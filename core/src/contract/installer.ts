@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { deviceIdSchema } from './devices';
 import {
   channelNumberSchema,
   channelTypeSchema,
@@ -6,16 +7,23 @@ import {
   doneSchema,
   idSchema,
   installerPinSchema,
+  nameSchema,
   systemModeSchema,
   targetTempSchema,
 } from './fields';
-import { stationStatusSchema } from './homes';
 import { roomLabelSchema, roomSchema, windowSensitivitySchema } from './rooms';
 import { defineRoutes } from './route';
+import { deviceRoleSchema, equipmentSchema } from './setup';
+import { emitterSchema } from './station-plan';
 
 export const INSTALLER_IDLE_MINUTES = 30;
 /** Of a PIN before it locks, and of a support code before it is void. */
 export const MAX_INSTALLER_TRIES = 5;
+export const MAX_SENSOR_OFFSET = 5;
+export const HUMIDITY_LIMITS = { min: 50, max: 90 };
+
+const OFFSET_RANGE = `Choose an offset between −${MAX_SENSOR_OFFSET} and ${MAX_SENSOR_OFFSET} °C`;
+const HUMIDITY_RANGE = `Choose between ${HUMIDITY_LIMITS.min} and ${HUMIDITY_LIMITS.max}%`;
 
 const roomSettingsSchema = z.object({
   allowHeating: z.boolean(),
@@ -23,14 +31,22 @@ const roomSettingsSchema = z.object({
   minTarget: targetTempSchema,
   maxTarget: targetTempSchema,
   windowSensitivity: windowSensitivitySchema,
+  childLock: z.boolean(),
+  emitter: emitterSchema.nullable(),
+  /** Cooling pauses from this humidity on. */
+  humidityLimit: z
+    .int(HUMIDITY_RANGE)
+    .min(HUMIDITY_LIMITS.min, HUMIDITY_RANGE)
+    .max(HUMIDITY_LIMITS.max, HUMIDITY_RANGE),
 });
 export type RoomSettings = z.infer<typeof roomSettingsSchema>;
 
 const installedRoomSchema = roomSchema
-  .pick({ id: true, name: true, icon: true, currentTemp: true, activeState: true })
+  .pick({ id: true, name: true, named: true, icon: true, currentTemp: true, activeState: true })
   .extend(roomSettingsSchema.shape);
 export type InstalledRoom = z.infer<typeof installedRoomSchema>;
 
+/** Its state is that of its weakest device. */
 const channelSchema = z.object({
   id: idSchema,
   homeId: idSchema,
@@ -45,8 +61,7 @@ const channelSchema = z.object({
 export type Channel = z.infer<typeof channelSchema>;
 
 /** All that installer mode shows. It has no targets, since they would tell when nobody is home. */
-export const installationSchema = stationStatusSchema.extend({
-  homeId: idSchema,
+export const installationSchema = equipmentSchema.extend({
   homeName: z.string(),
   stationSerial: z.string(),
   systemMode: systemModeSchema,
@@ -57,6 +72,28 @@ export const installationSchema = stationStatusSchema.extend({
   channels: z.array(channelSchema),
 });
 export type Installation = z.infer<typeof installationSchema>;
+
+const deviceEditSchema = z
+  .object({
+    place: z.union(
+      [
+        z.strictObject({ roomId: idSchema }),
+        z.strictObject({ newRoom: roomLabelSchema }),
+        z.strictObject({ role: deviceRoleSchema }),
+      ],
+      'Choose one room, new room or role',
+    ),
+    name: nameSchema,
+    offset: z
+      .number(OFFSET_RANGE)
+      .min(-MAX_SENSOR_OFFSET, OFFSET_RANGE)
+      .max(MAX_SENSOR_OFFSET, OFFSET_RANGE)
+      .multipleOf(0.1, 'Use steps of 0.1 °C'),
+    normallyOpen: z.boolean(),
+    dialOnly: z.boolean(),
+  })
+  .partial();
+export type DeviceEdit = z.output<typeof deviceEditSchema>;
 
 const pinSchema = z.object({ pin: installerPinSchema });
 
@@ -96,6 +133,29 @@ export const installerRoutes = defineRoutes({
     access: 'installer',
     summary: 'Move a channel to a room, or to none. History stays with the rooms',
     body: z.object({ roomId: idSchema.nullable() }),
+    response: installationSchema,
+  },
+  changeDevice: {
+    method: 'patch',
+    path: '/homes/:id/installer/devices/:deviceId',
+    access: 'installer',
+    summary: 'Move a device, or change its name or settings. History stays with the rooms',
+    body: deviceEditSchema,
+    response: installationSchema,
+  },
+  replaceDevice: {
+    method: 'post',
+    path: '/homes/:id/installer/devices/:deviceId/replacement',
+    access: 'installer',
+    summary: 'Give its place to a device that is not in use',
+    body: z.object({ successorId: deviceIdSchema }),
+    response: installationSchema,
+  },
+  removeDevice: {
+    method: 'delete',
+    path: '/homes/:id/installer/devices/:deviceId',
+    access: 'installer',
+    summary: 'Take a device out of the home and off the network',
     response: installationSchema,
   },
   addRoom: {

@@ -116,6 +116,7 @@ const commandQuerySchema = z.object({
 });
 
 export const roomLabelSchema = z.object({ name: nameSchema, icon: roomIconSchema });
+export type RoomLabel = z.infer<typeof roomLabelSchema>;
 
 export const roomRoutes = defineRoutes({
   listRooms: {

@@ -1,10 +1,12 @@
 import type { z } from 'zod';
+import { deviceIdSchema } from './devices';
+import { idSchema } from './fields';
 
 /** Rules that need no home. `assistant` takes a voice assistant's token instead of a session. */
 export type AccountAccess = 'public' | 'signedIn' | 'assistant';
 
 /** Rules about the home that the path's `:id` belongs to. */
-export type HomeAccess = 'household' | 'owner' | 'installer';
+export type HomeAccess = 'household' | 'owner' | 'installer' | 'ownerOrInstaller';
 
 interface RouteShape {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -43,7 +45,6 @@ type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
     ? Name
     : never;
 
-/** Every path parameter is a UUID. */
 export type RouteParams<Route extends RouteDefinition> = Record<ParamNames<Route['path']>, string>;
 
 type Part = 'query' | 'body';
@@ -57,6 +58,11 @@ export type RouteParsed<Route, Key extends Part> =
   Route extends Record<Key, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
 
 export type RouteResponse<Route extends RouteDefinition> = z.output<Route['response']>;
+
+/** Every path parameter is a UUID, except a device's id. */
+export function paramSchema(name: string | undefined): z.ZodType<string> {
+  return name === 'deviceId' ? deviceIdSchema : idSchema;
+}
 
 export function fillPath(path: string, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

@@ -10,6 +10,7 @@ import { notificationRoutes } from './notifications';
 import { readingRoutes } from './readings';
 import { roomRoutes } from './rooms';
 import { scheduleRoutes } from './schedules';
+import { setupRoutes } from './setup';
 import { supportRoutes } from './support';
 import { voiceRoutes } from './voice';
 import { weatherRoutes } from './weather';
@@ -29,6 +30,7 @@ export const routes = {
   ...readingRoutes,
   ...roomRoutes,
   ...scheduleRoutes,
+  ...setupRoutes,
   ...supportRoutes,
   ...voiceRoutes,
   ...weatherRoutes,

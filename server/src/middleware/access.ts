@@ -61,7 +61,10 @@ export async function admit(
   const standing = await findStanding(context, route.path, id, session.user.id);
   if (!standing) throw notFound();
   const caller = { ...session, ...standing };
-  if (route.access === 'installer')
+  if (
+    route.access === 'installer' ||
+    (route.access === 'ownerOrInstaller' && caller.role !== 'owner')
+  )
     await requireInstallerMode(context.db, caller, context.clock.now());
   else checkRole(route.access, caller);
   return caller;

@@ -1,9 +1,7 @@
-import { fieldErrors, idSchema } from '@roomtide/core/contract';
+import { fieldErrors, paramSchema } from '@roomtide/core/contract';
 import type { Request } from 'express';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { invalid, notFound } from '../refusal';
-
-const idsSchema = z.record(z.string(), idSchema);
 
 export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
@@ -12,7 +10,10 @@ export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Out
 }
 
 export function pathIds({ params }: Request): Record<string, string> {
-  const ids = idsSchema.safeParse(params).data;
-  if (!ids) throw notFound();
-  return ids;
+  const ids = Object.entries(params).map(([name, text]) => [
+    name,
+    paramSchema(name).safeParse(text).data,
+  ]);
+  if (ids.some(([, id]) => !id)) throw notFound();
+  return Object.fromEntries(ids);
 }

@@ -1,4 +1,4 @@
-import type { BoilerState, Role, SystemMode } from '@roomtide/core/contract';
+import { type BoilerState, planSchema, type Role, type SystemMode } from '@roomtide/core/contract';
 import { faultEpisodeSchema } from '@roomtide/core/faults';
 import {
   boolean,
@@ -60,6 +60,11 @@ export const homes = pgTable(
     /** The latest word of the house's own sensor. */
     outdoorTemp: real(),
     faults: parsedJson(z.array(faultEpisodeSchema)).notNull().default([]),
+    networkRequests: parsedJson(
+      planSchema.pick({ pairingUntil: true, removeDevices: true, test: true }),
+    )
+      .notNull()
+      .default({}),
     deadlines: parsedJson<Partial<Record<DutyName, number>>>(z.record(z.string(), z.number()))
       .notNull()
       .default({}),
@@ -104,6 +109,7 @@ export const HOME_EFFECTS: ColumnEffects<HomeRow> = {
   boiler: ['station'],
   outdoorTemp: ['station'],
   faults: ['everyRoom', 'health', 'installer'],
+  networkRequests: ['plan', 'installer'],
   deadlines: [],
   nextDeadlineAt: [],
   settleFailures: [],

@@ -1,5 +1,7 @@
 import {
   type ChannelType,
+  DEFAULT_HUMIDITY_LIMIT,
+  type Emitter,
   plannedStartSchema,
   type RoomIcon,
   roomSampleSchema,
@@ -85,6 +87,10 @@ export const rooms = pgTable(
     limits: parsedJson(limitsSchema).notNull().default({ heating: WIDEST, cooling: WIDEST }),
     allowHeating: boolean().notNull().default(true),
     allowCooling: boolean().notNull().default(true),
+    emitter: text().$type<Emitter>(),
+    humidityLimit: integer().notNull().default(DEFAULT_HUMIDITY_LIMIT),
+    /** Null leaves each device's own lock as it is. */
+    childLock: boolean(),
     scheduleId: uuid().references(() => schedules.id, { onDelete: 'set null' }),
     /** One per season, so that a changeover never cools a room to its heating target. */
     manualHeat: real().notNull().default(21),
@@ -118,6 +124,9 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   limits: ['plan', 'room', 'insights', 'installer'],
   allowHeating: ['plan', 'room', 'insights', 'installer'],
   allowCooling: ['plan', 'room', 'insights', 'installer'],
+  emitter: ['plan', 'installer'],
+  humidityLimit: ['plan', 'installer'],
+  childLock: ['plan', 'installer'],
   scheduleId: ['plan', 'room', 'schedules', 'insights'],
   manualHeat: ['plan', 'room'],
   manualCool: ['plan', 'room'],
@@ -193,3 +202,4 @@ export const channels = pgTable(
   ],
 );
 affects(channels, ['plan', 'installer']);
+export type ChannelRow = typeof channels.$inferSelect;

@@ -56,7 +56,7 @@ export class PhoneHub {
   }
 
   private hear(signal: Signal): void {
-    if (signal.kind === 'plan' || signal.kind === 'command') return;
+    if ('serial' in signal || signal.kind === 'command') return;
     const key = 'userId' in signal ? signal.userId : signal.homeId;
     const phones = this.phonesByKey.get(key);
     if (!phones) return;

@@ -8,6 +8,7 @@ import {
 import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../foundation/context';
+import { takeNetwork } from '../services/devices/network';
 import { acknowledgePlan } from '../services/stations/acknowledge';
 import { loadPlanUnless } from '../services/stations/plan-store';
 import { DatabaseRestored, takeReports } from '../services/stations/reports';
@@ -47,6 +48,11 @@ export class StationGateway {
 
   constructor(private readonly context: Context) {
     context.signals.on('signal', (signal) => {
+      if (signal.kind === 'secretRenewed') {
+        this.links
+          .get(signal.serial)
+          ?.socket.close(CLOSE_CODES.unauthorized, 'The secret was renewed');
+      }
       const link = signal.kind === 'plan' && this.links.get(signal.serial);
       if (link) this.queue(link, () => this.sendPlan(link));
     });
@@ -73,7 +79,7 @@ export class StationGateway {
         link.waiting--;
       };
       // Reports can wait long in a burst, and a command's plan must not wait behind them.
-      this.queue(link, answer, link.serial && message.type === 'reports' ? socket : link);
+      this.queue(link, answer, link.serial && message.type !== 'plan.ack' ? socket : link);
     });
   }
 
@@ -84,7 +90,8 @@ export class StationGateway {
     if (message.type === 'hello' || !serial)
       return socket.close(CLOSE_CODES.badMessage, 'Say hello first, and once');
     if (message.type === 'plan.ack') return acknowledgePlan(this.context, serial, message.version);
-    if (message.type === 'devices') return;
+    if (message.type === 'devices')
+      return this.inBulk(link, () => takeNetwork(this.context, serial, message));
     return this.inBulk(link, async () => {
       link.lastSeq = await takeReports(this.context, serial, message.reports, { ...link });
       this.send(link, { type: 'reports.ack', seq: link.lastSeq });

@@ -12,6 +12,7 @@ import { notificationHandlers } from './notifications';
 import { readingHandlers } from './readings';
 import { roomHandlers } from './rooms';
 import { scheduleHandlers } from './schedules';
+import { setupHandlers } from './setup';
 import { supportHandlers } from './support';
 import { voiceHandlers } from './voice';
 import { weatherHandlers } from './weather';
@@ -30,6 +31,7 @@ export const handlers: Handlers<Routes> = {
   ...readingHandlers,
   ...roomHandlers,
   ...scheduleHandlers,
+  ...setupHandlers,
   ...supportHandlers,
   ...voiceHandlers,
   ...weatherHandlers,

@@ -1,8 +1,7 @@
 import type { homeRoutes } from '@roomtide/core/contract';
 import { listHomes, loadHomeView } from '../foundation/home-view';
 import { changeHome } from '../foundation/run-change';
-import { throttle } from '../services/auth/throttle';
-import { claimHome } from '../services/home/claim';
+import { claimHome, throttleClaims } from '../services/home/claim';
 import { deleteHome } from '../services/home/delete-home';
 import { updateHomeDetails } from '../services/home/details';
 import { listRooms } from '../services/rooms/room-view';
@@ -12,8 +11,7 @@ import { done, type Handlers } from './handler';
 export const homeHandlers: Handlers<typeof homeRoutes> = {
   listHomes: ({ db }, { user }) => listHomes(db, user.id),
   async claimHome(context, { user, body, client }) {
-    await throttle(context, { name: 'claim-user', tries: 25, minutes: 60 }, user.id);
-    await throttle(context, { name: 'claim-client', tries: 60, minutes: 60 }, client);
+    await throttleClaims(context, user.id, client);
     const homeId = await claimHome(context, user.id, body);
     return {
       home: await loadHomeView(context.db, user.id, homeId),

@@ -4,6 +4,7 @@ import type { Context } from '../foundation/context';
 import { changeHome } from '../foundation/run-change';
 import { changeOver } from '../services/installer/changeover';
 import { addRoomWithChannel, assignChannel } from '../services/installer/channels';
+import { changeDevice, removeDevice, replaceDevice } from '../services/installer/devices';
 import { loadInstallation } from '../services/installer/installation-view';
 import { changeAsInstaller, type InstallerEdit } from '../services/installer/installer-change';
 import { changePin, enterByPin } from '../services/installer/pin';
@@ -34,6 +35,14 @@ export const installerHandlers: Handlers<typeof installerRoutes> = {
     editAndShow(context, call, (change) =>
       assignChannel(change, call.params.channelId, call.body.roomId),
     ),
+  changeDevice: (context, call) =>
+    editAndShow(context, call, (change) => changeDevice(change, call.params.deviceId, call.body)),
+  replaceDevice: (context, call) =>
+    editAndShow(context, call, (change) =>
+      replaceDevice(change, call.params.deviceId, call.body.successorId),
+    ),
+  removeDevice: (context, call) =>
+    editAndShow(context, call, (change) => removeDevice(change, call.params.deviceId)),
   addRoom: (context, call) =>
     editAndShow(context, call, (change) => addRoomWithChannel(change, call.body)),
   removeRoom: (context, { homeId, params, user }) =>

@@ -18,6 +18,7 @@ export type Signal =
   | { kind: 'inbox'; userId: string }
   | { kind: 'grantRevoked'; userId: string; homeId: string; grantId: string }
   | { kind: 'command'; commandId: string; confirmed: boolean }
+  | { kind: 'secretRenewed'; serial: string }
   | { kind: 'plan'; serial: string };
 
 /** What tells a household's phones of an effect that concerns its whole home. */

@@ -2,7 +2,7 @@ import type { ClaimHome } from '@roomtide/core/contract';
 import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { DAY } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
-import { transaction } from '../../database/connection';
+import { type Queries, transaction } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import { nextStaggered } from '../../foundation/duty';
 import { listHomes } from '../../foundation/home-view';
@@ -10,11 +10,50 @@ import { addMember } from '../../foundation/members';
 import { changeHomeIn } from '../../foundation/run-change';
 import { homes } from '../../models/homes';
 import { schedules } from '../../models/schedules';
-import { stations } from '../../models/stations';
+import { type StationRow, stations } from '../../models/stations';
 import { conflict, Refusal } from '../../refusal';
 import { codeMatches } from '../auth/secrets';
+import { throttle } from '../auth/throttle';
+import { followStation } from '../devices/network';
 import { OFFLINE_AFTER } from '../stations/heartbeat';
-import { adoptWiring } from '../stations/wiring';
+import { loadPlan } from '../stations/plan-store';
+
+export type StationLabel = Pick<ClaimHome, 'serial' | 'pairingCode'>;
+
+/** For every request that tries a pairing code. */
+export async function throttleClaims(
+  context: Context,
+  userId: string,
+  client: string,
+): Promise<void> {
+  await throttle(context, { name: 'claim-user', tries: 25, minutes: 60 }, userId);
+  await throttle(context, { name: 'claim-client', tries: 60, minutes: 60 }, client);
+}
+
+export async function stationWithLabel(
+  queries: Queries,
+  { serial, pairingCode }: StationLabel,
+): Promise<StationRow> {
+  const [station] = await queries.select().from(stations).where(eq(stations.serial, serial));
+  if (!(await codeMatches(pairingCode, station?.pairingCodeHash)) || !station) {
+    throw new Refusal(404, 'serial_not_found', 'Serial not found');
+  }
+  return station;
+}
+
+export async function alreadyClaimed(
+  queries: Queries,
+  userId: string,
+  serial: string,
+): Promise<Refusal> {
+  const own = (await listHomes(queries, userId)).find(
+    ({ stationSerial }) => stationSerial === serial,
+  );
+  return conflict(
+    'already_claimed',
+    own ? `This station is already in ${own.name}` : 'Already claimed by another account',
+  );
+}
 
 /** Makes a home of a station, and returns its id. */
 export async function claimHome(
@@ -24,37 +63,29 @@ export async function claimHome(
 ): Promise<string> {
   const { db, clock } = context;
   const { serial, name, timezone } = claim;
-  const [station] = await db.select().from(stations).where(eq(stations.serial, serial));
-  if (!(await codeMatches(claim.pairingCode, station?.pairingCodeHash))) {
-    throw new Refusal(404, 'serial_not_found', 'Serial not found');
-  }
+  const station = await stationWithLabel(db, claim);
   return transaction(db, async (tx) => {
     const now = clock.now();
-    const offlineAt = (station?.lastSeen ?? -Infinity) + OFFLINE_AFTER;
+    const offlineAt = (station.lastSeen ?? -Infinity) + OFFLINE_AFTER;
     const [home] = await tx
       .insert(homes)
       .values({
         name,
         timezone,
         stationSerial: serial,
+        // The water in the pipes is as warm or cold as it was for the station's last home.
+        systemMode: (await loadPlan(tx, serial))?.systemMode,
         stationOnline: offlineAt > now,
         createdAt: now,
       })
       .onConflictDoNothing()
       .returning();
-    if (!home) {
-      const own = (await listHomes(tx, userId)).find(
-        ({ stationSerial }) => stationSerial === serial,
-      );
-      throw conflict(
-        'already_claimed',
-        own ? `This station is already in ${own.name}` : 'Already claimed by another account',
-      );
-    }
+    if (!home) throw await alreadyClaimed(tx, userId, serial);
     await tx.insert(schedules).values({ ...DEFAULT_SCHEDULE, homeId: home.id });
     await changeHomeIn(context, tx, home.id, async (change) => {
       await addMember(change, userId, 'owner');
-      await adoptWiring(change);
+      await followStation(change, []);
+      change.renewPlan();
       if (home.stationOnline) change.wake('heartbeat', offlineAt);
       change.wake('weather', now);
       change.wake('insights', now);

@@ -4,8 +4,9 @@ import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName, roomName } from '../../foundation/room-name';
 import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
+import { forgetRecentTemps, markDials } from '../devices/place';
+import { loadPlacedDevices } from '../devices/store';
 import { addRoom } from '../rooms/add-room';
-import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
 
 function place(room: RoomRow | null): string {
@@ -26,13 +27,16 @@ export async function assignChannel(
   if (from === to) return null;
 
   await tx.update(channels).set({ roomId }).where(isChannel);
-  // The step from one thermometer to another must not look like an open window.
-  for (const room of [from, to]) {
-    if (room) await stepWindow(change, room, (window) => ({ ...window, recent: [], drift: null }));
-  }
+  await markDials(change);
+  await forgetRecentTemps(change, [channel.roomId, roomId]);
+  const onIt = (await loadPlacedDevices(tx, home.id)).filter(
+    (device) => device.channelId === channelId,
+  );
+  const moved =
+    new Intl.ListFormat('en-GB').format(onIt.map(({ name }) => name)) || `the ${channel.type}`;
   return {
     title: `Channel ${channel.number} moved`,
-    did: `moved the ${channel.type} on channel ${channel.number} from ${place(from)} to ${place(to)}.`,
+    did: `moved ${moved} on channel ${channel.number} from ${place(from)} to ${place(to)}.`,
     roomId: (to ?? from)?.id,
   };
 }

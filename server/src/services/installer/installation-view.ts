@@ -1,69 +1,69 @@
-import type { Channel, Installation, InstalledRoom, SystemMode } from '@roomtide/core/contract';
+import type { Channel, ChannelStatus, HomeDevice, Installation } from '@roomtide/core/contract';
+import { channelTypeOf } from '@roomtide/core/layout';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
+import { only } from '../../database/connection';
 import type { HomeCaller } from '../../foundation/caller';
 import type { Context } from '../../foundation/context';
-import { stationStatus } from '../../foundation/home-view';
-import { roomName } from '../../foundation/room-name';
-import { loadRooms } from '../../foundation/snapshot';
-import { homes } from '../../models/homes';
-import { channels, type RoomRow } from '../../models/rooms';
-import { type StationRow, stations } from '../../models/stations';
-import { homeGone } from '../../refusal';
+import { requireSnapshot } from '../../foundation/snapshot';
+import type { ChannelRow } from '../../models/rooms';
+import { stations } from '../../models/stations';
+import { loadChannels } from '../devices/channels';
+import { equippedRoom, loadEquipment } from '../devices/equipment-view';
+import { settingsOf } from './room-settings';
 import { requireInstallerMode } from './session';
 
-function installedRoom(room: RoomRow, season: SystemMode): InstalledRoom {
-  const { live } = room;
-  return {
-    id: room.id,
-    name: roomName(room),
-    icon: room.icon,
-    currentTemp: live && !live.sensorLost ? live.temp : null,
-    activeState: live?.state ?? 'idle',
-    allowHeating: room.allowHeating,
-    allowCooling: room.allowCooling,
-    ...room.limits[season],
-    windowSensitivity: room.windowSensitivity,
-  };
+const SILENT = { online: false, batteryLow: false, signalPct: 0, lastSeen: null };
+
+/** A station of protocol 1 reports on channels, and names no devices. */
+function reportedChannel(channel: ChannelRow, reported: ChannelStatus[]): Channel {
+  const status = reported.find(({ number }) => number === channel.number) ?? SILENT;
+  return { ...channel, ...status, lastSeen: toIso(status.lastSeen) };
 }
 
-function channelView(channel: typeof channels.$inferSelect, station: StationRow): Channel {
-  const status = station.channelStatus.find(({ number }) => number === channel.number);
+function channelWith(channel: ChannelRow, devices: HomeDevice[]): Channel {
+  const statuses = devices.map(({ status }) => status ?? SILENT);
+  const signals = statuses.flatMap(({ signalPct }) => signalPct ?? []);
   return {
     ...channel,
-    online: status?.online ?? false,
-    batteryLow: status?.batteryLow ?? false,
-    signalPct: status?.signalPct ?? 0,
-    lastSeen: toIso(status?.lastSeen ?? null),
+    type: channelTypeOf(devices),
+    online: statuses.every(({ online }) => online),
+    batteryLow: statuses.some(({ batteryLow }) => batteryLow),
+    signalPct: signals.length > 0 ? Math.min(...signals) : 0,
+    lastSeen: statuses.flatMap(({ lastSeen }) => lastSeen ?? []).sort()[0] ?? null,
   };
 }
 
 export async function loadInstallation(
-  { db, clock }: Context,
+  context: Context,
   caller: HomeCaller,
 ): Promise<Installation> {
-  const { homeId } = caller;
-  const [grant, [found], rooms, wired] = await Promise.all([
+  const { db, clock } = context;
+  const [grant, snapshot, channels] = await Promise.all([
     requireInstallerMode(db, caller, clock.now()),
-    db
-      .select({ home: homes, station: stations })
-      .from(homes)
-      .innerJoin(stations, eq(stations.serial, homes.stationSerial))
-      .where(eq(homes.id, homeId)),
-    loadRooms(db, homeId),
-    db.select().from(channels).where(eq(channels.homeId, homeId)).orderBy(channels.number),
+    requireSnapshot(db, caller.homeId),
+    loadChannels(db, caller.homeId),
   ]);
-  if (!found) throw homeGone();
-  const { home, station } = found;
+  const { home, rooms } = snapshot;
+  const [equipment, { channelStatus }] = await Promise.all([
+    loadEquipment(context, snapshot),
+    db.select().from(stations).where(eq(stations.serial, home.stationSerial)).then(only),
+  ]);
   return {
-    homeId,
+    ...equipment,
     homeName: home.name,
     stationSerial: home.stationSerial,
     systemMode: home.systemMode,
-    ...stationStatus(home, station.lastSeen),
     grant: grant && { id: grant.id, expiresAt: toIso(grant.expiresAt) },
     isOwner: caller.role === 'owner',
-    rooms: rooms.map((room) => installedRoom(room, home.systemMode)),
-    channels: wired.map((channel) => channelView(channel, station)),
+    rooms: rooms.map((room) => ({
+      ...equippedRoom(room),
+      ...settingsOf(room, home.systemMode),
+      activeState: room.live?.state ?? 'idle',
+    })),
+    channels: channels.map((channel) => {
+      const onIt = equipment.devices.filter((device) => device.channel === channel.number);
+      return onIt.length > 0 ? channelWith(channel, onIt) : reportedChannel(channel, channelStatus);
+    }),
   };
 }

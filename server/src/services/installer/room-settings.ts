@@ -1,25 +1,42 @@
-import type { RoomSettings } from '@roomtide/core/contract';
+import type { RoomSettings, SystemMode } from '@roomtide/core/contract';
 import { mayRun } from '@roomtide/core/schedule';
 import { eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomName } from '../../foundation/room-name';
-import { commands } from '../../models/rooms';
+import { commands, type RoomRow } from '../../models/rooms';
 import { invalid } from '../../refusal';
 import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import type { LogEntry } from './installer-change';
 
-const LABELS: [keyof RoomSettings, string][] = [
-  ['allowHeating', 'heating'],
-  ['allowCooling', 'cooling'],
-  ['minTarget', 'the minimum'],
-  ['maxTarget', 'the maximum'],
-  ['windowSensitivity', 'window sensitivity'],
+type Value = RoomSettings[keyof RoomSettings];
+
+const allowed = (value: Value): string => (value ? 'allowed' : 'off');
+const degrees = (value: Value): string => `${value} °C`;
+
+const LABELS: [keyof RoomSettings, string, (value: Value) => string][] = [
+  ['allowHeating', 'heating', allowed],
+  ['allowCooling', 'cooling', allowed],
+  ['minTarget', 'the minimum', degrees],
+  ['maxTarget', 'the maximum', degrees],
+  ['windowSensitivity', 'window sensitivity', String],
+  ['childLock', 'the child lock', (value) => (value ? 'on' : 'off')],
+  ['emitter', 'what heats it', (value) => (value ? `a ${value}` : 'unknown')],
+  ['humidityLimit', 'the humidity limit', (value) => `${value}%`],
 ];
 
-function inWords(value: RoomSettings[keyof RoomSettings]): string {
-  if (typeof value === 'boolean') return value ? 'allowed' : 'off';
-  return typeof value === 'number' ? `${value} °C` : value;
+export function settingsOf(room: RoomRow, season: SystemMode): RoomSettings {
+  const { allowHeating, allowCooling, windowSensitivity, emitter, humidityLimit } = room;
+  const childLock = room.childLock ?? false;
+  return {
+    allowHeating,
+    allowCooling,
+    ...room.limits[season],
+    windowSensitivity,
+    childLock,
+    emitter,
+    humidityLimit,
+  };
 }
 
 export async function setRoomSettings(
@@ -29,16 +46,16 @@ export async function setRoomSettings(
 ): Promise<LogEntry | null> {
   const room = change.room(roomId);
   const season = change.home.systemMode;
-  const before = { ...room, ...room.limits[season] };
+  const before = settingsOf(room, season);
   const after = { ...before, ...settings };
   if (after.minTarget > after.maxTarget) {
     const field = settings.minTarget === undefined ? 'maxTarget' : 'minTarget';
     throw invalid({
-      [field]: `The minimum (${inWords(after.minTarget)}) cannot be above the maximum (${inWords(after.maxTarget)})`,
+      [field]: `The minimum (${degrees(after.minTarget)}) cannot be above the maximum (${degrees(after.maxTarget)})`,
     });
   }
   const differences = LABELS.filter(([key]) => after[key] !== before[key]).map(
-    ([key, label]) => `${label} from ${inWords(before[key])} to ${inWords(after[key])}`,
+    ([key, label, inWords]) => `${label} from ${inWords(before[key])} to ${inWords(after[key])}`,
   );
   if (differences.length === 0) return null;
 

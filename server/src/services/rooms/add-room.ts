@@ -4,11 +4,22 @@ import { only } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
 import { nextRoomNumber } from '../../foundation/room-name';
 import { type RoomRow, rooms } from '../../models/rooms';
-import { schedules } from '../../models/schedules';
+import { type ScheduleRow, schedules } from '../../models/schedules';
 import { conflict } from '../../refusal';
 import { markRoomsChanged } from '../schedules/assign-rooms';
 
-/** A new room joins the first room's schedule, or else any that the home has. */
+/** The first room's schedule, or else the first by name. */
+export function scheduleForNewRoom(
+  others: RoomRow[],
+  ofHome: ScheduleRow[],
+): ScheduleRow | undefined {
+  const usedId = others.find((room) => room.scheduleId)?.scheduleId;
+  return (
+    ofHome.find(({ id }) => id === usedId) ??
+    ofHome.toSorted((a, b) => a.name.localeCompare(b.name))[0]
+  );
+}
+
 export async function addRoom(
   change: HomeChange,
   details: Partial<Pick<RoomRow, 'name' | 'icon' | 'wiredRoom'>>,
@@ -17,10 +28,8 @@ export async function addRoom(
   if (change.rooms.length >= LIMITS.roomsPerHome) {
     throw conflict('limit', `A home can have at most ${LIMITS.roomsPerHome} rooms`);
   }
-  const scheduleId =
-    change.rooms.find((room) => room.scheduleId)?.scheduleId ??
-    (await tx.select({ id: schedules.id }).from(schedules).where(eq(schedules.homeId, home.id)))[0]
-      ?.id;
+  const ofHome = await tx.select().from(schedules).where(eq(schedules.homeId, home.id));
+  const scheduleId = scheduleForNewRoom(change.rooms, ofHome)?.id;
   const position = change.rooms.length + 1;
   const room = only(
     await tx

@@ -37,6 +37,20 @@ function wiredRooms(wiring: WiredChannel[]): BareRoom[] {
   }));
 }
 
+/** Sends a plan to a station that has no home. */
+export async function issueLonePlan(
+  tx: Queries,
+  station: StationRow,
+  content: Pick<Plan, 'systemMode' | 'rooms' | 'layout'>,
+): Promise<void> {
+  const { serial, version } = await storePlan(tx, station, content);
+  await tx
+    .update(stations)
+    .set({ planVersion: version, channelStatus: [] })
+    .where(eq(stations.serial, serial));
+  await sendSignals(tx, [{ kind: 'plan', serial }]);
+}
+
 /**
  * Puts a station without a home on the default schedule. It keeps its season, since the water in
  * its pipes has not changed, and its rooms and devices, unless its settings file is `rewired`.
@@ -69,10 +83,5 @@ export async function issueDefaultPlan(
       now,
     ),
   }));
-  const { version } = await storePlan(tx, station, { systemMode, rooms, layout });
-  await tx
-    .update(stations)
-    .set({ planVersion: version, channelStatus: [] })
-    .where(eq(stations.serial, serial));
-  await sendSignals(tx, [{ kind: 'plan', serial }]);
+  await issueLonePlan(tx, station, { systemMode, rooms, layout });
 }

@@ -7,6 +7,7 @@ import type { HomeChange } from '../../foundation/home-change';
 import { roomFacts } from '../../foundation/room-facts';
 import { loadHomeFacts } from '../../foundation/snapshot';
 import { channels, type RoomRow } from '../../models/rooms';
+import { planLayout } from '../devices/plan-layout';
 import { roomsWithCommands } from '../rooms/commands';
 import { reviseEarlyStarts } from '../weather/early-starts';
 import { awaitDelivery } from './delivery';
@@ -29,7 +30,7 @@ const channelsOfHome = prepared((tx) =>
 export async function issuePlan(change: HomeChange): Promise<void> {
   const { tx, home, station, now, planIsAwaited } = change;
   const facts = await loadHomeFacts(tx, home);
-  await reviseEarlyStarts(change, facts);
+  const outlook = await reviseEarlyStarts(change, facts);
   const assigned = await channelsOfHome(tx).execute({ homeId: home.id });
   const commanded = await roomsWithCommands(change);
   const programOf = (room: RoomRow): RoomProgram => roomProgram(roomFacts(facts, room), now);
@@ -39,6 +40,9 @@ export async function issuePlan(change: HomeChange): Promise<void> {
       roomId: room.id,
       channels: assigned.filter(({ roomId }) => roomId === room.id).map(({ number }) => number),
       ...room.limits[home.systemMode],
+      emitter: room.emitter,
+      childLock: room.childLock ?? undefined,
+      humidityLimit: room.humidityLimit,
       ...programOf(pending?.room ?? room),
       unlessCommitted: pending && { ...programOf(room), at: pending.deadline + COMMIT_TIME },
     };
@@ -46,6 +50,8 @@ export async function issuePlan(change: HomeChange): Promise<void> {
   const { version, protocol } = await storePlan(tx, station, {
     systemMode: home.systemMode,
     rooms,
+    outlook,
+    ...(await planLayout(change)),
   });
   change.updateStation({ planVersion: version });
   change.updateHome({ stationOutdated: station.protocol < protocol });

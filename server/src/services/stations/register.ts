@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { stations } from '../../models/stations';
+import { sendSignals } from '../../signals/signal';
 import { hashCode, hashToken, randomCode, randomToken } from '../auth/secrets';
 
 /** Without 0, O, 1 and I, which are misread on a label. */
@@ -33,4 +35,16 @@ export async function registerStation(
     installerPinHash: await hashCode(credentials.installerPin),
   });
   return credentials;
+}
+
+/** The old secret stops working at once, also on a connection that is open. */
+export async function renewSecret(queries: Queries, serial: string): Promise<string> {
+  const secret = randomToken();
+  const { rowCount } = await queries
+    .update(stations)
+    .set({ secretHash: hashToken(secret) })
+    .where(eq(stations.serial, serial));
+  if (!rowCount) throw new Error(`No station has the serial ${serial}`);
+  await sendSignals(queries, [{ kind: 'secretRenewed', serial }]);
+  return secret;
 }

@@ -7,6 +7,7 @@ import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHomeOfStation } from '../../foundation/run-change';
 import { type StationRow, stations } from '../../models/stations';
+import { storeStatuses } from '../devices/network';
 import { retentionStart, withPartitions } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
@@ -64,6 +65,7 @@ async function applyReports(change: HomeChange, received: Report[]): Promise<voi
     if (rooms.some(({ dial }) => dial !== undefined)) change.renewPlan();
     if (now - at > LIVE_AGE) continue;
     change.updateStation({ channelStatus: channels });
+    if (report.devices) await storeStatuses(change.tx, home.stationSerial, report.devices);
     change.updateHome({ boiler, outdoorTemp: outdoor });
     for (const sample of rooms) {
       const room = change.room(sample.roomId);
@@ -101,6 +103,9 @@ export async function takeReports(
     }),
   );
   if (!claimed) {
+    // So that set-up opens with readings.
+    const statuses = reports.at(-1)?.devices;
+    if (statuses) await storeStatuses(context.db, serial, statuses);
     await context.db
       .update(stations)
       .set({ lastSeen: now, lastSeq: sql`greatest(${stations.lastSeq}, ${seq})` })

@@ -8,10 +8,10 @@ import { changeHomeOfStation } from '../../foundation/run-change';
 import { homes } from '../../models/homes';
 import { type StationRow, stations } from '../../models/stations';
 import { hashToken } from '../auth/secrets';
+import { followStation } from '../devices/network';
 import { planInForce } from './acknowledge';
 import { issueDefaultPlan } from './default-plan';
 import { heardFromStation } from './heartbeat';
-import { adoptWiring } from './wiring';
 
 const stationWithSecret = prepared((queries) =>
   queries
@@ -31,11 +31,13 @@ function compare(
   hello: Hello,
 ): { patch: Partial<StationRow>; rewired: boolean; needsPlan: boolean } {
   const newLog = hello.logId !== station.logId;
-  const rewired = !isDeepStrictEqual(hello.channels, station.wiring);
+  // A later station lists devices instead, which are compared with the channels that it had.
+  const wiring = hello.protocol === 1 ? hello.channels : station.wiring;
+  const rewired = !isDeepStrictEqual(wiring, station.wiring);
   return {
     patch: {
       protocol: hello.protocol,
-      wiring: hello.channels,
+      wiring,
       ...(newLog && { logId: hello.logId, logSince: station.lastSeen, lastSeq: 0 }),
       // A station is ahead after the database was restored from a backup. Versions only grow.
       planVersion: Math.max(station.planVersion, hello.planVersion),
@@ -56,8 +58,9 @@ async function greetClaimed(change: HomeChange, hello: Hello): Promise<StationRo
   if (hello.planVersion === change.station.planVersion)
     await planInForce(change, hello.planVersion);
   if (needsPlan) {
+    const { wiring } = change.station;
     change.updateStation(patch);
-    await adoptWiring(change);
+    await followStation(change, wiring);
     change.renewPlan();
   }
   return change.station;

@@ -1,0 +1,3 @@
+export * from './device-name';
+export * from './fitness';
+export * from './propose';
