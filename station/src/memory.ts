@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Devices } from './devices';
 import type { Disk } from './disk';
 
-const FILE = 'memory.json';
+export const MEMORY_FILE = 'memory.json';
 const memorySchema = houseMemorySchema.extend({ lowBatteries: z.array(z.string()).default([]) });
 
 /** Where release 1.0 kept its share of this. */
@@ -34,7 +34,7 @@ export class Memory {
 
   static async open(disk: Disk, devices: Devices): Promise<Memory> {
     const { lowBatteries, ...house } =
-      (await disk.load(FILE, memorySchema)) ??
+      (await disk.load(MEMORY_FILE, memorySchema)) ??
       (await disk.load(FAULTS_FILE, faultsSchema)) ??
       memorySchema.parse({});
     for (const deviceId of lowBatteries) devices.recallLowBattery(deviceId);
@@ -60,6 +60,6 @@ export class Memory {
   }
 
   save(): void {
-    void this.disk.save(FILE, { ...this.house, lowBatteries: [...this.lowBatteries] });
+    void this.disk.save(MEMORY_FILE, { ...this.house, lowBatteries: [...this.lowBatteries] });
   }
 }

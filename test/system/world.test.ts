@@ -34,7 +34,7 @@ it('warms the simulated room after its target is raised', async () => {
 
 it('keeps everything over a restart, and simulates the time in between', async () => {
   const { world, home, restart } = await start();
-  await home.house.setRoom('Kitchen', { batteryLow: true });
+  await home.house.setFaults('Kitchen sensor', { batteryLow: true });
   await home.owner.ok('startMode', { params: home.params, body: { type: 'away' } });
   await world.save();
   const stoppedAt = world.clock.now();

@@ -1,27 +1,45 @@
+import type { FoundDevice } from '@roomtide/core/contract';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { changeHome } from '@roomtide/server/foundation/run-change';
+import { takeNetwork } from '@roomtide/server/services/devices/network';
+import { saveSorting } from '@roomtide/server/services/devices/save-sorting';
 import { claimHome } from '@roomtide/server/services/home/claim';
 import { addMember } from '@roomtide/server/foundation/members';
 import { locationChanged } from '@roomtide/server/services/weather/cache';
-import { HOUSE_TIMEZONE } from '../house';
+import { createDriver } from '@roomtide/station';
+import { Installation, localBus } from '../devices';
+import { HOUSE_TIMEZONE, itemAt } from '../house';
 import type { SavedHouse } from '../world/house';
 import type { World } from '../world/world';
-import { ELM_STREET, ICONS } from './houses';
+import { ELM_STREET } from './houses';
 import { MEMBER, OWNER } from './people';
+import { sortingOf } from './sorting';
 
-/** Claims a house as Elm Street, with named rooms, a location and a member. Returns the home's id. */
+/** What the station will list once it is switched on, which is only after the history. */
+function foundIn({ sky, clock, context }: World, house: SavedHouse): FoundDevice[] {
+  const { bridge } = new Installation(house.installation, sky);
+  bridge.start();
+  return [...createDriver({ bus: localBus(bridge), clock, log: context.log }).list()];
+}
+
+/** Claims a house as Elm Street, with sorted devices, a location and a member. Returns the home's id. */
 export async function furnishHome(world: World, house: SavedHouse): Promise<string> {
   const owner = await openSession(world, OWNER.email);
   const member = await openSession(world, MEMBER.email);
+  await takeNetwork(world.context, house.label.serial, {
+    devices: foundIn(world, house),
+    pairingUntil: null,
+  });
   const homeId = await claimHome(world.context, owner.user.id, {
     ...house.label,
     name: ELM_STREET.name,
     timezone: HOUSE_TIMEZONE,
   });
   await changeHome(world.context, homeId, async (change) => {
-    for (const [index, { fitted }] of house.rooms.entries()) {
-      const room = change.rooms[index];
-      if (room) change.updateRoom(room, { name: fitted.name, icon: ICONS[fitted.kind] });
+    await saveSorting(change, sortingOf(house.installation));
+    for (const [index, { parameters }] of house.installation.house.rooms.entries()) {
+      const allowCooling = parameters.emitters.some(({ valve }) => !valve);
+      change.updateRoom(itemAt(change.rooms, index), { allowCooling });
     }
     await addMember(change, member.user.id, 'member');
     change.updateHome(ELM_STREET.location);

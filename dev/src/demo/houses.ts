@@ -1,6 +1,17 @@
 import type { RoomIcon } from '@roomtide/core/contract';
-import { ROOM_KINDS, randomRoom, type Construction, type RoomKind } from '../house';
-import type { FittedRoom } from '../world/live-room';
+import { addressOf, fittingsOf, type Fitted } from '../devices';
+import {
+  ROOM_KINDS,
+  houseOf,
+  itemAt,
+  randomRoom,
+  randomValve,
+  type Construction,
+  type Emitter,
+  type RoomKind,
+  type SimulatedRoom,
+  type ValveMake,
+} from '../house';
 
 export const ELM_STREET = { name: 'Elm Street', location: { lat: 52.52, lon: 13.405 } };
 
@@ -15,19 +26,47 @@ export const ICONS: Record<RoomKind, RoomIcon> = {
 
 const BRICK: Construction = { emitter: 'radiator', heatLoss: 1.9, mass: 110 };
 
-interface Fittings extends Partial<Pick<FittedRoom, 'wallUnit' | 'hasContact' | 'habits'>> {
+interface Fittings extends Partial<
+  Pick<SimulatedRoom, 'wallUnit' | 'hasContact' | 'habits' | 'sensorStep'>
+> {
   /** Degrees from south; east is positive. */
   facing: number;
-  emitter?: Construction['emitter'];
+  /** A floor on the manifold or a radiator's make of valve, each with its share of the heat. */
+  heatedBy: Partial<Record<'floor' | ValveMake, number>>;
   windowArea?: number;
 }
 
-function fit(name: string, kind: RoomKind, seed: number, fittings: Fittings): FittedRoom {
-  const { facing, emitter = BRICK.emitter, windowArea = 1.4, ...rest } = fittings;
-  const room = randomRoom(seed, kind, { ...BRICK, emitter });
+function emitterOf(
+  seed: number,
+  kind: RoomKind,
+  source: 'floor' | ValveMake,
+  share: number,
+): Emitter {
+  const { parameters } = randomRoom(seed, kind, {
+    ...BRICK,
+    emitter: source === 'floor' ? 'floor' : 'radiator',
+  });
+  const whole = itemAt(parameters.emitters, 0);
+  const valve = source === 'floor' ? null : randomValve(seed, source);
+  return { ...whole, heatingPower: whole.heatingPower * share, valve };
+}
+
+function fit(kind: RoomKind, seed: number, fittings: Fittings): SimulatedRoom {
+  const { facing, heatedBy, windowArea = 1.4, ...rest } = fittings;
+  const room = randomRoom(seed, kind, BRICK);
+  const emitters = Object.entries(heatedBy).map(([source, share]) =>
+    emitterOf(seed, kind, source as keyof typeof heatedBy, share),
+  );
   const sunAperture = room.parameters.volume / 40;
-  const parameters = { ...room.parameters, facing, windowArea, sunAperture, sensorLag: 150 };
-  return { ...room, parameters, name, wallUnit: 'thermostat', hasContact: false, ...rest };
+  const parameters = {
+    ...room.parameters,
+    emitters,
+    facing,
+    windowArea,
+    sunAperture,
+    sensorLag: 150,
+  };
+  return { ...room, parameters, sensorStep: 0.2, ...rest };
 }
 
 const LONG_AIRINGS = ROOM_KINDS.bedroom.habits.map((habit) =>
@@ -40,29 +79,55 @@ const DRYING_LAUNDRY = [
   { hour: 17, minutes: 780, chance: 0.8, months: [10, 11, 12, 1, 2, 3, 4], moisture: 85 },
 ];
 
-export const ELM_STREET_ROOMS = [
-  fit('Living room', 'living', 1, { facing: -30, hasContact: true }),
-  fit('Bedroom', 'bedroom', 2, {
+export const ELM_STREET_HOUSE = houseOf(1, [
+  fit('living', 1, {
+    facing: -30,
+    heatedBy: { danfoss: 0.65, floor: 0.45 },
+    wallUnit: 'thermostat',
+    sensorStep: 0.1,
+    hasContact: true,
+  }),
+  fit('bedroom', 2, {
     facing: 60,
+    heatedBy: { sonoff: 1 },
     hasContact: true,
     windowArea: 0.6,
     habits: LONG_AIRINGS,
   }),
-  fit('Bathroom', 'bathroom', 3, {
+  fit('bathroom', 3, {
     facing: 60,
-    emitter: 'floor',
-    wallUnit: 'sensor',
+    heatedBy: { floor: 0.8, aqara: 0.35 },
     windowArea: 0.7,
     habits: DRYING_LAUNDRY,
   }),
-  fit('Kitchen', 'kitchen', 4, { facing: -120 }),
-  fit('Office', 'office', 5, { facing: -30 }),
-  fit('Nursery', 'child', 6, { facing: -120 }),
-];
+  fit('kitchen', 4, { facing: -120, heatedBy: { floor: 1 } }),
+  fit('office', 5, {
+    facing: -30,
+    heatedBy: { bosch: 1 },
+    wallUnit: 'thermostat',
+    sensorStep: 0.1,
+  }),
+  fit('child', 6, { facing: -120, heatedBy: { moes: 1 }, sensorStep: 0.5 }),
+]);
 
-/** The flat whose station nobody has claimed. */
-export const SPARE_ROOMS = [
-  fit('Living room', 'living', 7, { facing: 0, hasContact: true }),
-  fit('Bedroom', 'bedroom', 8, { facing: 90 }),
-  fit('Kitchen', 'kitchen', 9, { facing: 180 }),
+/** The cottage whose station nobody has claimed. */
+export const SPARE_HOUSE = houseOf(2, [
+  fit('living', 7, {
+    facing: 0,
+    heatedBy: { bosch: 0.65, floor: 0.45 },
+    wallUnit: 'thermostat',
+    hasContact: true,
+  }),
+  fit('bedroom', 8, { facing: 90, heatedBy: { sonoff: 1 } }),
+  fit('kitchen', 9, { facing: 180, heatedBy: { floor: 1 } }),
+  fit('office', 10, { facing: -90, heatedBy: { danfoss: 1 } }),
+]);
+
+/** Nobody has named the office's devices, and the network holds things that do not heat. */
+export const SPARE_FITTINGS: Fitted[] = [
+  ...fittingsOf(SPARE_HOUSE).map((fitted) =>
+    fitted.name.startsWith('Office') ? { ...fitted, name: fitted.address } : fitted,
+  ),
+  { address: addressOf(SPARE_HOUSE.seed, -1), name: 'Freezer', fitting: { kind: 'plug' } },
+  { address: addressOf(SPARE_HOUSE.seed, -2), name: 'Reading lamp', fitting: { kind: 'lamp' } },
 ];

@@ -5,14 +5,15 @@ import { schedules } from '@roomtide/server/models/schedules';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import type { HomeChange } from '@roomtide/server/foundation/home-change';
 import { eq } from 'drizzle-orm';
-import { fillHistory } from '../world/history';
+import { newInstallation } from '../devices';
+import type { SimulatedHouse } from '../house';
+import { fillHistory, type Diary } from '../world/history';
 import type { House } from '../world/house';
-import type { FittedRoom } from '../world/live-room';
-import type { Diary } from '../world/past';
+import type { MeterState } from '../world/past';
 import type { World } from '../world/world';
 import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
-import { ELM_STREET_ROOMS, SPARE_ROOMS } from './houses';
+import { ELM_STREET_HOUSE, SPARE_FITTINGS, SPARE_HOUSE } from './houses';
 import { moveMember } from './member-phone';
 import { recordPastChange, withWarmerPast } from './past-change';
 import { DEMO_SCHEDULES } from './schedules';
@@ -24,6 +25,7 @@ const WARM_ON_TIME: RoomIcon[] = ['living', 'bathroom'];
 interface SeededHome {
   id: string;
   house: House;
+  meter: MeterState[];
 }
 
 async function giveDemoSchedules(change: HomeChange): Promise<void> {
@@ -39,7 +41,7 @@ async function giveDemoSchedules(change: HomeChange): Promise<void> {
 }
 
 interface HomeSeed {
-  rooms: FittedRoom[];
+  house: SimulatedHouse;
   historyDays: number;
   diary?: Diary;
   /** Settings that the home has had from the start. */
@@ -47,18 +49,18 @@ interface HomeSeed {
 }
 
 export async function seedHome(world: World, seed: HomeSeed): Promise<SeededHome> {
-  const built = await world.buildHouse(seed.rooms);
-  const id = await furnishHome(world, built);
   const createdAt = world.clock.now() - seed.historyDays * DAY;
+  const built = await world.buildHouse(newInstallation(seed.house, createdAt, { temp: 21 }));
+  const id = await furnishHome(world, built);
   await changeHome(world.context, id, async (change) => {
     change.updateHome({ createdAt });
     await seed.setUp(change);
   });
   // The server must not sum up a history that is only half there.
   await world.stopServer();
-  await fillHistory(world, built, createdAt, seed.diary);
+  const meter = await fillHistory(world, built, seed.diary);
   await world.startServer();
-  return { id, house: await world.switchOn(built) };
+  return { id, house: await world.switchOn(built), meter };
 }
 
 export async function seedDemoHome(
@@ -66,7 +68,7 @@ export async function seedDemoHome(
   historyDays: number = DEMO_DAYS,
 ): Promise<SeededHome> {
   const home = await seedHome(world, {
-    rooms: ELM_STREET_ROOMS,
+    house: ELM_STREET_HOUSE,
     historyDays,
     diary: withWarmerPast(elmStreetDiary, world.clock.now()),
     async setUp(change) {
@@ -87,5 +89,12 @@ export async function seedDemoHome(
 }
 
 export async function addUnclaimedHouse(world: World): Promise<House> {
-  return world.switchOn(await world.buildHouse(SPARE_ROOMS));
+  const installation = newInstallation(SPARE_HOUSE, world.clock.now(), {
+    fittings: SPARE_FITTINGS,
+  });
+  const house = await world.switchOn(await world.buildHouse(installation));
+  house.installation.bridge.receive('Freezer/set', { state: 'ON' });
+  // It joins as soon as someone opens the network.
+  house.installation.fit({ kind: 'contact', room: house.room('Bedroom').index });
+  return house;
 }

@@ -1,5 +1,5 @@
 import { HOUR } from '@roomtide/core/time';
-import type { Building } from '../house';
+import { clamp, type Building } from '../house';
 import {
   SimulatedDevice,
   isSetpoint,
@@ -14,6 +14,7 @@ export type Setting = [property: string, value: Value];
 
 export interface DialModel extends Model {
   setpoint: string;
+  dial: { min: number; max: number; step: number };
   /** It runs a schedule of its own, and moves its setpoint twice a day. */
   ownSchedule: Setting;
   childLock: Setting;
@@ -35,13 +36,17 @@ export abstract class DialDevice<Traits extends DialModel = DialModel> extends S
     return Number(this.saved.values[this.setpointProperty]);
   }
 
+  get range(): DialModel['dial'] {
+    return this.traits.dial;
+  }
+
   get isLocked(): boolean {
     return this.is(this.traits.childLock);
   }
 
   turnTo(setpoint: number): void {
     if (this.isLocked || this.saved.faults.powerless) return;
-    this.moveSetpoint(setpoint, 'manual');
+    this.moveSetpoint(clamp(setpoint, this.range.min, this.range.max), 'manual');
     this.work(0);
   }
 

@@ -112,6 +112,14 @@ export class Installation {
     this.bridge.announce(device);
   }
 
+  /** A device that has been removed joins again once the network is open. */
+  pressPairingButton(id: string): void {
+    const device = this.device(id);
+    if (device.saved.network !== 'none') return;
+    device.forgetSettings();
+    device.saved.network = 'seeking';
+  }
+
   /** Unpacks a device, which joins once the network is open. A valve takes the place of the old one. */
   fit(fitting: Fitting): SimulatedDevice {
     for (const old of this.devices) {

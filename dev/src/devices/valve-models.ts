@@ -26,6 +26,7 @@ export interface ValveModel extends DialModel {
 
 const COMMON = {
   setpoint: 'occupied_heating_setpoint',
+  dial: { min: 5, max: 30, step: 0.5 },
   childLock: ['child_lock', 'LOCK'] as Setting,
 };
 const AS_NEW = { occupied_heating_setpoint: 20, battery: 100 };
@@ -132,6 +133,7 @@ export const VALVE_MODELS: Record<ValveMake, ValveModel> = {
     ...COMMON,
     model: 'BRT-100-TRV',
     setpoint: 'current_heating_setpoint',
+    dial: { min: 0, max: 35, step: 1 },
     control: 'quarters',
     opening: 'position',
     answersItself: true,

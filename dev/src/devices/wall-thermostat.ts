@@ -6,6 +6,7 @@ import { HUMIDITY_STEP } from './sensors';
 const BOSCH: DialModel = {
   model: 'BTH-RM',
   setpoint: 'occupied_heating_setpoint',
+  dial: { min: 5, max: 30, step: 0.5 },
   ownSchedule: ['operating_mode', 'schedule'],
   childLock: ['child_lock', 'LOCK'],
   factory: {

@@ -2,7 +2,7 @@ import type { Plan, Report } from '@roomtide/core/contract';
 import type { HouseMemory } from '@roomtide/core/house';
 import { HOUR, MINUTE } from '@roomtide/core/time';
 import type { Devices } from '@roomtide/station';
-import { createDriver } from '@roomtide/station/zigbee/driver';
+import { createDriver, type DriverOptions } from '@roomtide/station/zigbee/driver';
 import { localBus, type Installation } from '../devices';
 import type { PlantState, Weather } from '../house';
 import type { MemoryServer } from './memory-server';
@@ -12,6 +12,8 @@ export interface HomeRunParts {
   installation: Installation;
   server: MemoryServer;
   weather: Weather;
+  /** Those of the station's settings file. */
+  channels?: DriverOptions['channels'];
   /** What the station has learned before. */
   memory?: HouseMemory;
   onReport?(report: Report): void;
@@ -26,10 +28,15 @@ export class HomeRun {
   private hasBegun = false;
 
   constructor(private readonly parts: HomeRunParts) {
-    const { installation, memory } = parts;
+    const { installation, memory, channels } = parts;
     this.installation = installation;
     const clock = { now: () => installation.now };
-    this.driver = createDriver({ bus: localBus(installation.bridge), clock, log: console });
+    this.driver = createDriver({
+      bus: localBus(installation.bridge),
+      clock,
+      log: console,
+      channels,
+    });
     installation.bridge.start();
     this.station = new MemoryStation(this.driver, this.currentPlan(), memory);
   }

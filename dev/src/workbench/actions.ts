@@ -1,17 +1,10 @@
-import { emailSchema, serialSchema } from '@roomtide/core/contract';
+import { emailSchema } from '@roomtide/core/contract';
 import { MINUTE, MINUTES_PER_DAY } from '@roomtide/core/time';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { z } from 'zod';
 import { moveMember } from '../demo/member-phone';
 import { defineAction } from './define-action';
-
-const inRoom = z.object({ serial: serialSchema, room: z.string() });
-const roomControls = z.object({
-  window: z.enum(['closed', 'tilted', 'wide']).nullable(),
-  sensorUnplugged: z.boolean(),
-  batteryLow: z.boolean(),
-  valveStuck: z.boolean(),
-});
+import { houseActions } from './house-actions';
 
 export const actions = {
   signIn: defineAction(z.object({ email: emailSchema }), (world, { email }) =>
@@ -36,19 +29,7 @@ export const actions = {
   takeAssistantDown: defineAction(z.object({ down: z.boolean() }), async (world, { down }) => {
     world.assistant.memory.down = down;
   }),
-  unplugStation: defineAction(
-    z.object({ serial: serialSchema, unplugged: z.boolean() }),
-    (world, { serial, unplugged }) => world.house(serial).setUnplugged(unplugged),
-  ),
-  setRoom: defineAction(
-    inRoom.extend({ controls: roomControls.partial() }),
-    (world, { serial, room, controls }) => world.house(serial).setRoom(room, controls),
-  ),
-  turnDial: defineAction(inRoom.extend({ by: z.number() }), (world, { serial, room, by }) => {
-    const house = world.house(serial);
-    const { shownTarget, saved } = house.room(room);
-    return house.turnDial(room, (shownTarget ?? Math.round(saved.state.air)) + by);
-  }),
+  ...houseActions,
 };
 
 export type ActionName = keyof typeof actions;

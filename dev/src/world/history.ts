@@ -1,11 +1,12 @@
-import { systemModeSchema } from '@roomtide/core/contract';
-import { FIT_HISTORY, fitThermalModel } from '@roomtide/core/thermal';
+import { READING_SPAN, planSchema, type RoomFacts } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import type { Database } from '@roomtide/server';
+import { only } from '@roomtide/server/database/connection';
 import type { HomeRow } from '@roomtide/server/models/homes';
 import { notifications } from '@roomtide/server/models/notifications';
 import { rooms, type RoomRow } from '@roomtide/server/models/rooms';
-import { thermalModels } from '@roomtide/server/models/weather';
+import { stationPlans } from '@roomtide/server/models/stations';
+import { weatherCache } from '@roomtide/server/models/weather';
 import { windowEpisodes } from '@roomtide/server/models/windows';
 import { loadMembers } from '@roomtide/server/foundation/members';
 import { loadHomeFacts } from '@roomtide/server/foundation/snapshot';
@@ -17,33 +18,23 @@ import { roomName } from '@roomtide/server/foundation/room-name';
 import { windowNotice } from '@roomtide/server/services/windows/notices';
 import { watchOf } from '@roomtide/server/services/windows/stored-watch';
 import { and, eq, gte } from 'drizzle-orm';
-import { READING_STEP } from '../house';
+import { MemoryServer, type RoomSetup } from '../run';
+import type { WindowWatch } from '../run/window-watch';
 import { findClaimedHome } from './claimed-home';
 import type { SavedHouse } from './house';
-import { relive, type Diary, type RoomPast } from './past';
+import { relive, type MeterState } from './past';
 import type { World } from './world';
 
 const INBOX_SPAN = 3 * DAY;
 const UNREAD_SPAN = DAY;
 
-type RoomAlert = RoomPast['alerts'][number] & { room: RoomRow };
+/** Asked on every hour what the household changes in the room of that name. */
+export type Diary = (room: string, at: number, facts: RoomFacts) => Partial<RoomFacts>;
 
-/** Leaves what fitting every night would have left: each season's last good model. */
-async function storeModels(db: Database, roomId: string, past: RoomPast): Promise<void> {
-  const span = FIT_HISTORY / READING_STEP;
-  for (const systemMode of systemModeSchema.options) {
-    const season = past.readings.filter((reading) => reading.systemMode === systemMode);
-    for (let end = season.length; end >= span; end -= span) {
-      const model = fitThermalModel(season.slice(end - span, end), systemMode);
-      if (!model?.good) continue;
-      await db.insert(thermalModels).values({ roomId, systemMode, model }).onConflictDoNothing();
-      break;
-    }
-  }
-}
+type RoomAlert = WindowWatch['alerts'][number] & { room: RoomRow };
 
-async function storeWindows(db: Database, room: RoomRow, past: RoomPast): Promise<void> {
-  const watch = { ...watchOf(room), window: past.state() };
+async function storeWindows(db: Database, room: RoomRow, past: WindowWatch): Promise<void> {
+  const watch = { ...watchOf(room), window: past.state };
   await db.update(rooms).set({ watch }).where(eq(rooms.id, room.id));
   const episodes = [...past.episodes.values()].map((episode) => ({ ...episode, roomId: room.id }));
   if (!episodes[0]) return;
@@ -51,18 +42,6 @@ async function storeWindows(db: Database, room: RoomRow, past: RoomPast): Promis
   const since = gte(windowEpisodes.startAt, episodes[0].startAt);
   await db.delete(windowEpisodes).where(and(eq(windowEpisodes.roomId, room.id), since));
   await db.insert(windowEpisodes).values(episodes);
-}
-
-async function storeRoom(
-  db: Database,
-  home: HomeRow,
-  room: RoomRow,
-  past: RoomPast,
-): Promise<void> {
-  const readings = past.readings.map((reading) => ({ ...reading, roomId: room.id }));
-  await importReadings(db, home.timezone, readings);
-  await storeWindows(db, room, past);
-  await storeModels(db, room.id, past);
 }
 
 async function storeInbox({ db, clock }: World, home: HomeRow, alerts: RoomAlert[]): Promise<void> {
@@ -83,35 +62,69 @@ async function storeInbox({ db, clock }: World, home: HomeRow, alerts: RoomAlert
   if (rows.length > 0) await db.insert(notifications).values(rows);
 }
 
-/** Gives a home the history from `since` until now that its station would have reported. */
+/** The home as the server has it: its last plan's layout, and its rooms' facts. */
+async function serverInMemory(
+  db: Database,
+  home: HomeRow,
+  roomRows: RoomRow[],
+): Promise<MemoryServer> {
+  const { message } = only(
+    await db.select().from(stationPlans).where(eq(stationPlans.serial, home.stationSerial)),
+  );
+  const plan = planSchema.parse(JSON.parse(message).plan);
+  const facts = await loadHomeFacts(db, home);
+  const setups = plan.rooms.map(({ unlessCommitted, ...roomPlan }): RoomSetup => {
+    const room = only(roomRows.filter(({ id }) => id === roomPlan.roomId));
+    const { window, autoPause } = watchOf(room);
+    const windows = { initial: window, autoPause, sensitivity: room.windowSensitivity };
+    return { plan: roomPlan, facts: roomFacts(facts, room), warmOnTime: room.warmOnTime, windows };
+  });
+  return new MemoryServer({
+    rooms: setups,
+    layout: plan.layout,
+    predictionEnabled: home.predictionEnabled,
+  });
+}
+
+/**
+ * Gives a home the history that its station would have reported since the house stood still.
+ * Returns what its meter showed at each midnight of that time, by UTC.
+ */
 export async function fillHistory(
   world: World,
   house: SavedHouse,
-  since: number,
   diary?: Diary,
-): Promise<void> {
+): Promise<MeterState[]> {
   const { db, clock, sky } = world;
-  const from =
-    Math.ceil(Math.max(since, retentionStart(clock.now())) / READING_STEP) * READING_STEP;
-  const to = Math.floor(clock.now() / READING_STEP) * READING_STEP;
-  const claimed = await findClaimedHome(db, house);
-  if (!claimed || from >= to) return;
+  const { building } = house.installation;
+  const to = Math.floor(clock.now() / READING_SPAN) * READING_SPAN;
+  const home = await findClaimedHome(db, house);
+  building.at = Math.max(building.at, home ? retentionStart(clock.now()) : to);
+  if (!home || building.at >= to) return [];
 
-  const { home } = claimed;
-  const facts = await loadHomeFacts(db, home);
-  const span = { from, to, weather: sky, predictionEnabled: home.predictionEnabled, diary };
-  const alerts: RoomAlert[] = [];
-  let storing = Promise.resolve();
-  for (const [index, saved] of house.rooms.entries()) {
-    const room = claimed.rooms[index];
-    if (!room) continue;
-    const { window, autoPause } = watchOf(room);
-    const watch = { initial: window, autoPause, sensitivity: room.windowSensitivity };
-    const [past] = await Promise.all([relive(saved, roomFacts(facts, room), watch, span), storing]);
-    storing = storeRoom(db, home, room, past);
-    alerts.push(...past.alerts.map((alert) => ({ ...alert, room })));
-  }
-  await storing;
+  const roomRows = await db.select().from(rooms).where(eq(rooms.homeId, home.id));
+  const rowOf = (roomId: string): RoomRow => only(roomRows.filter(({ id }) => id === roomId));
+  const server = await serverInMemory(db, home, roomRows);
+  const meter = await relive(house, server, {
+    to,
+    weather: sky,
+    changesAt: diary && ((roomId, at, facts) => diary(roomName(rowOf(roomId)), at, facts)),
+    store: (readings) => importReadings(db, home.timezone, readings),
+  });
+
+  for (const { id, windows } of server.rooms) await storeWindows(db, rowOf(id), windows);
   await closeFinishedDays(db, home);
-  await storeInbox(world, home, alerts);
+  await storeInbox(
+    world,
+    home,
+    server.rooms.flatMap(({ id, windows }) =>
+      windows.alerts.map((alert) => ({ ...alert, room: rowOf(id) })),
+    ),
+  );
+  // The server fits its room models as soon as it runs again.
+  await db
+    .update(weatherCache)
+    .set({ refitAt: 0, refreshAt: 0 })
+    .where(eq(weatherCache.homeId, home.id));
+  return meter;
 }

@@ -1,50 +1,78 @@
 import { setImmediate } from 'node:timers/promises';
-import type { RoomFacts } from '@roomtide/core/contract';
-import { COLD_LOOKAHEAD, coldLeadMinutes } from '@roomtide/core/thermal';
-import { HOUR } from '@roomtide/core/time';
-import { RoomRun, watchWindow, type WatchOptions, type Weather, type WindowWatch } from '../house';
-import type { FittedRoom, SavedRoom } from './live-room';
+import { isDeepStrictEqual } from 'node:util';
+import { READING_SPAN, type RoomFacts } from '@roomtide/core/contract';
+import { houseMemorySchema } from '@roomtide/core/house';
+import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
+import { MEMORY_FILE } from '@roomtide/station/memory';
+import { Installation } from '../devices';
+import type { EnergyUse, Weather } from '../house';
+import { HomeRun, type MemoryServer, type Reading } from '../run';
+import type { SavedHouse } from './house';
 
-/** Asked on every hour what the household changes in a room. */
-export type Diary = (room: FittedRoom, at: number, facts: RoomFacts) => Partial<RoomFacts>;
+/** What is older is lived as the workbench lives a day that it skips: in steps of five minutes. */
+const BY_THE_MINUTE = 3 * DAY;
+const STORED_AT_ONCE = 10 * DAY;
+
+/** What the house had really used by then. */
+export interface MeterState extends EnergyUse {
+  at: number;
+}
 
 interface Past {
-  from: number;
   to: number;
   weather: Weather;
-  predictionEnabled: boolean;
-  diary?: Diary;
+  /** Asked on every hour what the household changes in a room. */
+  changesAt?(roomId: string, at: number, facts: RoomFacts): Partial<RoomFacts>;
+  store(readings: Reading[]): Promise<void>;
 }
 
-export type RoomPast = Pick<RoomRun, 'readings'> & Omit<WindowWatch, 'onSample'>;
-
-function coldStart(weather: Weather, at: number): RoomFacts['earlyStart'] {
-  const low = Math.min(...weather.forecast(at, COLD_LOOKAHEAD / HOUR).map(({ tempC }) => tempC));
-  return { coldLeadMinutes: coldLeadMinutes(low), coldLeadUntil: at + COLD_LOOKAHEAD, planned: [] };
+/** Forgets the older ones, which are stored and have been learned from. */
+function takeSince(readings: Reading[], since: number): Reading[] {
+  readings.splice(
+    0,
+    readings.findIndex(({ at }) => at >= since),
+  );
+  return readings;
 }
 
-/** Lives through a span in memory, and leaves the room as it is at the end of it. */
+/** Lives through the time since the house stood still, in memory. Returns its meter, day by day. */
 export async function relive(
-  saved: SavedRoom,
-  facts: RoomFacts,
-  watch: Omit<WatchOptions, 'hasContact'>,
-  { from, to, weather, predictionEnabled, diary }: Past,
-): Promise<RoomPast> {
-  const room = saved.fitted;
-  const { onSample, ...watched } = watchWindow({ ...watch, hasContact: room.hasContact });
-  const leftOpen = { from, to, window: saved.controls.window ?? 'closed' };
-  const run = new RoomRun({ room, weather, from, facts, onSample, once: [leftOpen] });
-  Object.assign(run.state, saved.state);
+  house: SavedHouse,
+  server: MemoryServer,
+  past: Past,
+): Promise<MeterState[]> {
+  const { to, weather, changesAt, store } = past;
+  const run = new HomeRun({
+    installation: new Installation(house.installation, weather),
+    channels: house.channels,
+    memory: houseMemorySchema.parse(JSON.parse(house.files[MEMORY_FILE] ?? '{}')),
+    server,
+    weather,
+  });
+  const meter: MeterState[] = [];
+  let storing = Promise.resolve();
+  let storedUntil = run.now - (run.now % READING_SPAN);
 
   while (run.now < to) {
     const { now } = run;
-    const earlyStart = predictionEnabled ? coldStart(weather, now) : facts.earlyStart;
-    run.change({ earlyStart, ...diary?.(room, now, run.facts) });
-    run.runUntil(Math.min(to, now - (now % HOUR) + HOUR));
-    // The server shares this process, and is storing the previous room.
+    if (now % DAY === 0) meter.push({ at: now, ...run.plant.used });
+    for (const room of server.rooms) {
+      const facts = { ...room.facts, ...changesAt?.(room.id, now, room.facts) };
+      if (!isDeepStrictEqual(facts, room.facts)) room.change(facts);
+    }
+    run.runUntil(
+      Math.min(to, now - (now % HOUR) + HOUR),
+      to - now > BY_THE_MINUTE ? READING_SPAN : MINUTE,
+    );
+    if (run.now >= Math.min(to, storedUntil + STORED_AT_ONCE)) {
+      await storing;
+      storing = store(server.rooms.flatMap(({ readings }) => takeSince(readings, storedUntil)));
+      storedUntil = run.now;
+    }
+    // Lets the database take the last days while these are lived.
     await setImmediate();
   }
-
-  Object.assign(saved, { state: run.state, at: run.now });
-  return { readings: run.readings, ...watched };
+  await storing;
+  house.files[MEMORY_FILE] = JSON.stringify(run.station.memory);
+  return meter;
 }

@@ -1,6 +1,7 @@
 import type { Database } from '@roomtide/server';
 import type { AssistantMemory } from '../assistant/assistant';
 import { Obstacle } from '../obstacle';
+import { carryOver, type EarlierHouse } from './carry-over';
 import type { SavedHouse } from './house';
 import type { SkySettings } from './sky';
 
@@ -13,6 +14,8 @@ export interface SavedWorld {
   houses: SavedHouse[];
 }
 
+type StoredWorld = Omit<SavedWorld, 'houses'> & { houses: (SavedHouse | EarlierHouse)[] };
+
 /** Returns nothing for a database that has yet to be seeded, and leaves that one empty. */
 export async function loadWorld({ $client: pool }: Database): Promise<SavedWorld | undefined> {
   const foreign = await pool.query(`
@@ -24,10 +27,17 @@ export async function loadWorld({ $client: pool }: Database): Promise<SavedWorld
   await pool.query(`
     create schema if not exists dev;
     create table if not exists dev.world (single boolean primary key default true, saved json not null)`);
-  const { rows } = await pool.query<{ saved: SavedWorld }>('select saved from dev.world');
-  // What is there without a saved world is the rest of an interrupted first start.
-  if (!rows[0]) await pool.query('delete from homes; delete from users; delete from stations');
-  return rows[0]?.saved;
+  const { rows } = await pool.query<{ saved: StoredWorld }>('select saved from dev.world');
+  const saved = rows[0]?.saved;
+  if (!saved) {
+    // What is there without a saved world is the rest of an interrupted first start.
+    await pool.query('delete from homes; delete from users; delete from stations');
+    return undefined;
+  }
+  const houses = saved.houses.map((house, index) =>
+    'rooms' in house ? carryOver(house, index) : house,
+  );
+  return { ...saved, houses };
 }
 
 export async function saveWorld(db: Database, saved: SavedWorld): Promise<void> {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, type Clock } from '@roomtide/core/time';
 import {
@@ -16,18 +15,16 @@ import { homes } from '@roomtide/server/models/homes';
 import { stations } from '@roomtide/server/models/stations';
 import { weatherCache } from '@roomtide/server/models/weather';
 import { changeHome } from '@roomtide/server/foundation/run-change';
-import { signInStation } from '@roomtide/server/services/stations/sign-in';
 import { keepEarlyStartsCurrent } from '@roomtide/server/services/weather/early-starts';
 import { createHttpWeatherFeed } from '@roomtide/server/feeds/weather-feed';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { StandInAssistant } from '../assistant/assistant';
+import type { SavedInstallation } from '../devices';
 import { LOOPBACK, closeNow, listenOnLoopback } from '../listen';
 import { createFrontDoor } from './front-door';
 import { fillHistory } from './history';
 import { House, type SavedHouse } from './house';
-import { wiringOf } from './house-devices';
-import { newRoom, type FittedRoom } from './live-room';
 import { startMailbox, type CaughtMail, type Mailbox } from './mailbox';
 import { loadWorld, saveWorld, type SavedWorld } from './saved-world';
 import { Sky, startWeatherFeed, type SkySettings } from './sky';
@@ -96,13 +93,14 @@ export class World {
     return house;
   }
 
-  /** Builds a house around a new station, which the server has heard from once. It is left off. */
-  async buildHouse(rooms: FittedRoom[]): Promise<SavedHouse> {
-    const label = await registerStation(this.db);
-    const hello = { ...label, logId: randomUUID(), planVersion: 0, channels: wiringOf(rooms) };
-    await signInStation(this.context, { type: 'hello', protocol: 1, ...hello });
-    const built = rooms.map((room) => newRoom(room, this.clock.now()));
-    const house = { label, rooms: built, files: {}, unplugged: false };
+  /** Puts a newly registered station into a house, and leaves it off. */
+  async buildHouse(installation: SavedInstallation): Promise<SavedHouse> {
+    const house = {
+      label: await registerStation(this.db),
+      installation,
+      files: {},
+      unplugged: false,
+    };
     this.saved.houses.push(house);
     return house;
   }
@@ -206,9 +204,7 @@ export class World {
       () => this.stopServer(),
     );
 
-    for (const house of this.saved.houses) {
-      await fillHistory(this, house, Math.min(...house.rooms.map(({ at }) => at)));
-    }
+    for (const house of this.saved.houses) await fillHistory(this, house);
     await this.startServer();
     for (const house of this.saved.houses) await this.switchOn(house);
     const ticker = setInterval(() => {
@@ -218,7 +214,7 @@ export class World {
   }
 
   private async report(): Promise<void> {
-    await Promise.all(this.houses.map(({ station }) => station.tick().then(station.drained)));
+    await Promise.all(this.houses.map((house) => house.tick()));
   }
 
   private async hasPlanUnderWay(): Promise<boolean> {

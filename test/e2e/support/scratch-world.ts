@@ -1,5 +1,5 @@
 import { MINUTE } from '@roomtide/core/time';
-import { ELM_STREET_ROOMS } from '@roomtide/dev/demo/houses';
+import { ELM_STREET_HOUSE } from '@roomtide/dev/demo/houses';
 import { MEMBER, OWNER } from '@roomtide/dev/demo/people';
 import { seedDemoHome, seedHome } from '@roomtide/dev/demo/seed';
 import { createScratchDatabase } from '@roomtide/dev/world/database';
@@ -12,11 +12,14 @@ import { apiClient } from '../../server/support/api';
 /** A Wednesday, 12:00 in Berlin. */
 export const DEFAULT_START = '2027-01-13T11:00:00Z';
 
-/** Their windows stay shut unless a test opens them. */
-const QUIET_ROOMS = ELM_STREET_ROOMS.map((room) => ({
-  ...room,
-  habits: room.habits.filter((habit) => !habit.window),
-}));
+/** Its windows stay shut unless a test opens them. */
+const QUIET_HOUSE = {
+  ...ELM_STREET_HOUSE,
+  rooms: ELM_STREET_HOUSE.rooms.map((room) => ({
+    ...room,
+    habits: room.habits.filter((habit) => !habit.window),
+  })),
+};
 
 /** A world on a database of its own. `errors` collects what its server and stations log as such. */
 export async function startScratchWorld({ at = DEFAULT_START, ...options } = {}) {
@@ -49,7 +52,7 @@ export async function addHome(
   const setUp = (change) => change.updateHome({ systemMode });
   const { id, house } = demo
     ? await seedDemoHome(world, historyDays)
-    : await seedHome(world, { rooms: QUIET_ROOMS, historyDays, setUp });
+    : await seedHome(world, { house: QUIET_HOUSE, historyDays, setUp });
   const owner = await apiAs(world, OWNER.email);
   const params = { id };
 
@@ -76,7 +79,7 @@ export async function addHome(
     },
     /** The sensor shows `temp` from now on. Moves the clock a minute, to the report that carries it. */
     async feedTemp(name, temp) {
-      house.room(name).saved.controls.fedTemp = temp;
+      house.room(name).devices[0].saved.faults.falseTemp = temp;
       await world.advance(MINUTE);
     },
   };

@@ -1,4 +1,4 @@
-import { MINUTE } from '@roomtide/core/time';
+import { HOUR, MINUTE } from '@roomtide/core/time';
 
 export const home = {
   scene: { historyDays: 2 },
@@ -27,9 +27,9 @@ export const home = {
     },
 
     async alerts(phone, { world, home: { house } }) {
-      await house.setRoom('Nursery', { batteryLow: true });
-      await house.setRoom('Kitchen', { sensorUnplugged: true });
-      await world.advance(35 * MINUTE);
+      await house.setFaults('Nursery sensor', { batteryLow: true });
+      await house.setFaults('Kitchen sensor', { powerless: true });
+      await world.advance(3 * HOUR);
       await house.setRoom('Bedroom', { window: 'wide' });
       await world.advance(5 * MINUTE);
       await phone.signIn();

@@ -1,5 +1,6 @@
 button,
-input {
+input,
+select {
   min-height: 32px;
   padding: 0 10px;
   border: 1.5px solid var(--border);
@@ -28,6 +29,13 @@ button {
     background: var(--primary);
     color: var(--on-primary);
   }
+}
+
+select {
+  min-width: 0;
+  padding: 0 6px;
+  background: var(--card);
+  cursor: pointer;
 }
 
 .choice {

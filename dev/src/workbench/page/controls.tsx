@@ -40,6 +40,33 @@ export function Choice<const Value>({
   );
 }
 
+/** Without a `value` it shows its label, and each option is a command. */
+export function Menu<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Omit<ChoiceProps<Value>, 'value'> & { value?: Value }): ReactNode {
+  return (
+    <select
+      aria-label={label}
+      value={value ?? ''}
+      onChange={({ target }) => onChange(target.value as Value)}
+    >
+      {value === undefined && (
+        <option value="" disabled>
+          {label}
+        </option>
+      )}
+      {options.map(([option, text]) => (
+        <option key={option} value={option}>
+          {text}
+        </option>
+      ))}
+    </select>
+  );
+}
+
 /** A switch for something that is normally not the case. */
 export function Fault(props: {
   label: string;

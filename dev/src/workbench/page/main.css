@@ -101,6 +101,7 @@ article {
 .rooms {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+  align-items: start;
   gap: 10px;
 }
 
@@ -133,6 +134,50 @@ article {
   display: flex;
   flex-wrap: wrap;
   gap: 0 10px;
+}
+
+.outputs {
+  display: grid;
+  align-content: center;
+  min-height: 36px;
+  text-align: right;
+}
+
+.devices {
+  padding-top: 6px;
+  border-top: 1px solid var(--border);
+  summary {
+    line-height: 24px;
+    font-weight: 600;
+    cursor: pointer;
+    .badge {
+      margin-left: 6px;
+    }
+  }
+  ul {
+    margin: 0;
+    padding: 0;
+  }
+  li {
+    display: grid;
+    gap: 2px;
+    margin-top: 8px;
+    overflow-wrap: anywhere;
+    strong + small {
+      display: block;
+    }
+    select {
+      flex: 1;
+    }
+    &.broken select {
+      border-color: var(--heating);
+    }
+  }
+  > select {
+    width: 100%;
+    margin-top: 12px;
+    border-style: dashed;
+  }
 }
 
 .dial {

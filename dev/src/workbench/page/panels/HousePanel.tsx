@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import type { HouseView } from '../../state';
+import type { HouseView } from '../../house-view';
 import { Copyable, Fault, Panel } from '../controls';
 import { useWorkbench } from '../useWorkbench';
+import { PlantTile } from './PlantTile';
 import { RoomTile } from './RoomTile';
 
 export function HousePanel({ house }: { house: HouseView }): ReactNode {
@@ -20,7 +21,7 @@ export function HousePanel({ house }: { house: HouseView }): ReactNode {
     >
       <small>
         {homeName === null
-          ? 'Enter its serial and pairing code under Add Home.'
+          ? 'Enter its serial and pairing code under Add Home, then sort its devices.'
           : 'The station reports dials and contacts at once, the rest every minute.'}
       </small>
       <div className="row fill">
@@ -28,13 +29,12 @@ export function HousePanel({ house }: { house: HouseView }): ReactNode {
         <Copyable label="Pairing code" value={house.pairingCode} />
         <Copyable label="Installer PIN" value={house.installerPin} />
       </div>
-      {homeName !== null && (
-        <div className="rooms">
-          {house.rooms.map((room) => (
-            <RoomTile key={room.key} serial={serial} room={room} />
-          ))}
-        </div>
-      )}
+      <div className="rooms">
+        {house.rooms.map((room) => (
+          <RoomTile key={room.name} serial={serial} room={room} />
+        ))}
+        <PlantTile serial={serial} plant={house.plant} />
+      </div>
     </Panel>
   );
 }

@@ -1,42 +1,52 @@
-import { LIMITS } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import type { WindowPosition } from '../../../house';
-import type { RoomControls } from '../../../world/live-room';
-import type { RoomView } from '../../state';
-import { Choice, Fault, degrees } from '../controls';
+import type { RoomControls } from '../../../world/house';
+import type { Product } from '../../house-actions';
+import type { RoomView } from '../../house-view';
+import { Choice, Fault, Menu, degrees } from '../controls';
 import { useWorkbench } from '../useWorkbench';
+import { DeviceList } from './DeviceList';
 
-const VALVE = { idle: 'Valve shut', heating: 'Heating', cooling: 'Cooling' };
+const FLOW = { idle: 'Valve shut', open: 'Valve open', heating: 'Heating', cooling: 'Cooling' };
 const EMITTER = { radiator: 'Radiator', floor: 'Floor' };
-const FAULTS = [
-  ['sensorUnplugged', 'Unplug sensor'],
-  ['batteryLow', 'Drain battery'],
-  ['valveStuck', 'Jam valve'],
-] as const;
+const SENSORS: [Product, string][] = [
+  ['sensor', 'Sensor'],
+  ['thermostat', 'Wall thermostat'],
+  ['contact', 'Window contact'],
+];
+const VALVES: [Product, string][] = [
+  ['danfoss', 'Danfoss valve'],
+  ['sonoff', 'Sonoff valve'],
+  ['aqara', 'Aqara valve'],
+  ['bosch', 'Bosch valve'],
+  ['moes', 'Moes valve'],
+];
 
 interface Props {
   serial: string;
   room: RoomView;
 }
 
-function WallDial({ serial, room }: Props): ReactNode {
+function Dial({ serial, room: { name, dial } }: Props): ReactNode {
   const { act } = useWorkbench();
-  if (!room.hasDial) return <small className="dial">A plain sensor, with no dial</small>;
+  if (!dial) return <small className="dial">A plain sensor, with no dial</small>;
 
-  const turn = (step: number, label: string, sign: string): ReactNode => (
+  const turn = (by: number, label: string, sign: string): ReactNode => (
     <button
       aria-label={label}
-      onClick={() => act('turnDial', { serial, room: room.key, by: step })}
+      disabled={dial.locked}
+      onClick={() => act('turnDial', { serial, room: name, by })}
     >
       {sign}
     </button>
   );
+  const kind = dial.onWall ? 'Wall dial' : 'Valve dial';
   return (
     <div className="dial">
-      <small>Wall dial</small>
-      {turn(-LIMITS.targetStep, 'Turn the wall dial down', '−')}
-      <strong>{room.shownTarget === null ? 'Off' : degrees(room.shownTarget)}</strong>
-      {turn(LIMITS.targetStep, 'Turn the wall dial up', '+')}
+      <small>{dial.locked ? 'Locked' : kind}</small>
+      {turn(-dial.step, 'Turn the dial down', '−')}
+      <strong>{degrees(dial.setpoint)}</strong>
+      {turn(dial.step, 'Turn the dial up', '+')}
     </div>
   );
 }
@@ -44,27 +54,32 @@ function WallDial({ serial, room }: Props): ReactNode {
 export function RoomTile({ serial, room }: Props): ReactNode {
   const { act } = useWorkbench();
   const set = (controls: Partial<RoomControls>): unknown =>
-    act('setRoom', { serial, room: room.key, controls });
+    act('setRoom', { serial, room: room.name, controls });
+  const hasRadiator = room.emitters.some(({ hasHead }) => hasHead);
 
   return (
     <article aria-label={room.name} className={room.window === 'closed' ? undefined : 'airing'}>
       <div>
         <div className="row spread">
           <h3>{room.name}</h3>
-          <span className={`badge ${room.valve}`}>{VALVE[room.valve]}</span>
+          <span className={`badge ${room.flow}`}>{FLOW[room.flow]}</span>
         </div>
         <div className="row spread">
           <span className="figure" title="The true air temperature. The sensor lags behind it.">
             {degrees(room.airTemp, 2)}
           </span>
-          <small>
-            {EMITTER[room.emitter]} at {Math.round(Math.abs(room.output) * 100)}%
+          <small className="outputs">
+            {room.emitters.map(({ kind, output }, index) => (
+              <span key={index}>
+                {EMITTER[kind]} at {Math.round(Math.abs(output) * 100)}%
+              </span>
+            ))}
           </small>
         </div>
       </div>
-      <WallDial serial={serial} room={room} />
+      <Dial serial={serial} room={room} />
       <div>
-        <small>Window, {room.hasContact ? 'with a contact' : 'no contact'}</small>
+        <small>Window</small>
         <Choice<WindowPosition>
           label="Window"
           options={[
@@ -77,15 +92,22 @@ export function RoomTile({ serial, room }: Props): ReactNode {
         />
       </div>
       <div className="faults">
-        {FAULTS.map(([fault, label]) => (
+        {(['shut', 'open'] as const).map((way) => (
           <Fault
-            key={fault}
-            label={label}
-            on={room.controls[fault]}
-            onChange={(on) => set({ [fault]: on })}
+            key={way}
+            label={`Jam valve ${way}`}
+            on={room.jammed === way}
+            onChange={(on) => set({ jammed: on ? way : null })}
           />
         ))}
       </div>
+      <DeviceList serial={serial} devices={room.devices}>
+        <Menu
+          label="Add a device"
+          options={hasRadiator ? [...SENSORS, ...VALVES] : SENSORS}
+          onChange={(product) => act('addDevice', { serial, room: room.name, product })}
+        />
+      </DeviceList>
     </article>
   );
 }
