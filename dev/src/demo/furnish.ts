@@ -1,4 +1,3 @@
-import type { FoundDevice } from '@roomtide/core/contract';
 import { openSession } from '@roomtide/server/services/auth/sessions';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import { takeNetwork } from '@roomtide/server/services/devices/network';
@@ -15,21 +14,19 @@ import { ELM_STREET } from './houses';
 import { MEMBER, OWNER } from './people';
 import { sortingOf } from './sorting';
 
-/** What the station will list once it is switched on, which is only after the history. */
-function foundIn({ sky, clock, context }: World, house: SavedHouse): FoundDevice[] {
+/** Tells the server what a station that is still switched off will find in its house. */
+export function announceNetwork({ sky, clock, context }: World, house: SavedHouse): Promise<void> {
   const { bridge } = new Installation(house.installation, sky);
   bridge.start();
-  return [...createDriver({ bus: localBus(bridge), clock, log: context.log }).list()];
+  const devices = [...createDriver({ bus: localBus(bridge), clock, log: context.log }).list()];
+  return takeNetwork(context, house.label.serial, { devices, pairingUntil: null });
 }
 
 /** Claims a house as Elm Street, with sorted devices, a location and a member. Returns the home's id. */
 export async function furnishHome(world: World, house: SavedHouse): Promise<string> {
   const owner = await openSession(world, OWNER.email);
   const member = await openSession(world, MEMBER.email);
-  await takeNetwork(world.context, house.label.serial, {
-    devices: foundIn(world, house),
-    pairingUntil: null,
-  });
+  await announceNetwork(world, house);
   const homeId = await claimHome(world.context, owner.user.id, {
     ...house.label,
     name: ELM_STREET.name,

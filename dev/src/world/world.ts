@@ -93,7 +93,7 @@ export class World {
     return house;
   }
 
-  /** Puts a newly registered station into a house, and leaves it off. */
+  /** Puts a new station into a house. It is left off, but the server has heard from it. */
   async buildHouse(installation: SavedInstallation): Promise<SavedHouse> {
     const house = {
       label: await registerStation(this.db),
@@ -101,6 +101,11 @@ export class World {
       files: {},
       unplugged: false,
     };
+    const { serial } = house.label;
+    await this.db
+      .update(stations)
+      .set({ lastSeen: this.clock.now() })
+      .where(eq(stations.serial, serial));
     this.saved.houses.push(house);
     return house;
   }
