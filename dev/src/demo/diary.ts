@@ -1,7 +1,7 @@
 import { PROPOSED_SETBACK, type RoomFacts, type SystemMode } from '@roomtide/core/contract';
 import { DAY, HOUR, localDate, localTime, localWeekday } from '@roomtide/core/time';
 import { HOUSE_TIMEZONE } from '../house';
-import type { Diary } from '../world/history';
+import type { Diary } from '../world/past';
 
 const COOLING = { from: '06-01', until: '09-10' };
 const THURSDAY = 4;
@@ -33,7 +33,7 @@ export const elmStreetDiary: Diary = (room, at, { schedule }) => {
   }
 
   const worksLate = time === '19:00' && localWeekday(at, HOUSE_TIMEZONE) === THURSDAY;
-  if (room === 'Office' && worksLate && schedule) {
+  if (room.name === 'Office' && worksLate && schedule) {
     const temp = systemMode === 'heating' ? schedule.comfortHeat : schedule.comfortCool;
     return { systemMode, hold: { temp, until: at + 3 * HOUR } };
   }

@@ -2,7 +2,7 @@ import { studySeason, suggest } from '@roomtide/core/insights';
 import { DAY } from '@roomtide/core/time';
 import { suggestionAnswers } from '@roomtide/server/models/insights';
 import { loadHistory } from '@roomtide/server/services/insights/home-history';
-import type { Diary } from '../world/history';
+import type { Diary } from '../world/past';
 import type { World } from '../world/world';
 import { DEMO_SCHEDULES } from './schedules';
 
@@ -13,7 +13,7 @@ export function withWarmerPast(diary: Diary, now: number): Diary {
   const today = DEMO_SCHEDULES.find(({ name }) => name === CHANGE.scheduleName);
   return (room, at, facts) => {
     const entry = diary(room, at, facts);
-    if (!facts.schedule || !today?.rooms.includes(room)) return entry;
+    if (!facts.schedule || !today?.rooms.includes(room.name)) return entry;
     const comfortHeat = today.comfortHeat + (at < now - CHANGE.age ? CHANGE.degrees : 0);
     return { ...entry, schedule: { ...facts.schedule, comfortHeat } };
   };

@@ -6,7 +6,6 @@ import type { HomeRow } from '@roomtide/server/models/homes';
 import { notifications } from '@roomtide/server/models/notifications';
 import { rooms, type RoomRow } from '@roomtide/server/models/rooms';
 import { stationPlans } from '@roomtide/server/models/stations';
-import { weatherCache } from '@roomtide/server/models/weather';
 import { windowEpisodes } from '@roomtide/server/models/windows';
 import { loadMembers } from '@roomtide/server/foundation/members';
 import { loadHomeFacts } from '@roomtide/server/foundation/snapshot';
@@ -22,14 +21,11 @@ import { MemoryServer, type RoomSetup } from '../run';
 import type { WindowWatch } from '../run/window-watch';
 import { findClaimedHome } from './claimed-home';
 import type { SavedHouse } from './house';
-import { relive, type MeterState } from './past';
+import { relive, type Diary, type MeterState } from './past';
 import type { World } from './world';
 
 const INBOX_SPAN = 3 * DAY;
 const UNREAD_SPAN = DAY;
-
-/** Asked on every hour what the household changes in the room of that name. */
-export type Diary = (room: string, at: number, facts: RoomFacts) => Partial<RoomFacts>;
 
 type RoomAlert = WindowWatch['alerts'][number] & { room: RoomRow };
 
@@ -108,7 +104,8 @@ export async function fillHistory(
   const meter = await relive(house, server, {
     to,
     weather: sky,
-    changesAt: diary && ((roomId, at, facts) => diary(roomName(rowOf(roomId)), at, facts)),
+    changesAt:
+      diary && ((roomId, at, facts) => diary({ name: roomName(rowOf(roomId)) }, at, facts)),
     store: (readings) => importReadings(db, home.timezone, readings),
   });
 
@@ -121,10 +118,5 @@ export async function fillHistory(
       windows.alerts.map((alert) => ({ ...alert, room: rowOf(id) })),
     ),
   );
-  // The server fits its room models as soon as it runs again.
-  await db
-    .update(weatherCache)
-    .set({ refitAt: 0, refreshAt: 0 })
-    .where(eq(weatherCache.homeId, home.id));
   return meter;
 }

@@ -18,10 +18,12 @@ export interface MeterState extends EnergyUse {
   at: number;
 }
 
+/** Asked on every hour what the household changes in a room. */
+export type Diary = (room: { name: string }, at: number, facts: RoomFacts) => Partial<RoomFacts>;
+
 interface Past {
   to: number;
   weather: Weather;
-  /** Asked on every hour what the household changes in a room. */
   changesAt?(roomId: string, at: number, facts: RoomFacts): Partial<RoomFacts>;
   store(readings: Reading[]): Promise<void>;
 }
