@@ -19,7 +19,7 @@ export function announceNetwork({ sky, clock, context }: World, house: SavedHous
   const { bridge } = new Installation(house.installation, sky);
   bridge.start();
   const devices = [...createDriver({ bus: localBus(bridge), clock, log: context.log }).list()];
-  return takeNetwork(context, house.label.serial, { devices, pairingUntil: null });
+  return takeNetwork(context, house.label.serial, { type: 'devices', devices, pairingUntil: null });
 }
 
 /** Claims a house as Elm Street, with sorted devices, a location and a member. Returns the home's id. */

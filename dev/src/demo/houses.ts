@@ -84,7 +84,6 @@ export const ELM_STREET_HOUSE = houseOf(1, [
     facing: -30,
     heatedBy: { danfoss: 0.65, floor: 0.45 },
     wallUnit: 'thermostat',
-    sensorStep: 0.1,
     hasContact: true,
   }),
   fit('bedroom', 2, {
@@ -105,7 +104,6 @@ export const ELM_STREET_HOUSE = houseOf(1, [
     facing: -30,
     heatedBy: { bosch: 1 },
     wallUnit: 'thermostat',
-    sensorStep: 0.1,
   }),
   fit('child', 6, { facing: -120, heatedBy: { moes: 1 }, sensorStep: 0.5 }),
 ]);

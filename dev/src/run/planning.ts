@@ -21,7 +21,7 @@ export class RoomPlanner {
   dueAt = 0;
 
   constructor(
-    private readonly warmOnTime: boolean,
+    public warmOnTime: boolean,
     private readonly emitter: Emitter | null,
   ) {}
 

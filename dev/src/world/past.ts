@@ -9,8 +9,8 @@ import type { EnergyUse, Weather } from '../house';
 import { HomeRun, type MemoryServer, type Reading } from '../run';
 import type { SavedHouse } from './house';
 
-/** What is older is lived as the workbench lives a day that it skips: in steps of five minutes. */
-const BY_THE_MINUTE = 3 * DAY;
+/** To save time, what is older is lived in steps of five minutes, and without Warm on time. */
+const IN_FULL = 3 * DAY;
 const STORED_AT_ONCE = 10 * DAY;
 
 /** What the house had really used by then. */
@@ -51,21 +51,21 @@ export async function relive(
     server,
     weather,
   });
+  const punctual = server.rooms.map(({ planner }) => planner).filter((it) => it.warmOnTime);
   const meter: MeterState[] = [];
   let storing = Promise.resolve();
   let storedUntil = run.now - (run.now % READING_SPAN);
 
   while (run.now < to) {
     const { now } = run;
+    const isRecent = to - now <= IN_FULL;
+    for (const planner of punctual) planner.warmOnTime = isRecent;
     if (now % DAY === 0) meter.push({ at: now, ...run.plant.used });
     for (const room of server.rooms) {
       const facts = { ...room.facts, ...changesAt?.(room.id, now, room.facts) };
       if (!isDeepStrictEqual(facts, room.facts)) room.change(facts);
     }
-    run.runUntil(
-      Math.min(to, now - (now % HOUR) + HOUR),
-      to - now > BY_THE_MINUTE ? READING_SPAN : MINUTE,
-    );
+    run.runUntil(Math.min(to, now - (now % HOUR) + HOUR), isRecent ? MINUTE : READING_SPAN);
     if (run.now >= Math.min(to, storedUntil + STORED_AT_ONCE)) {
       await storing;
       storing = store(server.rooms.flatMap(({ readings }) => takeSince(readings, storedUntil)));
