@@ -21,14 +21,14 @@ async function openInsights(answers = {}) {
 
 it('says what was saved, where the heat goes and why, and how that is known', async () => {
   await openInsights();
-  await screen.findByText(/^Likely 11–17%, against keeping each room at its comfort temperature/);
-  expect(screen.getByText('38 h less heating')).toBeOnTheScreen();
+  await screen.findByText(/^Likely 11–17%, against keeping each room at its comfort setting/);
+  expect(screen.getByText('10% less energy')).toBeOnTheScreen();
   expect(screen.getByText('Bedroom stays damp')).toBeOnTheScreen();
   await press('Saved', 'radio');
   expect(screen.getByText('6% more')).toBeOnTheScreen();
-  expect(screen.getByText('Likely 3–9%, against 21.2° all day')).toBeOnTheScreen();
+  expect(screen.getByText('Likely 3–9%, against 21.5° all day')).toBeOnTheScreen();
   await press('How this is worked out');
-  await screen.findByText(/ENERGY STAR/);
+  await screen.findByText(/with your comfort setting day and night/);
 });
 
 it('gives no number where the range includes zero or days are missing', async () => {
@@ -38,7 +38,7 @@ it('gives no number where the range includes zero or days are missing', async ()
         ? someInsights({ season: 'cooling', savings: { status: 'fewDays', usableDays: 6 } })
         : someInsights({ savings: { status: 'ready', percent: 2, low: -1, high: 5 } }),
   });
-  await screen.findByText('Too small to tell');
+  await screen.findByText('Up to 5% less energy');
   expect(screen.queryByText('2%')).toBeNull();
   await press(/Change the period/);
   await press('Cooling, last 30 days', 'radio');
@@ -54,7 +54,7 @@ it('previews a suggestion with the rooms that share it, applies it and undoes it
   await screen.findByText(/^Living room and Bedroom share this schedule/);
   api.answer('getInsights', someInsights({ suggestions: [], applied: [applied] }));
   await press('Apply to schedule');
-  await screen.findByText(/^Likely between 3% more and 5% less in the two weeks after/);
+  await screen.findByText(/^Too small to be sure of in the two weeks after/);
   expect(api.calls('applySuggestion')[0].body).toEqual({ key: suggestion.key, season: 'heating' });
 
   await press(/^Undo: /);
@@ -84,7 +84,13 @@ it('takes energy use as a bill prints it, and shows kWh and money as estimates',
   await screen.findByText(/^That looks like cents or pence/);
 
   const energyUse = { yearlyKwh: 12_500, pricePerKwh: 0.125, currency: 'EUR' };
-  api.answer('getInsights', someInsights({ energyUse, savedEnergy: { kwh: 322, over: 'period' } }));
+  api.answer(
+    'getInsights',
+    someInsights({
+      energyUse,
+      savedEnergy: { kwh: 322, over: 'period', money: { cost: 40.25, currency: 'EUR' } },
+    }),
+  );
   await type('Price of one kWh', '0,125');
   await press('Save');
   await screen.findByText('An estimated 320 kWh and €40 saved');
@@ -113,7 +119,7 @@ it('estimates a schedule edit before it is saved', async () => {
   await navigate('ScheduleEditor', { scheduleId: everyday.id });
   await press(/Heating/);
   await press(/Increase comfort/i);
-  await screen.findAllByText('About 4% more heating time in these rooms');
+  await screen.findAllByText('About 4% more energy in these rooms');
   expect(api.calls('estimateSchedule')[0].body.comfortHeat).toBe(21.5);
   expect(api.calls('saveSchedule')).toEqual([]);
 });

@@ -1,33 +1,13 @@
-import { isTooSmallToTell, summariseDays } from '@roomtide/core/insights';
-import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
-import { fitThermalModel } from '@roomtide/core/thermal';
+import { isTooSmallToTell } from '@roomtide/core/contract';
+import { summariseDays } from '@roomtide/core/insights';
 import { DAY, HOUR } from '@roomtide/core/time';
-import { RoomRun, randomRoom, steadyWeather } from '@roomtide/dev/house/index';
 import { roomDays } from '@roomtide/server/models/insights';
-import { thermalModels } from '@roomtide/server/models/weather';
 import { importReadings } from '@roomtide/server/services/readings/store';
 import { expect, it } from 'vitest';
+import { LAST_MIDNIGHT, ZONE, live, percentSaved } from '../insights/support/lived-room';
 import { startServer } from './support/test-server';
 
-const ZONE = 'Europe/Berlin';
-const LAST_MIDNIGHT = Date.parse('2027-01-13T00:00:00+01:00');
-const ROOM = randomRoom(3, 'living', { emitter: 'radiator' });
-
-/** A simulated room from 60 days ago. `outdoorOn` and `comfortOn` count days from today. */
-function live({ outdoorOn = () => 2, comfortOn = () => 21, untilDay = 0 } = {}) {
-  let sky;
-  const weather = { at: () => sky };
-  const run = new RoomRun({ room: ROOM, weather, from: LAST_MIDNIGHT - 60 * DAY });
-  for (let day = -60; day < untilDay; day++) {
-    sky = steadyWeather(outdoorOn(day) + 4 * Math.sin((day * Math.PI) / 7.5)).at(0);
-    run.change({ schedule: { ...DEFAULT_SCHEDULE, exceptions: [], comfortHeat: comfortOn(day) } });
-    run.runUntil(LAST_MIDNIGHT + (day + 1) * DAY);
-  }
-  return run.readings;
-}
-
 const STEADY = live();
-const MODEL = fitThermalModel(STEADY.slice(-14 * 288), 'heating');
 
 async function homeWith(readings) {
   const server = await startServer();
@@ -37,12 +17,9 @@ async function homeWith(readings) {
   const remember = (lived) =>
     server.db
       .insert(roomDays)
-      .values(
-        summariseDays(lived, ZONE).map((summary) => ({ roomId, date: summary.date, summary })),
-      )
+      .values(summariseDays(lived, ZONE).map((day) => ({ ...day, roomId })))
       .onConflictDoNothing();
   await remember(readings);
-  await server.db.insert(thermalModels).values({ roomId, systemMode: 'heating', model: MODEL });
   const insights = () => owner.ok('getInsights', { params });
   const schedule = async () => (await owner.ok('listSchedules', { params }))[0];
   return {
@@ -181,8 +158,7 @@ it('estimates a draft without saving it', async () => {
   const saved = await schedule();
   const body = { ...saved, comfortHeat: 19 };
   const { estimate } = await owner.ok('estimateSchedule', { params, body });
-  const runtime = (readings) => readings.reduce((total, one) => total + one.activeSeconds, 0);
-  const truth = 100 * (1 - runtime(live({ comfortOn: () => 19 })) / runtime(STEADY));
+  const truth = percentSaved(live({ comfortOn: () => 19 }), STEADY);
   expect(estimate.low).toBeLessThan(truth);
   expect(estimate.high).toBeGreaterThan(truth);
   expect(await schedule()).toEqual(saved);

@@ -1,4 +1,4 @@
-export * from './numbers';
+export * from '@roomtide/core/words';
 export * from './rooms';
 export * from './time';
 export * from './words';

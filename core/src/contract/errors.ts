@@ -27,6 +27,7 @@ export type ErrorCode =
   | 'owner_only'
   | 'owns_home'
   | 'pin_locked'
+  | 'reading_unlikely'
   | 'room_in_use'
   | 'room_off'
   | 'schedule_changed'

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './auth';
 export * from './blocks';
+export * from './costs';
 export * from './devices';
 export * from './errors';
 export * from './events';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { energyUseSchema } from './costs';
 import { dateTimeSchema, doneSchema, idSchema, localDateSchema, systemModeSchema } from './fields';
 import { defineRoutes } from './route';
 import { scheduleDraftSchema, scheduleSchema } from './schedules';
@@ -10,16 +11,20 @@ export const ON_TARGET_DEGREES = 0.5;
 export const DAMP_HUMIDITY = 65;
 export const ADVISED_AIRING_MINUTES = 10;
 
-/** Percent less heating or cooling time, with its likely range. Negative is more. */
+/** Percent less energy, with its likely range. Negative is more. */
 const estimateSchema = z.object({ percent: z.number(), low: z.number(), high: z.number() });
 export type Estimate = z.infer<typeof estimateSchema>;
+
+export function isTooSmallToTell({ low, high }: Estimate): boolean {
+  return low <= 0 && high >= 0;
+}
 
 const readySchema = estimateSchema.extend({ status: z.literal('ready') });
 
 const savingsSchema = z.discriminatedUnion('status', [
   readySchema,
   z.object({ status: z.literal('fewDays'), usableDays: z.int() }),
-  z.object({ status: z.enum(['noOutdoor', 'poorFit']) }),
+  z.object({ status: z.enum(['noOutdoor', 'noIndoor']) }),
 ]);
 export type Savings = z.infer<typeof savingsSchema>;
 
@@ -30,9 +35,10 @@ export type InsightPeriod = z.infer<typeof periodSchema>;
 const roomInsightSchema = z.object({
   roomId: idSchema,
   hours: z.number(),
+  /** Of the home's energy. */
   sharePercent: z.number(),
   savings: savingsSchema,
-  /** The constant temperature that the savings are measured against. */
+  /** The comfort setting that the savings are measured against; the commonest, if it changed. */
   baselineTemp: z.number().nullable(),
   /** °C an hour that the idle room drifts towards outdoor air 15 °C away. */
   driftPerHour: z.number().nullable(),
@@ -43,6 +49,7 @@ export type RoomInsight = z.infer<typeof roomInsightSchema>;
 
 /** Hours more than in the period before. The three parts add up to the total. */
 const periodChangeSchema = z.object({
+  hoursBefore: z.int(),
   totalHours: z.int(),
   weatherHours: z.int(),
   settingsHours: z.int(),
@@ -83,7 +90,7 @@ const adviceSchema = z.discriminatedUnion('kind', [
 ]);
 export type Advice = z.infer<typeof adviceSchema>;
 
-const suggestionSchema = z.object({
+export const suggestionSchema = z.object({
   /** Changes with the suggestion and its schedule, so that only what was previewed gets applied. */
   key: z.string().max(2000),
   season: systemModeSchema,
@@ -118,31 +125,6 @@ const appliedSuggestionSchema = suggestionSchema
   });
 export type AppliedSuggestion = z.infer<typeof appliedSuggestionSchema>;
 
-const CURRENCY_SIGNS = new Map([
-  ['€', 'EUR'],
-  ['£', 'GBP'],
-  ['$', 'USD'],
-]);
-const BILLED_IN_CENTS = ['EUR', 'GBP', 'USD', 'CHF', 'CAD', 'AUD'];
-const YEARLY_KWH = 'Enter between 50 and 200,000 kWh';
-const PRICE = 'Enter the price of one kWh, like 0.12';
-
-export const energyUseSchema = z
-  .object({
-    yearlyKwh: z.number(YEARLY_KWH).min(50, YEARLY_KWH).max(200_000, YEARLY_KWH),
-    pricePerKwh: z.number(PRICE).positive(PRICE).max(10_000, PRICE),
-    currency: z
-      .string('Enter a currency')
-      .trim()
-      .overwrite((text) => CURRENCY_SIGNS.get(text) ?? text.toUpperCase())
-      .regex(/^[A-Z]{3}$/, 'Enter a currency code like EUR or GBP'),
-  })
-  .refine(({ pricePerKwh, currency }) => pricePerKwh < 3 || !BILLED_IN_CENTS.includes(currency), {
-    path: ['pricePerKwh'],
-    error: 'That looks like cents or pence: enter 12 as 0.12',
-  });
-export type EnergyUse = z.output<typeof energyUseSchema>;
-
 const insightsSchema = z.object({
   period: periodSchema,
   season: systemModeSchema,
@@ -151,13 +133,30 @@ const insightsSchema = z.object({
   periodDays: z.int(),
   recordedDays: z.int(),
   savings: savingsSchema,
-  /** Room-hours for each day or calendar month. Null where nothing was recorded. */
+  /**
+   * The period's room-hours, shared out over its days or calendar months by the energy that each
+   * took. Null where nothing is known.
+   */
   bars: z.array(
     z.object({ date: localDateSchema, hours: z.number().nullable(), savedHours: z.number() }),
   ),
+  /** What one hour of `bars` and `change` takes, once a meter or a bill has told. */
+  kwhPerHour: z.number().nullable(),
+  /** The share of the recorded time in which devices did not say whether they ran. */
+  unknownPercent: z.number(),
+  /** The share of the hours that is estimated, since the devices cannot say when they run. */
+  estimatedPercent: z.number(),
+  /** The yearly figure, with today's price. */
   energyUse: energyUseSchema.nullable(),
-  /** With under a year of history, only what a whole year at this rate would save is known. */
-  savedEnergy: z.object({ kwh: z.number(), over: z.enum(['period', 'year']) }).nullable(),
+  savedEnergy: z
+    .object({
+      kwh: z.number(),
+      /** `year` is a whole year at this rate: too little is recorded to share the yearly figure out. */
+      over: z.enum(['period', 'year']),
+      /** At each day's price. */
+      money: z.object({ cost: z.number(), currency: z.string() }).nullable(),
+    })
+    .nullable(),
   change: periodChangeSchema.nullable(),
   onTargetPercent: z.number().nullable(),
   windowPauseMinutes: z.int(),
@@ -181,14 +180,6 @@ export const insightRoutes = defineRoutes({
     summary: 'Savings, comparisons and suggestions; by default the nearest view that has a figure',
     query: insightsViewSchema,
     response: insightsSchema,
-  },
-  setEnergyUse: {
-    method: 'put',
-    path: '/homes/:id/energy-use',
-    access: 'owner',
-    summary: 'Set or clear the yearly energy use and price for heating or cooling',
-    body: z.object({ season: systemModeSchema, energyUse: energyUseSchema.nullable() }),
-    response: doneSchema,
   },
   applySuggestion: {
     method: 'post',
@@ -218,6 +209,7 @@ export const insightRoutes = defineRoutes({
     path: '/homes/:id/schedule-estimate',
     access: 'household',
     summary: 'What a draft would save in its rooms; null while they are not learned. Saves nothing',
+    creates: false,
     body: scheduleDraftSchema,
     response: z.object({ season: systemModeSchema, estimate: estimateSchema.nullable() }),
   },

@@ -8,6 +8,7 @@ export type NotificationSign =
   | 'frost'
   | 'heat'
   | 'landing'
+  | 'leaf'
   | 'people'
   | 'signal'
   | 'station'
@@ -26,7 +27,7 @@ export interface NotificationKind {
   /** A closed app gets no push, so what cannot wait also goes by mail: `first` ahead of the rest. */
   mailed?: true | 'first';
   /** The screen that says more about it. With `health`, that is its room if it has one. */
-  shownOn?: 'room' | 'home' | 'health' | 'support';
+  shownOn?: 'room' | 'home' | 'health' | 'insights' | 'support';
 }
 
 const KINDS = {
@@ -110,6 +111,13 @@ const KINDS = {
     title: 'Installer changes',
     hint: 'With the old and the new value',
     sign: 'wrench',
+  },
+  monthlySummary: {
+    title: 'Monthly summary',
+    hint: 'What you used and saved, and what to try',
+    sign: 'leaf',
+    mutable: true,
+    shownOn: 'insights',
   },
   household: {
     title: 'Household',

@@ -1,5 +1,6 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
+import { costRoutes } from './costs';
 import { geofenceRoutes } from './geofence';
 import { homeRoutes } from './homes';
 import { householdRoutes } from './household';
@@ -20,6 +21,7 @@ import { windowRoutes } from './windows';
 export const routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...costRoutes,
   ...geofenceRoutes,
   ...homeRoutes,
   ...householdRoutes,

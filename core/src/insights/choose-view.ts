@@ -1,8 +1,14 @@
 import type { InsightPeriod, InsightsView, SystemMode } from '../contract';
-import { runtimeOf } from './demand';
-import { PERIOD_DAYS, daysBefore, within, type RoomHistory } from './history';
-import { homeSavings } from './savings';
-import { studySeason, type SeasonStudy } from './study';
+import { PERIOD_DAYS, daysBefore, within, type RecordedRoom } from './history';
+import { whatIsMissing } from './savings';
+import { otherSeason, runtimeOf } from './season';
+import type { Steps } from './steps';
+import { rangeOf, studySeason, type SeasonStudy } from './study';
+
+interface Moment {
+  systemMode: SystemMode;
+  today: string;
+}
 
 interface ChosenView {
   study: SeasonStudy;
@@ -10,29 +16,37 @@ interface ChosenView {
   seasons: SystemMode[];
 }
 
+/** The current season, and the other one if it ran in the last 12 months. */
+export function seasonsOf(rooms: RecordedRoom[], { systemMode, today }: Moment): SystemMode[] {
+  const [year, other] = [daysBefore(today, PERIOD_DAYS.year), otherSeason(systemMode)];
+  const otherRan = rooms.some(({ days }) =>
+    within(days, year).some((day) => runtimeOf(day, other) > 0),
+  );
+  return otherRan ? ['heating', 'cooling'] : [systemMode];
+}
+
 /**
  * Settles what the caller left open. Between seasons the last 30 days say nothing, so this takes
  * the first with a figure of: this season's 30 days, its 12 months, then the other season's.
  */
-export function chooseView(
-  rooms: RoomHistory[],
-  { systemMode, today }: { systemMode: SystemMode; today: string },
+export function* chooseView(
+  rooms: RecordedRoom[],
+  moment: Moment,
   asked: InsightsView,
-): ChosenView {
-  const other = systemMode === 'heating' ? 'cooling' : 'heating';
-  const otherRan = rooms.some(({ days }) =>
-    within(days, daysBefore(today, PERIOD_DAYS.year)).some((day) => runtimeOf(day, other) > 0),
-  );
-  const seasons: SystemMode[] = otherRan ? ['heating', 'cooling'] : [systemMode];
+): Steps<ChosenView> {
+  const { systemMode, today } = moment;
+  const seasons = seasonsOf(rooms, moment);
   const periods: InsightPeriod[] = asked.period ? [asked.period] : ['month', 'year'];
   const withFigure = (study: SeasonStudy): ChosenView | undefined => {
-    const period = periods.find((one) => homeSavings(study[one], study.season).status === 'ready');
+    const period = periods.find((one) => !whatIsMissing(study, rangeOf(study, one)));
     return period && { study, period, seasons };
   };
 
-  const study = studySeason(rooms, asked.season ?? systemMode, today);
+  const study = yield* studySeason(rooms, asked.season ?? systemMode, today);
   const found =
     withFigure(study) ??
-    (otherRan && !asked.season ? withFigure(studySeason(rooms, other, today)) : undefined);
+    (seasons.length > 1 && !asked.season
+      ? withFigure(yield* studySeason(rooms, otherSeason(systemMode), today))
+      : undefined);
   return found ?? { study, period: asked.period ?? 'month', seasons };
 }

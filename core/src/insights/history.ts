@@ -1,4 +1,4 @@
-import type { RoomFacts, SystemMode, ThermalModel } from '../contract';
+import type { RoomFacts, SystemMode } from '../contract';
 import { addDays } from '../time';
 import { sumBy } from './numbers';
 import type { RoomDay } from './room-day';
@@ -6,16 +6,15 @@ import type { RoomDay } from './room-day';
 export const PERIOD_DAYS = { month: 30, year: 365 } as const;
 const DAMP = { share: 0.25, minRecordedMinutes: 3 * 24 * 60 };
 
-export interface RoomHistory extends Pick<
-  RoomFacts,
-  'minTarget' | 'maxTarget' | 'allowHeating' | 'allowCooling'
-> {
+/** A room as insights know it. */
+export interface RecordedRoom extends Pick<RoomFacts, 'allowHeating' | 'allowCooling'> {
   id: string;
+  areaM2: number;
+  limits: Record<SystemMode, Pick<RoomFacts, 'minTarget' | 'maxTarget'>>;
   manualHeat: number;
   manualCool: number;
   /** Oldest first. */
   days: RoomDay[];
-  thermal: Partial<Record<SystemMode, ThermalModel>>;
 }
 
 /** Local dates from `from` and before `until`. */

@@ -1,110 +1,152 @@
-import type { EnergyUse, InsightPeriod, Insights, RoomInsight, Savings } from '../contract';
-import { coolingHours } from '../thermal';
-import { addDays } from '../time';
-import { runtimeOf } from './demand';
-import { comparePeriods } from './compare-periods';
-import { isTooSmallToTell } from './estimate';
-import { PERIOD_DAYS, dampPercent, daysBefore } from './history';
+import { isTooSmallToTell } from '../contract';
+import type { InsightPeriod, Insights, RoomInsight, Savings } from '../contract';
 import { roundTo } from '../rounding';
+import { comparePeriods } from './compare-periods';
+import { amountOver, priceOn, type EnergyValue } from './energy-value';
+import { PERIOD_DAYS, dampPercent } from './history';
 import { sumBy } from './numbers';
-import { homeSavings, savedByDay } from './savings';
-import type { RoomPeriod, SeasonStudy } from './study';
+import type { RoomDay } from './room-day';
+import type { DayRange } from './room-hours';
+import { savingsByRoom, savingsOf, whatIsMissing, type RoomSavings } from './savings';
+import type { Steps } from './steps';
+import { dateAt, daysIn, hoursIn, rangeOf, usedIn, type SeasonStudy } from './study';
 
 const DRIFT_DIFFERENCE = 15;
-/** With this much of a year recorded, its runtime can stand for the yearly bill. */
-const NEARLY_A_YEAR = 330;
 
 type Bars = Insights['bars'];
 type PeriodReport = Omit<Insights, 'seasons' | 'suggestions' | 'applied'>;
 
-function recordedDaysOf(periods: RoomPeriod[]): number {
-  return Math.max(0, ...periods.map(({ days }) => days.length));
+function savedOn(rooms: RoomSavings[], day: number): number {
+  return sumBy(rooms, ({ savedByDay }) => savedByDay?.[day] ?? 0);
 }
 
-function barsOf(study: SeasonStudy, period: InsightPeriod): Bars {
-  const barDate = (date: string): string => (period === 'year' ? `${date.slice(0, 7)}-01` : date);
+function barsOf(
+  study: SeasonStudy,
+  period: InsightPeriod,
+  rooms: RoomSavings[],
+  hoursPerUnit: number,
+): Bars {
   const bars = new Map<string, Bars[number]>();
-  for (let ago = PERIOD_DAYS[period]; ago > 0; ago -= 1) {
-    const date = barDate(addDays(study.today, -ago));
-    bars.set(date, { date, hours: null, savedHours: 0 });
-  }
-  for (const { days, result } of study[period]) {
-    for (const day of days) {
-      const bar = bars.get(barDate(day.date));
-      if (bar) bar.hours = (bar.hours ?? 0) + runtimeOf(day, study.season) / 60;
-    }
-    for (const { date, minutes } of result ? savedByDay(result, study.season) : []) {
-      const bar = bars.get(barDate(date));
-      if (bar) bar.savedHours += minutes / 60;
-    }
+  for (let day = study.length - PERIOD_DAYS[period]; day < study.length; day += 1) {
+    const date = period === 'year' ? `${dateAt(study, day).slice(0, 7)}-01` : dateAt(study, day);
+    const bar = bars.get(date) ?? { date, hours: null, savedHours: 0 };
+    bars.set(date, bar);
+    if (!rooms.some(({ days: { [day]: own } }) => own && own.unknownMinutes < own.recordedMinutes))
+      continue;
+    bar.hours =
+      (bar.hours ?? 0) + sumBy(rooms, (room) => usedIn(room, { from: day, until: day + 1 }));
+    bar.savedHours += savedOn(rooms, day);
   }
   return [...bars.values()].map(({ date, hours, savedHours }) => ({
     date,
-    hours: hours === null ? null : roundTo(hours, 2),
-    savedHours: roundTo(savedHours, 2),
+    hours: hours === null ? null : roundTo(hours * hoursPerUnit, 2),
+    savedHours: roundTo(savedHours * hoursPerUnit, 2),
   }));
 }
 
-function savedEnergyOf(
-  { year }: SeasonStudy,
-  savings: Savings,
-  bars: Bars,
-  { yearlyKwh }: EnergyUse,
+export function savedEnergyOf(
+  study: SeasonStudy,
+  range: DayRange,
+  { rooms, savings }: { rooms: RoomSavings[]; savings: Savings },
+  { kwhPerUnit, yearlyKwh, tariff }: EnergyValue,
 ): Insights['savedEnergy'] {
   if (savings.status !== 'ready' || isTooSmallToTell(savings)) return null;
-  if (recordedDaysOf(year) < NEARLY_A_YEAR) {
-    // The bill is what was used, which is the baseline less the savings.
-    return {
-      kwh: Math.round((yearlyKwh * savings.percent) / (100 - savings.percent)),
-      over: 'year',
-    };
+  const rounded = (
+    kwh: number,
+    cost: number,
+    over: 'period' | 'year',
+  ): Insights['savedEnergy'] => ({
+    kwh: Math.round(kwh),
+    over,
+    money: tariff && { cost: roundTo(cost, 2), currency: tariff.currency },
+  });
+  if (kwhPerUnit !== null) {
+    const { kwh, cost } = amountOver(
+      study,
+      range,
+      tariff,
+      (day) => kwhPerUnit * savedOn(rooms, day),
+    );
+    return rounded(kwh, cost ?? 0, 'period');
   }
-  const kwhPerHour = yearlyKwh / (sumBy(year, (room) => room.minutes) / 60);
-  return { kwh: Math.round(kwhPerHour * sumBy(bars, (bar) => bar.savedHours)), over: 'period' };
+  if (yearlyKwh === null) return null;
+  // The bill is what was used, which is the baseline less the savings.
+  const kwh = (yearlyKwh * savings.percent) / (100 - savings.percent);
+  return rounded(kwh, kwh * (priceOn(tariff, study.today)?.pricePerKwh ?? 0), 'year');
 }
 
-function rankedRooms({ learned }: SeasonStudy, periods: RoomPeriod[]): RoomInsight[] {
-  const total = sumBy(periods, ({ minutes }) => minutes);
-  return periods
-    .map(({ room, days, minutes, savings, result }) => {
-      const model = learned.find((known) => known.room === room)?.model;
-      return {
-        roomId: room.id,
-        hours: roundTo(minutes / 60, 1),
-        sharePercent: total > 0 ? roundTo((100 * minutes) / total, 1) : 0,
-        savings,
-        baselineTemp: result && roundTo(result.baselineTemp, 1),
-        driftPerHour: model ? roundTo(DRIFT_DIFFERENCE / coolingHours(model), 2) : null,
-        dampPercent: dampPercent(days),
-      };
-    })
-    .sort((a, b) => b.hours - a.hours);
+function commonestComfort({ hours }: RoomSavings, { from, until }: DayRange): number | null {
+  const counts = new Uint16Array(100);
+  for (let hour = 24 * from; hour < 24 * until; hour += 1) {
+    const halves = Math.round(2 * Math.abs(hours.comfort[hour] || 0));
+    counts[halves] = (counts[halves] ?? 0) + 1;
+  }
+  counts[0] = 0;
+  return counts.indexOf(Math.max(...counts)) / 2 || null;
 }
 
-export function periodReport(
+function roomInsight(
+  { season }: SeasonStudy,
+  range: DayRange,
+  one: RoomSavings,
+  home: { savings: Savings; used: number },
+): RoomInsight {
+  const { room, used, learned } = one;
+  const unlearned: Savings =
+    used > 0 ? { status: 'noIndoor' } : { status: 'fewDays', usableDays: 0 };
+  return {
+    roomId: room.id,
+    hours: roundTo(hoursIn(one, range, season), 1),
+    sharePercent: home.used > 0 ? roundTo((100 * used) / home.used, 1) : 0,
+    savings:
+      home.savings.status !== 'ready'
+        ? home.savings
+        : learned && used > 0
+          ? savingsOf([one], season)
+          : unlearned,
+    baselineTemp: commonestComfort(one, range),
+    driftPerHour: learned ? roundTo(DRIFT_DIFFERENCE / learned.response.storeHours, 2) : null,
+    dampPercent: dampPercent(daysIn(one, range).filter((day) => day.season === season)),
+  };
+}
+
+export function* periodReport(
   study: SeasonStudy,
   period: InsightPeriod,
-  energyUse: EnergyUse | null,
-): PeriodReport {
-  const { season, today, rooms, learned } = study;
-  const savings = homeSavings(study[period], season);
-  const bars = barsOf(study, period);
-  const days = study[period].flatMap((room) => room.days).filter((day) => day.season === season);
-  const comfortMinutes = sumBy(days, (day) => day.comfortMinutes);
-  const onTargetMinutes = sumBy(days, (day) => day.onTargetMinutes);
+  value: EnergyValue,
+): Steps<PeriodReport> {
+  const { season, today } = study;
+  const { kwhPerUnit, yearlyKwh, tariff } = value;
+  const range = rangeOf(study, period);
+  const rooms = yield* savingsByRoom(study, range);
+  const savings = whatIsMissing(study, range) ?? savingsOf(rooms, season);
+  const used = sumBy(rooms, (room) => room.used);
+  const hoursPerUnit = used > 0 ? sumBy(rooms, (room) => hoursIn(room, range, season)) / used : 0;
+  const days = rooms.flatMap((room) => daysIn(room, range)).filter((day) => day.season === season);
+  const percent = (part: keyof RoomDay & `${string}Minutes`, whole: typeof part): number =>
+    Math.round((100 * sumBy(days, (day) => day[part])) / sumBy(days, (day) => day[whole]));
+  const onTargetPercent = percent('onTargetMinutes', 'comfortMinutes');
+  const price = priceOn(tariff, today);
   return {
     period,
     season,
     periodDays: PERIOD_DAYS[period],
-    recordedDays: recordedDaysOf(study[period]),
+    recordedDays: Math.max(0, ...rooms.map((room) => daysIn(room, range).length)),
     savings,
-    bars,
-    energyUse,
-    savedEnergy: energyUse && savedEnergyOf(study, savings, bars, energyUse),
-    change: comparePeriods(rooms, learned, daysBefore(today, PERIOD_DAYS[period]), season),
-    onTargetPercent:
-      comfortMinutes > 0 ? Math.round((100 * onTargetMinutes) / comfortMinutes) : null,
+    bars: barsOf(study, period, rooms, hoursPerUnit),
+    kwhPerHour: kwhPerUnit && hoursPerUnit ? roundTo(kwhPerUnit / hoursPerUnit, 4) : null,
+    unknownPercent: percent('unknownMinutes', 'recordedMinutes') || 0,
+    estimatedPercent: Math.min(100, percent('estimatedMinutes', `${season}Minutes`) || 0),
+    energyUse:
+      yearlyKwh && tariff && price
+        ? { yearlyKwh, pricePerKwh: price.pricePerKwh, currency: tariff.currency }
+        : null,
+    savedEnergy: savedEnergyOf(study, range, { rooms, savings }, value),
+    change: hoursPerUnit > 0 ? yield* comparePeriods(study, period, hoursPerUnit) : null,
+    onTargetPercent: Number.isNaN(onTargetPercent) ? null : onTargetPercent,
     windowPauseMinutes: sumBy(days, ({ airings }) => sumBy(airings, ({ minutes }) => minutes)),
-    rooms: rankedRooms(study, study[period]),
+    rooms: rooms
+      .map((room) => roomInsight(study, range, room, { savings, used }))
+      .sort((a, b) => b.sharePercent - a.sharePercent),
   };
 }

@@ -1,21 +1,19 @@
-import { DAMP_HUMIDITY, ON_TARGET_DEGREES, type Reason, type SystemMode } from '../contract';
-import { THERMAL_STEP, type ThermalReading } from '../thermal';
-import { MINUTE, dateOfDayNumber, localDayNumber, localMinutes } from '../time';
-import { energySign } from './demand';
-import type { HourlyTemps, RuntimeDay } from './fill-gaps';
+import { DAMP_HUMIDITY, ON_TARGET_DEGREES, READING_SPAN } from '../contract';
+import type { Reason, SystemMode } from '../contract';
+import type { FoldedReading } from '../readings';
 import { roundTo } from '../rounding';
-import { meanOfKnown, sumBy } from './numbers';
+import { MINUTE, SECOND, dateOfDayNumber, localDayNumber, localMinutes } from '../time';
+import { meanBy, sumBy } from './numbers';
+import { packHours, type HourlyMeasure } from './packed-hours';
+import { energySign } from './season';
 
-export const READING_MINUTES = THERMAL_STEP / MINUTE;
+const READING_MINUTES = READING_SPAN / MINUTE;
 /** These follow the weather or a window, so they say nothing about what the household chose. */
 const UNCHOSEN: Reason[] = ['window', 'earlyStart', 'warmOnTime'];
+const STOPPED: Reason[] = ['window', 'off'];
 const COMFORT: Reason[] = ['comfort', 'party', 'manual'];
 
-export interface InsightReading extends Omit<ThermalReading, 'temp'> {
-  temp: number | null;
-  target: number | null;
-  humidity: number | null;
-}
+export type InsightReading = Omit<FoldedReading, 'roomId' | 'samples'>;
 
 export interface Airing {
   minutes: number;
@@ -30,11 +28,18 @@ export interface HeldSpan {
   temp: number;
 }
 
-/** All that insights need of one room's local day. Hourly values go by the clock: always 24. */
-export interface RoomDay extends RuntimeDay {
+/** All that insights need of one room's local day. */
+export interface RoomDay {
+  date: string;
   season: SystemMode;
-  target: HourlyTemps;
+  hours: Uint8Array;
+  heatingMinutes: number;
+  coolingMinutes: number;
   recordedMinutes: number;
+  /** Recorded, but the devices did not say whether they ran. */
+  unknownMinutes: number;
+  /** The part of the heating and cooling minutes that is an estimate. */
+  estimatedMinutes: number;
   comfortMinutes: number;
   onTargetMinutes: number;
   dampMinutes: number;
@@ -90,45 +95,69 @@ function holdsIn(readings: InsightReading[], timezone: string): HeldSpan[] {
   );
 }
 
-function summariseDay(
+function meanOf(
   readings: InsightReading[],
-  timezone: string,
-): Omit<RoomDay, 'date' | 'season'> {
+  valueOf: (reading: InsightReading) => number | null,
+): number {
+  const known = readings.map(valueOf).filter((value) => value !== null);
+  return meanBy(known, Number);
+}
+
+function openShare({ openSeconds, activeSeconds, systemMode }: InsightReading): number | null {
+  const seconds = openSeconds ?? activeSeconds;
+  return seconds === null ? null : (energySign(systemMode) * seconds * SECOND) / READING_SPAN;
+}
+
+function summariseHour(readings: InsightReading[]): Record<HourlyMeasure, number> {
+  const wasStopped = readings.some(({ reason }) => STOPPED.includes(reason));
+  return {
+    indoor: meanOf(readings, ({ temp }) => temp),
+    outdoor: meanOf(readings, ({ outdoor }) => outdoor),
+    sun: meanOf(readings, ({ sun }) => sun),
+    target: wasStopped ? NaN : meanOf(readings, ({ target }) => target),
+    comfort: readings.findLast(({ reason }) => COMFORT.includes(reason))?.target ?? NaN,
+    open: meanOf(readings, openShare),
+  };
+}
+
+function hoursOf(readings: InsightReading[], timezone: string): Uint8Array {
   const hours = Array.from({ length: 24 }, (): InsightReading[] => []);
   let chosen: number | null = null;
   for (const reading of readings) {
     const isChosen = !UNCHOSEN.includes(reading.reason);
     if (isChosen) chosen = reading.target;
     const hour = Math.floor(localMinutes(reading.at, timezone) / 60);
-    hours[hour]?.push(isChosen ? reading : { ...reading, target: chosen });
+    hours[hour]?.push(isChosen ? reading : { ...reading, target: chosen ?? reading.target });
   }
-  const hourly = (field: 'temp' | 'outdoor' | 'target', decimals: number): HourlyTemps =>
-    hours.map((hour) => {
-      const mean = meanOfKnown(hour.map((reading) => reading[field]));
-      return mean === null ? null : roundTo(mean, decimals);
-    });
-  const activeMinutes = (season: SystemMode): number =>
-    Math.round(sumBy(readings, (one) => (one.systemMode === season ? one.activeSeconds : 0)) / 60);
+  return packHours(hours.map(summariseHour));
+}
+
+function summariseDay(
+  readings: InsightReading[],
+  timezone: string,
+): Omit<RoomDay, 'date' | 'season'> {
+  const minutesWhere = (holds: (reading: InsightReading) => boolean): number =>
+    readings.filter(holds).length * READING_MINUTES;
+  const activeWhere = (holds: (reading: InsightReading) => boolean): number =>
+    Math.round(sumBy(readings.filter(holds), (one) => one.activeSeconds ?? 0) / 60);
   const shortfalls = readings.flatMap(({ temp, target, reason, systemMode }) =>
     COMFORT.includes(reason) && temp !== null && target !== null
       ? energySign(systemMode) * (target - temp)
       : [],
   );
   const onTarget = shortfalls.filter((degrees) => degrees <= ON_TARGET_DEGREES);
-  const absent = readings.filter(({ reason }) => reason === 'away' || reason === 'holiday');
-  const damp = readings.filter(({ humidity }) => (humidity ?? 0) > DAMP_HUMIDITY);
 
   return {
-    heatingMinutes: activeMinutes('heating'),
-    coolingMinutes: activeMinutes('cooling'),
-    indoor: hourly('temp', 2),
-    outdoor: hourly('outdoor', 1),
-    target: hourly('target', 1),
+    hours: hoursOf(readings, timezone),
+    heatingMinutes: activeWhere(({ systemMode }) => systemMode === 'heating'),
+    coolingMinutes: activeWhere(({ systemMode }) => systemMode === 'cooling'),
     recordedMinutes: readings.length * READING_MINUTES,
+    unknownMinutes: minutesWhere(({ activeSeconds }) => activeSeconds === null),
+    estimatedMinutes: activeWhere(({ estimated }) => estimated),
     comfortMinutes: shortfalls.length * READING_MINUTES,
     onTargetMinutes: onTarget.length * READING_MINUTES,
-    dampMinutes: damp.length * READING_MINUTES,
-    absentMinutes: absent.length * READING_MINUTES,
+    dampMinutes: minutesWhere(({ humidity }) => (humidity ?? 0) > DAMP_HUMIDITY),
+    absentMinutes: minutesWhere(({ reason }) => reason === 'away' || reason === 'holiday'),
     airings: airingsIn(readings),
     holds: holdsIn(readings, timezone),
   };

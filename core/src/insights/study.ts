@@ -1,30 +1,135 @@
-import type { InsightPeriod, SystemMode } from '../contract';
-import { PERIOD_DAYS, daysBefore, within, type RoomHistory } from './history';
-import { learnRoom, type LearnedRoom } from './learned-room';
+import { MIN_USABLE_DAYS, type InsightPeriod, type SystemMode } from '../contract';
+import { dateOfDayNumber, dayNumber, weekdayOfDayNumber } from '../time';
+import { degreesAsked, fitBalance, type HeatBalance } from './heat-balance';
+import { PERIOD_DAYS, type RecordedRoom } from './history';
+import { sumBy, sumOfKnown } from './numbers';
 import type { RoomDay } from './room-day';
-import { roomSavings, type RoomSavings } from './savings';
+import { placeDays, roomHours, type DayRange, type RoomHours } from './room-hours';
+import { emitted, fitResponse, type RoomResponse } from './room-response';
+import { runtimeOf } from './season';
+import { stepwise, type Steps } from './steps';
 
-export interface RoomPeriod extends RoomSavings {
-  room: RoomHistory;
-  days: RoomDay[];
+/** All rooms together. */
+const MIN_DAILY_MINUTES = 30;
+
+export interface StudiedRoom {
+  room: RecordedRoom;
+  /** By their place in the study. */
+  days: (RoomDay | undefined)[];
+  hours: RoomHours;
+  /** The energy of one hour at full output. */
+  power: number;
 }
 
-/** A home's history read for heating or for cooling. The fits are made once and shared. */
-export interface SeasonStudy extends Record<InsightPeriod, RoomPeriod[]> {
+/** A room that is known well enough to try other settings on it. */
+export interface LearnedRoom extends StudiedRoom {
+  balance: HeatBalance;
+  response: RoomResponse;
+  /** What its emitter gave off in each hour. */
+  given: Float64Array;
+}
+
+/**
+ * A home's history read for heating or for cooling. Days go by their place, from a Sunday on.
+ * Energy is counted in hours at full output times m², until a meter or a bill says what those are.
+ */
+export interface SeasonStudy {
   season: SystemMode;
   /** The home's local date. Periods end with the day before. */
   today: string;
-  rooms: RoomHistory[];
+  /** The place that today would have. */
+  length: number;
+  /** The days of the last 12 months on which the home ran. */
+  activeDays: number[];
+  rooms: StudiedRoom[];
   learned: LearnedRoom[];
 }
 
-export function studySeason(rooms: RoomHistory[], season: SystemMode, today: string): SeasonStudy {
-  const over = (period: InsightPeriod): RoomPeriod[] =>
-    rooms.map((room) => {
-      const days = within(room.days, daysBefore(today, PERIOD_DAYS[period]));
-      return { room, days, ...roomSavings(days, season) };
-    });
-  const year = over('year');
-  const learned = year.flatMap((period) => learnRoom(period.room, period, season) ?? []);
-  return { season, today, rooms, learned, year, month: over('month') };
+type Calendar = Pick<SeasonStudy, 'today' | 'length'>;
+
+export function placeOf({ today, length }: Calendar, date: string): number {
+  return length + dayNumber(date) - dayNumber(today);
+}
+
+export function dateAt({ today, length }: Calendar, place: number): string {
+  return dateOfDayNumber(dayNumber(today) + place - length);
+}
+
+export function rangeOf({ length }: Pick<Calendar, 'length'>, period: InsightPeriod): DayRange {
+  return { from: Math.max(0, length - PERIOD_DAYS[period]), until: length };
+}
+
+export function placesIn({ from, until }: DayRange): number[] {
+  const places: number[] = [];
+  for (let place = from; place < until; place += 1) places.push(place);
+  return places;
+}
+
+export function daysIn({ days }: StudiedRoom, { from, until }: DayRange): RoomDay[] {
+  return days.slice(from, until).filter((day) => day !== undefined);
+}
+
+export function hoursIn(room: StudiedRoom, range: DayRange, season: SystemMode): number {
+  return sumBy(daysIn(room, range), (day) => runtimeOf(day, season)) / 60;
+}
+
+/** Unknown time adds nothing. */
+export function usedIn({ power, hours }: StudiedRoom, { from, until }: DayRange): number {
+  return power * sumOfKnown(hours.output, 24 * from, 24 * until);
+}
+
+/** The energy that a day's weather asks of the home at its usual temperatures. */
+export function energyAsked({ learned }: SeasonStudy, day: number): number {
+  const knowing = learned.find(({ hours }) => !Number.isNaN(hours.daily.outdoor[day] ?? NaN));
+  if (!knowing) return NaN;
+  return sumBy(
+    learned,
+    ({ power, balance }) => 24 * power * balance.loss * degreesAsked(balance, knowing.hours, day),
+  );
+}
+
+/**
+ * The rooms of one building lose about the same per m². So where one runs twice as long for the
+ * same degrees, its emitter is weaker or its valve less open, and its hour counts for less.
+ */
+function* learn(rooms: StudiedRoom[], days: number[], season: SystemMode): Steps<LearnedRoom[]> {
+  const alone = yield* stepwise(rooms, ({ hours }) => fitBalance(hours, days, season));
+  const known = alone.filter((balance) => balance !== null);
+  const homeLoss =
+    sumBy(known, ({ loss, lossError }) => loss / lossError ** 2) /
+    sumBy(known, ({ lossError }) => 1 / lossError ** 2);
+  const learned = yield* stepwise(rooms, (studied) => {
+    const { hours, room } = studied;
+    const balance = fitBalance(hours, days, season, known.length > 1 ? homeLoss : undefined);
+    if (!balance) return null;
+    const response = fitResponse(hours, balance, days);
+    const given = emitted(hours.output, response.emitterHours);
+    return { ...studied, balance, response, given, power: (room.areaM2 * homeLoss) / balance.loss };
+  });
+  return learned.filter((room) => room !== null);
+}
+
+export function* studySeason(
+  recorded: RecordedRoom[],
+  season: SystemMode,
+  today: string,
+): Steps<SeasonStudy> {
+  const first = Math.min(
+    ...[today, ...recorded.map(({ days }) => days[0]?.date ?? today)].map(dayNumber),
+  );
+  const sunday = first - weekdayOfDayNumber(first);
+  const length = dayNumber(today) - sunday;
+  const rooms = yield* stepwise(recorded, (room) => {
+    const days = placeDays(room.days, sunday, length);
+    return { room, days, power: room.areaM2, hours: roomHours(days, season) };
+  });
+  const activeDays = placesIn(rangeOf({ length }, 'year')).filter(
+    (place) =>
+      sumBy(rooms, ({ days: { [place]: day } }) => (day ? runtimeOf(day, season) : 0)) >=
+      MIN_DAILY_MINUTES,
+  );
+  const learned =
+    activeDays.length < MIN_USABLE_DAYS ? [] : yield* learn(rooms, activeDays, season);
+  const all = rooms.map((studied) => learned.find(({ room }) => room === studied.room) ?? studied);
+  return { season, today, length, activeDays, rooms: all, learned };
 }

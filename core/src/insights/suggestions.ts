@@ -1,5 +1,6 @@
 import {
   MIN_USABLE_DAYS,
+  isTooSmallToTell,
   type Advice,
   type Estimate,
   type Schedule,
@@ -8,42 +9,29 @@ import {
 } from '../contract';
 import { adoptHold } from './advice/adopt-hold';
 import { endEarlier } from './advice/end-earlier';
+import type { Idea, ScheduleInUse } from './advice/idea';
 import { shortenAiring } from './advice/shorten-airing';
 import { deepenEco, lowerComfort } from './advice/temperatures';
-import { isTooSmallToTell, withRange } from './estimate';
-import { PERIOD_DAYS, dampPercent, daysBefore, within } from './history';
-import type { LearnedRoom } from './learned-room';
+import { doubtAbout, estimateOf } from './estimate';
+import { dampPercent } from './history';
 import { sumBy } from './numbers';
-import type { SeasonStudy } from './study';
-import { dailyMinutes, scheduledWeek, type WeekSchedule } from './what-if';
+import { daysOfSeason } from './season';
+import { scheduledWeek, type WeekSchedule } from './settings';
+import { stepwise, type Steps } from './steps';
+import { daysIn, rangeOf, usedIn, type LearnedRoom, type SeasonStudy } from './study';
+import { extraOver } from './what-if';
 
 const MIN_SAVING_PERCENT = 0.5;
 /** A weekly hold is worth adopting for the trouble it spares, unless that costs more than this. */
 const MAX_CONVENIENCE_COST_PERCENT = 1;
-/** How far off the model tends to be, as a share of what it estimates. */
-const MODEL_ERROR: Record<Advice['kind'] | 'draft', number> = {
-  lowerComfort: 0.2,
-  deepenEco: 0.5,
-  endEarlier: 0.35,
-  adoptHold: 0.35,
-  shortenAiring: 0.65,
-  draft: 0.35,
-};
-/** Cooling follows the sun, which no reading shows, so its estimates are rougher. */
-const SEASON_ERROR = { heating: { points: 0.2, factor: 1 }, cooling: { points: 3, factor: 1.3 } };
 
 export type OpenSuggestion = Omit<Suggestion, 'dismissed'>;
 
-function estimateOf(share: number, kind: keyof typeof MODEL_ERROR, season: SystemMode): Estimate {
-  const { points, factor } = SEASON_ERROR[season];
-  const percent = 100 * share;
-  return withRange(percent, Math.hypot(points, factor * MODEL_ERROR[kind] * percent));
-}
-
 /** Judged on heated days only: in late summer every room is humid. */
-function staysDamp({ seasonDays }: LearnedRoom, today: string): boolean {
-  const lately = within(seasonDays, daysBefore(today, PERIOD_DAYS.month));
-  return dampPercent(lately.length >= MIN_USABLE_DAYS ? lately : seasonDays) !== null;
+function staysDamp(room: LearnedRoom, study: SeasonStudy): boolean {
+  const lately = daysOfSeason(daysIn(room, rangeOf(study, 'month')), study.season);
+  const all = daysOfSeason(daysIn(room, rangeOf(study, 'year')), study.season);
+  return dampPercent(lately.length >= MIN_USABLE_DAYS ? lately : all) !== null;
 }
 
 function isWorthTrying({ advice, estimate }: OpenSuggestion): boolean {
@@ -52,13 +40,15 @@ function isWorthTrying({ advice, estimate }: OpenSuggestion): boolean {
     : estimate.percent >= MIN_SAVING_PERCENT && !isTooSmallToTell(estimate);
 }
 
-function minutesOn({ room, model, weather }: LearnedRoom, schedule?: WeekSchedule): number {
-  return dailyMinutes(model, scheduledWeek(room, schedule, model.systemMode), weather);
+/** What the last 12 months would have taken more, had every week been this schedule's. */
+function extraOn(study: SeasonStudy, learned: LearnedRoom, schedule?: WeekSchedule): number {
+  const week = scheduledWeek(learned.room, schedule, study.season);
+  return extraOver(learned, week, rangeOf(study, 'year'));
 }
 
-function minutesAsSet(learned: LearnedRoom, schedules: Schedule[]): number {
+function extraAsSet(study: SeasonStudy, learned: LearnedRoom, schedules: Schedule[]): number {
   const followed = schedules.find(({ roomIds }) => roomIds.includes(learned.room.id));
-  return minutesOn(learned, followed);
+  return extraOn(study, learned, followed);
 }
 
 /** What a suggestion is about, whatever its figures are today. */
@@ -78,64 +68,72 @@ function keyOf(advice: Advice, season: SystemMode, schedule: Suggestion['schedul
   return [topicOf({ advice, season, schedule }), schedule?.before.revision, ...proposal].join(':');
 }
 
+function* ideasFor(inUse: ScheduleInUse): Steps<Idea[]> {
+  const { rooms, study } = inUse;
+  if (rooms.length === 0) return [];
+  // Cooler air is damper still.
+  const mustStayWarm = study.season === 'heating' && rooms.some((room) => staysDamp(room, study));
+  return [
+    ...(mustStayWarm ? [] : [lowerComfort(inUse), deepenEco(inUse)]),
+    endEarlier(inUse),
+    ...(yield* stepwise(rooms, (room) => adoptHold(inUse, room))),
+  ].filter((idea) => idea !== null);
+}
+
 /** Everything worth trying, largest saving first. */
-export function suggest(study: SeasonStudy, schedules: Schedule[]): OpenSuggestion[] {
-  const { learned, season, today } = study;
-  const current = new Map(learned.map((room) => [room, minutesAsSet(room, schedules)]));
-  // Rooms that are not learned save nothing here, but still count towards the home.
-  const learnedShare =
-    sumBy(study.year, ({ room, minutes }) =>
-      learned.some((one) => one.room === room) ? minutes : 0,
-    ) / sumBy(study.year, ({ minutes }) => minutes);
-  const total = sumBy([...current.values()], Number) / learnedShare;
+export function* suggest(study: SeasonStudy, schedules: Schedule[]): Steps<OpenSuggestion[]> {
+  const { learned, season } = study;
+  const current = new Map(
+    yield* stepwise(learned, (room) => [room, extraAsSet(study, room, schedules)] as const),
+  );
+  const total =
+    sumBy(study.rooms, (room) => usedIn(room, rangeOf(study, 'year'))) +
+    sumBy([...current.values()], Number);
   if (!(total > 0)) return [];
 
-  const forSchedules = schedules.flatMap((schedule) => {
+  const found: (Pick<Suggestion, 'advice' | 'roomIds' | 'schedule'> & { saved: number })[] =
+    learned.flatMap((known) => {
+      const idea = shortenAiring(known, study);
+      return idea ? { ...idea, roomIds: [known.room.id], schedule: null } : [];
+    });
+  for (const schedule of schedules) {
     const { roomIds } = schedule;
     const rooms = learned.filter(({ room }) => roomIds.includes(room.id));
-    if (rooms.length === 0) return [];
-    const inUse = { schedule, rooms, season, today };
-    // Cooler air is damper still.
-    const mustStayWarm = season === 'heating' && rooms.some((room) => staysDamp(room, today));
-    return [
-      ...(mustStayWarm ? [] : [lowerComfort(inUse), deepenEco(inUse)]),
-      endEarlier(inUse),
-      ...rooms.map((room) => adoptHold(inUse, room)),
-    ]
-      .filter((idea) => idea !== null)
-      .map(({ advice, after, replacedMinutes = 0 }) => ({
-        advice,
-        roomIds,
-        schedule: { before: schedule, after },
-        savedMinutes:
-          replacedMinutes +
-          sumBy(rooms, (room) => (current.get(room) ?? 0) - minutesOn(room, after)),
-      }));
-  });
-  const forWindows = learned.flatMap((known) => {
-    const idea = shortenAiring(known);
-    return idea ? { ...idea, roomIds: [known.room.id], schedule: null } : [];
-  });
+    for (const { advice, after, replaced = 0 } of yield* ideasFor({ schedule, rooms, study })) {
+      const less = yield* stepwise(
+        rooms,
+        (room) => (current.get(room) ?? 0) - extraOn(study, room, after),
+      );
+      const saved = replaced + sumBy(less, Number);
+      found.push({ advice, roomIds, schedule: { before: schedule, after }, saved });
+    }
+  }
 
-  return [...forSchedules, ...forWindows]
-    .map(({ savedMinutes, ...found }) => ({
-      ...found,
+  return found
+    .map(({ saved, ...one }) => ({
+      ...one,
       season,
-      key: keyOf(found.advice, season, found.schedule),
-      estimate: estimateOf(savedMinutes / total, found.advice.kind, season),
+      key: keyOf(one.advice, season, one.schedule),
+      estimate: estimateOf(saved, total - saved, doubtAbout(one.advice.kind, season)),
     }))
     .filter(isWorthTrying)
     .sort((a, b) => b.estimate.percent - a.estimate.percent);
 }
 
-/** What a draft would save in its rooms, against whatever each of them follows now. */
-export function estimateDraft(
-  { learned, season }: SeasonStudy,
+/** What a draft would save, as a share of what its rooms take on whatever each follows now. */
+export function* estimateDraft(
+  study: SeasonStudy,
   schedules: Schedule[],
   draft: WeekSchedule & { roomIds: string[] },
-): Estimate | null {
-  const rooms = learned.filter(({ room }) => draft.roomIds.includes(room.id));
-  const before = sumBy(rooms, (room) => minutesAsSet(room, schedules));
-  const after = sumBy(rooms, (room) => minutesOn(room, draft));
-  return before > 0 ? estimateOf(1 - after / before, 'draft', season) : null;
+): Steps<Estimate | null> {
+  const rooms = study.learned.filter(({ room }) => draft.roomIds.includes(room.id));
+  const takes = yield* stepwise(rooms, (room) => {
+    const used = usedIn(room, rangeOf(study, 'year'));
+    return {
+      before: used + extraAsSet(study, room, schedules),
+      after: Math.max(0, used + extraOn(study, room, draft)),
+    };
+  });
+  const [before, after] = [sumBy(takes, (one) => one.before), sumBy(takes, (one) => one.after)];
+  return before > 0 ? estimateOf(before - after, after, doubtAbout('draft', study.season)) : null;
 }

@@ -1,4 +1,4 @@
-import { studySeason, suggest } from '@roomtide/core/insights';
+import { atOnce, studySeason, suggest } from '@roomtide/core/insights';
 import { DAY } from '@roomtide/core/time';
 import { suggestionAnswers } from '@roomtide/server/models/insights';
 import { loadHistory } from '@roomtide/server/services/insights/home-history';
@@ -29,7 +29,8 @@ export async function recordPastChange(
       ? { ...schedule, comfortHeat: schedule.comfortHeat + CHANGE.degrees }
       : schedule,
   );
-  const suggestion = suggest(studySeason(rooms, 'heating', today), before).find(
+  const study = atOnce(studySeason(rooms, 'heating', today));
+  const suggestion = atOnce(suggest(study, before)).find(
     ({ advice, schedule }) =>
       advice.kind === 'lowerComfort' && schedule?.before.name === CHANGE.scheduleName,
   );

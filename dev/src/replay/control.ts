@@ -3,6 +3,7 @@ import { newRoomFacts } from '@roomtide/core/schedule';
 import { z } from 'zod';
 import { MemoryServer } from '../run/memory-server';
 import { MemoryStation } from '../run/memory-station';
+import { heatingSavings } from '../run/recorded-room';
 import { IdealDevices } from './ideal-devices';
 import { parseJsonLine } from './json-lines';
 
@@ -44,7 +45,10 @@ function controlledHome(
 
   return (message) => {
     const { at } = message;
-    if (message.report) return { savings: null };
+    if (message.report) {
+      const readings = server.rooms.map((room) => room.readings);
+      return { savings: heatingSavings(readings, ZONE, at) };
+    }
     if (message.forecast) server.takeForecast({ fetchedAt: at, hourly: message.forecast });
     devices.measure(at, message.temps, message.outdoor);
     const plan = server.planAt(at);

@@ -3,7 +3,6 @@ import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { gunzipSync } from 'node:zlib';
 import { replayControl } from './control';
-import { replaySavings } from './savings';
 import { replaySchedule } from './schedule';
 import { replayWindows } from './windows';
 
@@ -14,7 +13,6 @@ const REPLAYS = new Map<string, Replay>([
   // Each kind feeds its files through the functions of core that the server uses.
   ['schedule', replaySchedule],
   ['windows', replayWindows],
-  ['savings', replaySavings],
 ]);
 
 function readText(file: string): string {

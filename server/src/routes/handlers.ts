@@ -2,6 +2,7 @@ import type { Routes } from '@roomtide/core/contract';
 import type { Handlers } from './handler';
 import { accountHandlers } from './account';
 import { authHandlers } from './auth';
+import { costHandlers } from './costs';
 import { geofenceHandlers } from './geofence';
 import { homeHandlers } from './homes';
 import { householdHandlers } from './household';
@@ -21,6 +22,7 @@ import { windowHandlers } from './windows';
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...authHandlers,
+  ...costHandlers,
   ...geofenceHandlers,
   ...homeHandlers,
   ...householdHandlers,

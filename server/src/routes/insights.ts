@@ -6,23 +6,23 @@ import {
   dismissSuggestion,
   undoSuggestion,
 } from '../services/insights/answer-suggestion';
-import { setEnergyUse } from '../services/insights/energy-use';
 import { loadHistory } from '../services/insights/home-history';
+import { inSlices } from '../services/insights/in-slices';
 import { insightsView } from '../services/insights/insights-view';
 import { done, type Handlers } from './handler';
 
 export const insightHandlers: Handlers<typeof insightRoutes> = {
   getInsights: (context, { homeId, query }) => insightsView(context, homeId, query),
-  setEnergyUse: (context, { homeId, body }) =>
-    done(changeHome(context, homeId, (change) => setEnergyUse(change, body))),
   applySuggestion: (context, { homeId, body }) => applySuggestion(context, homeId, body),
   undoSuggestion: (context, { homeId, params }) =>
     done(changeHome(context, homeId, (change) => undoSuggestion(change, params.appliedId))),
   dismissSuggestion: (context, { homeId, body }) => done(dismissSuggestion(context, homeId, body)),
   async estimateSchedule(context, { homeId, body }) {
     const { home, rooms, today, schedules } = await loadHistory(context, homeId);
-    const affected = rooms.filter(({ id }) => body.roomIds.includes(id));
-    const study = studySeason(affected, home.systemMode, today);
-    return { season: study.season, estimate: estimateDraft(study, schedules, body) };
+    const study = await inSlices(studySeason(rooms, home.systemMode, today));
+    return {
+      season: study.season,
+      estimate: await inSlices(estimateDraft(study, schedules, body)),
+    };
   },
 };

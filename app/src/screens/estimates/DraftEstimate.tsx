@@ -4,7 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useScheduleEstimate } from '../../api/insights';
 import { Icon, Row, Text } from '../../components';
-import { describeEstimate } from './estimate-words';
+import { describeEstimate } from '../../format';
 
 /** Long enough for the next tap on a stepper. */
 const PAUSE_MS = 250;
@@ -37,7 +37,7 @@ export function DraftEstimate({ saved, draft }: DraftEstimateProps): ReactNode {
     <Row justify="center" aria-live="polite">
       <Icon icon={data.estimate.high < 0 ? TrendingUp : Leaf} tone={tone} size={16} />
       <Text variant="label" tone={tone}>
-        {describeEstimate(data.estimate, data.season)} in{' '}
+        {describeEstimate(data.estimate)} in{' '}
         {settled.roomIds.length > 1 ? 'these rooms' : 'this room'}
       </Text>
     </Row>

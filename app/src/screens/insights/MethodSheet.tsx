@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import { Sheet, Stack, Text } from '../../components';
 
 function explanationsFor(season: SystemMode): Record<string, string> {
-  const [warmest, below] = season === 'heating' ? ['warmest', 'below'] : ['coolest', 'above'];
   return {
-    'What you saved': `Each room’s readings show how much ${season} it needs in any weather. That tells what it would have needed at its comfort temperature all day and night, and the difference is your saving. This is the ENERGY STAR method for connected thermostats.`,
-    'The comfort temperature': `It comes from the room itself: the temperature it reached in the ${warmest} tenth of its hours. So a thriftier comfort setting moves this line too, and shows under “Your last change” instead.`,
-    'The likely range': `It allows for odd days and for the method’s own error. When it includes zero, the saving is too small to tell. A room has no figure under ${MIN_USABLE_DAYS} days of ${season}, or if it does not follow the weather; the home’s figure leaves such rooms out.`,
-    Suggestions: `Each one is tried on a model of your rooms, in the weather of your last season. The figure is ${season} time for the whole home, and energy usually falls by less. Two weeks after you apply it, the ${season} that really ran is compared with the weeks before, allowing for the weather.`,
-    'On target': `The share of comfort time in which a room was no more than ${ON_TARGET_DEGREES}° ${below} its target.`,
-    'What it cannot know': `Roomtide times valves and has no meter. An hour counts the same in every room, and kWh and money are estimates from the figures you enter. If you used a timer before, you had part of this saving already.`,
+    'What you saved': `Each room’s readings show how much ${season} one degree takes there. Roomtide then goes through the same days again, with the same weather, sun and people, but with your comfort setting day and night. The difference is your saving.`,
+    'Your comfort setting': `It is the one that each room had at the time. So a thriftier comfort setting moves this line too, and shows under “Your last change” instead.`,
+    'The likely range': `It allows for odd days and for the method’s own error. It is wider after only a few weeks, and reaches further up where warmth may pass to the neighbours or the ground. A figure takes ${MIN_USABLE_DAYS} days of ${season}.`,
+    Suggestions: `Each one is tried on the days that your rooms really had, and its figure is energy for the whole home. Two weeks after you apply it, those weeks are compared with what your old settings would have taken.`,
+    'On target': `The share of comfort time in which a room was no more than ${ON_TARGET_DEGREES}° ${season === 'heating' ? 'below' : 'above'} its target.`,
+    'kWh and money': `They come from your meter readings, or else from your yearly figure. A large room’s hour counts for more than a small one’s. If you used a timer before, you had part of this saving already.`,
   };
 }
 

@@ -20,7 +20,7 @@ import { formatHours, formatNumber, formatPercent } from '../../format';
 import { MethodSheet } from './MethodSheet';
 import { PeriodChangeSection } from './savings/PeriodChangeSection';
 import { RoomsSection } from './savings/RoomsSection';
-import { SavingsCard } from './savings/SavingsCard';
+import { SavingsCard, wasIdle } from './savings/SavingsCard';
 import { AppliedCard } from './suggestions/AppliedCard';
 import { SuggestionList } from './suggestions/SuggestionList';
 
@@ -58,7 +58,7 @@ function Answers({ home, insights, view, onView }: AnswersProps): ReactNode {
   return (
     <>
       <SavingsCard home={home} insights={insights} onView={onView} />
-      {insights.recordedDays > 0 && (
+      {insights.recordedDays > 0 && !wasIdle(insights) && (
         <Row align="stretch" gap="md">
           <FigureTile
             icon={Target}

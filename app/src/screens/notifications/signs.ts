@@ -9,6 +9,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Leaf from 'lucide-react-native/icons/leaf';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Router from 'lucide-react-native/icons/router';
@@ -40,6 +41,7 @@ const SIGNS: Record<NotificationSign, Sign> = {
   landing: { icon: PlaneLanding, tone: 'holiday' },
   support: { icon: LifeBuoy, tone: 'primary' },
   wrench: { icon: Wrench, tone: 'primary' },
+  leaf: { icon: Leaf, tone: 'primary' },
   people: { icon: Users, tone: 'primary' },
 };
 

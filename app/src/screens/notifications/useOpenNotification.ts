@@ -42,6 +42,8 @@ export function useOpenNotification(): (notification: Notification) => void {
       const { shownOn } = KINDS[notification.type];
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
       else if (shownOn === 'support') navigationRef.navigate('RemoteSupport');
+      else if (shownOn === 'insights')
+        navigationRef.navigate('Tabs', { screen: 'Insights' }, { pop: true });
       else goHome();
     },
     [currentId, homes, markRead, online],

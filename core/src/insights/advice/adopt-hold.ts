@@ -3,16 +3,19 @@ import {
   LIMITS,
   SCHEDULE_STEP_MINUTES,
   blockProblems,
+  wholeBlocks,
   type ScheduleBlock,
   type WeeklyHold,
 } from '../../contract';
 import { WEEKDAYS, clampTarget, levelTemp } from '../../schedule';
 import { timeOf, weekdayOf } from '../../time';
 import { daysBefore, within } from '../history';
-import type { LearnedRoom } from '../learned-room';
 import { sumBy } from '../numbers';
 import type { HeldSpan, RoomDay } from '../room-day';
-import { dailyMinutes, scheduledWeek, slotOf } from '../what-if';
+import { energySign } from '../season';
+import { scheduledWeek, slotOf } from '../settings';
+import { rangeOf, type LearnedRoom } from '../study';
+import { extraOver } from '../what-if';
 import type { Idea, ScheduleInUse } from './idea';
 
 const WEEKS = { watched: 4, needed: 3 };
@@ -49,14 +52,15 @@ function repeatedHolds(days: RoomDay[]): (HeldSpan & { weeks: number })[] {
     .filter(({ start, end }) => end - start >= MIN_HOLD_MINUTES);
 }
 
-/** Lays a block over the week. Comfort joins the comfort that it touches; eco needs no block. */
+/** Lays a block over the week. Comfort joins the plain comfort that it touches; eco needs no block. */
 function painted(blocks: ScheduleBlock[], paint: ScheduleBlock): ScheduleBlock[] {
   const { weekday, level } = paint;
   let { start, end } = paint;
   const rest = blocks.flatMap((block) => {
     if (block.weekday !== weekday || block.end < paint.start || block.start > paint.end)
       return block;
-    if (level === 'comfort' && block.level === 'comfort') {
+    const isPlain = block.comfortHeat === undefined && block.comfortCool === undefined;
+    if (level === 'comfort' && block.level === 'comfort' && isPlain) {
       if (block.start < start) start = block.start;
       if (block.end > end) end = block.end;
       return [];
@@ -70,16 +74,16 @@ function painted(blocks: ScheduleBlock[], paint: ScheduleBlock): ScheduleBlock[]
   return level === 'comfort' ? [...rest, { weekday, start, end, level }] : rest;
 }
 
-export function adoptHold(
-  { schedule, season, today }: ScheduleInUse,
-  { room, model, weather }: LearnedRoom,
-): Idea | null {
+export function adoptHold({ schedule, study }: ScheduleInUse, learned: LearnedRoom): Idea | null {
+  const { season, today } = study;
+  const { room } = learned;
+  const sign = energySign(season);
   const watched = within(room.days, daysBefore(today, 7 * WEEKS.watched)).filter(
     (day) => day.season === season && day.holds.length > 0,
   );
   const week = scheduledWeek(room, schedule, season);
-  const comfort = clampTarget(levelTemp(schedule, season, 'comfort'), room);
-  const eco = clampTarget(levelTemp(schedule, season, 'eco'), room);
+  const comfort = clampTarget(levelTemp(schedule, season, 'comfort'), room.limits[season]);
+  const eco = clampTarget(levelTemp(schedule, season, 'eco'), room.limits[season]);
 
   const holds = WEEKDAYS.flatMap((weekday) =>
     repeatedHolds(watched.filter(({ date }) => weekdayOf(date) === weekday)).map(
@@ -89,22 +93,22 @@ export function adoptHold(
       },
     ),
   ).filter(({ weekday, start, end, level }) =>
-    week
-      .slice(slotOf(weekday, start), slotOf(weekday, end))
-      .some((target) => target !== { comfort, eco }[level]),
+    week.targets
+      .subarray(slotOf(weekday, start), slotOf(weekday, end))
+      .some((target) => target !== sign * { comfort, eco }[level]),
   );
   const blocks = holds.reduce(painted, schedule.blocks);
-  if (holds.length === 0 || blockProblems(blocks).length > 0) return null;
+  if (holds.length === 0 || blockProblems(wholeBlocks(blocks)).length > 0) return null;
 
-  const held = [...week];
+  const held = { ...week, targets: week.targets.slice() };
   for (const { weekday, start, end, temp } of holds) {
-    held.fill(temp, slotOf(weekday, start), slotOf(weekday, end));
+    held.targets.fill(sign * temp, slotOf(weekday, start), slotOf(weekday, end));
   }
   const howOften = sumBy(holds, ({ weeks }) => weeks) / holds.length / WEEKS.watched;
+  const year = rangeOf(study, 'year');
   return {
     advice: { kind: 'adoptHold', roomId: room.id, holds },
     after: { ...schedule, blocks },
-    replacedMinutes:
-      howOften * (dailyMinutes(model, held, weather) - dailyMinutes(model, week, weather)),
+    replaced: howOften * (extraOver(learned, held, year) - extraOver(learned, week, year)),
   };
 }

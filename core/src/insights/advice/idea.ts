@@ -1,18 +1,17 @@
-import type { Advice, Schedule, SystemMode } from '../../contract';
-import type { LearnedRoom } from '../learned-room';
+import type { Advice, Schedule } from '../../contract';
+import type { LearnedRoom, SeasonStudy } from '../study';
 
 /** A schedule with those of its rooms that are learned. */
 export interface ScheduleInUse {
   schedule: Schedule;
   rooms: LearnedRoom[];
-  season: SystemMode;
-  today: string;
+  study: SeasonStudy;
 }
 
 /** A change to a schedule, before its saving is known. */
 export interface Idea {
   advice: Advice;
   after: Schedule;
-  /** Minutes a day that go on something outside the schedule, and would stop. */
-  replacedMinutes?: number;
+  /** A season's energy that goes on something outside the schedule, and would stop. */
+  replaced?: number;
 }

@@ -1,10 +1,9 @@
 import { median } from 'simple-statistics';
 import { ADVISED_AIRING_MINUTES, type Advice } from '../../contract';
-import { MINUTES_PER_DAY } from '../../time';
-import { energySign } from '../demand';
-import type { LearnedRoom } from '../learned-room';
 import { sumBy } from '../numbers';
-import type { Airing, RoomDay } from '../room-day';
+import type { Airing } from '../room-day';
+import { energySign } from '../season';
+import type { LearnedRoom, SeasonStudy } from '../study';
 
 const LONG_AIRING_MINUTES = 25;
 /** It is only advice while it is still a habit. */
@@ -15,27 +14,28 @@ const HABIT = { days: 28, times: 4 };
  */
 const WALL_FLOW_RATIO = 8;
 
-export function shortenAiring(known: LearnedRoom): { advice: Advice; savedMinutes: number } | null {
-  const { room, model, fit, seasonDays } = known;
-  const sign = energySign(model.systemMode);
+export function shortenAiring(
+  { room, days, balance, power }: LearnedRoom,
+  { season, activeDays }: SeasonStudy,
+): { advice: Advice; saved: number } | null {
+  const sign = energySign(season);
   // An open window that cools a room in summer is doing the household a favour.
-  const costlyOn = (days: RoomDay[]): Airing[] =>
-    days
-      .flatMap(({ airings }) => airings)
+  const costlyOn = (places: number[]): Airing[] =>
+    places
+      .flatMap((place) => days[place]?.airings ?? [])
       .filter(({ minutes, fall }) => minutes >= LONG_AIRING_MINUTES && sign * fall > 0);
-  if (costlyOn(seasonDays.slice(-HABIT.days)).length < HABIT.times) return null;
+  if (costlyOn(activeDays.slice(-HABIT.days)).length < HABIT.times) return null;
 
-  const airings = costlyOn(seasonDays);
-  const degreeDays =
-    sumBy(airings, ({ minutes, fall }) => sign * fall * (minutes - ADVISED_AIRING_MINUTES)) /
-    MINUTES_PER_DAY;
+  const airings = costlyOn(activeDays);
+  const degreeHours =
+    sumBy(airings, ({ minutes, fall }) => sign * fall * (minutes - ADVISED_AIRING_MINUTES)) / 60;
   return {
     advice: {
       kind: 'shortenAiring',
       roomId: room.id,
-      timesPerWeek: Math.max(1, Math.round((7 * airings.length) / seasonDays.length)),
+      timesPerWeek: Math.max(1, Math.round((7 * airings.length) / activeDays.length)),
       typicalMinutes: Math.round(median(airings.map(({ minutes }) => minutes))),
     },
-    savedMinutes: (WALL_FLOW_RATIO * degreeDays * fit.minutesPerDegree) / seasonDays.length,
+    saved: WALL_FLOW_RATIO * degreeHours * balance.loss * power,
   };
 }

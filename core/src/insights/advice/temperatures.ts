@@ -1,7 +1,8 @@
 import type { Schedule } from '../../contract';
+import { blocksPastEco, withLevelTemp } from '../../schedule';
 import { minutesOf } from '../../time';
-import { energySign } from '../demand';
 import { sumBy } from '../numbers';
+import { energySign } from '../season';
 import type { Idea, ScheduleInUse } from './idea';
 
 const HOURS_PER_WEEK = 7 * 24;
@@ -23,21 +24,25 @@ function eased(temp: number, step: number, limit: number, sign: number): number 
   return leeway > 0 ? temp - sign * Math.min(step, leeway) : null;
 }
 
-export function lowerComfort({ schedule, season }: ScheduleInUse): Idea | null {
-  const { comfort, eco, comfortLimit } = LEVELS[season];
+export function lowerComfort({ schedule, study: { season } }: ScheduleInUse): Idea | null {
+  const { comfort, comfortLimit } = LEVELS[season];
   const sign = energySign(season);
   const from = schedule[comfort];
   const to = eased(from, STEP.comfort, comfortLimit, sign);
   if (to === null) return null;
-  // Eco may not use more energy than comfort.
-  const ecoTemp = sign * (schedule[eco] - to) > 0 ? to : schedule[eco];
+  const temps = { ...schedule, ...withLevelTemp(schedule, season, 'comfort', to) };
+  const blocks = schedule.blocks.map((block) => {
+    const own = block[comfort];
+    if (own === undefined) return block;
+    return { ...block, [comfort]: eased(own, Math.abs(from - to), comfortLimit, sign) ?? own };
+  });
   return {
     advice: { kind: 'lowerComfort', from, to, hoursPerWeek: comfortHours(schedule) },
-    after: { ...schedule, [comfort]: to, [eco]: ecoTemp },
+    after: { ...temps, blocks: blocksPastEco(blocks, temps) },
   };
 }
 
-export function deepenEco({ schedule, season }: ScheduleInUse): Idea | null {
+export function deepenEco({ schedule, study: { season } }: ScheduleInUse): Idea | null {
   const { eco, ecoLimit } = LEVELS[season];
   const from = schedule[eco];
   const to = eased(from, STEP.eco, ecoLimit, energySign(season));

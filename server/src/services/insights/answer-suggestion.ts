@@ -5,12 +5,11 @@ import { only } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { changeHome } from '../../foundation/run-change';
-import { loadHomeFacts } from '../../foundation/snapshot';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { conflict, invalid, notFound } from '../../refusal';
 import { saveSchedule } from '../schedules/save-schedule';
-import { scheduleView } from '../schedules/schedule-view';
-import { loadHistory } from './home-history';
+import { loadHistory, loadSchedules } from './home-history';
+import { inSlices } from './in-slices';
 
 /** Worked out before the home is locked; the schedule's revision catches a change in between. */
 async function findSuggestion(
@@ -19,9 +18,8 @@ async function findSuggestion(
   { key, season }: SuggestionChoice,
 ): Promise<OpenSuggestion> {
   const { rooms, today, schedules } = await loadHistory(context, homeId);
-  const found = suggest(studySeason(rooms, season, today), schedules).find(
-    (one) => one.key === key,
-  );
+  const study = await inSlices(studySeason(rooms, season, today));
+  const found = (await inSlices(suggest(study, schedules))).find((one) => one.key === key);
   if (found) return found;
   throw conflict('suggestion_changed', 'This suggestion has changed. Please look at it again');
 }
@@ -72,9 +70,7 @@ export async function undoSuggestion(change: HomeChange, id: string): Promise<vo
     .returning();
   if (!applied) throw notFound('This change has been undone already');
 
-  const { schedules } = await loadHomeFacts(change.tx, change.home);
-  const current = schedules.map((schedule) => scheduleView(schedule, change.rooms));
-  const undone = undoneSchedule(applied.suggestion, current);
+  const undone = undoneSchedule(applied.suggestion, await loadSchedules(change));
   if (!undone) {
     throw conflict('schedule_changed', 'The schedule has been edited since, so change it there');
   }

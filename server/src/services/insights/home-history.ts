@@ -1,46 +1,55 @@
 import type { Schedule } from '@roomtide/core/contract';
-import { PERIOD_DAYS, daysBefore, type RoomHistory } from '@roomtide/core/insights';
+import { PERIOD_DAYS, USUAL_AREA_M2, daysBefore, type RecordedRoom } from '@roomtide/core/insights';
 import { localDate } from '@roomtide/core/time';
+import type { Queries } from '../../database/connection';
 import type { Context } from '../../foundation/context';
-import { requireSnapshot } from '../../foundation/snapshot';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadHomeFacts, requireSnapshot } from '../../foundation/snapshot';
 import type { HomeRow } from '../../models/homes';
+import type { RoomRow } from '../../models/rooms';
 import { scheduleView } from '../schedules/schedule-view';
-import { loadRoomModels } from '../weather/room-models';
 import { closeFinishedDays, loadDays } from './room-days';
+
+/** Twelve months are compared with the twelve before, and so is the meter. */
+export const BOTH_YEARS = 2 * PERIOD_DAYS.year;
 
 export interface HomeHistory {
   home: HomeRow;
   today: string;
-  rooms: RoomHistory[];
+  rooms: (RecordedRoom & { row: RoomRow })[];
   schedules: Schedule[];
 }
 
-/** The last 12 months. */
-export async function loadHistory({ db, clock }: Context, homeId: string): Promise<HomeHistory> {
+export async function loadRooms(
+  queries: Queries,
+  rows: RoomRow[],
+  today: string,
+  dayCount: number,
+): Promise<HomeHistory['rooms']> {
+  const rooms: HomeHistory['rooms'] = [];
+  for (const row of rows) {
+    const days = await loadDays(queries, row.id, daysBefore(today, dayCount));
+    rooms.push({ ...row, row, days, areaM2: row.areaM2 ?? USUAL_AREA_M2[row.icon] });
+  }
+  return rooms;
+}
+
+export async function loadSchedules({ tx, home, rooms }: HomeChange): Promise<Schedule[]> {
+  return (await loadHomeFacts(tx, home)).schedules.map((schedule) => scheduleView(schedule, rooms));
+}
+
+export async function loadHistory(
+  { db, clock }: Context,
+  homeId: string,
+  dayCount: number = PERIOD_DAYS.year,
+): Promise<HomeHistory> {
   const { home, rooms, schedules } = await requireSnapshot(db, homeId);
   const today = localDate(clock.now(), home.timezone);
-  const year = daysBefore(today, PERIOD_DAYS.year);
-  const [heating, cooling] = await Promise.all([
-    loadRoomModels(db, rooms, 'heating'),
-    loadRoomModels(db, rooms, 'cooling'),
-    closeFinishedDays(db, home),
-  ]);
-  const days = await loadDays(db, rooms, year);
+  await closeFinishedDays(db, home);
   return {
     home,
     today,
-    rooms: rooms.map((room) => ({
-      ...room,
-      ...room.limits[home.systemMode],
-      days: days.get(room.id) ?? [],
-      thermal: { heating: heating.get(room.id), cooling: cooling.get(room.id) },
-    })),
+    rooms: await loadRooms(db, rooms, today, dayCount),
     schedules: schedules.map((schedule) => scheduleView(schedule, rooms)),
   };
-}
-
-export async function addYearBefore({ db }: Context, { rooms, today }: HomeHistory): Promise<void> {
-  const yearBefore = daysBefore(daysBefore(today, PERIOD_DAYS.year).from, PERIOD_DAYS.year);
-  const days = await loadDays(db, rooms, yearBefore);
-  for (const room of rooms) room.days.unshift(...(days.get(room.id) ?? []));
 }

@@ -5,10 +5,12 @@ import {
   type RoomDay,
 } from '@roomtide/core/insights';
 import { addDays, instantOf, localDate, toIso } from '@roomtide/core/time';
-import { and, gte, inArray, lt } from 'drizzle-orm';
 import { runNamed, type Queries } from '../../database/connection';
 import type { HomeRow } from '../../models/homes';
-import { roomDays } from '../../models/insights';
+import { airingsSchema, holdsSchema, roomDays } from '../../models/insights';
+
+/** Keeps each piece of work short, also where two years have to be caught up on. */
+const DAYS_AT_A_TIME = 10;
 
 const PROGRESS = `
   select id as "roomId",
@@ -16,12 +18,28 @@ const PROGRESS = `
     (select date_part('epoch', max(at)) * 1000 from hourly_readings where room_id = rooms.id) as "lastHour"
   from rooms where home_id = $1`;
 
+const NEXT_READING = `
+  select date_part('epoch', min(at)) * 1000 as at from readings where room_id = $1 and at >= $2`;
+
 const READINGS = `
-  select date_part('epoch', at) * 1000 as at, temp, humidity, target, outdoor, reason,
-    active_seconds as "activeSeconds", system_mode as "systemMode"
+  select date_part('epoch', at) * 1000 as at, temp, humidity, target, outdoor, sun, reason, estimated,
+    active_seconds as "activeSeconds", open_seconds as "openSeconds", system_mode as "systemMode"
   from readings
   where room_id = $1 and at >= $2 and at < $3
   order by readings.at`;
+
+// Plain SQL: mapping two years of a home through the ORM costs more than studying them.
+const DAYS = `
+  select date::text, season, hours, nullif(airings::text, '[]')::json as airings,
+    nullif(holds::text, '[]')::json as holds,
+    heating_minutes as "heatingMinutes", cooling_minutes as "coolingMinutes",
+    recorded_minutes as "recordedMinutes", unknown_minutes as "unknownMinutes",
+    estimated_minutes as "estimatedMinutes", comfort_minutes as "comfortMinutes",
+    on_target_minutes as "onTargetMinutes", damp_minutes as "dampMinutes",
+    absent_minutes as "absentMinutes"
+  from room_days
+  where room_id = $1 and date >= $2 and date < $3
+  order by room_days.date`;
 
 interface Progress {
   roomId: string;
@@ -30,49 +48,64 @@ interface Progress {
 }
 
 /**
- * Summarises the days that have finished since last time.
  * Reports arrive oldest first, so a day is finished once a later one has a reading, and not before:
  * the clock alone would close days whose readings an offline station still holds.
  */
-export async function closeFinishedDays(
+async function closeNextDays(
   queries: Queries,
-  { id, timezone }: Pick<HomeRow, 'id' | 'timezone'>,
-): Promise<void> {
+  timezone: string,
+  { roomId, lastDay, lastHour }: Progress,
+): Promise<'done' | 'more'> {
   const startOf = (date: string): number => instantOf(date, '00:00', timezone);
-  const progress = { name: 'room_day_progress', text: PROGRESS, values: [id] };
-  for (const { roomId, lastDay, lastHour } of (await runNamed<Progress>(queries, progress)).rows) {
-    const from = lastDay === null ? 0 : startOf(addDays(lastDay, 1));
-    const until = lastHour === null ? 0 : startOf(localDate(lastHour, timezone));
-    if (until <= from) continue;
-    const values = [roomId, toIso(from), toIso(until)];
-    const { rows } = await runNamed<InsightReading>(queries, {
-      name: 'day_readings',
-      text: READINGS,
-      values,
-    });
-    if (rows.length === 0) continue;
-    await queries
-      .insert(roomDays)
-      .values(
-        summariseDays(rows, timezone).map((summary) => ({ roomId, date: summary.date, summary })),
-      )
-      .onConflictDoNothing();
-  }
+  const from = lastDay === null ? 0 : startOf(addDays(lastDay, 1));
+  const finished = lastHour === null ? 0 : startOf(localDate(lastHour, timezone));
+  if (finished <= from) return 'done';
+
+  const values = [roomId, toIso(from)];
+  const next = { name: 'next_reading', text: NEXT_READING, values };
+  const first = (await runNamed<{ at: number | null }>(queries, next)).rows[0]?.at ?? finished;
+  const until = Math.min(finished, startOf(addDays(localDate(first, timezone), DAYS_AT_A_TIME)));
+  const { rows } = await runNamed<InsightReading>(queries, {
+    name: 'day_readings',
+    text: READINGS,
+    values: [...values, toIso(until)],
+  });
+  if (rows.length === 0) return 'done';
+  await queries
+    .insert(roomDays)
+    .values(summariseDays(rows, timezone).map((day) => ({ ...day, roomId })))
+    .onConflictDoNothing();
+  return until < finished ? 'more' : 'done';
 }
 
-/** By room id, oldest first. */
+type Home = Pick<HomeRow, 'id' | 'timezone'>;
+
+/** Summarises each room's next few finished days. */
+export async function closeSomeDays(queries: Queries, home: Home): Promise<'done' | 'more'> {
+  const progress = { name: 'room_day_progress', text: PROGRESS, values: [home.id] };
+  let outcome: 'done' | 'more' = 'done';
+  for (const room of (await runNamed<Progress>(queries, progress)).rows) {
+    if ((await closeNextDays(queries, home.timezone, room)) === 'more') outcome = 'more';
+  }
+  return outcome;
+}
+
+export async function closeFinishedDays(queries: Queries, home: Home): Promise<void> {
+  while ((await closeSomeDays(queries, home)) === 'more');
+}
+
+/** Oldest first. */
 export async function loadDays(
   queries: Queries,
-  rooms: { id: string }[],
+  roomId: string,
   { from, until }: DateSpan,
-): Promise<Map<string, RoomDay[]>> {
-  const days = new Map(rooms.map(({ id }): [string, RoomDay[]] => [id, []]));
-  const { roomId, date, summary } = roomDays;
-  const rows = await queries
-    .select({ roomId, summary })
-    .from(roomDays)
-    .where(and(inArray(roomId, [...days.keys()]), gte(date, from), lt(date, until)))
-    .orderBy(roomId, date);
-  for (const row of rows) days.get(row.roomId)?.push(row.summary);
-  return days;
+): Promise<RoomDay[]> {
+  const statement = { name: 'room_days', text: DAYS, values: [roomId, from, until] };
+  type Row = Omit<RoomDay, 'airings' | 'holds'> & Record<'airings' | 'holds', unknown>;
+  return (await runNamed<Row>(queries, statement)).rows.map((row) =>
+    Object.assign(row, {
+      airings: row.airings ? airingsSchema.parse(row.airings) : [],
+      holds: row.holds ? holdsSchema.parse(row.holds) : [],
+    }),
+  );
 }

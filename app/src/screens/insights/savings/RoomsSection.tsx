@@ -1,11 +1,23 @@
-import { DAMP_HUMIDITY, type Insights, type RoomInsight } from '@roomtide/core/contract';
-import { isTooSmallToTell } from '@roomtide/core/insights';
+import {
+  DAMP_HUMIDITY,
+  isTooSmallToTell,
+  type Insights,
+  type RoomInsight,
+} from '@roomtide/core/contract';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useState, type ReactNode } from 'react';
 import { Card, Chips, ListGroup, ListRow, Notice, Section, Text } from '../../../components';
 import { RankingBars } from '../../../components/charts';
-import { formatHours, formatPercent, formatTemp } from '../../../format';
-import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../../estimates/estimate-words';
+import {
+  describeEstimate,
+  describeRange,
+  directionOf,
+  formatHours,
+  formatPercent,
+  formatTemp,
+  formatTempShort,
+  sizeOf,
+} from '../../../format';
 import { useRoomNames } from '../useRoomNames';
 
 const WORDS = {
@@ -26,7 +38,7 @@ const WORDS = {
 const NO_FIGURE = {
   fewDays: 'Not enough days yet',
   noOutdoor: 'No outdoor temperature',
-  poorFit: 'Did not follow the weather closely enough',
+  noIndoor: 'Its temperature is not known',
 };
 
 export function RoomsSection({
@@ -41,7 +53,7 @@ export function RoomsSection({
   const { rooms, season } = insights;
   const words = WORDS[season];
   const dampRooms = rooms.filter(({ dampPercent }) => dampPercent !== null);
-  if (dampRooms.length === 0 && rooms.every(({ hours }) => hours === 0)) return null;
+  if (rooms.every(({ hours }) => hours === 0)) return null;
 
   const byShare = rooms.map(({ roomId, sharePercent, hours }) => ({
     key: roomId,
@@ -79,7 +91,7 @@ export function RoomsSection({
         <Card>
           <Text variant="caption" tone="muted">
             {ranking === 'share'
-              ? `Each room’s share of the ${season} time. An hour costs more in a large room.`
+              ? `Each room’s share of the energy, and its hours of ${season}. An hour takes more in a large room.`
               : driftNote}
           </Text>
           <RankingBars rows={ranking === 'share' ? byShare : byDrift} />
@@ -112,16 +124,17 @@ function DampNotice({ homeId, rooms, advice }: DampNoticeProps): ReactNode {
 }
 
 function RoomSavingsRow({ name, room }: { name: string; room: RoomInsight }): ReactNode {
-  const { savings, baselineTemp } = room;
+  const { savings, baselineTemp, hours } = room;
+  if (hours === 0) return <ListRow title={name} subtitle="Did not run" />;
   if (savings.status !== 'ready')
     return <ListRow title={name} subtitle={NO_FIGURE[savings.status]} />;
-  const baseline = `against ${formatTemp(baselineTemp)} all day`;
+  const baseline = `against ${baselineTemp === null ? 'comfort' : formatTempShort(baselineTemp)} all day`;
   if (isTooSmallToTell(savings))
-    return <ListRow title={name} subtitle={`${TOO_SMALL}, ${baseline}`} />;
+    return <ListRow title={name} subtitle={`${describeEstimate(savings)}, ${baseline}`} />;
   return (
     <ListRow
       title={name}
-      subtitle={`Likely ${rangeOf(savings)}, ${baseline}`}
+      subtitle={`${describeRange(savings)}, ${baseline}`}
       right={
         <Text variant="value">
           {sizeOf(savings)} {directionOf(savings)}

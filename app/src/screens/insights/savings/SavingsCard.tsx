@@ -1,19 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  MIN_USABLE_DAYS,
-  type Estimate,
-  type Home,
-  type Insights,
-  type InsightsView,
-  type Savings,
-  type SystemMode,
-} from '@roomtide/core/contract';
-import { isTooSmallToTell } from '@roomtide/core/insights';
+import { isTooSmallToTell } from '@roomtide/core/contract';
+import type { Estimate, Home, Insights, InsightsView } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
-import { Button, Card, Row, Stack, Text } from '../../../components';
+import { Card, EmptyState, Row, Stack, Text } from '../../../components';
 import { BarChart } from '../../../components/charts';
-import { SEASONS, formatHours, formatLocalDate, formatNumber } from '../../../format';
-import { TOO_SMALL, directionOf, rangeOf, sizeOf } from '../../estimates/estimate-words';
+import {
+  SEASONS,
+  describeEstimate,
+  describeRange,
+  directionOf,
+  formatHours,
+  formatKwh,
+  formatLocalDate,
+  formatMoney,
+  formatPercent,
+  roughly,
+  sizeOf,
+} from '../../../format';
+import { NoFigure } from './NoFigure';
+import { PERIOD_NAMES } from './period-names';
 import { ViewPicker } from './ViewPicker';
 
 interface SavingsCardProps {
@@ -22,119 +26,88 @@ interface SavingsCardProps {
   onView: (view: InsightsView) => void;
 }
 
+/** Days were recorded, but nothing ran on any of them. */
+export function wasIdle({ recordedDays, rooms, unknownPercent }: Insights): boolean {
+  return recordedDays > 0 && unknownPercent < 100 && rooms.every(({ hours }) => hours === 0);
+}
+
+function describeGaps(insights: Insights): string {
+  const { recordedDays, periodDays, unknownPercent, estimatedPercent, season } = insights;
+  const estimated = estimatedPercent < 100 ? `${formatPercent(estimatedPercent)} of the` : 'The';
+  return [
+    recordedDays > 0 &&
+      recordedDays < periodDays &&
+      `Recorded on ${recordedDays} of ${periodDays} days.`,
+    unknownPercent > 0 &&
+      `${SEASONS[season].label} is not known for ${formatPercent(unknownPercent)} of the time, which is left out.`,
+    estimatedPercent > 0 && `${estimated} ${season} time is estimated.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function SavingsCard({ home, insights, onView }: SavingsCardProps): ReactNode {
-  const { savings, season, recordedDays, periodDays } = insights;
+  const { savings, season, period } = insights;
+  if (wasIdle(insights)) {
+    return (
+      <Card>
+        <ViewPicker insights={insights} onView={onView} />
+        <EmptyState
+          icon={SEASONS[season].icon}
+          tone={season}
+          title={`No ${season} in the last ${PERIOD_NAMES[period]}`}
+          message={`Savings appear after two weeks of ${season}. You can choose another period above.`}
+        />
+      </Card>
+    );
+  }
+  const gaps = describeGaps(insights);
   return (
     <Card>
       <ViewPicker insights={insights} onView={onView} />
       {savings.status === 'ready' ? (
-        <Figure estimate={savings} season={season} />
+        <Figure estimate={savings} />
       ) : (
-        <Missing home={home} savings={savings} season={season} />
+        <NoFigure home={home} savings={savings} season={season} />
       )}
       <SavedEnergy insights={insights} />
-      {insights.bars.some(({ hours }) => hours) && <RuntimeChart insights={insights} />}
-      {recordedDays > 0 && recordedDays < periodDays && (
+      {insights.bars.some(({ hours }) => hours) && <EnergyChart insights={insights} />}
+      {gaps ? (
         <Text variant="caption" tone="muted">
-          Recorded on {recordedDays} of {periodDays} days.
+          {gaps}
         </Text>
-      )}
+      ) : null}
     </Card>
   );
 }
 
-function Figure({ estimate, season }: { estimate: Estimate; season: SystemMode }): ReactNode {
+function Figure({ estimate }: { estimate: Estimate }): ReactNode {
   return (
     <Stack gap="none">
       {isTooSmallToTell(estimate) ? (
-        <Text variant="title">{TOO_SMALL}</Text>
+        <Text variant="title">{describeEstimate(estimate)}</Text>
       ) : (
         <Row accessible wrap align="baseline">
           <Text variant="figureLarge">{sizeOf(estimate)}</Text>
-          <Text variant="strong">
-            {directionOf(estimate)} {season}
-          </Text>
+          <Text variant="strong">{directionOf(estimate)} energy</Text>
         </Row>
       )}
       <Text variant="small" tone="muted">
-        Likely {rangeOf(estimate)}, against keeping each room at its comfort temperature all day.
+        {describeRange(estimate)}, against keeping each room at its comfort setting all day.
       </Text>
     </Stack>
   );
 }
 
-type NoFigure = Exclude<Savings, { status: 'ready' }>;
-
-function whatIsMissing(savings: NoFigure, season: SystemMode, home: Home): [string, string] {
-  if (home.lat === null) {
-    return [
-      'Savings need the weather',
-      `Once ${home.role === 'owner' ? 'you have' : 'the owner has'} set the home’s location, a figure follows after ${MIN_USABLE_DAYS} days of ${season}.`,
-    ];
-  }
-  switch (savings.status) {
-    case 'fewDays':
-      return [
-        'Not enough data yet',
-        `Savings need ${MIN_USABLE_DAYS} days with at least half an hour of ${season}. This period has ${savings.usableDays || 'none'}.`,
-      ];
-    case 'noOutdoor':
-      return [
-        'Weather unavailable',
-        'Savings need the outdoor temperature, which is not coming in. Days count again once it does.',
-      ];
-    case 'poorFit':
-      return [
-        'No reliable figure',
-        `Your ${season} did not follow the weather closely enough in this period. Strong sun, a stove or doors left open can do that.`,
-      ];
-  }
-}
-
-function Missing({
-  home,
-  savings,
-  season,
-}: {
-  home: Home;
-  savings: NoFigure;
-  season: SystemMode;
-}): ReactNode {
-  const navigation = useNavigation();
-  const [title, message] = whatIsMissing(savings, season, home);
-  return (
-    <>
-      <Text variant="title">{title}</Text>
-      <Text variant="small" tone="muted">
-        {message}
-      </Text>
-      {home.lat === null && home.role === 'owner' && (
-        <Button
-          size="small"
-          label="Set location"
-          onPress={() => navigation.navigate('HomeLocation')}
-        />
-      )}
-    </>
-  );
-}
-
-function SavedEnergy({ insights: { savedEnergy, energyUse } }: { insights: Insights }): ReactNode {
-  if (!savedEnergy || !energyUse) return null;
-  const roughly = (value: number): number => Math.abs(Number(value.toPrecision(2)));
-  const cost = roughly(savedEnergy.kwh * energyUse.pricePerKwh);
-  const decimals = cost < 10 ? 2 : 0;
-  const money = new Intl.NumberFormat('en-GB', {
-    style: 'currency',
-    currency: energyUse.currency,
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }).format(cost);
+function SavedEnergy({ insights: { savedEnergy } }: { insights: Insights }): ReactNode {
+  if (!savedEnergy) return null;
+  const { kwh, money, over } = savedEnergy;
   return (
     <Text variant="label">
-      An estimated {formatNumber(roughly(savedEnergy.kwh))} kWh and {money}
-      {savedEnergy.kwh < 0 ? ' more' : ' saved'}
-      {savedEnergy.over === 'year' && ' in a year at this rate'}
+      An estimated {formatKwh(roughly(Math.abs(kwh)))}
+      {money && ` and ${formatMoney(roughly(Math.abs(money.cost)), money.currency)}`}
+      {kwh < 0 ? ' more' : ' saved'}
+      {over === 'year' && ' in a year at this rate'}
     </Text>
   );
 }
@@ -144,26 +117,27 @@ const BAR_DATES = {
   year: { each: 'month', label: 'MMMM yyyy', axis: 'MMM' },
 };
 
-function RuntimeChart({
-  insights: { bars, period, season, savings },
+function EnergyChart({
+  insights: { bars, period, season, savings, kwhPerHour },
 }: {
   insights: Insights;
 }): ReactNode {
   const dates = BAR_DATES[period];
   const hasBaseline = savings.status === 'ready';
+  const scale = kwhPerHour ?? 1;
   return (
     <BarChart
-      label={`Hours of ${season} each ${dates.each}, all rooms together`}
+      label={`${kwhPerHour ? 'Energy for' : 'Hours of'} ${season} each ${dates.each}, all rooms together`}
       series={[{ label: SEASONS[season].label }]}
       baselineLabel={hasBaseline ? 'At comfort all day' : undefined}
       bars={bars.map(({ date, hours, savedHours }) => ({
         label: formatLocalDate(date, dates.label),
         axisLabel: formatLocalDate(date, dates.axis),
-        values: [hours],
-        baseline: hasBaseline && hours !== null ? hours + savedHours : null,
+        values: [hours && scale * hours],
+        baseline: hasBaseline && hours !== null ? scale * (hours + savedHours) : null,
       }))}
-      formatValue={(hours) => formatHours(hours * 60)}
-      formatAxis={(hours) => `${hours} h`}
+      formatValue={kwhPerHour ? formatKwh : (hours) => formatHours(hours * 60)}
+      formatAxis={kwhPerHour ? formatKwh : (hours) => `${hours} h`}
       height={144}
     />
   );

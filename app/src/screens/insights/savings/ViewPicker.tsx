@@ -1,4 +1,4 @@
-import type { Insights, InsightsView, SystemMode } from '@roomtide/core/contract';
+import type { InsightPeriod, Insights, InsightsView, SystemMode } from '@roomtide/core/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,10 +12,14 @@ interface ViewPickerProps {
   onView: (view: InsightsView) => void;
 }
 
+function nameOf(season: SystemMode, period: InsightPeriod): string {
+  return `${SEASONS[season].label}, last ${PERIOD_NAMES[period]}`;
+}
+
 /** The savings card's title, which opens the choice of period and season. */
 export function ViewPicker({ insights, onView }: ViewPickerProps): ReactNode {
   const [open, setOpen] = useState(false);
-  const title = `Last ${PERIOD_NAMES[insights.period]}`;
+  const title = nameOf(insights.season, insights.period);
 
   const choicesFor = (season: SystemMode): ReactNode =>
     (['month', 'year'] as const).map((period) => {
@@ -27,7 +31,7 @@ export function ViewPicker({ insights, onView }: ViewPickerProps): ReactNode {
           checked={isShown}
           icon={SEASONS[season].icon}
           tone={season}
-          title={`${SEASONS[season].label}, last ${PERIOD_NAMES[period]}`}
+          title={nameOf(season, period)}
           onPress={() => {
             setOpen(false);
             if (!isShown) onView({ season, period });

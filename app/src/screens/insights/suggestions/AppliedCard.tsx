@@ -1,18 +1,16 @@
 import type { AppliedSuggestion, Home } from '@roomtide/core/contract';
-import { isTooSmallToTell } from '@roomtide/core/insights';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../../api/useOnline';
 import { Button, Card, Stack, Text } from '../../../components';
-import { formatDate, formatLocalDate } from '../../../format';
-import { TOO_SMALL, describeEstimate, rangeOf } from '../../estimates/estimate-words';
+import { describeEstimate, describeRange, formatDate, formatLocalDate } from '../../../format';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
 import { AdviceHeading } from './AdviceHeading';
 import { useUndo } from './useUndo';
 
 function describeResult({ result, season, estimate }: AppliedSuggestion): [string, string] {
-  const expected = `Expected: ${describeEstimate(estimate, season).toLowerCase()}.`;
+  const expected = `Expected: ${describeEstimate(estimate).toLowerCase()}.`;
   switch (result.status) {
     case 'waiting':
       return [
@@ -26,8 +24,8 @@ function describeResult({ result, season, estimate }: AppliedSuggestion): [strin
       ];
     case 'ready':
       return [
-        isTooSmallToTell(result) ? TOO_SMALL : describeEstimate(result, season),
-        `Likely ${rangeOf(result)} in the two weeks after, allowing for the weather. ${expected}`,
+        describeEstimate(result),
+        `${describeRange(result)} in the two weeks after, against your old settings in the same weather. ${expected}`,
       ];
   }
 }

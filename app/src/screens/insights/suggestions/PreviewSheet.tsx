@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useApplySuggestion } from '../../../api/insights';
 import { useOnline } from '../../../api/useOnline';
 import { Button, Card, Notice, Sheet, Stack, Text, toast } from '../../../components';
-import { describeEstimate, rangeOf } from '../../estimates/estimate-words';
+import { describeEstimate, describeRange } from '../../../format';
 import { WeekThumbnail } from '../../schedules/week/WeekThumbnail';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
@@ -38,10 +38,10 @@ export function PreviewSheet({ home, suggestion, change, onClose }: PreviewSheet
     <Sheet icon={icon} title={title} subtitle={`In “${change.before.name}”`} onClose={onClose}>
       <Stack gap="xs">
         <Text variant="heading" tone="primary">
-          {describeEstimate(estimate, season)}
+          {describeEstimate(estimate)}
         </Text>
         <Text variant="small" tone="muted">
-          Likely {rangeOf(estimate)} for the whole home, over a season.
+          {describeRange(estimate)} for the whole home, over a season.
         </Text>
       </Stack>
       <Card gap="md">

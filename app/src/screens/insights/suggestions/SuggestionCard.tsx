@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useDismissSuggestion } from '../../../api/insights';
 import { useOnline } from '../../../api/useOnline';
 import { Button, Card, Row, Stack, Text, toast } from '../../../components';
-import { describeEstimate } from '../../estimates/estimate-words';
+import { describeEstimate } from '../../../format';
 import { useRoomNames } from '../useRoomNames';
 import { describeAdvice } from './advice-words';
 import { AdviceHeading } from './AdviceHeading';
@@ -37,7 +37,7 @@ export function SuggestionCard({
       <AdviceHeading icon={icon} title={title} subtitle={rooms} />
       <Stack gap="none">
         <Text variant="label" tone="primary">
-          {describeEstimate(estimate, season)}
+          {describeEstimate(estimate)}
         </Text>
         <Text variant="small" tone="muted">
           {evidence}

@@ -1,6 +1,6 @@
-import { weekdayName, type Schedule, type SystemMode } from '@roomtide/core/contract';
-import { blocksOn, levelTemp } from '@roomtide/core/schedule';
-import { capitalise, formatList, formatTemp } from '../../../format';
+import { weekdayName, wholeBlocks, type Schedule, type SystemMode } from '@roomtide/core/contract';
+import { COMFORT_FIELD, blocksOn, levelTemp } from '@roomtide/core/schedule';
+import { capitalise, formatList, formatTemp, formatTempShort } from '../../../format';
 import { MONDAY_FIRST, formatSpan } from '../../schedules/wording';
 
 export interface ScheduleChange {
@@ -14,9 +14,14 @@ interface Difference {
   to: string;
 }
 
-function comfortTimes({ blocks }: Schedule, weekday: number): string {
-  const comfort = blocksOn(blocks, weekday).filter(({ level }) => level === 'comfort');
-  return comfort.map(formatSpan).join(', ') || 'Eco all day';
+function comfortTimes({ blocks }: Schedule, weekday: number, season: SystemMode): string {
+  const times = blocksOn(wholeBlocks(blocks), weekday)
+    .filter(({ level }) => level === 'comfort')
+    .map((block) => {
+      const own = block[COMFORT_FIELD[season]];
+      return formatSpan(block) + (own === undefined ? '' : ` at ${formatTempShort(own)}`);
+    });
+  return times.join(', ') || 'Eco all day';
 }
 
 function nameDays(weekdays: number[]): string {
@@ -33,7 +38,10 @@ export function differencesOf({ before, after }: ScheduleChange, season: SystemM
   }));
   const days: (Omit<Difference, 'what'> & { weekdays: number[] })[] = [];
   for (const weekday of MONDAY_FIRST) {
-    const [from, to] = [comfortTimes(before, weekday), comfortTimes(after, weekday)];
+    const [from, to] = [
+      comfortTimes(before, weekday, season),
+      comfortTimes(after, weekday, season),
+    ];
     const alike = days.find((other) => other.from === from && other.to === to);
     if (alike) alike.weekdays.push(weekday);
     else days.push({ from, to, weekdays: [weekday] });

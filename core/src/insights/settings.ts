@@ -1,0 +1,65 @@
+import { SCHEDULE_STEP_MINUTES, type ScheduleFacts, type SystemMode } from '../contract';
+import { newRoomFacts, timeline } from '../schedule';
+import { DAY, HOUR, MINUTE, MINUTES_PER_DAY, WEEK, minutesOf } from '../time';
+import type { RecordedRoom } from './history';
+import { unknowns } from './numbers';
+import type { RoomHours } from './room-hours';
+import { energySign } from './season';
+
+const A_SUNDAY = 3 * DAY;
+const SLOT = SCHEDULE_STEP_MINUTES * MINUTE;
+const HOURS_PER_WEEK = WEEK / HOUR;
+
+/** Targets in step with a room's hours, which start again where they run out. NaN is off. */
+export interface Settings {
+  targets: Float64Array;
+  perHour: number;
+}
+export type WeekSchedule = Omit<ScheduleFacts, 'exceptions'>;
+
+export function comfortAllDay({ comfort }: RoomHours): Settings {
+  return { targets: comfort, perHour: 1 };
+}
+
+/** The targets that the household chose on these days, averaged into one week. */
+export function livedWeek({ target }: RoomHours, days: number[]): Settings {
+  const targets = unknowns(HOURS_PER_WEEK);
+  const counts = new Uint16Array(HOURS_PER_WEEK);
+  for (const day of days) {
+    for (let hour = 24 * day; hour < 24 * day + 24; hour += 1) {
+      const chosen = target[hour] ?? NaN;
+      if (Number.isNaN(chosen)) continue;
+      const slot = hour % HOURS_PER_WEEK;
+      const mean = targets[slot] || chosen;
+      targets[slot] = mean + (chosen - mean) / (counts[slot] = (counts[slot] ?? 0) + 1);
+    }
+  }
+  return { targets, perHour: 1 };
+}
+
+/** An ordinary week on a schedule: no modes, holds, exceptions or early starts. */
+export function scheduledWeek(
+  room: RecordedRoom,
+  schedule: WeekSchedule | undefined,
+  systemMode: SystemMode,
+): Settings {
+  const facts = {
+    ...newRoomFacts('UTC'),
+    ...room,
+    ...room.limits[systemMode],
+    systemMode,
+    manualTarget: systemMode === 'heating' ? room.manualHeat : room.manualCool,
+    schedule: schedule ? { ...schedule, exceptions: [] } : null,
+  };
+  const targets = unknowns(WEEK / SLOT);
+  for (const { at, target, reason } of timeline(facts, A_SUNDAY, A_SUNDAY + WEEK)) {
+    const isOff = target === null || reason === 'off';
+    targets.fill(isOff ? NaN : energySign(systemMode) * target, (at - A_SUNDAY) / SLOT);
+  }
+  return { targets, perHour: HOUR / SLOT };
+}
+
+/** Where a time of the week lies in a `scheduledWeek`. */
+export function slotOf(weekday: number, time: string): number {
+  return (weekday * MINUTES_PER_DAY + minutesOf(time)) / SCHEDULE_STEP_MINUTES;
+}

@@ -1,0 +1,5 @@
+// Wording that the app's screens and the server's notices share.
+export * from './advice';
+export * from './energy';
+export * from './estimates';
+export * from './numbers';
