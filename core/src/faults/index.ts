@@ -1,3 +1,4 @@
+export type { WatchedDevice } from './device-symptoms';
 export {
   faultEpisodeSchema,
   faultKey,
@@ -6,5 +7,6 @@ export {
   type FaultEpisode,
   type Symptom,
 } from './episodes';
+export { findSymptoms, takeVitals, type WatchedHome } from './examine';
 export { FAULT_KINDS } from './kinds';
 export { vitalsSchema, type Vitals } from './vitals';

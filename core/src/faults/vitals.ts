@@ -19,7 +19,8 @@ export const vitalsSchema = z.object({
   calledAt: z.number().default(0),
   thermometer: z.string().nullable().default(null),
   frost: z.boolean().default(false),
-  measuring: z.boolean().default(true),
+  noValve: z.boolean().default(false),
+  noSensor: z.boolean().default(false),
   sensorLost: z.boolean().default(false),
   batteryLow: z.boolean().default(false),
   distrusted: z.array(z.string()).default([]),
@@ -55,10 +56,10 @@ export function followVitals(
   const before = inSeason(stored, now);
   const { at, systemMode } = now;
   const { temp, target, sensorLost, batteryLow, distrusted = [] } = sample;
+  const { noValve = false, noSensor = false } = sample;
   const wanted = (sample.wanted ?? sample.state === systemMode) && sample.restraint !== 'humid';
   const calledAt = wanted ? at : before.calledAt;
-  const measuring = temp !== null;
-  const reported = { ...before, calledAt, measuring, sensorLost, batteryLow, distrusted };
+  const reported = { ...before, calledAt, noValve, noSensor, sensorLost, batteryLow, distrusted };
   // A lost sensor neither thaws a room nor mends its valve.
   if (temp === null) return reported;
 
@@ -72,7 +73,11 @@ export function followVitals(
     measuredAt: at,
     thermometer,
     frost: temp < (before.frost ? THAWED_AT : FROST_BELOW),
-    response: followResponse(before.response, moment, now.cutOff || sample.reason === 'window'),
+    response: followResponse(
+      before.response,
+      moment,
+      now.cutOff || noValve || sample.reason === 'window',
+    ),
     overheating: followOverheating(before.overheating, moment, now),
     stillness: followStillness(stillness, moment),
   };
