@@ -133,7 +133,7 @@ describe('installer mode', () => {
     await press('Channel 2, Study, Sensor, No signal, low battery, never seen');
     await press('New room', 'radio');
     expect(screen.queryByText(/loses its last/)).toBeNull();
-    await type('Name of the room', ' Attic ');
+    await type('Room name', ' Attic ');
     await press('Add room');
     await screen.findByText('Attic added');
     expect(api.calls('addRoom')[0].body).toEqual({
@@ -142,7 +142,7 @@ describe('installer mode', () => {
       channelId: id(802),
     });
 
-    await press('Channel 3, Study, Actuator, signal 82%, seen 2 h ago');
+    await press('Channel 3, Study, Actuator, Signal 82%, seen 2 h ago');
     await press('Shower', 'radio');
     expect(screen.getByText('Study loses its last actuator')).toBeTruthy();
     await press('Move anyway');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CLOSE_CODES } from '@roomtide/core/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { aSetup } from './support/device-fixtures';
 import { aHome, aRoom, id, TOKEN, user } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
@@ -106,29 +107,36 @@ describe('adding a home', () => {
       aRoom({ id: id(100 + n), name: `Room ${n}`, named: false, icon: 'other' }),
     );
     let rooms = [first];
-    const { api, emit } = await renderApp({ answers: { listHomes: [], listRooms: () => rooms } });
+    const getSetup = () => aSetup({ rooms, networkListed: false });
+    const { api, emit } = await renderApp({
+      answers: { listHomes: [], listRooms: () => rooms, getSetup },
+    });
     api.answer('claimHome', () => {
       api.answer('listHomes', [aHome()]);
       return { home: aHome(), rooms };
     });
-    api.answer('nameRooms', ({ body }) => (rooms = body.rooms.map((label) => aRoom(label))));
+    api.answer('saveSetup', ({ body }) => {
+      rooms = body.rooms.map((label) => aRoom(label));
+      return getSetup();
+    });
 
     await claim('rt00-0000 0001');
     await type('Room 1', ' Snug ');
     rooms = [first, second];
-    await emit({ type: 'room.update', homeId: aHome().id, room: second });
+    await emit({ type: 'home.changed', homeId: aHome().id, topic: 'installer' });
     await screen.findByLabelText('Room 2');
-    await press('Save rooms');
+    await press('Next');
     await screen.findByText('Enter a name');
     await type('Room 2', 'Loft');
-    await press('Save rooms');
+    await press('Next');
+    await press('Finish');
 
     await screen.findByRole('button', { name: /^Snug,/ });
     expect(api.calls('claimHome')[0].body).toMatchObject({
       serial: 'RT0000000001',
       pairingCode: 'ABCD1234',
     });
-    expect(api.calls('nameRooms')).toHaveLength(1);
+    expect(api.calls('saveSetup')).toHaveLength(1);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { AcceptGrant, Installation } from '@roomtide/core/contract';
+import type { AcceptGrant, DeviceEdit, Installation } from '@roomtide/core/contract';
 import { SECOND } from '@roomtide/core/time';
 import {
   skipToken,
@@ -27,7 +27,7 @@ export function useInstallation(homeId: string, enabled: boolean): UseQueryResul
     queryKey: homeKey(homeId, 'installer'),
     queryFn: () => request('getInstallation', { params: { id: homeId } }),
     enabled: ({ state }) => enabled && !isShutOut(state.error),
-    refetchInterval: 5 * SECOND,
+    refetchInterval: ({ state }) => (state.data?.pairing ? 2 : 5) * SECOND,
   });
 }
 
@@ -77,4 +77,12 @@ export function useInstallerAction<Input = void>(
         ? client.invalidateQueries({ queryKey: homeKey(homeId, 'installer') })
         : undefined,
   });
+}
+
+export function useChangeDevice(
+  id: string,
+): UseMutationResult<unknown, Error, DeviceEdit & { deviceId: string }> {
+  return useInstallerAction(id, ({ deviceId, ...body }) =>
+    request('changeDevice', { params: { id, deviceId }, body }),
+  );
 }

@@ -1,4 +1,5 @@
 import type { DeviceHealth, DeviceKind } from '@roomtide/core/contract';
+import { formatPercent } from '@roomtide/core/words';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
@@ -15,7 +16,6 @@ import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Tone } from '../theme';
 import { orGeneric } from './generic';
-import { formatPercent } from './numbers';
 
 export const DEVICE_ICONS = orGeneric<DeviceKind, LucideIcon>(
   {

@@ -31,6 +31,7 @@ export type StackParams = {
   InstallerCode: undefined;
   InstallerMode: { homeId: string };
   InstallerPin: undefined;
+  NewStation: undefined;
   NotificationSettings: undefined;
   Notifications: undefined;
   RemoteSupport: undefined;

@@ -20,6 +20,7 @@ import { ScheduleEditorScreen } from '../screens/schedules/ScheduleEditorScreen'
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { AddHomeScreen } from '../screens/setup/AddHomeScreen';
 import { RoomsSetupScreen } from '../screens/setup/RoomsSetupScreen';
+import { NewStationScreen } from '../screens/station/NewStationScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { RemoteSupportScreen } from '../screens/support/RemoteSupportScreen';
 import { VoiceScreen } from '../screens/voice/VoiceScreen';
@@ -41,6 +42,7 @@ export const stackScreens: ScreenList = {
   InstallerCode: InstallerCodeScreen,
   InstallerMode: InstallerModeScreen,
   InstallerPin: InstallerPinScreen,
+  NewStation: NewStationScreen,
   NotificationSettings: NotificationSettingsScreen,
   Notifications: NotificationsScreen,
   RemoteSupport: RemoteSupportScreen,

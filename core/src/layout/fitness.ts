@@ -7,6 +7,10 @@ export function isActuator({ kind }: Described): boolean {
   return kind === 'valve' || kind === 'thermostat' || kind === 'relay';
 }
 
+export function hasDial({ kind }: Described): boolean {
+  return kind === 'valve' || kind === 'thermostat';
+}
+
 /** A relay's thermometer tells how warm its own electronics are. */
 export function isThermometer({ kind, abilities }: Described): boolean {
   return kind !== 'relay' && abilities.includes('temperature');

@@ -1,3 +1,4 @@
+import { aSetup } from './device-fixtures';
 import { aHome, aMode, aRoom, id, someFacts, TOKEN, user } from './fixtures';
 import type { Answers } from './stand-in-api';
 
@@ -20,6 +21,7 @@ export const defaultAnswers: Answers = {
       activeState: 'idle',
     }),
   ],
+  getSetup: aSetup(),
   getRoomFacts: someFacts(),
   getModes: { active: null, booked: [] },
   startMode: aMode(),

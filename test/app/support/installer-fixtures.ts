@@ -1,5 +1,6 @@
 import type { Installation, SupportGrant } from '@roomtide/core/contract';
 import { HOUR, MINUTE, toIso } from '@roomtide/core/time';
+import { aSetup } from './device-fixtures';
 import { aHome, aRoom, id, NOW } from './fixtures';
 
 const home = aHome();
@@ -32,15 +33,14 @@ const aChannel = (number, type, roomId, more = {}) => ({
 });
 
 export const installation: Installation = {
-  ...home,
-  homeId,
+  ...aSetup({ networkListed: false }),
   homeName: 'Mill Lane',
   grant,
   isOwner: false,
   rooms: [
     aRoom({ id: id(500), name: 'Study', minTarget: 19.5, maxTarget: 20 }),
     aRoom({ id: id(501), name: 'Shower', allowCooling: false }),
-  ],
+  ].map((room) => ({ ...room, childLock: false, emitter: null, humidityLimit: 75 })),
   channels: [
     aChannel(1, 'thermostat', id(500)),
     aChannel(2, 'sensor', id(500), { online: false, batteryLow: true, lastSeen: null }),

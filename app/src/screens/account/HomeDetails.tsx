@@ -41,6 +41,8 @@ export function HomeDetails({ home }: { home: Home }): ReactNode {
           icon={Router}
           title="Base station"
           subtitle={`Serial ${inGroups(home.stationSerial, 4)}`}
+          value={isOwner ? 'Replace' : undefined}
+          onPress={isOwner ? () => navigation.navigate('NewStation') : undefined}
         />
         {isOwner ? (
           <ListRow

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home, Room } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRooms } from '../../api/rooms';
-import { Button, QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
+import { QueryView, Row, Section, Skeleton, ZoneNote } from '../../components';
 import { useNow } from '../../store/useNow';
 import { size, space } from '../../theme';
-import { NoRoomsReported } from '../setup/NoRoomsReported';
+import { NoRoomsYet, UnfinishedSetup } from '../setup/SetupPrompts';
 import { BoilerLine } from './BoilerLine';
 import { ReorderRooms } from './ReorderRooms';
 import { RoomCard } from './RoomCard';
@@ -29,7 +28,9 @@ export function RoomGrid({ home }: { home: Home }): ReactNode {
   const query = useRooms(home.id);
   return (
     <QueryView query={query} skeleton={skeleton}>
-      {(rooms) => (rooms.length === 0 ? <NoRoomsReported /> : <Cards home={home} rooms={rooms} />)}
+      {(rooms) =>
+        rooms.length === 0 ? <NoRoomsYet home={home} /> : <Cards home={home} rooms={rooms} />
+      }
     </QueryView>
   );
 }
@@ -45,16 +46,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
 
   return (
     <Section title="Rooms" action={rooms.length > 1 ? compare : undefined}>
-      {home.role === 'owner' && rooms.some(({ named }) => !named) && (
-        <Button
-          label="Name your rooms"
-          icon={Pencil}
-          variant="outline"
-          tone="primary"
-          size="small"
-          onPress={() => navigation.navigate('RoomsSetup')}
-        />
-      )}
+      {home.role === 'owner' && <UnfinishedSetup home={home} rooms={rooms} />}
       <BoilerLine home={home} rooms={rooms} />
       <View style={styles.grid}>
         {rooms.slice(0, drawn).map((room) => (

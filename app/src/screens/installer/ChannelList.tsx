@@ -1,38 +1,60 @@
-import type { Channel } from '@roomtide/core/contract';
+import type { Channel, HomeDevice } from '@roomtide/core/contract';
+import { isInUse, isNew } from '@roomtide/core/layout';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Signal from 'lucide-react-native/icons/signal';
-import SignalHigh from 'lucide-react-native/icons/signal-high';
-import SignalMedium from 'lucide-react-native/icons/signal-medium';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, EmptyState, ListGroup, ListRow, Stack, Text } from '../../components';
-import { formatAge, formatPercent } from '../../format';
+import { Badge, EmptyState, ListGroup, ListRow, Section, Stack, Text } from '../../components';
+import { signalBadge } from '../../format/devices';
 import { useNow } from '../../store/useNow';
 import { makeStyles, radius } from '../../theme';
-import { CHANNEL_TYPES } from './channel-words';
+import { ROLES } from '../devices/device-words';
+import { DeviceRow } from '../devices/DeviceRow';
+import { PairingCard } from '../devices/PairingCard';
+import { UnusableDevices } from '../devices/UnusableDevices';
+import { CHANNEL_TYPES, devicesOn, seenWords } from './channel-words';
 import type { PartProps } from './InstallationPanel';
 import { ChannelSheet } from './sheets/ChannelSheet';
+import { DeviceSheet } from './sheets/DeviceSheet';
+import { HOUSE_ROLES, RoleSheet, type HouseRole } from './sheets/RoleSheet';
 
+const LOW_BATTERY = { icon: BatteryLow, tone: 'warning', label: 'Low' } as const;
 const NO_BREAK = '\u00a0';
-const WEAK_BELOW = 30;
-const STRONG_FROM = 70;
-
-function signalBadge({ online, signalPct }: Channel): ComponentProps<typeof Badge> {
-  const label = formatPercent(signalPct);
-  if (!online) return { icon: WifiOff, tone: 'danger', label: 'No signal' };
-  if (signalPct < WEAK_BELOW)
-    return { icon: SignalMedium, tone: 'warning', label: `${label} weak` };
-  return { icon: signalPct < STRONG_FROM ? SignalHigh : Signal, tone: 'success', label };
-}
 
 export function ChannelList({ installation, onActivity }: PartProps): ReactNode {
-  const { channels, rooms } = installation;
+  const { channels, devices, rooms, networkListed } = installation;
+  /** A channel's id, a device's, or a role. */
   const [openId, setOpenId] = useState<string>();
-  const open = channels.find(({ id }) => id === openId);
+  const roles = Object.keys(HOUSE_ROLES) as HouseRole[];
+  const [channel, device, role] = [
+    channels.find(({ id }) => id === openId),
+    devices.find(({ id }) => id === openId),
+    roles.find((name) => name === openId),
+  ];
+  const sheet = { installation, onClose: () => setOpenId(undefined) };
 
-  if (channels.length === 0) {
+  function open(id: string): void {
+    setOpenId(id);
+    onActivity();
+  }
+
+  const rowOf = (one: HomeDevice): ReactNode => (
+    <DeviceRow
+      key={one.id}
+      device={one}
+      badge={one.status?.batteryLow ? LOW_BATTERY : null}
+      onPress={() => open(one.id)}
+    />
+  );
+  const group = (title: string, members: HomeDevice[]): ReactNode =>
+    members.length > 0 && (
+      <Section title={title}>
+        <ListGroup>{members.map(rowOf)}</ListGroup>
+      </Section>
+    );
+  const idle = devices.filter((one) => one.kind !== 'unusable' && !one.channel && !isInUse(one));
+
+  if (channels.length + devices.length === 0 && !networkListed) {
     return (
       <EmptyState
         icon={RadioTower}
@@ -43,29 +65,51 @@ export function ChannelList({ installation, onActivity }: PartProps): ReactNode 
   }
   return (
     <>
-      <ListGroup>
-        {channels.map((channel) => (
-          <ChannelRow
-            key={channel.id}
-            channel={channel}
-            roomName={rooms.find(({ id }) => id === channel.roomId)?.name ?? 'No room'}
-            onPress={() => {
-              setOpenId(channel.id);
-              onActivity();
-            }}
-          />
-        ))}
-      </ListGroup>
-      <Text variant="caption" tone="muted" align="center">
-        Tap a channel to move it to another room, or to a new one.
-      </Text>
-      {open && (
-        <ChannelSheet
-          installation={installation}
-          channel={open}
-          onClose={() => setOpenId(undefined)}
-        />
+      <PairingCard equipment={installation} />
+      {group('New devices', idle.filter(isNew))}
+      {channels.length > 0 && (
+        <Section title="In rooms">
+          {channels.map((one) => (
+            <ListGroup key={one.id}>
+              <ChannelRow
+                channel={one}
+                roomName={rooms.find(({ id }) => id === one.roomId)?.name ?? 'No room'}
+                onPress={() => open(one.id)}
+              />
+              {devicesOn(installation, one).map(rowOf)}
+            </ListGroup>
+          ))}
+        </Section>
       )}
+      {networkListed &&
+        roles.map((name) => {
+          const holder = devices.find((one) => one.role === name);
+          return (
+            <Section key={name} title={ROLES[name].label}>
+              <ListGroup>
+                {holder ? (
+                  rowOf(holder)
+                ) : (
+                  <ListRow
+                    icon={ROLES[name].icon}
+                    tone="muted"
+                    title={HOUSE_ROLES[name].action}
+                    subtitle={HOUSE_ROLES[name].without}
+                    onPress={() => open(name)}
+                  />
+                )}
+              </ListGroup>
+            </Section>
+          );
+        })}
+      {group(
+        ROLES.unused.label,
+        idle.filter((one) => !isNew(one)),
+      )}
+      <UnusableDevices devices={devices} onPress={open} />
+      {channel && <ChannelSheet {...sheet} channel={channel} />}
+      {device && <DeviceSheet {...sheet} device={device} />}
+      {role && <RoleSheet {...sheet} role={role} />}
     </>
   );
 }
@@ -79,10 +123,10 @@ interface ChannelRowProps {
 function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode {
   const styles = useStyles();
   const now = useNow();
-  const { number, type, lastSeen, online, batteryLow } = channel;
+  const { number, type, batteryLow } = channel;
   const signal = signalBadge(channel);
-  const seen = lastSeen ? `seen ${formatAge(lastSeen, now)}` : 'never seen';
-  const health = `${online ? 'signal ' : ''}${signal.label}${batteryLow ? ', low battery' : ''}`;
+  const seen = seenWords(channel, now);
+  const health = `${signal?.label}${batteryLow ? ', low battery' : ''}`;
   return (
     <ListRow
       aria-label={`Channel ${number}, ${roomName}, ${CHANNEL_TYPES[type]}, ${health}, ${seen}`}
@@ -97,8 +141,8 @@ function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode 
       }
       right={
         <Stack gap="xs" align="flex-end">
-          <Badge {...signal} />
-          {batteryLow && <Badge icon={BatteryLow} tone="warning" label="Low" />}
+          {signal && <Badge {...signal} />}
+          {batteryLow && <Badge {...LOW_BATTERY} />}
         </Stack>
       }
       onPress={onPress}

@@ -7,7 +7,8 @@ import { channelsOf } from './channel-words';
 import type { PartProps } from './InstallationPanel';
 import { RoomSettingsSheet } from './sheets/RoomSettingsSheet';
 
-const HOW_TO_ADD = 'To add a room, open its first channel and choose “New room”.';
+const HOW_TO_ADD =
+  'To add a room, move its first device: tap it under Channels and choose “New room”.';
 
 function summary({ allowHeating, allowCooling, minTarget, maxTarget }: RoomSettings): string {
   const range = `${formatTempShort(minTarget)} to ${formatTempShort(maxTarget)}`;

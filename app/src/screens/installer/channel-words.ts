@@ -1,5 +1,6 @@
-import type { Channel, ChannelType, Installation } from '@roomtide/core/contract';
-import { formatList } from '../../format';
+import type { Channel, ChannelType, HomeDevice, Installation } from '@roomtide/core/contract';
+import { isActuator, isThermometer } from '@roomtide/core/layout';
+import { formatAge, formatList } from '../../format';
 
 export const CHANNEL_TYPES: Record<ChannelType, string> = {
   thermostat: 'Thermostat',
@@ -14,26 +15,71 @@ export function channelsOf({ channels }: Installation, roomId: string): string {
   return `${numbers.length === 1 ? 'Channel' : 'Channels'} ${formatList(numbers)}`;
 }
 
-const measures = ({ type }: Channel): boolean => type !== 'actuator';
+export function seenWords({ lastSeen }: Pick<Channel, 'lastSeen'>, now: number): string {
+  return lastSeen ? `seen ${formatAge(lastSeen, now)}` : 'never seen';
+}
 
-/** What the channel's room would lose if the channel left it. */
+export function devicesOn({ devices }: Installation, { number }: Channel): HomeDevice[] {
+  return devices.filter(({ channel }) => channel === number);
+}
+
+/** A channel stands for itself where its station does not name its devices. */
+type Part = HomeDevice | Channel;
+
+const measures = (part: Part): boolean =>
+  'kind' in part ? isThermometer(part) : part.type !== 'actuator';
+const heats = (part: Part): boolean =>
+  'kind' in part ? isActuator(part) : part.type === 'actuator';
+
+const HOUSE_LOSSES = {
+  boiler: {
+    title: 'Nothing will start the boiler',
+    message: 'Rooms get heat only while the boiler runs by its own controls.',
+  },
+  outdoor: {
+    title: 'The home loses its outdoor sensor',
+    message: 'The weather forecast takes its place, if there is one.',
+  },
+  unused: null,
+};
+
+/** What its room or the home would lose if the device or the channel left its place. */
 export function lossWithout(
-  { channels, rooms }: Installation,
-  channel: Channel,
+  installation: Installation,
+  leaving: Part,
 ): { title: string; message: string } | null {
-  const room = rooms.find(({ id }) => id === channel.roomId);
-  const staying = channels.filter(({ id, roomId }) => roomId === room?.id && id !== channel.id);
-  if (!room || staying.some((other) => measures(other) === measures(channel))) return null;
+  if ('role' in leaving && leaving.role) return HOUSE_LOSSES[leaving.role];
+  const room = installation.rooms.find(({ id }) => id === leaving.roomId);
+  if (!room) return null;
 
-  const title = `${room.name} loses its last ${measures(channel) ? 'sensor' : 'actuator'}`;
+  function partsOf(part: Part): Part[] {
+    const devices = 'kind' in part ? [] : devicesOn(installation, part);
+    return devices.length > 0 ? devices : [part];
+  }
+  const gone = partsOf(leaving);
+  const staying = installation.channels
+    .filter(({ roomId }) => roomId === room.id)
+    .flatMap(partsOf)
+    .filter((part) => !gone.includes(part));
+  const losesLast = (does: (part: Part) => boolean): boolean =>
+    gone.some(does) && !staying.some(does);
+
   if (staying.length === 0) {
     return {
-      title,
-      message: 'With no channel left it shows as offline, and is neither heated nor cooled.',
+      title: `${room.name} loses its last device`,
+      message: 'It keeps its history, and is neither heated nor cooled.',
     };
   }
-  const message = measures(channel)
-    ? 'Unless a valve there measures the temperature, it is heated a fifth of the time and never cooled.'
-    : 'Nothing will heat or cool it, unless a thermostat there switches a valve itself.';
-  return { title, message };
+  if (losesLast(heats)) {
+    return {
+      title: `${room.name} loses its last actuator`,
+      message: 'Nothing will heat or cool it.',
+    };
+  }
+  return losesLast(measures)
+    ? {
+        title: `${room.name} loses its last sensor`,
+        message: 'It gets the heat that its target usually takes, and is never cooled.',
+      }
+    : null;
 }

@@ -1,14 +1,15 @@
 import type { Room } from '@roomtide/core/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { useNameRooms } from '../../api/rooms';
 import { useOnline } from '../../api/useOnline';
-import { Button, FieldError, IconButton, Sheet } from '../../components';
-import { RoomNameFields } from '../setup/RoomNameFields';
-import { useRoomNamesForm } from '../setup/useRoomNamesForm';
+import { IconButton, Sheet } from '../../components';
+import { RoomLabelForm } from '../room-label/RoomLabelForm';
 
 export function RenameRoom({ room }: { room: Room }): ReactNode {
   const [open, setOpen] = useState(false);
   const online = useOnline();
+  const naming = useNameRooms(room.homeId);
   const close = (): void => setOpen(false);
   return (
     <>
@@ -19,19 +20,12 @@ export function RenameRoom({ room }: { room: Room }): ReactNode {
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={close} title="Rename room">
-        <RenameForm room={room} onSaved={close} />
+        <RoomLabelForm
+          initial={{ name: room.named ? room.name : '', icon: room.icon }}
+          action="Save"
+          save={(label) => naming.mutateAsync({ rooms: [{ ...label, id: room.id }] }).then(close)}
+        />
       </Sheet>
-    </>
-  );
-}
-
-function RenameForm({ room, onSaved }: { room: Room; onSaved: () => void }): ReactNode {
-  const { form, save, saving, refusal } = useRoomNamesForm(room.homeId, [room], onSaved);
-  return (
-    <>
-      <RoomNameFields form={form} index={0} label="Room name" />
-      <FieldError message={refusal} />
-      <Button label="Save" loading={saving} onPress={save} />
     </>
   );
 }

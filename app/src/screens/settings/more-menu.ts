@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Headset from 'lucide-react-native/icons/headset';
+import Heater from 'lucide-react-native/icons/heater';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -44,6 +45,13 @@ const ROWS: MenuRow[] = [
   { group: 'Comfort', title: 'Voice assistant', icon: Mic, screen: 'Voice', needs: 'home' },
   { group: 'Comfort', title: 'Statistics', icon: ChartLine, screen: 'Statistics', needs: 'home' },
 
+  {
+    group: 'Your home',
+    title: 'Rooms and devices',
+    icon: Heater,
+    screen: 'RoomsSetup',
+    needs: 'owner',
+  },
   { group: 'Your home', title: 'Household', icon: Users, screen: 'Household', needs: 'home' },
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
 

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { claimHomeSchema } from '@roomtide/core/contract';
-import Barcode from 'lucide-react-native/icons/barcode';
 import House from 'lucide-react-native/icons/house';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Router from 'lucide-react-native/icons/router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
 import { showRefusal } from '../../api/form-errors';
 import { useClaimHome } from '../../api/homes';
@@ -24,17 +22,12 @@ import { phoneZone } from '../../format/phone-zone';
 import type { ScreenProps } from '../../navigation/types';
 import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
 import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
+import { StationLabelFields } from '../station/StationLabelFields';
 
 const ADVICE_BY_STATUS: Record<number, string> = {
   404: 'Check both the serial and the pairing code against the label.',
   409: 'Ask its owner to invite you, or to delete the home so that you can add it.',
 };
-
-const PRINTED_CODE = {
-  autoCapitalize: 'characters',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
 
 export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode {
   const claim = useClaimHome();
@@ -59,7 +52,7 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
   const advice = claim.error instanceof ApiError && ADVICE_BY_STATUS[claim.error.status ?? 0];
 
   return (
-    <Screen header={<Header eyebrow="Step 1 of 2" title="Add home" />}>
+    <Screen header={<Header eyebrow="Step 1 of 3" title="Add home" />}>
       {isFirstScreen && (
         <ReceivedInvitations>
           <Section title="Or add your own home" />
@@ -81,26 +74,9 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('serial')}
         />
-        <FormTextField
-          control={form.control}
-          name="serial"
-          label="Serial"
-          hint="12 letters and digits"
-          icon={Barcode}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('pairingCode')}
-          {...PRINTED_CODE}
-        />
-        <FormTextField
-          control={form.control}
-          name="pairingCode"
-          label="Pairing code"
-          hint="8 letters and digits"
-          icon={KeyRound}
-          enterKeyHint="done"
-          onSubmitEditing={() => claim.isPending || submit()}
-          {...PRINTED_CODE}
-        />
+        <FormProvider {...form}>
+          <StationLabelFields onDone={() => claim.isPending || submit()} />
+        </FormProvider>
         {refusal ? (
           <Notice tone="danger" title={advice ? refusal : undefined} message={advice || refusal} />
         ) : null}

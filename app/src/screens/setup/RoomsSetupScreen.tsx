@@ -1,63 +1,147 @@
-import type { Home, Room } from '@roomtide/core/contract';
-import { useEffect, useState } from 'react';
-import { useRooms } from '../../api/rooms';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { nameKey, nameSchema, type Home, type Setup } from '@roomtide/core/contract';
+import { isInUse } from '@roomtide/core/layout';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useState, type ReactNode } from 'react';
+import { useSaveSetup, useSetup } from '../../api/setup';
 import { useOnline } from '../../api/useOnline';
-import { BackHeader, Button, Card, FieldError, QueryView, Screen, Text } from '../../components';
-import { formatTemp, plural } from '../../format';
+import { BackHeader, Button, FieldError, Notice, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
+import { PairingCard } from '../devices/PairingCard';
+import { UnusableDevices } from '../devices/UnusableDevices';
 import { withHome } from '../no-home/withHome';
-import { NoRoomsReported } from './NoRoomsReported';
-import { RoomNameFields } from './RoomNameFields';
-import { useRoomNamesForm } from './useRoomNamesForm';
+import { draftOf, NO_EDITS, sortingOf, type Draft } from './draft';
+import { boilerCandidates, FinishStep, type Choices } from './FinishStep';
+import { NothingFound } from './NothingFound';
+import { SortStep } from './SortStep';
 
-const reading = ({ currentTemp }: Room): string =>
-  currentTemp === null ? 'No reading yet' : `Its sensor reads ${formatTemp(currentTemp)}`;
+const TITLE = 'Rooms and devices';
+
+function nameErrors({ rooms }: Draft): (string | undefined)[] {
+  const results = rooms.map(({ name }) => nameSchema.safeParse(name));
+  const names = results.map(({ data }) => data && nameKey(data));
+  return results.map(
+    ({ error }, index) =>
+      error?.issues[0]?.message ??
+      (names.indexOf(names[index]) < index ? 'Another room has this name' : undefined),
+  );
+}
+
+function SetupFlow({ setup }: { setup: Setup }): ReactNode {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const saving = useSaveSetup(setup.homeId);
+  const isNewHome = setup.rooms.every(({ named }) => !named);
+  const [hasLastStep] = useState(
+    isNewHome || (setup.networkListed && !setup.devices.some(isInUse)),
+  );
+  const [atLastStep, setAtLastStep] = useState(false);
+  const [checked, setChecked] = useState(false);
+  const [edits, edit] = useState(NO_EDITS);
+  const [choices, setChoices] = useState<Choices>({
+    noBoilerRelay: false,
+    warmOnTime: isNewHome || undefined,
+  });
+  const draft = draftOf(setup, edits);
+  const errors = nameErrors(draft);
+
+  useLeaveOnceSaved(edits !== NO_EDITS || atLastStep, saving.isSuccess ? 'Rooms saved' : undefined);
+
+  function goOn(): void {
+    setChecked(true);
+    if (errors.some(Boolean)) setAtLastStep(false);
+    else if (hasLastStep && !atLastStep) setAtLastStep(true);
+    else saving.mutate({ ...sortingOf(draft), warmOnTime: choices.warmOnTime });
+  }
+
+  const footer = (label: string, disabled: boolean): ReactNode => (
+    <>
+      <FieldError
+        message={
+          checked && errors.some(Boolean)
+            ? 'Give each room a name of its own'
+            : saving.error?.message
+        }
+      />
+      <Button
+        label={label}
+        loading={saving.isPending}
+        disabled={disabled || !online}
+        onPress={goOn}
+      />
+    </>
+  );
+
+  if (atLastStep) {
+    const unanswered =
+      boilerCandidates(draft).length > 0 && draft.boiler.length === 0 && !choices.noBoilerRelay;
+    return (
+      <Screen
+        key="finish"
+        header={
+          <BackHeader
+            eyebrow="Step 3 of 3"
+            title="Ready to heat"
+            onBack={() => setAtLastStep(false)}
+          />
+        }
+        footer={footer(unanswered ? 'Say what starts the boiler' : 'Finish', unanswered)}
+      >
+        <FinishStep
+          setup={setup}
+          draft={draft}
+          edit={edit}
+          choices={choices}
+          choose={(more) => setChoices({ ...choices, ...more })}
+        />
+      </Screen>
+    );
+  }
+
+  const isEmpty =
+    draft.rooms.length === 0 && setup.devices.every(({ kind }) => kind === 'unusable');
+  const onward = hasLastStep ? 'Next' : 'Save rooms';
+  return (
+    <Screen
+      header={<BackHeader eyebrow={hasLastStep ? 'Step 2 of 3' : undefined} title={TITLE} />}
+      footer={
+        isEmpty ? (
+          <Button label="Go to Home" variant="outline" onPress={navigation.goBack} />
+        ) : (
+          footer(
+            draft.rooms.length > 0 ? onward : 'Put a device in a room',
+            draft.rooms.length === 0,
+          )
+        )
+      }
+    >
+      {isEmpty && <NothingFound setup={setup} />}
+      {!isEmpty && !setup.stationOnline && (
+        <Notice
+          tone="warning"
+          icon={Unplug}
+          title="Base station offline"
+          message="These readings are its last. What you save takes effect once it is back."
+        />
+      )}
+      <PairingCard equipment={setup} prominent={isEmpty} />
+      {!isEmpty && (
+        <SortStep setup={setup} draft={draft} edit={edit} errors={checked ? errors : []} />
+      )}
+      <UnusableDevices devices={setup.devices} />
+    </Screen>
+  );
+}
 
 export const RoomsSetupScreen = withHome(function RoomsSetup({
   home,
-  navigation,
-}: ScreenProps<'RoomsSetup'> & { home: Home }) {
-  const query = useRooms(home.id);
-  const rooms = query.data ?? [];
-  const online = useOnline();
-  const [saved, setSaved] = useState(false);
-  const { form, save, saving, refusal } = useRoomNamesForm(home.id, rooms, () => setSaved(true));
-
-  useDiscardPrompt(form.formState.isDirty && !saved);
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [navigation, saved]);
-
-  const footer =
-    rooms.length === 0 ? (
-      <Button label="Go to Home" variant="outline" onPress={navigation.goBack} />
-    ) : (
-      <>
-        <FieldError message={refusal} />
-        <Button label="Save rooms" loading={saving} disabled={!online} onPress={save} />
-      </>
-    );
-
+}: ScreenProps<'RoomsSetup'> & { home: Home }): ReactNode {
+  const query = useSetup(home.id, { live: useIsFocused() });
+  if (query.data) return <SetupFlow setup={query.data} />;
   return (
-    <Screen header={<BackHeader eyebrow="Step 2 of 2" title="Name your rooms" />} footer={footer}>
-      <QueryView query={query}>
-        {({ length }) =>
-          length === 0 ? (
-            <NoRoomsReported />
-          ) : (
-            <Text variant="small" tone="muted">
-              Your base station reports {plural(length, 'room')}. Not sure which is which? Warm a
-              sensor in your hand and watch its reading rise.
-            </Text>
-          )
-        }
-      </QueryView>
-      {rooms.map((room, index) => (
-        <Card key={room.id}>
-          <RoomNameFields form={form} index={index} label={room.name} hint={reading(room)} />
-        </Card>
-      ))}
+    <Screen header={<BackHeader title={TITLE} />}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 });

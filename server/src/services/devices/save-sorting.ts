@@ -1,4 +1,4 @@
-import type { DeviceRole, Sorting } from '@roomtide/core/contract';
+import { type DeviceRole, nameKey, type Sorting } from '@roomtide/core/contract';
 import { isInUse } from '@roomtide/core/layout';
 import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName } from '../../foundation/room-name';
@@ -18,7 +18,7 @@ function requireEachOnce(all: KnownDevice[], ids: string[]): void {
 /** Going by the name makes the request safe to repeat after a lost answer. */
 async function roomFor(change: HomeChange, { id, name, icon }: SortedRoom): Promise<RoomRow> {
   if (id) return change.room(id);
-  const namesake = change.rooms.find((room) => room.name?.toLowerCase() === name.toLowerCase());
+  const namesake = change.rooms.find((room) => nameKey(room.name ?? '') === nameKey(name));
   return namesake ?? addRoom(change, { name, icon });
 }
 

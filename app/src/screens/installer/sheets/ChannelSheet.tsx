@@ -1,18 +1,16 @@
-import { LIMITS, type Channel, type Installation } from '@roomtide/core/contract';
+import type { Channel, Installation, RoomLabel } from '@roomtide/core/contract';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import Plus from 'lucide-react-native/icons/plus';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState, type ReactNode } from 'react';
 import { request } from '../../../api/client';
 import { useInstallerAction } from '../../../api/installer';
-import { Chips, Notice, Sheet, Text, type ChipOption } from '../../../components';
-import { ROOM_ICONS } from '../../../format';
-import { CHANNEL_TYPES, lossWithout } from '../channel-words';
+import { Chips, Notice, Sheet, Text } from '../../../components';
+import { scheduleNote } from '../../devices/device-words';
+import { NEW_ROOM, roomOptions } from '../../devices/PlaceChips';
+import { RoomLabelForm } from '../../room-label/RoomLabelForm';
+import { CHANNEL_TYPES, devicesOn, lossWithout } from '../channel-words';
 import { closeWith } from './close-with';
-import { NewRoomForm } from './NewRoomForm';
 import { SaveButton } from './SaveButton';
-
-const NEW_ROOM = 'new';
 
 interface ChannelSheetProps {
   installation: Installation;
@@ -26,32 +24,30 @@ export function ChannelSheet({ installation, channel, onClose }: ChannelSheetPro
   const move = useInstallerAction(homeId, () =>
     request('assignChannel', { params: { id: homeId, channelId: channel.id }, body: { roomId } }),
   );
+  const addition = useInstallerAction(homeId, (label: RoomLabel) =>
+    request('addRoom', { params: { id: homeId }, body: { ...label, channelId: channel.id } }),
+  );
 
-  const options: ChipOption<string | null>[] = [
-    ...rooms.map(({ id, name, icon }) => ({ value: id, label: name, icon: ROOM_ICONS[icon].icon })),
-    { value: null, label: 'No room', icon: CircleSlash },
-    {
-      value: NEW_ROOM,
-      label: 'New room',
-      icon: Plus,
-      disabled: rooms.length >= LIMITS.roomsPerHome,
-    },
-  ];
+  const options = [...roomOptions(rooms), { value: null, label: 'No room', icon: CircleSlash }];
+  const deviceCount = devicesOn(installation, channel).length;
+  const what =
+    deviceCount > 1
+      ? `are its ${deviceCount} devices`
+      : `is this ${CHANNEL_TYPES[channel.type].toLowerCase()}`;
   const title = `Channel ${channel.number}`;
   const moves = roomId !== channel.roomId;
   const loss = moves ? lossWithout(installation, channel) : null;
 
   return (
-    <Sheet
-      icon={RadioTower}
-      title={title}
-      subtitle={`Which room is this ${CHANNEL_TYPES[channel.type].toLowerCase()} in?`}
-      onClose={onClose}
-    >
+    <Sheet icon={RadioTower} title={title} subtitle={`Which room ${what} in?`} onClose={onClose}>
       <Chips wrap label="Room" options={options} value={roomId} onChange={setRoomId} />
       {loss && <Notice tone="warning" {...loss} />}
       {roomId === NEW_ROOM ? (
-        <NewRoomForm channel={channel} onClose={onClose} />
+        <RoomLabelForm
+          hint={scheduleNote(installation)}
+          action="Add room"
+          save={(label) => addition.mutateAsync(label, closeWith(`${label.name} added`, onClose))}
+        />
       ) : (
         <>
           <Text variant="caption" tone="muted">

@@ -1,17 +1,29 @@
 import {
+  HUMIDITY_LIMITS,
   LIMITS,
   windowSensitivitySchema,
   type Installation,
   type InstalledRoom,
   type RoomSettings,
 } from '@roomtide/core/contract';
+import { hasDial } from '@roomtide/core/layout';
 import { clampTarget, FROST_FLOOR } from '@roomtide/core/schedule';
 import { suddenDropSize } from '@roomtide/core/window';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 import { request } from '../../../api/client';
 import { useInstallerAction } from '../../../api/installer';
 import { Chips, Field, ListGroup, Sheet, Stepper, SwitchRow } from '../../../components';
-import { capitalise, formatTemp, formatTempShort, ROOM_ICONS, SEASONS } from '../../../format';
+import {
+  capitalise,
+  formatNames,
+  formatPercent,
+  formatTemp,
+  formatTempShort,
+  ROOM_ICONS,
+  SEASONS,
+} from '../../../format';
+import { EmitterChips, mayFeedAFloor } from '../../devices/EmitterChips';
 import { channelsOf } from '../channel-words';
 import { closeWith } from './close-with';
 import { RemoveRoomButton } from './RemoveRoomButton';
@@ -44,6 +56,12 @@ export function RoomSettingsSheet({
   const changed = (Object.keys(edits) as (keyof RoomSettings)[]).some(
     (key) => edits[key] !== room[key],
   );
+  const devices = installation.devices.filter(({ roomId }) => roomId === room.id);
+  const mayHaveFloor = devices.some(mayFeedAFloor);
+  const locking = devices.filter(({ abilities }) => abilities.includes('child_lock'));
+  const lockless = devices
+    .filter((one) => hasDial(one) && !locking.includes(one))
+    .map(({ name }) => name);
   const isEmpty = installation.channels.every(({ roomId }) => roomId !== room.id);
   const floor = formatTempShort(clampTarget(FROST_FLOOR, shown));
 
@@ -89,7 +107,36 @@ export function RoomSettingsSheet({
           max={LIMITS.maxTarget}
           onChange={(maxTarget) => edit({ maxTarget })}
         />
+        {shown.allowCooling && mayHaveFloor && (
+          <Stepper
+            label="Humidity limit"
+            subtitle="Cooling pauses here"
+            value={shown.humidityLimit}
+            {...HUMIDITY_LIMITS}
+            step={5}
+            format={formatPercent}
+            onChange={(humidityLimit) => edit({ humidityLimit })}
+          />
+        )}
+        {(locking.length > 0 || room.childLock) && (
+          <SwitchRow
+            icon={LockKeyhole}
+            title="Child lock"
+            subtitle={
+              lockless.length > 0 ? `Not on ${formatNames(lockless)}` : 'Its dials cannot be turned'
+            }
+            value={shown.childLock}
+            onChange={(childLock) => edit({ childLock })}
+          />
+        )}
       </ListGroup>
+      {mayHaveFloor && (
+        <EmitterChips
+          roomName={room.name}
+          value={shown.emitter}
+          onChange={(emitter) => edit({ emitter })}
+        />
+      )}
       <Field
         label="Window sensitivity"
         hint={`A drop of ${formatTemp(suddenDropSize(shown.windowSensitivity))} within 5 minutes counts as an open window.`}

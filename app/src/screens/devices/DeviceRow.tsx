@@ -1,0 +1,35 @@
+import type { HomeDevice } from '@roomtide/core/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { Badge, ListRow, Stack, Text } from '../../components';
+import { DEVICE_ICONS } from '../../format/devices';
+import { kindOf, mainReading, silence } from './device-words';
+
+interface DeviceRowProps {
+  device: HomeDevice;
+  /** Something that has just happened to it, or that needs attention. */
+  badge?: ComponentProps<typeof Badge> | null;
+  onPress: () => void;
+}
+
+export function DeviceRow({ device, badge, onPress }: DeviceRowProps): ReactNode {
+  const reading = mainReading(device);
+  const details = [kindOf(device), !reading && silence(device)].filter(Boolean);
+  return (
+    <ListRow
+      aria-label={[device.name, ...details, reading, badge?.label].filter(Boolean).join(', ')}
+      icon={DEVICE_ICONS[device.kind]}
+      tone={device.status?.online ? 'primary' : 'muted'}
+      title={device.name}
+      subtitle={details.join(' · ')}
+      right={
+        reading || badge ? (
+          <Stack gap="xs" align="flex-end">
+            {reading ? <Text variant="value">{reading}</Text> : null}
+            {badge && <Badge {...badge} />}
+          </Stack>
+        ) : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}

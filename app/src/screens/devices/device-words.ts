@@ -1,0 +1,65 @@
+import type { DeviceRole, Equipment, HomeDevice, UnusableReason } from '@roomtide/core/contract';
+import { DEVICE_KINDS, isThermometer } from '@roomtide/core/layout';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Flame from 'lucide-react-native/icons/flame';
+import { capitalise, formatTemp, orGeneric } from '../../format';
+
+export const ROLES: Record<DeviceRole, { label: string; icon: LucideIcon }> = {
+  boiler: { label: 'Boiler or pump', icon: Flame },
+  outdoor: { label: 'Outdoors', icon: CloudSun },
+  unused: { label: 'Not used', icon: CircleSlash },
+};
+
+export const UNUSABLE_REASONS = orGeneric<UnusableReason, string>(
+  {
+    pairing: 'Still pairing. Press its button now and then to keep it awake.',
+    pairing_failed: 'Pairing did not finish. Reset it, and pair it again near the base station.',
+    unknown_model: 'Zigbee2MQTT does not know this model. Updating Zigbee2MQTT may help.',
+    disabled: 'It is disabled in Zigbee2MQTT.',
+    no_setpoint: 'It has no temperature setting that Roomtide can change.',
+    not_climate: 'It has nothing to do with heating or cooling.',
+  },
+  'Roomtide cannot use it.',
+);
+
+const KINDS = orGeneric(DEVICE_KINDS, DEVICE_KINDS.unusable);
+
+export function kindOf({ kind }: HomeDevice): string {
+  return capitalise(KINDS[kind]);
+}
+
+/** "Radiator valve · SONOFF TRVZB". */
+export function whatItIs(device: HomeDevice): string {
+  const make = [device.vendor, device.model].filter(Boolean).join(' ');
+  return [kindOf(device), make].filter(Boolean).join(' · ');
+}
+
+export function correctedTemp(device: HomeDevice): number | null {
+  const temp = isThermometer(device) ? (device.status?.temp ?? null) : null;
+  return temp === null ? null : temp + device.offset;
+}
+
+/** The one thing that tells it from its neighbours: "21.4°", "Open" or "On". Null while it is silent. */
+export function mainReading(device: HomeDevice): string | null {
+  const { kind, status } = device;
+  if (!status?.online) return null;
+  if (kind === 'contact')
+    return status.contactOpen === null ? null : status.contactOpen ? 'Open' : 'Closed';
+  if (kind === 'relay') return status.active === null ? null : status.active ? 'On' : 'Off';
+  const temp = correctedTemp(device);
+  return temp === null ? null : formatTemp(temp);
+}
+
+/** Why it has no reading. */
+export function silence({ membership, status }: HomeDevice): string {
+  if (membership !== 'joined') return membership === 'missing' ? 'Not paired' : 'Leaving';
+  return status?.online === false ? 'No signal' : 'No reading yet';
+}
+
+export function scheduleNote({ newRoomSchedule }: Equipment): string {
+  return newRoomSchedule
+    ? `A new room joins the schedule “${newRoomSchedule}”.`
+    : 'A new room keeps one temperature until you give it a schedule.';
+}

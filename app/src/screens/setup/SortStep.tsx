@@ -1,0 +1,108 @@
+import { nameKey, type HomeDevice, type RoomLabel, type Setup } from '@roomtide/core/contract';
+import { isNew } from '@roomtide/core/layout';
+import { useState, type ReactNode } from 'react';
+import { ListGroup, Section, Text } from '../../components';
+import { plural } from '../../format';
+import { ROLES } from '../devices/device-words';
+import { DeviceRow } from '../devices/DeviceRow';
+import { withPlace, withRoom, type Draft, type Edits } from './draft';
+import { DraftRoomCard } from './DraftRoomCard';
+import { SortSheet } from './SortSheet';
+import { useStirrings } from './useStirrings';
+
+export interface StepProps {
+  setup: Setup;
+  draft: Draft;
+  edit: (change: (edits: Edits) => Edits) => void;
+}
+
+function introduction({ rooms, devices, proposal }: Setup): string {
+  const found = devices.filter(isNew).length;
+  if (rooms.some(({ named }) => !named)) {
+    return `Your base station reports ${plural(rooms.length, 'room')}. Not sure which is which? Warm a sensor in your hand and watch its reading rise.`;
+  }
+  if (found === 0)
+    return 'Every device has its place. Pair another to add to a room, or to start a new one.';
+  const finding = `Your base station found ${plural(found, rooms.length > 0 ? 'new device' : 'device')}.`;
+  return proposal.rooms.length > 0
+    ? `${finding} Where a name says which room, it is filled in. Check them, and tap any to move it.`
+    : finding;
+}
+
+export function SortStep({
+  setup,
+  draft,
+  edit,
+  errors,
+}: StepProps & { errors: (string | undefined)[] }): ReactNode {
+  const [openId, setOpenId] = useState<string>();
+  const open = setup.devices.find(({ id }) => id === openId);
+  const stirringOf = useStirrings(setup);
+
+  const rowOf = (device: HomeDevice): ReactNode => (
+    <DeviceRow
+      key={device.id}
+      device={device}
+      badge={stirringOf(device)}
+      onPress={() => setOpenId(device.id)}
+    />
+  );
+
+  function place({ id }: HomeDevice, to: string | RoomLabel): void {
+    setOpenId(undefined);
+    edit((edits) => {
+      if (typeof to === 'string') return withPlace(edits, draft, id, to);
+      const namesake = draft.rooms.find(({ title }) => nameKey(title) === nameKey(to.name));
+      if (namesake) return withPlace(edits, draft, id, namesake.id);
+      const roomId = `added ${Object.keys(edits.rooms).length}`;
+      return withPlace(withRoom(edits, roomId, { ...to, emitter: null }), draft, id, roomId);
+    });
+  }
+
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {introduction(setup)}
+      </Text>
+      {draft.unsorted.length > 0 && (
+        <Section title={`${draft.unsorted.length} to sort`}>
+          <Text variant="caption" tone="muted">
+            Tap each to say where it is. Turn a dial, open a window or warm a sensor, and that one
+            is marked here.
+          </Text>
+          <ListGroup>{draft.unsorted.map(rowOf)}</ListGroup>
+        </Section>
+      )}
+      {draft.rooms.length > 0 && (
+        <Section title="Rooms">
+          {draft.rooms.map((room, index) => (
+            <DraftRoomCard
+              key={room.id}
+              room={room}
+              error={errors[index]}
+              rowOf={rowOf}
+              onChange={(changed) => edit((edits) => withRoom(edits, room.id, changed))}
+            />
+          ))}
+        </Section>
+      )}
+      {(['boiler', 'outdoor', 'unused'] as const).map(
+        (role) =>
+          draft[role].length > 0 && (
+            <Section key={role} title={ROLES[role].label}>
+              <ListGroup>{draft[role].map(rowOf)}</ListGroup>
+            </Section>
+          ),
+      )}
+      {open && (
+        <SortSheet
+          setup={setup}
+          draft={draft}
+          device={open}
+          onPlace={(to) => place(open, to)}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}
