@@ -72,7 +72,9 @@ describe('Statistics', () => {
     const total = { heatingMinutes: 0, coolingMinutes: 90, coverage: 0.167 };
     await openStatistics({ total, previous: null });
     await screen.findByText('Cooling hours');
-    screen.getByText('3 h in all. Readings cover 16% of this week so far, too little to compare.');
+    screen.getByText(
+      '3 h in all. These hours cover 16% of this week so far, too little to compare.',
+    );
   });
 
   it('offers a retry after a failure, and says when there is no data or no network', async () => {

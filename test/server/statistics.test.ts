@@ -13,7 +13,14 @@ async function homeAt(at, timezone = 'Europe/Berlin') {
   const server = await startServer({ at });
   const house = await server.addHome({ timezone });
   const { owner, room, params } = house;
-  const usual = { temp: 20, humidity: 45, target: 21, outdoor: -3.5, activeSeconds: 60 };
+  const usual = {
+    temp: 20,
+    humidity: 45,
+    target: 21,
+    outdoor: -3.5,
+    activeSeconds: 60,
+    estimated: false,
+  };
   return {
     server,
     ...house,
@@ -80,7 +87,12 @@ test('a year with two months of data has their total and coverage, and nothing f
   expect(hourly.readings).toHaveLength(61 * 24);
   expect(daily.readings).toHaveLength(61);
   for (const { total, previous } of [hourly, daily]) {
-    expect(total).toEqual({ heatingMinutes: 61 * 288, coolingMinutes: 0, coverage: 61 / 365 });
+    expect(total).toEqual({
+      heatingMinutes: 61 * 288,
+      coolingMinutes: 0,
+      coverage: 61 / 365,
+      estimated: false,
+    });
     expect(previous).toBeNull();
   }
 });
@@ -103,6 +115,7 @@ test('temperatures are averaged, active minutes summed, and cooling kept apart',
       humidity: 45,
       outdoorTemp: -3.5,
       activeMinutes: 4,
+      activity: 'measured',
       systemMode: 'cooling',
     },
   ]);
@@ -113,7 +126,7 @@ test('temperatures are averaged, active minutes summed, and cooling kept apart',
 test.each([
   ['Europe/Berlin', '+01:00'],
   ['America/St_Johns', '-03:30'],
-])('in %s, a running week is compared with the same share of the last', async (zone, offset) => {
+])('in %s, a running week is compared up to the same time', async (zone, offset) => {
   const now = `2027-01-13T12:22${offset}`;
   const { store, read } = await homeAt(now, zone);
   const monday = `2027-01-11T00:00${offset}`;
@@ -125,6 +138,47 @@ test.each([
     total: { heatingMinutes: Math.ceil(minutesSoFar / 5), coverage: 1 },
     previous: { heatingMinutes: minutesSoFar, coverage: expect.closeTo(1) },
   });
+});
+
+test('on 28 March at 19:00, last month is counted up to 28 February at 19:00', async () => {
+  const { store, read } = await homeAt('2027-03-28T19:00+02:00');
+  await store('2027-02-01T00:00+01:00', '2027-03-28T19:00+02:00');
+  expect((await read({ range: 'month' })).previous.heatingMinutes).toBe((27 * 24 + 19) * 12);
+});
+
+test("a window pause is not averaged into an hour's target", async () => {
+  const { store, read } = await homeAt('2027-01-13T12:00Z');
+  await store('2027-01-13T10:00Z', '2027-01-13T11:00Z', (at) =>
+    at % HOUR < 40 * MINUTE ? { target: 7, reason: 'window' } : {},
+  );
+  expect((await read({ range: 'week' })).readings).toMatchObject([{ target: 21 }]);
+});
+
+test('unknown heating time is a gap, and estimated time says so', async () => {
+  const { store, read, exportCsv } = await homeAt('2027-01-13T04:00+01:00');
+  await store('2027-01-13T00:00+01:00', '2027-01-13T02:00+01:00');
+  await store('2027-01-13T02:00+01:00', '2027-01-13T03:00+01:00', () => ({ activeSeconds: null }));
+  await store('2027-01-13T03:00+01:00', '2027-01-13T04:00+01:00', () => ({ estimated: true }));
+
+  const { readings } = await read({ range: 'week' });
+  expect(readings.map(({ activity }) => activity)).toEqual([
+    'measured',
+    'measured',
+    'unknown',
+    'estimated',
+  ]);
+  expect((await read({ range: 'day' })).total).toEqual({
+    heatingMinutes: 36,
+    coolingMinutes: 0,
+    coverage: 0.75,
+    estimated: true,
+  });
+  const rows = (await exportCsv({ range: 'week' })).contents.split('\r\n');
+  expect(rows.slice(2, 5).map((row) => row.split('-3.5,')[1])).toEqual([
+    '12,0,',
+    ',,',
+    '12,0,"yes"',
+  ]);
 });
 
 test('days are compared only where readings cover 80% of both', async () => {
@@ -161,7 +215,7 @@ test('an export keeps a name from running as a formula, and a frost a number', a
   expect(name).toBe('roomtide-day-2027-01-13.csv');
   expect(contents.split('\r\n')).toEqual([
     expect.stringMatching(/^\uFEFF"Room","Time","Clock","Temperature \(°C\)"/),
-    `"'=SUM(1,2);""Küche""","2027-01-13 10:00","UTC+01:00",20,21,,-3.5,1,0`,
+    `"'=SUM(1,2);""Küche""","2027-01-13 10:00","UTC+01:00",20,21,,-3.5,1,0,`,
     '',
   ]);
 });

@@ -1,5 +1,5 @@
 import type { HistoryQuery, Home, RoomHistory } from '@roomtide/core/contract';
-import type { Period } from '@roomtide/core/statistics';
+import type { CalendarPeriod } from '@roomtide/core/statistics';
 import { MINUTE } from '@roomtide/core/time';
 import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
@@ -37,7 +37,7 @@ function allOrNothing(results: UseQueryResult<RoomHistory>[]): QueryState<RoomHi
 export function useHistories(
   home: Home,
   roomIds: string[],
-  { range, last }: Period,
+  { range, last }: CalendarPeriod,
 ): QueryState<RoomHistory[]> {
   const query: HistoryQuery = { range, date: last, thin: range === 'year' ? 'day' : undefined };
   return useQueries({
@@ -50,7 +50,7 @@ export function useHistories(
 export function useShareReadings(
   { id }: Home,
   roomIds: string[],
-  { range, last }: Period,
+  { range, last }: CalendarPeriod,
 ): UseMutationResult<void, Error, void> {
   const { sharing } = useServices();
   return useMutation({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MINUTE } from '../time';
 import { dateTimeSchema, idSchema, localDateSchema, systemModeSchema } from './fields';
+import { roomSchema } from './rooms';
 import { defineRoutes } from './route';
 
 export const READING_SPAN = 5 * MINUTE;
@@ -22,6 +23,8 @@ const readingSchema = z.object({
   outdoorTemp: z.number().nullable(),
   /** A sum, not an average. */
   activeMinutes: z.int(),
+  /** `unknown` is a gap in `activeMinutes`, and `estimated` holds if any part of it is. */
+  activity: roomSchema.shape.activity,
   systemMode: systemModeSchema,
 });
 export type Reading = z.infer<typeof readingSchema>;
@@ -29,8 +32,10 @@ export type Reading = z.infer<typeof readingSchema>;
 const activeTotalSchema = z.object({
   heatingMinutes: z.int(),
   coolingMinutes: z.int(),
-  /** The share of the time that has readings, from 0 to 1. Time still to come is left out. */
+  /** The share of the time for which they are known, from 0 to 1. Time still to come is left out. */
   coverage: z.number(),
+  /** Some of it comes from devices that cannot say when they run. */
+  estimated: z.boolean(),
 });
 export type ActiveTotal = z.infer<typeof activeTotalSchema>;
 
@@ -42,7 +47,7 @@ const roomHistorySchema = z.object({
   /** Oldest first. A step without readings is left out, never filled in. */
   readings: z.array(readingSchema),
   total: activeTotalSchema,
-  /** The same share of the period before. Null unless both have enough coverage. */
+  /** The period before, up to the same day and time. Null unless both have enough coverage. */
   previous: activeTotalSchema.nullable(),
 });
 export type RoomHistory = z.infer<typeof roomHistorySchema>;

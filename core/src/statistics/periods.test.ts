@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { periodAfter, periodAround, periodBefore } from './periods';
+import { periodAfter, periodAround, periodBefore, sameStretchBefore } from './periods';
 
 test.each([
   ['day', '2028-03-01', '2028-03-01', '2028-03-01', '2028-02-29'],
@@ -15,4 +15,17 @@ test.each([
   expect(period).toEqual({ range, first, last });
   expect(periodBefore(period).first).toBe(firstBefore);
   expect(periodAfter(periodBefore(period))).toEqual(period);
+});
+
+test.each([
+  ['month', '2027-03-28T19:00+02:00', '2027-02-28T19:00+01:00'],
+  ['month', '2027-03-30T08:00+02:00', '2027-03-01T00:00+01:00'],
+  ['month', '2027-02-28T19:00+01:00', '2027-01-28T19:00+01:00'],
+  ['day', '2027-03-28T19:00+02:00', '2027-03-27T19:00+01:00'],
+  ['week', '2027-10-31T12:00+01:00', '2027-10-24T12:00+02:00'],
+  ['year', '2028-02-29T10:00+01:00', '2027-03-01T00:00+01:00'],
+  ['year', '2028-07-04T10:00+02:00', '2027-07-04T10:00+02:00'],
+] as const)('a %s that has reached %s is compared up to %s', (range, now, to) => {
+  const period = periodAround(range, now.slice(0, 10));
+  expect(sameStretchBefore(period, Date.parse(now), 'Europe/Berlin').to).toBe(Date.parse(to));
 });

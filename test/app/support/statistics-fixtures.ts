@@ -10,6 +10,7 @@ export const aReading = (at, overrides = {}) => ({
   humidity: 45,
   outdoorTemp: -4,
   activeMinutes: 5,
+  activity: 'measured',
   systemMode: 'heating',
   ...overrides,
 });

@@ -1,5 +1,5 @@
 import type { Home, RoomHistory } from '@roomtide/core/contract';
-import { spanOf, type Period } from '@roomtide/core/statistics';
+import { spanOf, type CalendarPeriod } from '@roomtide/core/statistics';
 import type { ReactNode } from 'react';
 import { Text } from '../../components';
 import { BarChart, TimeChart, type TimePoint, type TimeSeries } from '../../components/charts';
@@ -22,7 +22,7 @@ export const CHART_HEIGHT = 216;
 interface ComparisonChartProps {
   rooms: ChartedRoom[];
   metric: Metric;
-  period: Period;
+  period: CalendarPeriod;
   home: Home;
   withOutside: boolean;
 }

@@ -1,5 +1,5 @@
 import type { Home } from '@roomtide/core/contract';
-import type { Period } from '@roomtide/core/statistics';
+import type { CalendarPeriod } from '@roomtide/core/statistics';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useShareReadings } from '../../api/readings';
@@ -9,7 +9,7 @@ import { ListRow, toast } from '../../components';
 interface ExportRowProps {
   home: Home;
   roomIds: string[];
-  period: Period;
+  period: CalendarPeriod;
 }
 
 export function ExportRow({ home, roomIds, period }: ExportRowProps): ReactNode {

@@ -1,4 +1,4 @@
-import { periodAfter, periodBefore, type Period } from '@roomtide/core/statistics';
+import { periodAfter, periodBefore, type CalendarPeriod } from '@roomtide/core/statistics';
 import { daysBetween } from '@roomtide/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -11,7 +11,7 @@ import { space } from '../../theme';
 
 const DAYS_KEPT = 2 * 365;
 
-function periodName({ range, first, last }: Period, today: string): string {
+function periodName({ range, first, last }: CalendarPeriod, today: string): string {
   if (range === 'year')
     return [first, last].map((date) => formatLocalDate(date, 'MMM ’yy')).join(' – ');
   if (range === 'month') return formatLocalDate(first, 'MMM yyyy');
@@ -21,9 +21,9 @@ function periodName({ range, first, last }: Period, today: string): string {
 }
 
 interface PeriodStepperProps {
-  period: Period;
+  period: CalendarPeriod;
   today: string;
-  onChange: (period: Period) => void;
+  onChange: (period: CalendarPeriod) => void;
 }
 
 export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): ReactNode {

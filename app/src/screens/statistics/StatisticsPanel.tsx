@@ -32,7 +32,7 @@ import { METRICS, type Metric } from './metrics';
 import { NotEnoughData } from './NotEnoughData';
 import { PeriodStepper } from './PeriodStepper';
 import { RoomsSheet } from './RoomsSheet';
-import { activeMinutes, changeNote, totalsSummary, totalsTitle } from './totals';
+import { activeMinutes, changeNote, estimateNote, totalsSummary, totalsTitle } from './totals';
 
 const RANGES: ChipOption<ReadingRange>[] = [
   { value: 'day', label: 'Day' },
@@ -184,7 +184,7 @@ function Totals({ rooms, range, running }: TotalsProps): ReactNode {
         }))}
       />
       <Text variant="caption" tone="muted">
-        {totalsSummary(histories, range, running)}
+        {totalsSummary(histories, range, running) + estimateNote(rooms)}
       </Text>
     </Card>
   );

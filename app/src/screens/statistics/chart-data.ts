@@ -1,5 +1,5 @@
-import type { RoomHistory } from '@roomtide/core/contract';
-import { spanOf, STEP_LENGTH, type Period } from '@roomtide/core/statistics';
+import type { Reading, RoomHistory } from '@roomtide/core/contract';
+import { spanOf, STEP_LENGTH, type CalendarPeriod } from '@roomtide/core/statistics';
 import {
   addDays,
   daysBetween,
@@ -28,7 +28,9 @@ export interface ChartedRoom {
 
 /** A line takes two readings. */
 export function hasLine({ readings }: RoomHistory, measure: Measure | 'activeMinutes'): boolean {
-  return readings.filter((reading) => reading[measure] !== null).length > 1;
+  const isKnown = (reading: Reading): boolean =>
+    measure === 'activeMinutes' ? reading.activity !== 'unknown' : reading[measure] !== null;
+  return readings.filter(isKnown).length > 1;
 }
 
 function withGaps(points: TimePoint[], step: number): TimePoint[] {
@@ -75,24 +77,36 @@ export function targetBeside(room: TimeSeries, points: TimePoint[], step: boolea
   };
 }
 
+function bandOf({
+  activity,
+  activeMinutes,
+  systemMode,
+}: Reading): Pick<TimeBand, 'tone' | 'label'> | null {
+  const { label } = SEASONS[systemMode];
+  if (activity === 'unknown') return { tone: 'muted', label: `${label} not known` };
+  if (activeMinutes === 0) return null;
+  return { tone: systemMode, label: activity === 'estimated' ? `${label} (estimated)` : label };
+}
+
 /** When the room heated or cooled. Hourly readings are too coarse to tell. */
 export function activeBands({ readings, step }: RoomHistory): TimeBand[] {
   if (step !== '5min') return [];
   const bands: TimeBand[] = [];
-  for (const { at, activeMinutes, systemMode: tone } of readings) {
-    if (activeMinutes === 0) continue;
-    const from = Date.parse(at);
+  for (const reading of readings) {
+    const band = bandOf(reading);
+    if (!band) continue;
+    const from = Date.parse(reading.at);
     const to = from + STEP_LENGTH[step];
     const last = bands.at(-1);
-    if (last?.tone === tone && last.to === from) last.to = to;
-    else bands.push({ from, to, tone, label: SEASONS[tone].label });
+    if (last?.label === band.label && last.to === from) last.to = to;
+    else bands.push({ from, to, ...band });
   }
   return bands;
 }
 
 type Slot = Pick<Bar, 'label' | 'axisLabel'> & { from: number };
 
-function slotsOf(period: Period, zone: string): Slot[] {
+function slotsOf(period: CalendarPeriod, zone: string): Slot[] {
   const { range, first, last } = period;
   if (range === 'day') {
     const { from, to } = spanOf(period, zone);
@@ -113,12 +127,13 @@ function slotsOf(period: Period, zone: string): Slot[] {
 }
 
 /** Each room's active minutes per hour of a day, day of a week or month, or month of a year. */
-export function activeBars(histories: RoomHistory[], period: Period, zone: string): Bar[] {
+export function activeBars(histories: RoomHistory[], period: CalendarPeriod, zone: string): Bar[] {
   const slots = slotsOf(period, zone);
   const sums = histories.map(({ readings }) => {
     const minutes: (number | undefined)[] = [];
     let place = 0;
-    for (const { at, activeMinutes } of readings) {
+    for (const { at, activeMinutes, activity } of readings) {
+      if (activity === 'unknown') continue;
       while (Date.parse(at) >= (slots[place + 1]?.from ?? Infinity)) place++;
       minutes[place] = (minutes[place] ?? 0) + activeMinutes;
     }

@@ -1,6 +1,7 @@
 import { LEAST_COVERAGE } from '@roomtide/core/contract';
 import type { ActiveTotal, ReadingRange, RoomHistory, SystemMode } from '@roomtide/core/contract';
-import { formatHours, formatPercentChange } from '../../format';
+import { formatHours, formatNames, formatPercentChange } from '../../format';
+import type { ChartedRoom } from './chart-data';
 
 export const activeMinutes = (total: ActiveTotal): number =>
   total.heatingMinutes + total.coolingMinutes;
@@ -39,7 +40,7 @@ export function totalsSummary(
   const least = Math.min(...coverages);
   const most = Math.max(...coverages);
   const share = least < most ? `${least}–${most}%` : least < 1 ? 'under 1%' : `${least}%`;
-  const covered = `Readings cover ${share} of this ${range}${running ? ' so far' : ''}`;
+  const covered = `These hours cover ${share} of this ${range}${running ? ' so far' : ''}`;
   const gaps = least < 98 ? ` ${covered}.` : '';
   const some = earlier.length > 0 ? ' every room' : '';
 
@@ -51,4 +52,12 @@ export function totalsSummary(
   return least < LEAST_COVERAGE * 100
     ? `${sum(totals)} in all. ${covered}, too little to compare${some}.`
     : `${sum(totals)} in all. The ${range} before has too few readings to compare${some}.${gaps}`;
+}
+
+export function estimateNote(rooms: ChartedRoom[]): string {
+  const names = rooms.filter(({ history }) => history.total.estimated).map(({ label }) => label);
+  if (names.length === 0) return '';
+  return names.length === rooms.length
+    ? ' The hours include estimates.'
+    : ` The hours of ${formatNames(names)} include estimates.`;
 }

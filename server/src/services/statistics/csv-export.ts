@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ExportQuery } from '@roomtide/core/contract';
 import { periodAround, spanOf } from '@roomtide/core/statistics';
 import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
@@ -18,7 +19,10 @@ const HEADINGS = [
   'Outside (°C)',
   'Heating (min)',
   'Cooling (min)',
+  'Estimated',
 ];
+/** The process answers others after this many rows. */
+const ROWS_AT_A_TIME = 250;
 
 // A room's name must not run as a formula. It is quoted and comes first, so it stays one cell
 // also where a spreadsheet splits lines at semicolons.
@@ -35,7 +39,11 @@ function cellsOf(row: StepRow, zone: string): (string | number | null)[] {
     `${localDate(at, zone)} ${localTime(at, zone)}`,
     // Tells the two passes of a repeated hour apart.
     `UTC${offset < 0 ? '-' : '+'}${timeOf(Math.abs(offset))}`,
-    ...[temp, target, humidity, outdoor, heatingSeconds / 60, coolingSeconds / 60].map(hundredths),
+    ...[temp, target, humidity, outdoor].map(hundredths),
+    ...[heatingSeconds, coolingSeconds].map((seconds) =>
+      hundredths(row.known ? seconds / 60 : null),
+    ),
+    row.estimated ? 'yes' : null,
   ];
 }
 
@@ -53,10 +61,14 @@ export async function exportReadings(
   for (const roomId of new Set(query.rooms)) {
     const room = roomIn(snapshot, roomId);
     const rows = await readSteps(db, { roomId, zone, ...spanOf(period, zone) }, stepFor(query));
-    contents += stringify(
-      rows.map((row) => [roomName(room), ...cellsOf(row, zone)]),
-      SAFE_TEXT,
-    );
+    for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
+      const some = rows.slice(start, start + ROWS_AT_A_TIME);
+      contents += stringify(
+        some.map((row) => [roomName(room), ...cellsOf(row, zone)]),
+        SAFE_TEXT,
+      );
+      await setImmediate();
+    }
   }
   return { name: `roomtide-${period.range}-${period.first}.csv`, contents };
 }

@@ -9,7 +9,7 @@ import type {
 } from '@roomtide/core/contract';
 import {
   periodAround,
-  periodBefore,
+  sameStretchBefore,
   spanOf,
   STEP_LENGTH,
   type Span,
@@ -51,6 +51,7 @@ function toReading(row: StepRow): Reading {
     humidity: hundredths(row.humidity),
     outdoorTemp: hundredths(row.outdoor),
     activeMinutes: Math.round((row.heatingSeconds + row.coolingSeconds) / 60),
+    activity: row.known === 0 ? 'unknown' : row.estimated > 0 ? 'estimated' : 'measured',
     systemMode: row.cooling ? 'cooling' : 'heating',
   };
 }
@@ -60,7 +61,8 @@ function totalOf(parts: Activity[], elapsed: number): ActiveTotal {
   return {
     heatingMinutes: Math.round(sum('heatingSeconds') / 60),
     coolingMinutes: Math.round(sum('coolingSeconds') / 60),
-    coverage: elapsed > 0 ? Math.min(1, (sum('count') * STEP_LENGTH['5min']) / elapsed) : 0,
+    coverage: elapsed > 0 ? Math.min(1, (sum('known') * STEP_LENGTH['5min']) / elapsed) : 0,
+    estimated: sum('estimated') > 0,
   };
 }
 
@@ -69,9 +71,7 @@ function spansFor({ range, date }: HistoryQuery, zone: string, now: number): [Sp
   if (range === 'last24h') return [{ from: now - DAY, to: now }, null];
   const period = periodAround(range, date ?? localDate(now, zone));
   const span = spanOf(period, zone);
-  const passed = Math.min(1, (now - span.from) / (span.to - span.from));
-  const { from, to } = spanOf(periodBefore(period), zone);
-  return [span, passed > 0 ? { from, to: from + Math.round((to - from) * passed) } : null];
+  return [span, now > span.from ? sameStretchBefore(period, now, zone) : null];
 }
 
 export async function readHistory(

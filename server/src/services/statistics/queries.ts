@@ -1,4 +1,4 @@
-import type { ReadingStep } from '@roomtide/core/contract';
+import type { ReadingStep, SystemMode } from '@roomtide/core/contract';
 import type { Span } from '@roomtide/core/statistics';
 import { instantOnDay, localDayNumber, localHourStart, toIso } from '@roomtide/core/time';
 import { type Queries, runNamed } from '../../database/connection';
@@ -11,8 +11,9 @@ export interface RoomSpan extends Span {
 export interface Activity {
   heatingSeconds: number;
   coolingSeconds: number;
-  /** How many 5-minute readings this stands for. */
-  count: number;
+  /** How many 5-minute readings told of them, and how many of those only estimated. */
+  known: number;
+  estimated: number;
 }
 
 export interface StepRow extends Activity {
@@ -26,16 +27,23 @@ export interface StepRow extends Activity {
 
 const IN_SPAN = 'room_id = $1 and at >= $2 and at < $3';
 
+const KNOWN_READING = '(active_seconds is not null)::int';
+const ESTIMATED_READING = '(estimated and active_seconds is not null)::int';
+const KNOWN_IN_HOUR = 'reading_count - unknown_count';
+const ESTIMATED_IN_HOUR = `${KNOWN_IN_HOUR} - measured_count`;
+const secondsOf = (season: SystemMode): string =>
+  `case system_mode when '${season}' then coalesce(active_seconds, 0) else 0 end`;
+
 const STEP_QUERIES: Record<ReadingStep, string> = {
   '5min': `
-    select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor, 1 as count,
-      case system_mode when 'heating' then active_seconds else 0 end as "heatingSeconds",
-      case system_mode when 'cooling' then active_seconds else 0 end as "coolingSeconds",
+    select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor,
+      ${KNOWN_READING} as known, ${ESTIMATED_READING} as estimated,
+      ${secondsOf('heating')} as "heatingSeconds", ${secondsOf('cooling')} as "coolingSeconds",
       system_mode = 'cooling' as cooling
     from readings where ${IN_SPAN} order by readings.at`,
   hour: `
     select date_part('epoch', at) * 1000 as at, temp, target, humidity, outdoor,
-      reading_count as count,
+      ${KNOWN_IN_HOUR} as known, ${ESTIMATED_IN_HOUR} as estimated,
       heating_seconds as "heatingSeconds", cooling_seconds as "coolingSeconds",
       cooling_mode_count * 2 > reading_count as cooling
     from hourly_readings where ${IN_SPAN} order by hourly_readings.at`,
@@ -43,7 +51,7 @@ const STEP_QUERIES: Record<ReadingStep, string> = {
   day: `
     select ($4::float8[])[day] * 1000 as at,
       avg(temp) as temp, avg(target) as target, avg(humidity) as humidity, avg(outdoor) as outdoor,
-      sum(reading_count)::int as count,
+      sum(${KNOWN_IN_HOUR})::int as known, sum(${ESTIMATED_IN_HOUR})::int as estimated,
       sum(heating_seconds)::int as "heatingSeconds", sum(cooling_seconds)::int as "coolingSeconds",
       sum(cooling_mode_count) * 2 > sum(reading_count) as cooling
     from (
@@ -78,11 +86,12 @@ export async function readSteps(
 const SUM_ACTIVITY = `
   select coalesce(sum(heating_seconds), 0)::float8 as "heatingSeconds",
     coalesce(sum(cooling_seconds), 0)::float8 as "coolingSeconds",
-    coalesce(sum(reading_count), 0)::float8 as count
+    coalesce(sum(${KNOWN_IN_HOUR}), 0)::float8 as known,
+    coalesce(sum(${ESTIMATED_IN_HOUR}), 0)::float8 as estimated
   from hourly_readings where ${IN_SPAN}
   union all
-  select case system_mode when 'heating' then active_seconds * share else 0 end,
-    case system_mode when 'cooling' then active_seconds * share else 0 end, share
+  select ${secondsOf('heating')} * share, ${secondsOf('cooling')} * share,
+    ${KNOWN_READING} * share, ${ESTIMATED_READING} * share
   from readings, least(1, date_part('epoch', $4::timestamptz - at) / 300) as share
   where room_id = $1 and at >= $3 and at < $4`;
 
