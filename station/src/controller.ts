@@ -44,7 +44,8 @@ export class Controller {
   static async open(parts: Parts): Promise<Controller> {
     const plan = await parts.disk.load(PLAN_FILE, planSchema);
     const turns = await DialTurns.open(parts.disk);
-    const memory = await Memory.open(parts.disk, parts.devices);
+    const memory = await Memory.open(parts.disk);
+    memory.recallBatteries(parts.devices);
     return new Controller(parts, turns, memory, plan ?? startingPlan(parts.devices.list()));
   }
 
@@ -72,11 +73,12 @@ export class Controller {
     if (changeover) void this.tick(true);
     this.turns.giveWayTo(plan, changeover);
     this.plan = plan;
-    this.devicesChanged();
+    this.house.follow(plan, this.parts.devices.list());
     return saved;
   }
 
   devicesChanged(): void {
+    this.memory.recallBatteries(this.parts.devices);
     this.house.follow(this.plan, this.parts.devices.list());
   }
 

@@ -51,9 +51,12 @@ export class DialTurns {
     this.replace([...others, { roomId: room.roomId, target, at, until, seq }]);
   }
 
-  /** The server takes no turn from an old report, so one made offline has to be told again. */
+  /**
+   * The server takes no turn from an old report, so one made offline has to be told again. Even one
+   * that has run out has ended the hold before it, if it can be told with its time.
+   */
   repeatUnheard(heardSeq: number, now: number, seq: number): void {
-    const standing = this.turns.filter(({ until }) => now < until);
+    const standing = this.turns.filter(({ at, until }) => at !== undefined || now < until);
     this.replace(standing.map((turn) => (turn.seq > heardSeq ? { ...turn, seq } : turn)));
   }
 

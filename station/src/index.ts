@@ -1,4 +1,3 @@
-export type { ChannelReading, Demand, ChannelEvent, ChannelDevices } from './channel-devices';
 export { createStation, type Station, type StationOptions } from './station';
 export { createFileStorage, type StationStorage } from './storage';
 export type { DeviceEvent, Devices } from './devices';

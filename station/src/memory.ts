@@ -32,13 +32,21 @@ export class Memory {
     private readonly lowBatteries: Set<string>,
   ) {}
 
-  static async open(disk: Disk, devices: Devices): Promise<Memory> {
+  static async open(disk: Disk): Promise<Memory> {
     const { lowBatteries, ...house } =
       (await disk.load(MEMORY_FILE, memorySchema)) ??
       (await disk.load(FAULTS_FILE, faultsSchema)) ??
       memorySchema.parse({});
-    for (const deviceId of lowBatteries) devices.recallLowBattery(deviceId);
     return new Memory(disk, house, new Set(lowBatteries));
+  }
+
+  recallBatteries(devices: Devices): void {
+    for (const { id, wired } of devices.list()) {
+      const wasLow = [id, wired && wiredDeviceId(wired.channel)].some(
+        (it) => it && this.lowBatteries.has(it),
+      );
+      if (wasLow) devices.recallLowBattery(id);
+    }
   }
 
   noteBatteries(statuses: DeviceStatus[]): void {

@@ -9,7 +9,6 @@ import {
 import type { Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
 import { Controller } from './controller';
-import { asDevices, wiringOf, type ChannelDevices } from './channel-devices';
 import type { DeviceEvent, Devices } from './devices';
 import { Disk } from './disk';
 import { Link } from './link';
@@ -19,7 +18,7 @@ import { StationTime } from './station-time';
 import type { StationStorage } from './storage';
 
 export interface StationOptions {
-  devices: Devices | ChannelDevices;
+  devices: Devices;
   clock: Clock;
   storage: StationStorage;
   /** The server's HTTP address. */
@@ -61,11 +60,11 @@ function withinOneMessage(reports: Report[]): Report[] {
 
 /** Starts from what is on disk, regulates once and begins to connect. */
 export async function createStation(options: StationOptions): Promise<Station> {
-  const { clock, serial, secret, log } = options;
-  const devices = asDevices(options.devices);
+  const { devices, clock, serial, secret, log } = options;
   const progress = new EventEmitter().setMaxListeners(0);
   let connection: Session | 'connecting' | 'offline' = 'offline';
   let stopped = false;
+  let background = Promise.resolve();
   /** Our own clock at a moment before the server read the time that it tells us next. */
   let timeNotBefore = 0;
 
@@ -98,7 +97,8 @@ export async function createStation(options: StationOptions): Promise<Station> {
   }
 
   function inBackground(work: Promise<void>): void {
-    work.catch((err: unknown) => log.error({ err }, 'The station failed at a step'));
+    const done = work.catch((err: unknown) => log.error({ err }, 'The station failed at a step'));
+    background = background.then(() => done);
   }
 
   function reconnect(): void {
@@ -122,7 +122,7 @@ export async function createStation(options: StationOptions): Promise<Station> {
       secret,
       logId: reports.id,
       planVersion: controller.savedVersion,
-      channels: wiringOf(devices.list()),
+      channels: [],
     });
   }
 
@@ -221,6 +221,7 @@ export async function createStation(options: StationOptions): Promise<Station> {
       stopped = true;
       stopListening();
       disconnect();
+      await background;
       controller.stop();
       await disk.settled();
     },

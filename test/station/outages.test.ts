@@ -1,52 +1,10 @@
-import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
-import { registerStation } from '@roomtide/server';
+import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
 import { startServer } from '../server/support/test-server';
-import { claimHome } from './support/claim';
-import { buildHouse, VALVE } from './support/house';
+import { VALVE } from './support/house';
+import { linkedHome } from './support/linked-home';
 
-/** The real station with the real server. In UTC, comfort (21 °C) is 05:00 to 21:00. */
-async function start({ at, clockError = 0 }) {
-  const server = await startServer({ at });
-  const { clock } = server;
-  const { serial, secret, pairingCode } = await registerStation(server.db);
-  const house = await buildHouse({ clock, clockError, serverUrl: server.url(), serial, secret });
-  await house.powerOn();
-  const home = await claimHome(server, { serial, pairingCode });
-  await expect.poll(home.readRoom).toMatchObject({ currentTemp: 18 });
-
-  /** Returns each change of the first room's target, as "day time target". */
-  async function pass(time, step = MINUTE) {
-    const changes = [];
-    for (const end = clock.now() + time; clock.now() < end;) {
-      const before = house.demands[VALVE].target;
-      clock.set(clock.now() + step);
-      await house.station.tick();
-      await house.station.drained();
-      if (clock.now() % HOUR === 0 || clock.now() === end) await server.advance(0);
-      const { target } = house.demands[VALVE];
-      if (target !== before) changes.push(`${toIso(clock.now()).slice(8, 16)} ${target}`);
-    }
-    return changes;
-  }
-
-  async function reconnect() {
-    house.station.reconnect();
-    await house.station.drained();
-  }
-
-  async function history() {
-    const { rows } = await server.db.$client.query(
-      `select count(*)::int as readings, sum(samples)::int as samples,
-         sum(active_seconds)::int / 60 as "activeMinutes"
-       from readings where room_id = $1 and at between $2 and $3`,
-      [home.roomId, at, toIso(clock.now())],
-    );
-    return rows[0];
-  }
-
-  return { server, house, ...home, pass, reconnect, history };
-}
+const start = async ({ at, clockError = 0 }) => linkedHome(await startServer({ at }), clockError);
 
 test('cut off for two days and restarted, it keeps the schedule and loses no history', async () => {
   const { house, pass, history, notified, owner } = await start({

@@ -208,6 +208,50 @@ test('ignores malformed messages and an older plan', async () => {
   expect(server.planAcks).toEqual([5]);
 });
 
+test('follows a plan with a reason and fields that it does not know, and echoes the reason', async () => {
+  const { server, house, follow } = await start();
+  await follow({
+    ...planOf(1, { segments: [[0, 23, 'cheapPower']], emitter: 'ceiling' }),
+    tariff: [],
+  });
+  await house.powerOff();
+  await house.powerOn();
+  expect(server.hellos.at(-1)).toMatchObject({ protocol: 2, planVersion: 1 });
+  expect(server.reports.at(-1).rooms).toMatchObject([{ target: 23, reason: 'cheapPower' }]);
+});
+
+test('sends a long backlog of a full house in messages that the server takes', async () => {
+  const { server, house, follow, pass } = await start();
+  const [room] = planOf(1, { segments: [[0, 17, '€'.repeat(40)]] }).rooms;
+  const layout = Array.from({ length: 250 }, (_, index) => ({ id: `lost-${index}`, place: 12 }));
+  const rooms = Array.from({ length: 12 }, () => ({ ...room, roomId: randomUUID() }));
+  await follow({ ...planOf(1), rooms, layout });
+  house.station.disconnect();
+  await pass(37 * MINUTE, MINUTE);
+  house.station.reconnect();
+  await house.station.drained();
+  expect(server.reports.at(-1).at).toBe(START + 37 * MINUTE);
+  expect(server.reports.slice(-2).map(({ devices }) => devices?.length)).toEqual([undefined, 255]);
+});
+
+test('a lost room stays lost through a restart, until its sensor speaks', async () => {
+  const { server, house, follow, pass } = await start();
+  const isLost = () => server.reports.at(-1).rooms[0].sensorLost;
+  house.lost = [DIAL];
+  await follow(planOf(1));
+  await house.powerOff();
+  Object.assign(house, { lost: [], asleep: true });
+  await house.powerOn();
+  expect(isLost()).toBe(true);
+
+  house.asleep = false;
+  await pass(5 * MINUTE);
+  await house.powerOff();
+  house.asleep = true;
+  await house.powerOn();
+  expect(isLost()).toBe(false);
+});
+
 test('says why the server refused it', async () => {
   const { server, house } = await start();
   server.socket.close(CLOSE_CODES.unauthorized);

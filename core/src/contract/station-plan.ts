@@ -20,6 +20,8 @@ const roomProgramSchema = z.object({
   fallbackWeek: z.array(segmentSchema).min(1),
   /** The schedule's changes that a hold or a mode hides in `segments`. A dial's turn ends at one. */
   turnEnds: z.array(instantSchema).optional(),
+  /** What runs in place of the hold's segments once a dial's turn has replaced that hold. */
+  beneathHold: z.array(segmentSchema).optional(),
 });
 export type RoomProgram = z.infer<typeof roomProgramSchema>;
 

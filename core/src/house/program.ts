@@ -48,20 +48,28 @@ function segmentsFrom(program: RoomProgram, now: number): [Segment, ...Segment[]
   return changes;
 }
 
+function withoutHold({ beneathHold, ...program }: RoomProgram): RoomProgram {
+  const last = beneathHold?.at(-1);
+  if (!beneathHold || !last) return program;
+  const later = program.segments.filter(([at, , reason]) => at > last[0] && reason !== 'hold');
+  return { ...program, segments: [...beneathHold, ...later] };
+}
+
 export function aimOf(room: RoomPlan, turn: Turn | undefined, now: number): Aim {
-  const [[, target, reason], ...coming] = segmentsFrom(programAt(room, now), now);
+  const program = turn ? withoutHold(programAt(room, now)) : programAt(room, now);
+  const [[, target, reason], ...coming] = segmentsFrom(program, now);
   const ends = [coming[0]?.[0], turn?.until, room.unlessCommitted?.at];
   const until = Math.min(...ends.map((end = now) => (end > now ? end : now + DAY)));
   if (!turn || now >= turn.until || reason === 'window' || reason === 'off') {
     return { from: now, until, target, reason, coming };
   }
-  const after = aimOf(room, undefined, turn.until);
+  const [[, ...resumed], ...later] = segmentsFrom(program, turn.until);
   return {
     from: now,
     until,
     target: clampTarget(turn.target, room),
     reason: 'hold',
-    coming: [[turn.until, after.target, after.reason], ...after.coming],
+    coming: [[turn.until, ...resumed], ...later],
   };
 }
 
@@ -72,11 +80,11 @@ export function turnEnd(
   target: number,
   now: number,
 ): number {
-  const program = programAt(room, now);
+  const program = withoutHold(programAt(room, now));
   const [current, ...coming] = segmentsFrom(program, now);
   const hidden = hidesSchedule(current[2]);
   const told = hidden ? program.turnEnds?.find((at) => at > now) : undefined;
-  // The end of a pause that the turn waits for, or of a hold that it replaces, is not its own.
+  // The end of a pause that the turn waits for, or of what it outranks, is not its own.
   const changes = hidden
     ? coming.filter(([, , reason]) => !hidesSchedule(reason)).slice(1)
     : coming;

@@ -69,6 +69,11 @@ function hiddenChanges(facts: RoomFacts, stretches: Stretch[], now: number): num
   );
 }
 
+function beneathHold({ hold, ...facts }: RoomFacts, now: number): Segment[] | undefined {
+  if (!hold || hold.until <= now) return undefined;
+  return toSegments(timeline({ ...facts, hold: null }, now, hold.until), 0);
+}
+
 /** What a base station needs to run the room alone, knowing no rules and no time zones. */
 export function roomProgram(facts: RoomFacts, now: number): RoomProgram {
   const { stretches, end } = plannedSpan(facts, now);
@@ -77,5 +82,6 @@ export function roomProgram(facts: RoomFacts, now: number): RoomProgram {
     fallbackFrom: end,
     fallbackWeek: fallbackWeek(facts, end),
     turnEnds: hiddenChanges(facts, stretches, now),
+    beneathHold: beneathHold(facts, now),
   };
 }

@@ -39,8 +39,8 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
     list: () => FOUND,
     isListComplete: () => true,
     read(id) {
-      const { kind, abilities } = FOUND.find((device) => device.id === id);
-      const measures = abilities.includes('temperature');
+      const { kind, abilities = [] } = FOUND.find((device) => device.id === id) ?? {};
+      const measures = abilities.includes('temperature') && !house.asleep;
       return {
         id,
         online: !house.lost.includes(Number(id)),
@@ -58,7 +58,7 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
         opening: null,
         unansweredSince: null,
         alarm: false,
-        asleep: false,
+        asleep: house.asleep,
       };
     },
     drive(demands) {
@@ -77,6 +77,7 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
   const house = {
     clockError,
     lost: [],
+    asleep: false,
     windowOpen: false,
     demands: {},
     station: null,

@@ -1,11 +1,15 @@
 import { once } from 'node:events';
-import { stationMessageSchema } from '@roomtide/core/contract';
+import { LIMITS, stationMessageSchema } from '@roomtide/core/contract';
 import { onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
 
 /** The server's end of the protocol and none of its rules, for what a real server will not do on cue. */
 export async function startScriptedServer(clock) {
-  const sockets = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  const sockets = new WebSocketServer({
+    host: '127.0.0.1',
+    port: 0,
+    maxPayload: LIMITS.messageBytes,
+  });
   await once(sockets, 'listening');
   onTestFinished(() => sockets.close());
 
