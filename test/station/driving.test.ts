@@ -92,6 +92,35 @@ test('what an earlier run fed a valve is not taken for its measurement', () => {
   expect(driver.read('valve').temp).toBeNull();
 });
 
+test('a valve whose firmware lacks the input is shifted instead', () => {
+  const { driver, unreachable, drive, say, pass } = scriptedBridge({ valve: 'TRVZB' });
+  say('valve', { temperature_sensor_select: 'internal', local_temperature: 25 });
+  unreachable.add('valve');
+  drive('valve', heat(21, { roomTemp: 21 }));
+  expect(merged(pass(16 * MINUTE)).occupied_heating_setpoint).toBe(25);
+  expect(driver.read('valve').temp).toBe(25);
+});
+
+test('a shifted setpoint changes at most 48 times a day, however the head and the target jump', () => {
+  const { drive, say, pass } = scriptedBridge({ valve: 'TV02-Zigbee' });
+  const sets = Array.from({ length: 288 }, (_, step) => {
+    say('valve', { local_temperature: 20 + ((step * 7) % 9) });
+    const target = Math.floor(step / 24) % 2 ? 17 : 22;
+    return [...drive('valve', heat(target, { roomTemp: 20 })), ...pass(5 * MINUTE, MINUTE)];
+  }).flat();
+  const changes = sets.filter((it) => 'current_heating_setpoint' in it).length;
+  expect(changes).toBeGreaterThan(24);
+  expect(changes).toBeLessThanOrEqual(48);
+});
+
+test('a child lock set on the valve itself stays, and one set by the station is lifted', () => {
+  const { drive, say } = scriptedBridge({ valve: 'TRVZB' });
+  say('valve', { child_lock: 'LOCK' });
+  expect(merged(drive('valve', heat(21, { childLock: false }))).child_lock).toBeUndefined();
+  drive('valve', heat(21, { childLock: true }));
+  expect(drive('valve', heat(21, { childLock: false }))).toEqual([{ child_lock: 'UNLOCK' }]);
+});
+
 test('a stopping station shuts relays, and leaves valves on the plain target by themselves', () => {
   const { driver, sent, drive, say } = scriptedBridge({
     fed: 'TRVZB',

@@ -139,7 +139,7 @@ export interface DeviceDemand {
   roomTemp: number | null;
   /** The device that `roomTemp` comes from, so that no valve is fed a valve's reading. */
   thermometer?: string | null;
-  /** Left as it is on the device unless given. */
+  /** Taking it away lifts only a lock that the station has set. */
   childLock?: boolean;
   /** Opens a valve or relay fully in either season, so that it does not seize. */
   exercise?: boolean;

@@ -8,10 +8,8 @@ import { Modes } from './modes';
 import type { DeviceState } from './payloads';
 import type { Assignment, ClimateProfile, Range } from './profile';
 import { fit, numberWithin } from './range';
-import { RoomInput } from './room-input';
-import { Shift } from './shift';
-import type { Thermometer } from './thermometer';
 import type { Unit } from './unit';
+import type { ValveHead } from './valve-head';
 
 const USUAL_SILENCE = 30 * MINUTE;
 /** One that cannot be asked is sent its setpoint again, which it may write to flash. */
@@ -21,17 +19,24 @@ const CHECK_AFTER = 5 * MINUTE;
 /** A target further than this beyond its range is kept by switching it off and on. */
 const RANGE_TOLERANCE = 1;
 
+const setpointIn = (value: unknown): number | null => numberWithin(value, 0, 100);
+
+/** Whether even the end of its range would heat or cool more than the target asks. */
+function isBeyond({ min, max }: Range, season: SystemMode, target: number | null): boolean {
+  const surplus = season === 'heating' ? min - (target ?? FROST_FLOOR) : (target ?? Infinity) - max;
+  return surplus > RANGE_TOLERANCE;
+}
+
 /** A radiator valve or a thermostat: it regulates by itself, toward a setpoint. */
 export class Climate implements Actuator {
-  private dial = new Dial();
+  private dial = new Dial(null);
   private modes: Modes;
-  private shift: Shift | null = null;
-  private readonly roomInput: RoomInput | null;
   private demand: DeviceDemand | null = null;
   /** The setpoint's property and the modes that go with it. */
   private using: { property: string; modes: readonly Assignment[] } | null = null;
   /** What a turn's value stands above the target that it means. Null where no turn counts. */
   private turnOffset: number | null = null;
+  private hasLocked = false;
   private setpoint: number | null = null;
   private activity: Activity = { active: null, opening: null, alarm: false };
   private check: { at: number; askedAt: number | null } | null = null;
@@ -40,10 +45,9 @@ export class Climate implements Actuator {
     private readonly profile: ClimateProfile,
     private readonly unit: Unit,
     /** A valve's. A wall thermostat is not corrected, since people read the target off it. */
-    private readonly head: Thermometer | null,
+    private readonly head: ValveHead | null,
   ) {
     this.modes = new Modes(unit);
-    this.roomInput = head && profile.roomInput ? new RoomInput(profile.roomInput, unit) : null;
   }
 
   drive(demand: DeviceDemand, source: TempSource, now: number): void {
@@ -54,14 +58,13 @@ export class Climate implements Actuator {
 
   release(now: number): void {
     if (!this.demand) return;
-    const { systemMode, childLock } = this.demand;
-    const shut = { systemMode, target: null, state: 'idle', roomTemp: null } as const;
-    this.apply({ ...shut, childLock: childLock ? false : undefined }, 'none', now);
+    const { systemMode } = this.demand;
+    this.apply({ systemMode, target: null, state: 'idle', roomTemp: null }, 'none', now);
     this.turnOffset = null;
     if (!this.dial.setting.isSettled(now)) return;
     this.demand = null;
     this.using = null;
-    this.dial = new Dial();
+    this.dial = new Dial(null);
     this.modes = new Modes(this.unit);
   }
 
@@ -72,32 +75,32 @@ export class Climate implements Actuator {
   hear(state: DeviceState, now: number): number | null {
     const { profile, using, modes, turnOffset } = this;
     const range = using ?? (profile.seasons.heating ?? profile.seasons.cooling)?.setpoint;
-    const value = numberWithin(range && state[range.property], 0, 100);
+    const value = setpointIn(range && state[range.property]);
     this.setpoint = value ?? this.setpoint;
     this.activity = activityIn(state, profile);
     modes.hear(state, now);
     if (!using || value === null) return null;
     const counts = turnOffset !== null && !modes.areChanging(using.modes, now);
     if (!this.dial.hear(value, counts, now) || turnOffset === null) return null;
-    this.shift?.holdAt(value - turnOffset, now);
+    this.head?.turnedTo(value - turnOffset, now);
     return value - turnOffset;
   }
 
   reconnected(blamelessFrom: number): void {
     this.dial.setting.resend(blamelessFrom);
-    this.roomInput?.resend();
+    this.head?.resend();
   }
 
   restarted(now: number): void {
     this.dial.restarted(now);
     this.modes.resend();
-    this.roomInput?.resend();
+    this.head?.resend();
   }
 
   doing(now: number): Doing {
     const { active, opening, alarm } = this.activity;
     const { setpoint } = this;
-    const felt = active === null ? (this.roomInput?.temp ?? this.head?.temp(now) ?? null) : null;
+    const felt = active === null ? (this.head?.felt(now) ?? null) : null;
     return {
       active,
       likelyActive: felt === null || setpoint === null ? null : felt < setpoint,
@@ -109,58 +112,48 @@ export class Climate implements Actuator {
   }
 
   private apply(demand: DeviceDemand, source: TempSource, now: number): void {
-    const { seasons, off, childLock } = this.profile;
+    const { seasons, off } = this.profile;
     const { systemMode, state, roomTemp } = demand;
-    const inSeason = systemMode in seasons;
-    const season = inSeason ? systemMode : systemMode === 'heating' ? 'cooling' : 'heating';
+    // One that cannot serve this season is parked in the other.
+    const serves = systemMode in seasons;
+    const season = serves ? systemMode : systemMode === 'heating' ? 'cooling' : 'heating';
     const settings = seasons[season];
     if (!settings) return;
     const range = this.narrowed(settings.setpoint, season);
     const exercised = demand.exercise === true && this.head !== null;
-    const target = inSeason && !exercised ? demand.target : null;
+    const target = serves && !exercised ? demand.target : null;
 
-    const offset = target === null ? 0 : this.offsetFor({ ...demand, target }, source, range, now);
-    const idleValue = season === 'heating' && !exercised ? LIMITS.minTarget : range.max;
-    const value = fit(target === null ? idleValue : target + offset, range);
-    const surplus =
-      season === 'heating' ? range.min - (target ?? FROST_FLOOR) : (target ?? Infinity) - range.max;
-    const switchedOff = off && surplus > RANGE_TOLERANCE && (state === 'idle' || !inSeason);
-    const modes = switchedOff && !exercised ? [off] : settings.manual;
+    const rests = !exercised && (state === 'idle' || !serves) && isBeyond(range, season, target);
+    this.use(range.property, off && rests ? [off] : settings.manual, now);
+    this.lock(demand.childLock === true, now);
+    this.head?.follow(roomTemp, serves ? source : 'none', this.modes, now);
 
-    if (range.property !== this.using?.property) this.dial = new Dial();
-    this.using = { property: range.property, modes };
-    this.turnOffset = !inSeason || exercised ? null : offset && value - (target ?? value);
-    this.dial.shown ??= numberWithin(this.unit.state?.[range.property], 0, 100);
-    const isDue = this.dial.want(value, now);
-
-    for (const mode of modes) this.modes.keep(mode, now);
-    if (childLock && demand.childLock !== undefined) {
-      this.modes.keep([childLock.property, demand.childLock ? childLock.on : childLock.off], now);
-    }
-    const fed = source === 'room' && inSeason ? roomTemp : null;
-    if (this.head) this.head.isFed = fed !== null;
-    this.roomInput?.feed(fed, this.modes, now);
-    if (!isDue) return;
+    const aim = target ?? (season === 'heating' && !exercised ? LIMITS.minTarget : range.max);
+    const offset =
+      target === null ? 0 : (this.head?.offsetFor(aim, range.step, this.activity, now) ?? 0);
+    const value = fit(aim + offset, range);
+    this.turnOffset = !serves || exercised ? null : offset && value - aim;
+    if (!this.dial.want(value, now)) return;
     this.check = { at: now + CHECK_AFTER, askedAt: null };
     this.unit.set({ [range.property]: value }, now);
     if (this.profile.gettable && this.dial.setting.isRepeat) this.unit.ask(range.property, now);
   }
 
-  /** What has to be added to the target for the room to reach it. */
-  private offsetFor(
-    { target, state, roomTemp: room }: DeviceDemand & { target: number },
-    source: TempSource,
-    { step }: Range,
-    now: number,
-  ): number {
-    const head = this.head?.temp(now) ?? null;
-    if (source !== 'room' || this.roomInput) this.shift = null;
-    else this.shift ??= new Shift();
-    if (room === null || head === null) return this.shift?.degrees ?? 0;
-    // The two then differ by the offset that the installer has given its thermometer.
-    if (source === 'itself') return Math.round((head - room) * 10) / 10;
-    this.shift?.update({ target, state, room, head, step }, now);
-    return this.shift?.degrees ?? 0;
+  private use(property: string, modes: readonly Assignment[], now: number): void {
+    if (property !== this.using?.property) {
+      this.dial = new Dial(setpointIn(this.unit.state?.[property]));
+    }
+    this.using = { property, modes };
+    for (const mode of modes) this.modes.keep(mode, now);
+  }
+
+  /** A lock that someone has set on the device itself is theirs to lift. */
+  private lock(locked: boolean, now: number): void {
+    const { childLock } = this.profile;
+    if (!childLock || !(locked || this.hasLocked)) return;
+    const assignment = [childLock.property, locked ? childLock.on : childLock.off] as const;
+    this.modes.keep(assignment, now);
+    this.hasLocked = locked || this.unit.state?.[childLock.property] !== childLock.off;
   }
 
   private narrowed(range: Range, season: SystemMode): Range {

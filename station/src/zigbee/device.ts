@@ -4,8 +4,10 @@ import type { Actuator } from './actuator';
 import { Climate } from './climate';
 import type { Profile } from './profile';
 import { Relay } from './relay';
+import { RoomInput } from './room-input';
 import { Thermometer } from './thermometer';
 import { PATIENCE, type Unit } from './unit';
+import { ValveHead } from './valve-head';
 
 /** One sensor, contact, relay, valve or thermostat of a unit. */
 export class Device {
@@ -22,8 +24,11 @@ export class Device {
     const { kind, relay, climate, wired } = profile;
     this.thermometer = new Thermometer(profile, unit);
     if (relay) this.actuator = new Relay(relay, unit, wired?.normallyOpen ?? false);
-    if (climate)
-      this.actuator = new Climate(climate, unit, kind === 'valve' ? this.thermometer : null);
+    if (climate) {
+      const input = climate.roomInput ? new RoomInput(climate.roomInput, unit) : null;
+      const head = kind === 'valve' ? new ValveHead(this.thermometer, input) : null;
+      this.actuator = new Climate(climate, unit, head);
+    }
     this.hear(now);
   }
 

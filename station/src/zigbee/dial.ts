@@ -27,7 +27,6 @@ interface Leftover {
  */
 export class Dial {
   readonly setting = new Setting();
-  shown: number | null = null;
   private heardAt = -Infinity;
   /** Each command that may yet arrive, and without an end, what it had before the newest. */
   private leftovers: Leftover[] = [];
@@ -36,6 +35,8 @@ export class Dial {
   private keepsHalves = false;
   /** Where it stopped short of a command, and on which side that lay. */
   private endStop: { value: number; side: number } | null = null;
+
+  constructor(private shown: number | null) {}
 
   /** Whether the value has to be sent now. */
   want(value: number, now: number): boolean {

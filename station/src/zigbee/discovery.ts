@@ -74,7 +74,7 @@ function positionedParts(exposes: Feature[]): Part[] {
   const position = findFeature(exposes, ['valve_position'], isSettable);
   if (!position || !findFeature(exposes, ['pi_heating_demand'])) return [];
   const { property, value_max: on = 100 } = position;
-  const relay = { property, on, off: 0, gettable: isGettable(position) };
+  const relay = { property, on, off: 0, gettable: isGettable(position), heatOnly: true } as const;
   return [{ kind: 'valve', relay, ...thermometerOf(exposes) }];
 }
 
@@ -154,7 +154,7 @@ export function describe(profile: Profile): FoundDevice {
     contact: profile.contact,
     battery: profile.battery,
     heat: relay ?? climate?.seasons.heating,
-    cool: relay ?? climate?.seasons.cooling,
+    cool: relay ? !relay.heatOnly : climate?.seasons.cooling,
     activity: relay ?? climate?.activity ?? climate?.opening,
     opening: climate?.opening,
     room_sensor: climate?.roomInput,

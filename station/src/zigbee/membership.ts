@@ -2,6 +2,7 @@ import { MAX_PAIRING_SECONDS } from '@roomtide/core/contract';
 import { MINUTE, SECOND } from '@roomtide/core/time';
 import type { MessageBus } from './bus';
 import { bridgeInfoSchema, failureSchema } from './payloads';
+import { clamp } from './range';
 
 /** Lets units onto the Zigbee network, and takes them off it. */
 export class Membership {
@@ -12,7 +13,7 @@ export class Membership {
   constructor(private readonly bus: MessageBus) {}
 
   open(seconds: number, now: number): void {
-    const time = Math.min(Math.max(Math.round(seconds), 0), MAX_PAIRING_SECONDS);
+    const time = clamp(Math.round(seconds), 0, MAX_PAIRING_SECONDS);
     this.askedUntil = now + time * SECOND;
     this.bus.publish('bridge/request/permit_join', { time });
   }

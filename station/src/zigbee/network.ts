@@ -15,7 +15,7 @@ export class Network {
   found: readonly FoundDevice[] = [];
   devices = new Map<string, Device>();
   private listed: ListedUnit[] | null = null;
-  private groups: string[] = [];
+  private groups: string[] | null = null;
   private byName = new Map<string, Unit>();
   private byAddress = new Map<string, Unit>();
   private members = new Map<Unit, Device[]>();
@@ -74,7 +74,7 @@ export class Network {
       if (this.byName.has(name)) continue;
       const unit = unlisted(name);
       // Any other name was a device's that has since been renamed or removed.
-      if (!this.listed || this.groups.includes(name) || unit.state) {
+      if (!this.listed || (this.groups?.includes(name) ?? true) || unit.state) {
         this.add(unit, channelsOf(name).map(profileByHand), before.devices, now);
       }
     }

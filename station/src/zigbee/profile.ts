@@ -18,6 +18,8 @@ export interface Range {
 
 export interface RelayProfile extends Toggle {
   gettable: boolean;
+  /** On a radiator, which cannot cool. */
+  heatOnly?: true;
   /** Takes the seconds after which an ON ends by itself. */
   timer?: string;
 }

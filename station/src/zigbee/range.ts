@@ -1,10 +1,14 @@
 import { roundTo } from '@roomtide/core/rounding';
 import type { Range } from './profile';
 
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 /** The nearest value that the range holds. */
 export function fit(value: number, { min, max, step }: Range): number {
   const [lowest, highest] = [Math.ceil(roundTo(min / step, 6)), Math.floor(roundTo(max / step, 6))];
-  return roundTo(Math.min(Math.max(Math.round(value / step), lowest), highest) * step, 2);
+  return roundTo(clamp(Math.round(value / step), lowest, highest) * step, 2);
 }
 
 /** Devices send null or nonsense for single values, and some converters text like "21.0". */

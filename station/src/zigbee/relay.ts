@@ -38,7 +38,8 @@ export class Relay implements Actuator {
     }
     this.rest ??= this.shown ?? this.position(false);
 
-    const value = this.position(demand.exercise === true || demand.state !== 'idle');
+    const isWanted = profile.heatOnly ? demand.state === 'heating' : demand.state !== 'idle';
+    const value = this.position(demand.exercise === true || isWanted);
     this.put(value, now);
     // A plain ON goes first, since a relay without a timer rejects the timed one.
     const mustExpire = value === on && this.rest !== on && setting.metSince !== null;

@@ -1,56 +1,79 @@
-import type { ActiveState } from '@roomtide/core/contract';
 import { HOUR, MINUTE } from '@roomtide/core/time';
+import { clamp } from './range';
 
 const LARGEST_SHIFT = 10;
-const AVERAGING = 1.5 * HOUR;
-/** With the allowance that can be saved up, this leaves room for a day's changes of target. */
-const CHANGE_EVERY = 40 * MINUTE;
-const SAVED_CHANGES = 4;
+const AVERAGING = HOUR;
+/** Further off its target than this, a room does not wait for the average to catch up. */
+const FAR_OFF = 0.5;
+/** Degrees of setpoint for each degree that the room is off, and the most of them. */
+const PUSH = { gain: 2, most: 2 };
+/** Many valves open only well below their setpoint. How far is learned while the room is near it. */
+const DROOP = { learningTime: 8 * HOUR, within: 1, least: -1, most: 3 };
+/** A day earns 36 changes. With those saved and those borrowed for new targets, that makes 48. */
+const CHANGES = { every: 40 * MINUTE, saved: 4, borrowed: 8 };
 const SHORTEST_PAUSE = 5 * MINUTE;
+/** In steps. It is over a half, so that the setpoint does not flutter between two. */
+const WORTH_A_CHANGE = 0.75;
 
 export interface Conditions {
   target: number;
-  state: ActiveState;
   room: number;
   /** By the valve's own thermometer. */
   head: number;
   step: number;
+  isShut: boolean;
+  isWideOpen: boolean;
 }
 
 /** How far a valve's setpoint stands from the target, since its head is warmer than the room. */
 export class Shift {
   degrees = 0;
   private excess: number | null = null;
+  private droop = 0;
   private target: number | null = null;
-  private allowance = SAVED_CHANGES;
+  private allowance = CHANGES.saved;
+  private openAt = -Infinity;
   private changedAt = -Infinity;
-  private updatedAt: number | null = null;
+  private updatedAt = Infinity;
 
-  update({ target, state, room, head, step }: Conditions, now: number): void {
-    const elapsed = now - (this.updatedAt ?? now);
+  update(conditions: Conditions, now: number): void {
+    const { target, step } = conditions;
+    // Nothing is learned of a time without a sensor or a target.
+    const elapsed = clamp(now - this.updatedAt, 0, 2 * SHORTEST_PAUSE);
     this.updatedAt = now;
-    this.allowance = Math.min(this.allowance + elapsed / CHANGE_EVERY, SAVED_CHANGES);
-    const present = head - room;
-    this.excess ??= present;
-    this.excess += (present - this.excess) * Math.min(1, elapsed / AVERAGING);
+    this.allowance = Math.min(this.allowance + elapsed / CHANGES.every, CHANGES.saved);
+    const ideal = clamp(this.ideal(conditions, elapsed, now), -LARGEST_SHIFT, LARGEST_SHIFT);
 
-    const error = target - room;
-    let ideal = this.excess;
-    if (error > 0.3 && state !== 'idle') ideal = Math.max(ideal, present);
-    if (error < -0.3) ideal = Math.min(ideal, present);
-    const isFree = target !== this.target;
-    this.target = target;
-    if (Math.abs(ideal - this.degrees) < (isFree ? 0.5 : 0.75) * step) return;
-    if (!isFree && (this.allowance < 1 || now - this.changedAt < SHORTEST_PAUSE)) return;
-    if (!isFree) this.allowance -= 1;
-    this.changedAt = now;
-    const degrees = Math.round((target + ideal) / step) * step - target;
-    this.degrees = Math.min(Math.max(degrees, -LARGEST_SHIFT), LARGEST_SHIFT);
+    const mayChange = this.allowance >= 1 && now - this.changedAt >= SHORTEST_PAUSE;
+    const isWorthIt = Math.abs(ideal - this.degrees) >= WORTH_A_CHANGE * step;
+    if (target === this.target && !(mayChange && isWorthIt)) return;
+    this.allowance = Math.max(this.allowance - 1, -CHANGES.borrowed);
+    this.degrees = Math.round((target + ideal) / step) * step - target;
+    this.holdAt(target, now);
   }
 
-  /** The dial must not move under the hand that has turned it to this target. */
+  /** Keeps the shift for a while, so that a dial does not move under the hand that has turned it. */
   holdAt(target: number, now: number): void {
     this.target = target;
     this.changedAt = now;
+  }
+
+  private ideal(conditions: Conditions, elapsed: number, now: number): number {
+    const { target, room, head, isShut, isWideOpen } = conditions;
+    const shortfall = target - room;
+    const present = head - room;
+    this.excess ??= present;
+    this.excess += ((present - this.excess) * elapsed) / AVERAGING;
+
+    if (!isShut) this.openAt = now;
+    const isItsDoing = shortfall > 0 ? !isWideOpen : now - this.openAt <= AVERAGING;
+    if (isItsDoing && Math.abs(shortfall) <= DROOP.within) {
+      const droop = this.droop + (shortfall * elapsed) / DROOP.learningTime;
+      this.droop = clamp(droop, DROOP.least, DROOP.most);
+    }
+
+    const averageLags = Math.abs(shortfall) > FAR_OFF && shortfall * (present - this.excess) > 0;
+    const push = clamp(PUSH.gain * shortfall, -PUSH.most, PUSH.most);
+    return (averageLags ? present : this.excess) + this.droop + push;
   }
 }

@@ -53,7 +53,6 @@ export class Thermometer {
     this.lastTemp = temp;
     this.measuredAt = at;
     const { isMirrored = false, source } = climate?.roomInput ?? {};
-    const isExternal = source !== undefined && state[source.property] === source.on;
-    this.isMirrored = isMirrored && (this.isFed || isExternal);
+    this.isMirrored = isMirrored && (source ? state[source.property] === source.on : this.isFed);
   }
 }
