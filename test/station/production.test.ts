@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { registerStation } from '@roomtide/server';
@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../server/support/test-server';
 import { startBroker } from './support/broker';
 import { claimHome } from './support/claim';
+import { listOf } from './support/scripted-bridge';
 
 const workspace = join(import.meta.dirname, '../../station');
 const directory = await mkdtemp(join(tmpdir(), 'roomtide-house-'));
@@ -87,6 +88,69 @@ test('a wall dial makes a hold and an echo does not, from MQTT to the phone and 
   await expect.poll(() => lastCommand('floor')).toEqual({ state: 'OFF' });
   expect(first.output + second.output).not.toContain(secret);
   expect(first.output + second.output).not.toContain('"level":50');
+});
+
+test('the settings and plan of release 1.0 heat the same rooms without a server', async () => {
+  const [broker, gone] = await Promise.all([startBroker(), startBroker()]);
+  await gone.stop();
+  const room = (target, channels) => ({
+    roomId: crypto.randomUUID(),
+    channels,
+    minTarget: 5,
+    maxTarget: 30,
+    segments: [[0, target, 'manual']],
+    fallbackFrom: 0,
+    fallbackWeek: [[0, target, 'manual']],
+  });
+  const rooms = [room(22.5, [1, 2, 4]), room(16, [3, 5])];
+  await mkdir(join(directory, 'old'));
+  await writeFile(
+    join(directory, 'old/plan.json'),
+    JSON.stringify({ version: 7, afterSeq: 0, systemMode: 'heating', rooms }),
+  );
+  const station = await run({
+    serverUrl: `http://127.0.0.1:${gone.port}`,
+    serial: 'ABCD-EFGH-2345',
+    secret: 'secret',
+    dataDirectory: 'old',
+    mqtt: { url: broker.url, baseTopic: 'zigbee2mqtt' },
+    channels: [
+      { number: 1, room: 1, kind: 'sensor', device: 'Hall/climate' },
+      { number: 2, room: 1, kind: 'relay', device: 'Manifold', property: 'state_l1' },
+      { number: 3, kind: 'relay', device: 'Manifold', property: 'state_l2', normallyOpen: true },
+      {
+        number: 4,
+        kind: 'valve',
+        device: 'Radiator',
+        property: 'current_heating_setpoint',
+        step: 1,
+      },
+      { number: 5, room: 1, kind: 'thermostat', device: 'Dial' },
+    ],
+  });
+  const told = () => Object.assign({}, ...broker.commands.map(([, values]) => values));
+  await expect.poll(() => station.output).toContain('Connected to the MQTT broker');
+  await expect.poll(told).toMatchObject({ current_heating_setpoint: 23 });
+  await broker.publish('Hall/climate', { temperature: 18 });
+  await broker.publish('Dial', { local_temperature: 20 });
+  const heating = {
+    state_l1: 'ON',
+    state_l2: 'ON',
+    current_heating_setpoint: 23,
+    occupied_heating_setpoint: 16,
+  };
+  await expect.poll(told).toMatchObject(heating);
+
+  broker.commands.length = 0;
+  const list = listOf({
+    'Hall/climate': ['SNZB-02D', '0x1'],
+    Manifold: ['SIN-4-2-20', '0x2'],
+    Radiator: ['TV02-Zigbee', '0x3'],
+    Dial: ['RDZ101ZB', '0x4'],
+  });
+  await broker.publish('bridge/devices', list);
+  await expect.poll(told).toMatchObject({ ...heating, preset: 'manual' });
+  expect(broker.commands).not.toContainEqual(['Manifold', { state_l1: 'OFF' }]);
 });
 
 test('refuses to start on bad settings, and names each fault', async () => {

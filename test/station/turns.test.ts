@@ -87,6 +87,12 @@ test('a valve that undoes every command makes no turn, and counts as not answeri
   expect(bridge.driver.read('valve').unansweredSince).toBe(since);
 });
 
+test('a valve that is always one command behind is slow, not silent', () => {
+  const behind = play('deaf >17 +300 >18 +60 17 +240 >19 +60 18');
+  expect(behind.turns).toEqual([]);
+  expect(behind.unansweredSince).toBeNull();
+});
+
 test('a turn of a shifted valve moves the target by as much, and the dial stays under the hand', () => {
   const bridge = scriptedBridge({ valve: TUYA.model });
   bridge.say('valve', { local_temperature: 25 });

@@ -99,6 +99,7 @@ export class Dial {
     // It rejects the command, or its reports trail behind.
     if (followsEcho && (leftover >= 0 || value === this.doubted)) return true;
 
+    if (leftover >= 0 && setting.metSince === null) setting.catchUp();
     if (leftover >= 0) leftovers.splice(leftover, 1);
     else if (now < this.waryUntil) this.waryUntil = now;
     else if (followsEcho && this.fallsShort(value, command)) {

@@ -22,8 +22,6 @@ export class Setting {
   want(value: Value, now: number): boolean {
     this.settle(now);
     if (value !== this.wanted) {
-      // An echo counts here, or a quick run of commands would look like one that nothing answers.
-      if (this.metSince === this.firstSentAt) this.firstSentAt = null;
       this.wanted = value;
       this.resend();
     }
@@ -48,6 +46,11 @@ export class Setting {
   hear(isMet: boolean, now: number): void {
     this.settle(now);
     this.metSince = isMet ? (this.metSince ?? now) : null;
+  }
+
+  /** The device has carried out an earlier command, so it is slow and not deaf. */
+  catchUp(): void {
+    this.firstSentAt &&= this.sentAt;
   }
 
   /** The device may have missed commands or lost its state. */
