@@ -16,6 +16,10 @@ export function invalid(fields: Record<string, string>): Refusal {
   return new Refusal(400, 'invalid', Object.values(fields)[0] ?? 'Check what you entered', fields);
 }
 
+export function signedOut(): Refusal {
+  return new Refusal(401, 'signed_out', 'Sign in again');
+}
+
 export function notFound(message = 'This no longer exists'): Refusal {
   return new Refusal(404, 'not_found', message);
 }

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@roomtide/core/time';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
-import { ApiError } from './errors';
+import { ApiError, hasErrorCode } from './errors';
 
 function isRefusal(error: Error): boolean {
   return error instanceof ApiError && error.status !== null && error.status < 500;
@@ -13,7 +13,8 @@ export function createQueryClient(): QueryClient {
         staleTime: MINUTE,
         // Long, because only what is in memory is stored for reading offline.
         gcTime: DAY,
-        retry: (failures, error) => failures < 1 && !isRefusal(error),
+        retry: (failures, error) =>
+          hasErrorCode(error, 'too_busy') ? failures < 3 : failures < 1 && !isRefusal(error),
       },
       // A change fails at once when offline. Queued, it would surprise the household hours later.
       mutations: { networkMode: 'always', gcTime: 0 },

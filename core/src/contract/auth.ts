@@ -34,6 +34,14 @@ export const authRoutes = defineRoutes({
     summary: 'End this session and close its sockets',
     response: doneSchema,
   },
+  requestSocketTicket: {
+    method: 'post',
+    path: '/auth/socket-ticket',
+    access: 'signedIn',
+    summary: 'A ticket that opens /ws?token= once, within 30 seconds',
+    creates: false,
+    response: z.object({ ticket: z.string() }),
+  },
   getMe: {
     method: 'get',
     path: '/me',

@@ -17,6 +17,8 @@ interface RouteShape {
   encoding?: 'form';
   /** Set on a POST that makes nothing lasting, so that each repeat is meant to act again. */
   creates?: false;
+  /** Set on what reads long history. A user has only a few of these under way at once. */
+  heavy?: true;
   response: z.ZodType;
 }
 
@@ -30,6 +32,12 @@ export type RouteTable = Record<string, RouteDefinition>;
 
 export function defineRoutes<const Table extends RouteTable>(table: Table): Table {
   return table;
+}
+
+export function isAboutHome(
+  route: RouteDefinition,
+): route is RouteDefinition & { access: HomeAccess } {
+  return !['public', 'signedIn', 'assistant'].includes(route.access);
 }
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';

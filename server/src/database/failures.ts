@@ -6,6 +6,7 @@ export function withoutQuery(error: unknown): unknown {
 }
 
 export const LOCK_NOT_AVAILABLE = '55P03';
+export const FOREIGN_KEY_VIOLATION = '23503';
 export const CHECK_VIOLATION = '23514';
 
 /** PostgreSQL's SQLSTATE, or the socket's own code. */

@@ -1,10 +1,11 @@
 import type { Clock } from '@roomtide/core/time';
 import type { Logger } from 'pino';
 import type { ServerOptions } from '../config/options';
-import type { Database } from '../database/connection';
+import type { Database, Queries } from '../database/connection';
 import type { WeatherFeed } from '../feeds/weather-feed';
 import type { Mailer } from '../mail/mailer';
 import type { DutyName } from '../models/homes';
+import type { UserRow } from '../models/users';
 import type { SignalListener } from '../signals/listener';
 import type { Duty } from './duty';
 import type { HomeChange } from './home-change';
@@ -27,4 +28,8 @@ export interface Context {
   options: ServerOptions;
   signals: SignalListener;
   rules: HomeRules;
+  /** The user whose request is being served. */
+  actor?: UserRow;
+  /** Refuses unless the request's caller still has access. Runs once a home is locked. */
+  confirmAccess?(tx: Queries): Promise<void>;
 }

@@ -43,6 +43,7 @@ async function run<Result>(
   { home, station }: { home: HomeRow; station: StationRow },
   apply: Apply<Result>,
 ): Promise<Result> {
+  await context.confirmAccess?.(tx);
   const change = new HomeChange(context, tx, home, station, await loadRooms(tx, home.id));
   // Also before the change, so that a mode past its end has ended and is not cancelled by the next.
   await settleDuties(change);

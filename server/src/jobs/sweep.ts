@@ -1,10 +1,11 @@
 import { lt } from 'drizzle-orm';
 import type { Context } from '../foundation/context';
 import { rateLimits, sessions, signInCodes } from '../models/users';
+import { dropExpiredTickets } from '../services/auth/socket-tickets';
 import { forgetOldInvitations } from '../services/household/invitations';
+import { forgetOldFarewells } from '../services/notifications/farewell';
 import { dropDeletedNotifications } from '../services/notifications/inbox';
 import { renewPartitions } from '../services/readings/partitions';
-import { forgetOldFarewells } from '../services/notifications/farewell';
 import { forgetOldAnswers } from '../services/repeats/once';
 import { dropExpiredVoiceSecrets } from '../services/voice/links';
 
@@ -18,6 +19,7 @@ export async function sweep(context: Context): Promise<void> {
   await forgetOldAnswers(context);
   await forgetOldFarewells(context);
   await dropDeletedNotifications(db, clock.now());
+  await dropExpiredTickets(db);
   await forgetOldInvitations(context);
   await dropExpiredVoiceSecrets(context);
   await renewPartitions(context);

@@ -1,8 +1,8 @@
 import { type ApiErrorBody, LIMITS } from '@roomtide/core/contract';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isDatabaseOutage } from '../database/failures';
-import { Refusal } from '../refusal';
+import { codeOf, FOREIGN_KEY_VIOLATION, isDatabaseOutage } from '../database/failures';
+import { notFound, Refusal } from '../refusal';
 
 /** Express and its body parser mark what they refuse with a 4xx status. */
 function clientStatus(error: unknown): number | undefined {
@@ -20,6 +20,8 @@ export function toRefusal(err: unknown, log: Logger): Refusal {
       `A request can be at most ${LIMITS.messageBytes / 1024} kB`,
     );
   if (status) return new Refusal(status, 'malformed', 'The request could not be read');
+  // What the request refers to was deleted while it ran.
+  if (codeOf(err) === FOREIGN_KEY_VIOLATION) return notFound();
   if (isDatabaseOutage(err)) {
     log.warn({ err }, 'database unavailable');
     return new Refusal(

@@ -29,7 +29,8 @@ export type DutyName =
   | 'support'
   | 'weather'
   | 'insights'
-  | 'upkeep';
+  | 'upkeep'
+  | 'recut';
 
 export const homes = pgTable(
   'homes',
@@ -43,6 +44,8 @@ export const homes = pgTable(
     lat: doublePrecision(),
     lon: doublePrecision(),
     timezone: text().notNull(),
+    /** Hourly readings before this still follow an earlier time zone. */
+    recutBefore: instant(),
     systemMode: text().$type<SystemMode>().notNull().default('heating'),
     predictionEnabled: boolean().notNull().default(false),
     coldLeadMinutes: integer().notNull().default(0),
@@ -110,6 +113,7 @@ export const HOME_EFFECTS: ColumnEffects<HomeRow> = {
   outdoorTemp: ['station'],
   faults: ['everyRoom', 'health', 'installer'],
   networkRequests: ['plan', 'installer'],
+  recutBefore: [],
   deadlines: [],
   nextDeadlineAt: [],
   settleFailures: [],

@@ -1,4 +1,5 @@
 import type { NotificationType } from '@roomtide/core/contract';
+import { sql } from 'drizzle-orm';
 import { bigserial, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Mail } from '../mail/mailer';
@@ -22,12 +23,21 @@ export const notifications = pgTable(
     type: text().$type<NotificationType>().notNull(),
     title: text().notNull(),
     body: text().notNull(),
+    /** The person whom the text names, and by what name, so that it can go with their account. */
+    namedUserId: uuid(),
+    namedAs: text(),
     createdAt: instant().notNull(),
     read: boolean().notNull().default(false),
     /** A deleted one stays for a short while, so that it can be brought back. */
     deletedAt: instant(),
   },
-  (table) => [index().on(table.userId, table.sequence), index().on(table.homeId)],
+  (table) => [
+    index().on(table.userId, table.sequence),
+    index().on(table.homeId),
+    index()
+      .on(table.namedUserId)
+      .where(sql`${table.namedUserId} is not null`),
+  ],
 );
 affects(notifications, ['inbox']);
 export type NotificationRow = typeof notifications.$inferSelect;

@@ -37,6 +37,15 @@ export const sessions = pgTable(
 );
 affects(sessions, ['access']);
 
+export const socketTickets = pgTable('socket_tickets', {
+  ticketHash: text().primaryKey(),
+  sessionId: uuid()
+    .notNull()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  expiresAt: instant().notNull(),
+});
+affects(socketTickets, []);
+
 /** The layout that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),

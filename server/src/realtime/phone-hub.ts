@@ -2,7 +2,8 @@ import { type AppEvent, CLOSE_CODES } from '@roomtide/core/contract';
 import type { WebSocket } from 'ws';
 import type { Context } from '../foundation/context';
 import { homeIdsOf } from '../foundation/members';
-import { findSession } from '../services/auth/sessions';
+import { findSession, holdSession } from '../services/auth/sessions';
+import { isTicket, spendTicket } from '../services/auth/socket-tickets';
 import { loadNotification } from '../services/notifications/inbox';
 import type { Signal } from '../signals/signal';
 import { homeEvents, type HomeSignal } from './home-events';
@@ -12,6 +13,7 @@ import { sendText, TRY_AGAIN_LATER } from './socket-server';
 interface Phone {
   socket: WebSocket;
   token: string;
+  sessionId?: string;
   userId?: string;
   expiresAt: number;
   /** The user's id and the ids of their homes. */
@@ -41,8 +43,16 @@ export class PhoneHub {
     this.tasks.add(
       phone,
       async () => {
-        const session = await findSession(this.context, phone.token);
-        if (!session) return phone.socket.close(CLOSE_CODES.unauthorized, 'Sign in again');
+        const { db, clock } = this.context;
+        if (isTicket(phone.token)) {
+          phone.sessionId ??= await spendTicket(db, phone.token);
+          if (!phone.sessionId) return phone.socket.close(TRY_AGAIN_LATER, 'Ask for a new ticket');
+        }
+        const session = await (phone.sessionId
+          ? holdSession(db, phone.sessionId)
+          : findSession(this.context, phone.token));
+        if (!session || session.expiresAt <= clock.now())
+          return phone.socket.close(CLOSE_CODES.unauthorized, 'Sign in again');
         const userId = session.user.id;
         phone.userId = userId;
         phone.expiresAt = session.expiresAt;

@@ -1,6 +1,7 @@
 import type { authRoutes } from '@roomtide/core/contract';
 import { endSession, openSession, userView } from '../services/auth/sessions';
 import { mailSignInCode, spendSignInCode } from '../services/auth/sign-in-codes';
+import { issueTicket } from '../services/auth/socket-tickets';
 import { optOutEverywhere } from '../services/geofence/phones';
 import { done, type Handlers } from './handler';
 
@@ -14,5 +15,8 @@ export const authHandlers: Handlers<typeof authRoutes> = {
     await optOutEverywhere(context, session.sessionId);
     return done(endSession(context, session));
   },
+  requestSocketTicket: async ({ db }, { sessionId }) => ({
+    ticket: await issueTicket(db, sessionId),
+  }),
   getMe: (_context, { user }) => userView(user),
 };

@@ -7,23 +7,17 @@ import { changeHome } from '../foundation/run-change';
 import { throttle } from '../services/auth/throttle';
 import { listInvitations, loadHousehold } from '../services/household/household-view';
 import { answerInvitation, invite, withdrawInvitation } from '../services/household/invitations';
-import {
-  leaveHome,
-  removeMember,
-  requireStillOwner,
-  transferHome,
-} from '../services/household/membership';
+import { leaveHome, removeMember, transferHome } from '../services/household/membership';
 import { done, type Handlers } from './handler';
 
 const DAILY = { minutes: 24 * 60 };
 
-function changeAsOwner(
+function changeHousehold(
   context: Context,
   caller: HomeCaller,
   apply: (change: HomeChange) => Promise<void>,
 ): Promise<Household> {
   return changeHome(context, caller.homeId, async (change) => {
-    await requireStillOwner(change.tx, caller);
     await apply(change);
     return loadHousehold(change.tx, caller.homeId);
   });
@@ -37,14 +31,16 @@ export const householdHandlers: Handlers<typeof householdRoutes> = {
     await throttle(context, { name: 'invite-user', tries: 40, ...DAILY }, user.id);
     // Per sender, so that a stranger cannot use up an address's allowance.
     await throttle(context, { name: 'invite-pair', tries: 3, ...DAILY }, user.id + body.email);
-    return changeAsOwner(context, call, (change) => invite(change, user, body.email));
+    return changeHousehold(context, call, (change) => invite(change, user, body.email));
   },
   withdrawInvitation: (context, call) =>
-    changeAsOwner(context, call, (change) => withdrawInvitation(change, call.params.invitationId)),
+    changeHousehold(context, call, (change) =>
+      withdrawInvitation(change, call.params.invitationId),
+    ),
   removeMember: (context, call) =>
-    changeAsOwner(context, call, (change) => removeMember(change, call.params.userId)),
+    changeHousehold(context, call, (change) => removeMember(change, call.params.userId)),
   transferHome: (context, call) =>
-    changeAsOwner(context, call, (change) => transferHome(change, call.user, call.body.userId)),
+    changeHousehold(context, call, (change) => transferHome(change, call.user, call.body.userId)),
   leaveHome: (context, { homeId, user }) =>
     done(changeHome(context, homeId, (change) => leaveHome(change, user))),
   listInvitations: (context, { user }) => listInvitations(context, user.email),

@@ -9,6 +9,7 @@ import {
 import { json, Router, urlencoded } from 'express';
 import type { Context } from '../foundation/context';
 import { admit } from '../middleware/access';
+import { createHeavyReadQueue } from '../middleware/heavy-reads';
 import { pathIds, validate } from '../middleware/validate';
 import { once } from '../services/repeats/once';
 import { handlers } from './handlers';
@@ -16,15 +17,16 @@ import { handlers } from './handlers';
 type AnyHandler = (context: Context, call: object) => unknown;
 
 /** Serves every route of the contract: access rule first, then validation, then its handler. */
-export function createRouter(context: Context): Router {
+export function createRouter(shared: Context): Router {
   const router = Router();
+  const queueHeavy = createHeavyReadQueue();
   const limit = LIMITS.messageBytes;
   for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
     const handle = handlers[name as RouteName] as AnyHandler;
     const readBody = route.encoding === 'form' ? urlencoded({ limit }) : json({ limit });
     router[route.method](route.path, readBody, async (request, response) => {
       const params = pathIds(request);
-      const caller = await admit(context, route, request, params.id);
+      const { context, caller } = await admit(shared, route, request, params.id);
       const call = {
         ...caller,
         params,
@@ -33,7 +35,9 @@ export function createRouter(context: Context): Router {
         client: request.ip ?? '',
         http: { request, response },
       };
-      const work = (): unknown => handle(context, call);
+      const run = (): unknown => handle(context, call);
+      const work = (): unknown =>
+        route.heavy ? queueHeavy(context.actor?.id ?? call.client, run) : run();
       const key = isCreate(route) && request.get(IDEMPOTENCY_HEADER);
       const answer = await (key
         ? once(context, [key, request.get('authorization'), request.path, request.body], work)

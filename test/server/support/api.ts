@@ -24,7 +24,8 @@ export function apiClient(serverUrl, token?) {
     },
     /** Opens the phone's socket and waits until the server has let it in. */
     async listen() {
-      const socket = await openSocket(`${serverUrl()}/ws?token=${token}`, appEventSchema);
+      const { ticket } = (await call('requestSocketTicket')).body;
+      const socket = await openSocket(`${serverUrl()}/ws?token=${ticket}`, appEventSchema);
       await socket.next('server.time');
       return socket;
     },

@@ -12,6 +12,7 @@ import { conflict } from '../../refusal';
 import { sendSignals } from '../../signals/signal';
 import { dropInvitation } from '../household/invitations';
 import { leaveHome } from '../household/membership';
+import { unname } from '../notifications/named-people';
 import { endGrants } from '../support/end-grants';
 
 /**
@@ -57,6 +58,7 @@ export function deleteAccount(context: Context, user: UserRow): Promise<void> {
         if (joined.some(({ id }) => id === homeId)) await leaveHome(change, user);
       });
     }
+    await unname(tx, user);
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await tx.delete(users).where(eq(users.id, user.id));
     await sendSignals(tx, [{ kind: 'access', userId: user.id }]);

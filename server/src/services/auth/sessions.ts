@@ -1,7 +1,7 @@
 import { LIMITS, type User } from '@roomtide/core/contract';
 import { DAY, toIso } from '@roomtide/core/time';
 import { eq, sql } from 'drizzle-orm';
-import { only, prepared } from '../../database/connection';
+import { only, prepared, type Queries } from '../../database/connection';
 import type { Session } from '../../foundation/caller';
 import { changeUser } from '../../foundation/change-user';
 import type { Context } from '../../foundation/context';
@@ -46,14 +46,35 @@ export async function openSession(
   return { token, user: userView(user) };
 }
 
+const SESSION = { sessionId: sessions.id, expiresAt: sessions.expiresAt, user: users };
+
 const sessionByToken = prepared((queries) =>
   queries
-    .select({ sessionId: sessions.id, expiresAt: sessions.expiresAt, user: users })
+    .select(SESSION)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('session_by_token'),
 );
+
+// The user first, as when an account is deleted, so that the two cannot deadlock.
+const heldSession = prepared((queries) =>
+  queries
+    .select(SESSION)
+    .from(users)
+    .innerJoin(sessions, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .for('key share')
+    .prepare('hold_session'),
+);
+
+/** Finds a session that has not been ended, and keeps it so for the rest of the transaction. */
+export async function holdSession(
+  queries: Queries,
+  sessionId: string,
+): Promise<Session | undefined> {
+  return (await heldSession(queries).execute({ sessionId }))[0];
+}
 
 export async function findSession(
   { db, clock }: Context,

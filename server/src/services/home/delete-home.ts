@@ -9,17 +9,19 @@ import { supportGrants } from '../../models/installer';
 import { invitations } from '../../models/invitations';
 import { users } from '../../models/users';
 import { sendSignals, type Signal } from '../../signals/signal';
-import { requireStillOwner } from '../household/membership';
 import { bidFarewell } from '../notifications/farewell';
 import { issueDefaultPlan } from '../stations/default-plan';
 import { isOpenIn } from '../support/end-grants';
 
 /** Every table that refers to a home or its rooms cascades, so one DELETE leaves nothing behind. */
-export function deleteHome({ db, clock }: Context, caller: HomeCaller): Promise<void> {
+export function deleteHome(
+  { db, clock, confirmAccess }: Context,
+  caller: HomeCaller,
+): Promise<void> {
   const { homeId } = caller;
   return transaction(db, async (tx) => {
     const { home, station } = await lockHome(tx, homeId);
-    await requireStillOwner(tx, caller);
+    await confirmAccess?.(tx);
     const members = await loadMembers(tx, homeId);
     const invitees = await tx
       .select({ user: users })

@@ -3,7 +3,7 @@ import { localHourStart } from '@roomtide/core/time';
 import type { HomeChange } from '../../foundation/home-change';
 import { circleChanged } from '../geofence/circle';
 import { moveHolidays } from '../modes/move-holidays';
-import { recutHours } from '../readings/store';
+import { recutHours } from '../readings/recut';
 import { locationChanged } from '../weather/cache';
 
 export async function updateHomeDetails(
@@ -16,7 +16,7 @@ export async function updateHomeDetails(
   if (change.home.timezone !== oldZone) {
     await moveHolidays(change, oldZone);
   }
-  if (localHourStart(change.now, change.home.timezone) !== hourStart) await recutHours(change);
+  if (localHourStart(change.now, change.home.timezone) !== hourStart) recutHours(change);
   if (location !== undefined) {
     const { lat, lon } = location ?? { lat: null, lon: null };
     const moved = lat !== change.home.lat || lon !== change.home.lon;

@@ -7,7 +7,6 @@ import { homes } from '../../models/homes';
 import { stations } from '../../models/stations';
 import { conflict } from '../../refusal';
 import { followStation } from '../devices/network';
-import { requireStillOwner } from '../household/membership';
 import { withdrawCommands } from '../rooms/commands';
 import { issueLonePlan } from '../stations/default-plan';
 import { heardFromStation, OFFLINE_AFTER } from '../stations/heartbeat';
@@ -23,7 +22,6 @@ export async function moveHome(
   const { serial } = await stationWithLabel(context.db, label);
   await transaction(context.db, async (tx) => {
     const left = await changeHomeIn(context, tx, homeId, async (change) => {
-      await requireStillOwner(tx, caller);
       if (change.station.serial === serial) return undefined;
       const successor = only(
         await tx.select().from(stations).where(eq(stations.serial, serial)).for('update'),

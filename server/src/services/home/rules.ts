@@ -2,6 +2,7 @@ import type { HomeRules } from '../../foundation/context';
 import { geofenceDuty } from '../geofence/pause';
 import { insightsDuty } from '../insights/duty';
 import { modesDuty } from '../modes/duty';
+import { recutDuty } from '../readings/recut';
 import { commandsDuty } from '../rooms/commands';
 import { holdsDuty } from '../rooms/holds';
 import { deliveryDuty } from '../stations/delivery';
@@ -26,5 +27,6 @@ export const HOME_RULES: HomeRules = {
     weather: weatherDuty,
     insights: insightsDuty,
     upkeep: upkeepDuty,
+    recut: recutDuty,
   },
 };

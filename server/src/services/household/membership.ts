@@ -1,7 +1,5 @@
 import type { Role } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
-import type { Queries } from '../../database/connection';
-import { checkRole, type HomeCaller } from '../../foundation/caller';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadMembers } from '../../foundation/members';
 import { memberships } from '../../models/homes';
@@ -14,13 +12,6 @@ import { bidFarewell } from '../notifications/farewell';
 import { notify } from '../notifications/notify';
 import { cancelUnsentMail } from '../notifications/outbox';
 import { endGrants } from '../support/end-grants';
-
-/** Call under the home's lock: the home may have changed hands since the request was let in. */
-export async function requireStillOwner(tx: Queries, caller: HomeCaller): Promise<void> {
-  const members = await loadMembers(tx, caller.homeId);
-  const role = members.find(({ user }) => user.id === caller.user.id)?.role ?? null;
-  checkRole('owner', { ...caller, role });
-}
 
 async function requireMember(
   { tx, home }: HomeChange,

@@ -9,6 +9,8 @@ const UNDO_TIME = 10 * MINUTE;
 
 function notificationView({
   sequence,
+  namedUserId,
+  namedAs,
   deletedAt,
   createdAt,
   ...row

@@ -2,6 +2,8 @@ import { NOTIFICATION_KINDS, type NotificationType } from '@roomtide/core/contra
 import type { HomeChange } from '../../foundation/home-change';
 import { loadMembers } from '../../foundation/members';
 import { notifications } from '../../models/notifications';
+import type { UserRow } from '../../models/users';
+import { namingOf } from './named-people';
 import { queueMail } from './outbox';
 
 interface Notice {
@@ -11,13 +13,15 @@ interface Notice {
   roomId?: string | null;
   /** Its mail goes out only while this fault lasts. */
   faultKey?: string;
+  /** The person whom the text names, unless that is whoever made the request. */
+  names?: UserRow;
   /** The whole household unless given. */
   to?: 'owner' | { userId: string };
 }
 
 export async function notify(
   change: HomeChange,
-  { to, faultKey, ...notice }: Notice,
+  { to, faultKey, names = change.context.actor, ...notice }: Notice,
 ): Promise<void> {
   const { tx, home, now } = change;
   const recipients = (await loadMembers(tx, home.id))
@@ -26,10 +30,17 @@ export async function notify(
     .filter(({ mutedTypes }) => !mutedTypes.some((type) => type === notice.type));
   if (recipients.length === 0) return;
 
+  const naming = namingOf(names, `${notice.title} ${notice.body}`);
   const stored = await tx
     .insert(notifications)
     .values(
-      recipients.map(({ id }) => ({ ...notice, userId: id, homeId: home.id, createdAt: now })),
+      recipients.map(({ id }) => ({
+        ...notice,
+        ...naming,
+        userId: id,
+        homeId: home.id,
+        createdAt: now,
+      })),
     )
     .returning({ notificationId: notifications.id, userId: notifications.userId });
   for (const ids of stored) change.signal({ kind: 'notification', ...ids });

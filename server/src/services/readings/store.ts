@@ -1,10 +1,7 @@
 import type { FoldedReading } from '@roomtide/core/readings';
 import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
-import { eq } from 'drizzle-orm';
 import { type Database, type Queries, runNamed } from '../../database/connection';
-import type { HomeChange } from '../../foundation/home-change';
-import { hourlyReadings } from '../../models/readings';
-import { retentionStart, withPartitions } from './partitions';
+import { withPartitions } from './partitions';
 
 const IMPORT_BATCH = 20_000;
 
@@ -69,7 +66,7 @@ const ROLL_UP_HOURS = `
   group by 1, 2
   on conflict (room_id, at) do update set ${hourlyNames.map((name) => `${name} = excluded.${name}`).join(', ')}`;
 
-async function rollUpHours(
+export async function rollUpHours(
   queries: Queries,
   timezone: string,
   added: Pick<FoldedReading, 'roomId' | 'at'>[],
@@ -81,15 +78,6 @@ async function rollUpHours(
     text: ROLL_UP_HOURS,
     values: [roomIds, toIso(Math.min(...hours)), toIso(Math.max(...hours) + HOUR)],
   });
-}
-
-/** For a home whose new time zone starts its hours at another minute. */
-export async function recutHours({ tx, home, rooms, now }: HomeChange): Promise<void> {
-  for (const { id: roomId } of rooms) {
-    await tx.delete(hourlyReadings).where(eq(hourlyReadings.roomId, roomId));
-    const edges = [retentionStart(now), now + HOUR].map((at) => ({ roomId, at }));
-    await rollUpHours(tx, home.timezone, edges);
-  }
 }
 
 /** Adds to the 5-minute readings, and brings their hours up to date. */

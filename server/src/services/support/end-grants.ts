@@ -52,6 +52,7 @@ export async function endGrants(
     await notify(change, {
       type: 'supportRequest',
       to: 'owner',
+      names: installer ?? undefined,
       title: 'Remote support ended',
       body: `${subject} ${CAUSES[cause]}`,
     });
