@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
-import { RoomRun, createWeather, randomRoom } from '@roomtide/dev/house/index';
+import { createWeather, randomHouse } from '@roomtide/dev/house/index';
+import { HouseRun } from '@roomtide/dev/run/index';
 import { refreshWeather } from '@roomtide/server/jobs/refresh-weather';
 import { readings } from '@roomtide/server/models/readings';
 import { createHttpWeatherFeed } from '@roomtide/server/feeds/weather-feed';
@@ -199,11 +200,13 @@ test('a floor is learned from its readings and starts hours early, except while 
   // A first report makes the month's partition.
   await station.report({ [other.id]: {} });
   const now = server.clock.now();
-  const room = randomRoom(3, 'living', { emitter: 'floor' });
-  const week = new RoomRun({ room, weather: createWeather(3), from: now - 7 * DAY }).runUntil(now);
+  const house = randomHouse(3, { kinds: ['living'], emitter: 'floor' });
+  const week = new HouseRun({ house, weather: createWeather(3), from: now - 7 * DAY }).runUntil(
+    now,
+  );
   await server.db
     .insert(readings)
-    .values(week.readings.map((reading) => ({ ...reading, roomId: floor.id, samples: 5 })));
+    .values(week.rooms[0].known.readings.map((reading) => ({ ...reading, roomId: floor.id })));
   await server.advance(HOUR);
 
   const learned = { learned: true, next: { reason: 'warmOnTime' } };

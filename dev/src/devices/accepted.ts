@@ -33,14 +33,16 @@ function fits(feature: Feature, value: unknown): boolean {
 /** What a model's real definition lets through. */
 export class Accepted {
   private static readonly byModel = new Map<string, Accepted>();
-  private readonly features: Feature[];
+  private readonly features = new Map<string | undefined, Feature[]>();
   private readonly takesOnTime: boolean;
 
   constructor(
     definition: Definition,
     readonly listing: Required<BridgeDevice> = bridgeDevice(definition, { address: '', name: '' }),
   ) {
-    this.features = listing.definition.exposes.flatMap(leavesOf);
+    for (const leaf of listing.definition.exposes.flatMap(leavesOf)) {
+      this.features.set(leaf.property, [...(this.features.get(leaf.property) ?? []), leaf]);
+    }
     this.takesOnTime = definition.toZigbee.some(({ key }) => key?.includes('on_time'));
   }
 
@@ -61,6 +63,6 @@ export class Accepted {
   }
 
   private named(property: string, access: number): Feature[] {
-    return this.features.filter((it) => it.property === property && (it.access ?? 0) & access);
+    return this.features.get(property)?.filter((it) => (it.access ?? 0) & access) ?? [];
   }
 }

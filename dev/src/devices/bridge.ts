@@ -36,7 +36,10 @@ export class Bridge {
   constructor(private readonly clock: Clock) {}
 
   add(device: SimulatedDevice): void {
-    device.transmit = (payload) => this.publishState(device, payload);
+    device.transmit = (property, value) => {
+      device.saved.cache[property] = value;
+      this.publishState(device);
+    };
     this.devices.push(device);
   }
 
@@ -51,7 +54,7 @@ export class Bridge {
     this.publish('bridge/state', { state: 'online' }, true);
     this.publishInfo();
     this.publishDevices();
-    for (const device of this.listed) this.publishState(device, {});
+    for (const device of this.listed) this.publishState(device);
   }
 
   step(): void {
@@ -68,16 +71,17 @@ export class Bridge {
   announce(device: SimulatedDevice): void {
     if (device.saved.network !== 'joined' || !device.isReachable) return;
     this.publishEvent('device_announce', device);
-    device.report();
+    this.publishState(device, device.state);
   }
 
   receive(topic: string, payload: object): void {
     if (topic.startsWith('bridge/request/')) return this.answer(topic, payload);
-    const [, name, verb] = /^(.+)\/(set|get)$/.exec(topic) ?? [];
-    if (!name) return;
+    const isSet = topic.endsWith('/set');
+    if (!isSet && !topic.endsWith('/get')) return;
+    const name = topic.slice(0, topic.lastIndexOf('/'));
     const device = this.find(name);
     if (!device) this.logError(`Entity '${name}' is unknown`);
-    else if (verb === 'set') this.set(device, payload);
+    else if (isSet) this.set(device, payload);
     else this.get(device, Object.keys(payload));
   }
 
@@ -110,7 +114,7 @@ export class Bridge {
     const accepted = Accepted.by(device.model.model);
     for (const property of properties) {
       if (!accepted.canGet(property)) this.refuse(device, `get ${property}`);
-      else if (this.reaches(device, 'get', [property])) device.report([property]);
+      else if (this.reaches(device, 'get', [property])) device.report(property);
     }
   }
 
@@ -181,7 +185,7 @@ export class Bridge {
     if (this.find(to)) throw new RequestError(`friendly_name '${to}' is already in use`);
     device.saved.name = to;
     this.publishDevices();
-    this.publishState(device, {});
+    this.publishState(device);
     return { from, to };
   }
 
@@ -195,7 +199,7 @@ export class Bridge {
   private welcome(device: SimulatedDevice): void {
     device.saved.network = 'joined';
     this.publishEvent('device_interview', device, { status: 'successful', supported: true });
-    device.report();
+    this.publishState(device, device.state);
   }
 
   private publishEvent(type: string, { saved }: SimulatedDevice, more: object = {}): void {
@@ -213,9 +217,10 @@ export class Bridge {
     this.publish('bridge/devices', [COORDINATOR, ...this.listed.map(listingOf)], true);
   }
 
-  private publishState(device: SimulatedDevice, news: Payload): void {
+  private publishState(device: SimulatedDevice, news?: Payload): void {
     const { name, cache } = device.saved;
-    Object.assign(cache, news).linkquality = device.linkQuality;
+    if (news) Object.assign(cache, news);
+    cache.linkquality = device.linkQuality;
     this.publish(name, { ...cache });
   }
 

@@ -58,7 +58,7 @@ export function newDevice(fitted: Fitted, network: SavedDevice['network'] = 'joi
 /** What all firmware shares: settings, reports on a change, and the ways to break. */
 export abstract class SimulatedDevice {
   /** Set by the bridge. */
-  transmit: (payload: Payload) => void = () => {};
+  transmit: (property: string, value: Value) => void = () => {};
   /** How often a command has changed a setpoint. */
   setpointChanges = 0;
   protected readonly seed: number;
@@ -112,18 +112,22 @@ export abstract class SimulatedDevice {
     );
     if (missed.length > 0) {
       faults.missesCommand = false;
-      this.after(MINUTE, () => this.report(missed));
+      this.after(MINUTE, () => missed.forEach((property) => this.report(property)));
     } else if (faults.slow) this.after(SLOW_BY, () => this.obey(settings));
     else this.obey(settings);
   }
 
-  /** Sends the true values of these properties, or of all. */
-  report(properties = Object.keys({ ...this.saved.values, ...this.saved.gauges })): void {
-    const known = properties.flatMap((property): [string, Value][] => {
-      const value = this.read(property);
-      return value === undefined ? [] : [[property, value]];
-    });
-    if (known.length > 0) this.send(Object.fromEntries(known));
+  /** Sends the true value of a property that it has. */
+  report(property: string): void {
+    const value = this.read(property);
+    if (value !== undefined) this.send(property, value);
+  }
+
+  /** Every true value. */
+  get state(): Payload {
+    const { values, gauges } = this.saved;
+    const measured = Object.values(gauges).map(({ property, value }) => [property, value]);
+    return { ...values, ...Object.fromEntries(measured) };
   }
 
   forgetSettings(): void {
@@ -146,8 +150,7 @@ export abstract class SimulatedDevice {
       if (changed && isSetpoint(property)) this.setpointChanges++;
       this.saved.values[property] = value;
       const isReported = changed && (isSetpoint(property) || property.startsWith('state'));
-      if (isReported || value !== sent || this.model.answersItself)
-        this.send({ [property]: value });
+      if (isReported || value !== sent || this.model.answersItself) this.send(property, value);
     }
     this.work(0);
   }
@@ -162,7 +165,7 @@ export abstract class SimulatedDevice {
     if (this.now < gauge.dueAt && Math.abs(value - gauge.reported) < step - 1e-6) return;
     gauge.reported = value;
     gauge.dueAt = this.now + atLeastEvery;
-    this.send({ [gauge.property]: value });
+    this.send(gauge.property, value);
   }
 
   /** Like `measure`, but a lying thermometer reports every new lie. */
@@ -176,11 +179,11 @@ export abstract class SimulatedDevice {
     const { values } = this.saved;
     if (values[property] === value) return;
     values[property] = value;
-    this.send({ [property]: value });
+    this.send(property, value);
   }
 
-  private send(payload: Payload): void {
-    if (this.isReachable && this.saved.network === 'joined') this.transmit(payload);
+  private send(property: string, value: Value): void {
+    if (this.isReachable && this.saved.network === 'joined') this.transmit(property, value);
   }
 
   private after(delay: number, act: () => void): void {

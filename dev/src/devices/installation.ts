@@ -74,8 +74,7 @@ export class Installation {
     this.building = new Building(saved.house, saved.building, weather, once);
     for (const device of saved.devices) this.attach(device);
     this.stepDevices(0);
-    // This fills the bridge's cache, as pairing does.
-    for (const device of this.devices) device.report();
+    for (const device of this.devices) device.saved.cache = device.state;
   }
 
   get now(): number {

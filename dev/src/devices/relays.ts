@@ -46,7 +46,7 @@ export class Relay extends SimulatedDevice {
     }
     if (this.now < (memory.heartbeatAt ?? 0)) return;
     memory.heartbeatAt = this.now + HEARTBEAT;
-    this.report();
+    for (const state of this.states) this.report(state);
   }
 }
 

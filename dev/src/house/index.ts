@@ -8,7 +8,5 @@ export * from './physics';
 export * from './plant';
 export * from './random';
 export * from './room-kinds';
-export * from './room-run';
 export * from './rooms';
 export * from './weather';
-export * from './window-watch';

@@ -1,4 +1,3 @@
-import type { ActiveState } from '@roomtide/core/contract';
 import { EMITTER_KINDS, fullPower, type Emitter } from './emitters';
 import { itemAt } from './item-at';
 import { saturationMoisture } from './moisture';
@@ -60,9 +59,6 @@ export interface RoomState {
   lost: number;
   fromNeighbours: number;
 }
-
-type Drive = -1 | 0 | 1;
-export const DRIVES: Record<ActiveState, Drive> = { cooling: -1, idle: 0, heating: 1 };
 
 /** Longer steps would overshoot with a window wide open. */
 export const MAX_STEP_SECONDS = 60;

@@ -88,6 +88,7 @@ export interface HomeSetup {
 /** The server's part in heating a home, by the same rules in `core`, without the database. */
 export class MemoryServer {
   readonly rooms: ServedRoom[];
+  plansEarlyStarts = true;
   private plan: Plan = { version: 0, afterSeq: 0, systemMode: 'heating', rooms: [] };
   private readonly store = new ReadingStore(
     (at) => this.outdoorAt(at),
@@ -112,7 +113,8 @@ export class MemoryServer {
   planAt(now: number): Plan {
     const { plan, forecast, setup } = this;
     const rooms = this.rooms.map((room) => {
-      if (now >= room.planner.dueAt) room.reviseEarlyStart(now, forecast, setup.predictionEnabled);
+      const isDue = this.plansEarlyStarts && now >= room.planner.dueAt;
+      if (isDue) room.reviseEarlyStart(now, forecast, setup.predictionEnabled);
       return room.planAt(now);
     });
     const outlook = forecast?.hourly;

@@ -21,7 +21,7 @@ export class RoomPlanner {
   dueAt = 0;
 
   constructor(
-    public warmOnTime: boolean,
+    private readonly warmOnTime: boolean,
     private readonly emitter: Emitter | null,
   ) {}
 

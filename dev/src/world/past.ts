@@ -9,7 +9,7 @@ import type { EnergyUse, Weather } from '../house';
 import { HomeRun, type MemoryServer, type Reading } from '../run';
 import type { SavedHouse } from './house';
 
-/** To save time, what is older is lived in steps of five minutes, and without Warm on time. */
+/** To save time, what is older is lived in steps of five minutes, and without early starts. */
 const IN_FULL = 3 * DAY;
 const STORED_AT_ONCE = 10 * DAY;
 
@@ -51,7 +51,6 @@ export async function relive(
     server,
     weather,
   });
-  const punctual = server.rooms.map(({ planner }) => planner).filter((it) => it.warmOnTime);
   const meter: MeterState[] = [];
   let storing = Promise.resolve();
   let storedUntil = run.now - (run.now % READING_SPAN);
@@ -59,7 +58,7 @@ export async function relive(
   while (run.now < to) {
     const { now } = run;
     const isRecent = to - now <= IN_FULL;
-    for (const planner of punctual) planner.warmOnTime = isRecent;
+    server.plansEarlyStarts = isRecent;
     if (now % DAY === 0) meter.push({ at: now, ...run.plant.used });
     for (const room of server.rooms) {
       const facts = { ...room.facts, ...changesAt?.(room.id, now, room.facts) };
