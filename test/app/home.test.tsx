@@ -7,7 +7,7 @@ import {
   type StationStatus,
 } from '@roomtide/core/contract';
 import { HOUR, MINUTE, toIso } from '@roomtide/core/time';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { aHome, aMode, aRoom, id, NOW } from './support/fixtures';
 import { renderApp } from './support/render-app';
@@ -78,6 +78,14 @@ describe('Home', () => {
     await renderApp({ answers: { listRooms } });
     await screen.findByText('Room 12');
     expect(screen.getAllByText(/^Room \d+$/)).toHaveLength(12);
+  });
+
+  it('lets the owner reorder the rooms', async () => {
+    const { api } = await renderApp({ answers: { orderRooms: [] } });
+    await press('Reorder rooms');
+    await press('Move Bedroom up');
+    await press('Save order');
+    expect(api.calls('orderRooms')[0].body).toEqual({ roomIds: [id(101), id(100)] });
   });
 
   it('switches to another home', async () => {
@@ -159,6 +167,12 @@ describe('Room Detail', () => {
     await press('Increase hours to hold');
     fireEvent(dial(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
     await sends({ targetTemp: 20.5, holdHours: 3 });
+  });
+
+  it('leaves a hold’s end alone when only its temperature changes', async () => {
+    const { sends } = await openRoom({ targetTemp: 23, hold });
+    await press('Warmer');
+    await sends({ targetTemp: 23.5, holdHours: 3, keepEnd: true });
   });
 
   it('reverts a target that gets no answer', async () => {
@@ -262,7 +276,7 @@ describe('modes', () => {
 
   it.each(['Away', 'Home'])('offers to end the holds that would outrank %s', async (mode) => {
     const { api } = await renderApp({ answers: { listRooms: [aRoom({ hold })] } });
-    await press(mode);
+    fireEvent.press(within(await screen.findByLabelText('Modes')).getByLabelText(mode));
     await screen.findByText('23.0° until 20:45');
     await press('End this hold', 'switch');
     await press(`Switch to ${mode}`);

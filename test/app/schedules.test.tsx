@@ -158,7 +158,7 @@ test('a running exception shows its times, and a later day extends it', async ()
   const { save } = await openEditor(everyday, {
     listSchedules: [{ ...everyday, exceptions: [running] }],
   });
-  await press(/Mon–Fri: 06:00 – 22:00/);
+  await press(/Mon–Fri: 06:00–.22:00/);
   await press('Tuesday 12 January 2027');
   await press('Use on 4–12 Jan');
   expect((await save()).exceptions).toEqual([{ ...running, to: '2027-01-12' }]);

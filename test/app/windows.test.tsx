@@ -123,6 +123,7 @@ describe('notifications', () => {
         countUnread: { count: 2 },
         markRead: DONE,
         deleteNotification: DONE,
+        restoreNotification: DONE,
       },
     });
     await press('Notifications, 2 unread');
@@ -141,7 +142,7 @@ describe('notifications', () => {
     expect(screen.queryByLabelText(/^Unread/)).toBeNull();
   });
 
-  test('are deleted by swipe or by button, and come back if that fails', async () => {
+  test('are deleted by swipe or by button, and come back on Undo or if that fails', async () => {
     const { api } = await openInbox();
     const { props } = screen.UNSAFE_getAllByType(Swipeable)[0];
     await act(async () => {
@@ -150,6 +151,9 @@ describe('notifications', () => {
     });
     await waitFor(() => expect(screen.queryByText(battery.title)).toBeNull());
     expect(api.calls('deleteNotification')).toMatchObject([{ params: { id: battery.id } }]);
+    await press('Undo');
+    await screen.findByText(battery.title);
+    expect(api.calls('restoreNotification')).toMatchObject([{ params: { id: battery.id } }]);
 
     api.refuse('deleteNotification', 500, FAULT);
     await press('Delete “Party ended”');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RoomIcon } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
+import { memberships } from '@roomtide/server/models/homes';
 import { schedules } from '@roomtide/server/models/schedules';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import type { HomeChange } from '@roomtide/server/foundation/home-change';
@@ -81,6 +82,11 @@ export async function seedDemoHome(
         predictionEnabled: true,
         geofenceEnabled: true,
       });
+      // Or Home would open on the offer to be counted.
+      await change.tx
+        .update(memberships)
+        .set({ declinedGeofence: true })
+        .where(eq(memberships.homeId, change.home.id));
     },
   });
   await moveMember(world, true);

@@ -1,4 +1,6 @@
-import { MEMBER } from '@roomtide/dev/demo/people';
+import { moveMember } from '@roomtide/dev/demo/member-phone';
+import { OWNER } from '@roomtide/dev/demo/people';
+import { apiAs } from '../../e2e/support/scratch-world';
 
 export const modes = {
   legs: {
@@ -35,13 +37,12 @@ export const modes = {
       await phone.see('14–19 Jan');
     },
 
-    async counting(phone, { home: { owner, params } }) {
-      await owner.ok('updateGeofence', { params, body: { enabled: true } });
-      await owner.ok('joinGeofence', { params });
-      const report = (reports) => owner.ok('reportPresence', { body: { reports } });
-      const [{ id: regionId }] = (await report([])).regions;
-      await report([{ regionId, inside: false, sequence: 1 }]);
-      await phone.signIn(MEMBER.email);
+    async counting(phone, { world, home: { params } }) {
+      const earlierSession = await apiAs(world, OWNER.email);
+      await earlierSession.ok('joinGeofence', { params });
+      await earlierSession.ok('signOut');
+      await moveMember(world, false);
+      await phone.signIn();
       await phone.see('Should geofencing count you?');
       await phone.shot('count-me');
       await phone.tap('Count me', 'Continue');
@@ -49,6 +50,31 @@ export const modes = {
       await phone.openTab('More', 'Sign out');
       await phone.see('will switch to Away');
       await phone.shot('sign-out-warning');
+    },
+
+    async longWords(phone, { home: { owner, params } }) {
+      const names = [
+        'Kinderschlafzimmer',
+        'Hauswirtschaftsraum',
+        'Dachgeschossarbeitszimmer',
+        'Wintergarten',
+      ];
+      const rooms = (await owner.ok('listRooms', { params })).map((room, place) => ({
+        ...room,
+        name: names[place] ?? room.name,
+      }));
+      await owner.ok('nameRooms', { params, body: { rooms } });
+      const [schedule] = await owner.ok('listSchedules', { params });
+      await owner.ok('createSchedule', {
+        params,
+        body: { ...schedule, name: 'Wochenendheizungsprogramm', roomIds: [] },
+      });
+      await phone.signIn();
+      await phone.see('Wintergarten');
+      await phone.shot('long-words');
+      await phone.screen('Dachgeschoss', 'long-title');
+      await phone.openTab('Schedules', 'Wochenend', 'Delete schedule');
+      await phone.shot('long-dialog');
     },
   },
 };

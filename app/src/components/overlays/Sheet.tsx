@@ -1,14 +1,20 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, radius, space, ThemeContext, useTheme, type Tone } from '../../theme';
 import { Row, Stack } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
 import { IconButton } from '../controls/IconButton';
 import { FittedText } from '../display/FittedText';
 import { IconTile } from '../display/Icon';
@@ -123,6 +129,7 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, children }: SheetProp
 
 function Backdrop({ style, ...position }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
+  const { close } = useBottomSheet();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <BottomSheetBackdrop
@@ -130,12 +137,21 @@ function Backdrop({ style, ...position }: BottomSheetBackdropProps): ReactNode {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      // A tap beside the keyboard is meant to put it away, not to lose what was typed.
-      pressBehavior={typing ? 0 : 'close'}
-      onPress={Keyboard.dismiss}
-      accessibilityLabel="Leave this sheet"
+      // Its own tap would take the second half of the double tap that opened the sheet.
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       style={[style, styles.backdrop]}
-    />
+    >
+      <Touchable
+        aria-label="Leave this sheet"
+        feedback="dim"
+        // A tap beside the keyboard is meant to put it away, not to lose what was typed.
+        onPress={() => (typing ? Keyboard.dismiss() : close())}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -17,7 +17,7 @@ export function ModeEnd({ at, holiday, zone }: ModeEndProps): ReactNode {
   const now = useNow();
   const why =
     holiday?.endAt &&
-    `Your booked holiday takes over then. When that ends ${formatDayAt(holiday.endAt, zone, now)}, this does not come back.`;
+    `Your booked holiday takes over then, and your schedules resume ${formatDayAt(holiday.endAt, zone, now)}.`;
   return (
     <ListRow
       icon={holiday ? MODES.holiday.icon : Clock}

@@ -22,7 +22,8 @@ interface BlockRowProps {
 
 function describe(block: ScheduleBlock, weekday: number): string {
   const { label } = REASONS[block.level];
-  if (block.weekday !== weekday) return `${label}, from ${weekdayName(block.weekday)}`;
+  if (block.weekday !== weekday)
+    return `${label}, from ${weekdayName(block.weekday)} ${block.start}`;
   return isOvernight(block) ? `${label}, until ${weekdayName(weekdayAfter(weekday))}` : label;
 }
 
@@ -30,7 +31,7 @@ export function BlockRow({ block, weekday, temp, refused, onPress }: BlockRowPro
   const { icon, tone } = REASONS[block.level];
   return (
     <ListRow
-      title={formatSpan(block)}
+      title={block.weekday === weekday ? formatSpan(block) : `Until ${block.end}`}
       subtitle={describe(block, weekday)}
       value={formatTempShort(temp)}
       icon={refused ? TriangleAlert : icon}

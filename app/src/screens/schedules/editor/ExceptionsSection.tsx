@@ -56,7 +56,11 @@ export function ExceptionsSection({
       {open && (
         <Sheet
           title={open === 'new' ? 'New exception' : 'Change exception'}
-          subtitle="Tap one day, or the first and the last."
+          subtitle={
+            open === 'new'
+              ? 'Tap one day, or the first and the last.'
+              : 'Tap a later day to extend it.'
+          }
           onClose={() => setOpen(null)}
         >
           <ExceptionForm

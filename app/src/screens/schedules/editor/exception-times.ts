@@ -6,7 +6,6 @@ import {
 } from '@roomtide/core/contract';
 import { exceptionBlocks } from '@roomtide/core/schedule';
 import { addDays, daysBetween, weekdayOf } from '@roomtide/core/time';
-import { formatSpan } from '../wording';
 
 /** What an exception can follow: this schedule's blocks as stored, and the home's other schedules. */
 export interface Followable {
@@ -28,7 +27,8 @@ export function exceptionTimes(
     const comfort = blocks.filter(
       (block) => block.level === 'comfort' && (block.weekday ?? weekday) === weekday,
     );
-    const times = comfort.map(formatSpan).join(', ') || NO_COMFORT;
+    // The word joiner keeps a span on one line.
+    const times = comfort.map(({ start, end }) => `${start}–\u2060${end}`).join(', ') || NO_COMFORT;
     const name = weekdayName(weekday).slice(0, 3);
     const last = lines.at(-1);
     if (last?.times === times) last.names.push(name);
