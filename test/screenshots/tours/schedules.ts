@@ -57,6 +57,9 @@ export const schedules = {
       for (const { id } of await owner.ok('listRooms', { params })) {
         await owner.ok('assignSchedule', { params: { id }, body: { scheduleId: null } });
       }
+      for (const schedule of await owner.ok('listSchedules', { params })) {
+        await owner.ok('saveSchedule', { params: schedule, body: { ...schedule, exceptions: [] } });
+      }
       for (const { id } of await owner.ok('listSchedules', { params })) {
         await owner.ok('deleteSchedule', { params: { id } });
       }
