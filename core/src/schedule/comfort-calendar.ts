@@ -2,6 +2,7 @@ import {
   blockMinutes,
   wholeBlocks,
   type DayBlock,
+  type ScheduleBlock,
   type ScheduleFacts,
   type SystemMode,
 } from '../contract';
@@ -48,10 +49,15 @@ function comfortOf(today: Span[], yesterday: Span[]): ComfortPeriod[] {
     .sort((a, b) => a.start - b.start);
 }
 
-function neverChanges(week: ComfortPeriod[]): boolean {
-  const minutes = week.reduce((sum, { start, end }) => sum + end - start, 0);
-  const even = week.every(({ temp }) => temp === week[0]?.temp);
-  return minutes === 0 || (even && minutes === 7 * MINUTES_PER_DAY);
+/** What a day is at throughout: a comfort temperature or eco. Undefined where it changes. */
+function evenAt(day: ComfortPeriod[]): number | 'eco' | undefined {
+  const [first] = day;
+  if (!first) return 'eco';
+  const minutes = day.reduce(
+    (sum, { start, end, temp }) => sum + (temp === first.temp ? end - start : 0),
+    0,
+  );
+  return minutes === MINUTES_PER_DAY ? first.temp : undefined;
 }
 
 export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): ComfortCalendar {
@@ -62,8 +68,14 @@ export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): Co
         const { start, end } = blockMinutes(block);
         return { start, end, level: block.level, temp: blockTemp(schedule, season, block) };
       });
-  const week = WEEKDAYS.map((weekday) => comfortOf(spansOn(schedule.blocks, weekday), []));
-  const weekIsEven = neverChanges(week.flat());
+  // Most questions are about today, so each weekday is worked out when it is first asked for.
+  const week: ComfortPeriod[][] = [];
+  const usual = (weekday: number): ComfortPeriod[] =>
+    (week[weekday] ??= comfortOf(spansOn(schedule.blocks, weekday), []));
+  function weekIsEven(weekday: number): boolean {
+    const level = evenAt(usual(weekday));
+    return level !== undefined && WEEKDAYS.every((other) => evenAt(usual(other)) === level);
+  }
 
   const exceptions = schedule.exceptions.map(({ from, to, blocks }) => ({
     first: dayNumber(from),
@@ -73,17 +85,21 @@ export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): Co
   const exceptionOn = (day: number): (typeof exceptions)[number] | undefined =>
     exceptions.find(({ first, last }) => first <= day && day <= last);
   const isUsual = (day: number): boolean => !exceptionOn(day) && !exceptionOn(day - 1);
+  let whole: ScheduleBlock[] | undefined;
   // An overnight block belongs to the day on which it starts.
   const startingOn = (day: number): Span[] =>
-    spansOn(exceptionOn(day)?.blocks ?? wholeBlocks(schedule.blocks), weekdayOfDayNumber(day));
+    spansOn(
+      exceptionOn(day)?.blocks ?? (whole ??= wholeBlocks(schedule.blocks)),
+      weekdayOfDayNumber(day),
+    );
 
   return {
     minutesOn: (day) =>
       isUsual(day)
-        ? (week[weekdayOfDayNumber(day)] ?? [])
+        ? usual(weekdayOfDayNumber(day))
         : comfortOf(startingOn(day), startingOn(day - 1)),
     nextDayToLookAt: (day) =>
-      weekIsEven && isUsual(day)
+      weekIsEven(weekdayOfDayNumber(day)) && isUsual(day)
         ? Math.min(...exceptions.map(({ first }) => first).filter((first) => first > day))
         : day + 1,
   };
