@@ -30,6 +30,7 @@ test('every table goes with its home, except those of accounts and stations', as
     'rate_limits',
     'sessions',
     'sign_in_codes',
+    'socket_tickets',
     'station_plans',
     'stations',
     'users',

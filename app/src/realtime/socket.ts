@@ -1,6 +1,7 @@
 import { CLOSE_CODES, HEARTBEAT_MS, type AppEvent } from '@roomtide/core/contract';
 import { SECOND } from '@roomtide/core/time';
 import ReconnectingWebSocket from 'partysocket/ws';
+import { request } from '../api/client';
 
 const SILENCE_MS = HEARTBEAT_MS + 10 * SECOND;
 const LOST_AFTER_MS = 10 * SECOND;
@@ -23,7 +24,10 @@ interface LiveSocket {
 type Timer = ReturnType<typeof setTimeout> | undefined;
 
 export function openSocket(apiUrl: string, token: string, handlers: SocketHandlers): LiveSocket {
-  const url = `${apiUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`;
+  const url = async (): Promise<string> => {
+    const { ticket } = await request('requestSocketTicket', { token, timeout: LOST_AFTER_MS });
+    return `${apiUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(ticket)}`;
+  };
   let silence: Timer;
   let outage: Timer;
   let socket = connect();

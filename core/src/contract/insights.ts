@@ -179,6 +179,7 @@ export const insightRoutes = defineRoutes({
     access: 'household',
     summary: 'Savings, comparisons and suggestions; by default the nearest view that has a figure',
     query: insightsViewSchema,
+    heavy: true,
     response: insightsSchema,
   },
   applySuggestion: {
@@ -187,6 +188,7 @@ export const insightRoutes = defineRoutes({
     access: 'owner',
     summary: 'Save a suggestion to its schedule, or 409 if it has changed since it was shown',
     body: suggestionChoiceSchema,
+    heavy: true,
     response: z.object({ id: idSchema }),
   },
   undoSuggestion: {
@@ -202,6 +204,7 @@ export const insightRoutes = defineRoutes({
     access: 'owner',
     summary: 'Put a suggestion aside',
     body: suggestionChoiceSchema,
+    heavy: true,
     response: doneSchema,
   },
   estimateSchedule: {
@@ -211,6 +214,7 @@ export const insightRoutes = defineRoutes({
     summary: 'What a draft would save in its rooms; null while they are not learned. Saves nothing',
     creates: false,
     body: scheduleDraftSchema,
+    heavy: true,
     response: z.object({ season: systemModeSchema, estimate: estimateSchema.nullable() }),
   },
 });

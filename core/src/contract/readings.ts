@@ -80,6 +80,7 @@ export const readingRoutes = defineRoutes({
     access: 'household',
     summary: "A period's readings and totals: every 5 minutes for a day, hourly from a week up",
     query: historyQuerySchema,
+    heavy: true,
     response: roomHistorySchema,
   },
   exportReadings: {
@@ -88,6 +89,7 @@ export const readingRoutes = defineRoutes({
     access: 'household',
     summary: "Some rooms' readings of a period, as a CSV file",
     query: exportQuerySchema,
+    heavy: true,
     response: z.object({ name: z.string(), contents: z.string() }),
   },
 });

@@ -7,6 +7,7 @@ export const defaultAnswers: Answers = {
   requestCode: { ok: true },
   verifyCode: { token: TOKEN, user },
   signOut: { ok: true },
+  requestSocketTicket: { ticket: 'ticket.short-lived' },
   getMe: user,
   listHomes: [aHome()],
   awaitDelivery: { delivered: true },

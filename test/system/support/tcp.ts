@@ -23,7 +23,9 @@ export async function serveTcp(onConnection) {
 /** A way to the database that a test can cut and restore. */
 export async function databaseRelay(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
+  const greetings = [];
   const relay = await serveTcp((socket) => {
+    socket.once('data', (data) => greetings.push(String(data)));
     const upstream = host.startsWith('/')
       ? connect(`${host}/.s.PGSQL.${port}`)
       : connect(port, host);
@@ -36,5 +38,5 @@ export async function databaseRelay(databaseUrl) {
     port: relay.port,
     search: '',
   });
-  return { ...relay, url: url.href };
+  return { ...relay, greetings, url: url.href };
 }
