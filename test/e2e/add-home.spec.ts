@@ -1,3 +1,4 @@
+import { MINUTE } from '@roomtide/core/time';
 import { expect, test } from './support/fixtures';
 import { button, roomCard } from './support/screens';
 
@@ -22,15 +23,39 @@ test('a new account adds a home, names its rooms and sees their cards', async ({
   await phone.getByLabel('Sign-in code').fill(await world.mailbox.codeFor(NEWCOMER));
 
   await claim(phone, unclaimedHouse.label);
-  await expect(phone.getByText('Your base station reports 3 rooms')).toBeVisible();
-  await phone.getByRole('textbox', { name: 'Room 1' }).fill('Snug');
-  await phone.getByRole('textbox', { name: 'Room 2' }).fill('Loft');
-  await phone.getByLabel('Room 3: icon').getByRole('radio', { name: 'Bathroom' }).click();
-  await button(phone, 'Save rooms').click();
+  for (const name of ['Living room', 'Bedroom', 'Kitchen']) {
+    await expect(phone.getByRole('heading', { name })).toBeVisible();
+  }
+  await button(phone, 'Rename Living room').click();
+  await phone.getByRole('textbox', { name: 'Room name' }).fill('Snug');
 
-  for (const name of ['Snug', 'Loft', 'Bathroom']) {
+  const sheet = phone.getByRole('dialog');
+  await unclaimedHouse.turnDial('Office', 25);
+  await world.advance(MINUTE);
+  await phone.getByRole('button', { name: /^Danfoss valve .*, Turned$/ }).click();
+  await sheet.getByRole('radio', { name: 'New room' }).click();
+  await sheet.getByRole('radio', { name: 'Office' }).click();
+  await button(phone, 'Add room').click();
+  await expect(sheet).toHaveCount(0);
+
+  await phone.getByRole('button', { name: /^Manifold.*2, Relay/ }).click();
+  await button(phone, 'Switch on for 10 min').click();
+  await expect(sheet.getByRole('timer')).toBeVisible();
+  await world.advance(5 * MINUTE);
+  expect(unclaimedHouse.room('Kitchen').valve).toBe('heating');
+  await sheet.getByRole('radio', { name: 'Kitchen' }).click();
+  await expect(sheet).toHaveCount(0);
+
+  await button(phone, 'Next').click();
+  await expect(phone.getByRole('radio', { name: 'Boiler' })).toBeChecked();
+  await phone.getByRole('switch', { name: 'Warm on time' }).click();
+  await button(phone, 'Finish').click();
+
+  for (const name of ['Snug', 'Bedroom', 'Kitchen', 'Office']) {
     await expect(roomCard(phone, name)).toContainText('21.0° until');
   }
+  await world.advance(10 * MINUTE);
+  expect(unclaimedHouse.installation.building.state.plant.starts).toBe(1);
 });
 
 test('a serial of 10 characters gets an inline error, and no request is sent', async ({

@@ -53,7 +53,7 @@ test('the owner revokes a 2 h grant, and the installer meets "Access ended"', as
   await expect(installer.getByText('No rooms yet – add your base station')).toBeVisible();
 });
 
-test('by PIN, a sensor moves to a new room and the real station changes over', async ({
+test('by PIN, a channel moves to a new room and the real station changes over', async ({
   phone,
   world,
   home,
@@ -63,10 +63,12 @@ test('by PIN, a sensor moves to a new room and the real station changes over', a
   await button(phone, 'Installer mode').click();
   await phone.getByLabel('Installer PIN').fill(home.house.label.installerPin);
 
-  await phone.getByRole('button', { name: /^Channel 5, Bathroom, Sensor, signal \d+%/ }).click();
+  await phone
+    .getByRole('button', { name: /^Channel 3, Bathroom, Thermostat, Signal \d+%/ })
+    .click();
   await choice(phone, 'New room').click();
-  await expect(phone.getByText('Bathroom loses its last sensor')).toBeVisible();
-  await phone.getByLabel('Name of the room').fill('Attic');
+  await expect(phone.getByText('Bathroom loses its last device')).toBeVisible();
+  await phone.getByRole('textbox', { name: 'Room name' }).fill('Attic');
   await button(phone, 'Add room').click();
   await choice(phone, 'System').click();
   await choice(phone, 'Cooling').click();

@@ -30,9 +30,9 @@ interface Reply {
 
 function findRoute({ method, url = '' }: InternalAxiosRequestConfig) {
   for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
-    const match = new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[0-9a-f-]{36})')}$`).exec(
-      url,
-    );
+    const match = new RegExp(
+      `^${route.path.replace(':deviceId', '(?<deviceId>[^/]+)').replace(/:(\w+)/g, '(?<$1>[0-9a-f-]{36})')}$`,
+    ).exec(url);
     if (match && route.method === method) {
       return { name: name as RouteName, route, params: { ...match.groups } };
     }

@@ -10,6 +10,17 @@ export const installer = {
       await phone.tap('Channel 1,');
       await phone.shot('channel');
       await phone.sheet('New room', 'new-room');
+      await phone.tap('Kitchen sensor');
+      await phone.shot('sensor');
+      await phone.tap('Move');
+      await phone.sheet('Outdoors', 'move-device');
+      await phone.tap('Bedroom valve');
+      await phone.sheet('Replace', 'replace-device');
+      await phone.sheet('Living room thermostat', 'thermostat');
+      await phone.tap('Boiler,', 'Remove device');
+      await phone.shot('remove-device');
+      await phone.tap('Remove from the network');
+      await phone.sheet('Choose its relay', 'choose-boiler');
       await phone.tap('Rooms');
       await phone.shot('rooms');
       await phone.sheet('Bathroom', 'room-settings');
@@ -17,6 +28,14 @@ export const installer = {
       await phone.shot('system');
       await phone.sheet('Cooling', 'changeover');
       await phone.sheet('Change the PIN', 'change-pin');
+    },
+
+    async newStation(phone) {
+      await phone.signIn();
+      await phone.openTab('More');
+      await phone.screen('Rooms and devices', 'rooms-and-devices');
+      await phone.tap('Account');
+      await phone.screen('Base station', 'new-station');
     },
 
     async support(phone) {

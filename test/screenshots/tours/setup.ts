@@ -1,4 +1,7 @@
+import { MINUTE } from '@roomtide/core/time';
+import { SPARE_HOUSE } from '@roomtide/dev/demo/houses';
 import { addUnclaimedHouse } from '@roomtide/dev/demo/seed';
+import { newInstallation } from '@roomtide/dev/devices/index';
 
 const NEWCOMER = 'nora@example.com';
 
@@ -24,7 +27,8 @@ export const setup = {
     },
 
     async addHome(phone, { world }) {
-      const { label } = await addUnclaimedHouse(world);
+      const house = await addUnclaimedHouse(world);
+      const { label } = house;
       phone.expectRefusals();
       await phone.signIn(NEWCOMER);
       await phone.see('Pairing code');
@@ -40,16 +44,47 @@ export const setup = {
       await phone.shot('serial-not-found');
       await phone.type('Serial', label.serial);
       await phone.tap('Add home');
-      for (const [index, name] of ['Living room', 'Bedroom', 'Kitchen'].entries()) {
-        await phone.page
-          .getByLabel(`Room ${index + 1}: icon`)
-          .getByRole('radio', { name })
-          .click();
-      }
+      await phone.see('to sort');
+      await house.turnDial('Office', 25);
+      await world.advance(MINUTE);
+      await phone.see('Turned');
       await phone.shot('rooms-setup');
-      await phone.tap('Save rooms');
+      await phone.tap('Danfoss valve');
+      await phone.shot('sort-valve');
+      await phone.tap('New room', 'Office');
+      await phone.shot('sort-new-room');
+      await phone.tap('Add room', 'Manifold', 'Switch on');
+      await phone.see('End the test');
+      await world.advance(MINUTE);
+      await phone.shot('sort-relay');
+      await phone.tap('Not used', 'Pair a device');
+      await phone.see('Ready to pair');
+      await world.advance(MINUTE);
+      await phone.see('has joined');
+      await phone.shot('pairing');
+      await phone.tap('Stop pairing', 'Next');
+      await phone.shot('ready-to-heat');
+      await phone.tap('Finish');
       await phone.see('Following your schedules');
       await phone.shot('new-home');
+    },
+
+    async emptyNetwork(phone, { world }) {
+      const saved = await world.buildHouse(
+        newInstallation(SPARE_HOUSE, world.clock.now(), { fittings: [] }),
+      );
+      await phone.signIn('otto@example.com');
+      await phone.type('Home name', 'The barn');
+      await phone.type('Serial', saved.label.serial);
+      await phone.type('Pairing code', saved.label.pairingCode);
+      await phone.tap('Add home');
+      await phone.see('Waiting for your base station');
+      await phone.shot('no-station');
+      await world.switchOn(saved);
+      await phone.see('No devices yet');
+      await phone.shot('no-devices');
+      await phone.tap('Go to Home');
+      await phone.shot('no-rooms');
     },
 
     async emptyStates(phone) {
