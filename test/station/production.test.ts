@@ -57,6 +57,7 @@ test('a wall dial makes a hold and an echo does not, from MQTT to the phone and 
   const dialSays = (setpoint, temp) =>
     broker.publish('dial', { occupied_heating_setpoint: setpoint, local_temperature: temp });
 
+  await broker.publish('bridge/devices', [], { retain: true });
   const first = await run(settings);
   await expect.poll(() => first.output).toContain('Signed in');
   const { setTarget, readRoom } = await claimHome(server, { serial, pairingCode });
