@@ -31,7 +31,7 @@ describe('signing in', () => {
     await type('Sign-in code', '000000123 456');
     await press('Skip for now');
     await screen.findByText('No rooms yet – add your base station');
-    expect(api.calls('verifyCode')[1].body).toEqual({ email: 'anna@example.com', code: '123456' });
+    expect(api.calls('verifyCode')[2].body).toEqual({ email: 'anna@example.com', code: '123456' });
     expect(api.calls('listHomes')[0].token).toBe(TOKEN);
     expect(await services.secureStore.get('session')).toContain(TOKEN);
   });
