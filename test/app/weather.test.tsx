@@ -19,9 +19,7 @@ describe('weather and prediction', () => {
     expect(
       screen.getByText('Starts at 03:45, warm by 06:00 2 h 15 min early, as learned'),
     ).toBeTruthy();
-    expect(
-      screen.getByText('Still learning. Starts at 05:00 60 min early for the cold'),
-    ).toBeTruthy();
+    expect(screen.getByText('Starts at 05:00 60 min early for the cold')).toBeTruthy();
   });
 
   it('promises no early start during a holiday', async () => {

@@ -1,4 +1,5 @@
-import type { Hold, Reason } from '@roomtide/core/contract';
+import type { Hold, Reason, RoomFacts, Stretch } from '@roomtide/core/contract';
+import { modeRuns } from '@roomtide/core/schedule';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -32,6 +33,37 @@ export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: To
 /** A Boost is a hold to the rules, and goes by its own name for people. */
 export function holdSign(kind: Hold['kind'] | undefined): (typeof REASONS)['hold'] {
   return kind === 'boost' ? { ...REASONS.hold, label: 'Boost', icon: Zap } : REASONS.hold;
+}
+
+/** Starting early, in each season's words. */
+export const ON_TIME = {
+  heating: {
+    title: 'Warm on time',
+    ready: 'warm',
+    run: 'warm-up',
+    label: REASONS.warmOnTime.label,
+    onReturn: 'Warm when we’re back',
+  },
+  cooling: {
+    title: 'Cool on time',
+    ready: 'cool',
+    run: 'cool-down',
+    label: 'Cooling down early',
+    onReturn: 'Cool when we’re back',
+  },
+};
+
+export function stretchSign(
+  { at, reason }: Stretch,
+  { hold, modes, systemMode }: RoomFacts,
+): (typeof REASONS)[Reason] {
+  if (reason === 'hold') return holdSign(hold?.kind);
+  if (reason !== 'warmOnTime') return REASONS[reason];
+  const { label, onReturn } = ON_TIME[systemMode];
+  const isAway = modeRuns(modes).some(
+    ({ mode, start, end }) => mode.type !== 'home' && start <= at && at < end,
+  );
+  return { ...REASONS.warmOnTime, label: isAway ? onReturn : label, tone: systemMode };
 }
 
 export function isWarmUp(reason: Reason): boolean {

@@ -52,6 +52,8 @@ export const plannedStartSchema = z.object({
   reason: z.enum(['earlyStart', 'warmOnTime']),
   /** It can start no sooner, and the room is not expected to make it. */
   late: z.boolean().optional(),
+  /** Its lead also serves that time of the following days, until they are planned themselves. */
+  daily: z.boolean().optional(),
 });
 export type PlannedStart = z.infer<typeof plannedStartSchema>;
 

@@ -1,9 +1,12 @@
 import { MAX_PARTY_MINUTES, type Reason, type RoomFacts, type ScheduleTemps } from '../contract';
-import { MINUTE } from '../time';
+import { HOUR, MINUTE } from '../time';
 import type { Period } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
 import { warmUpsBefore } from './scheduled-stretches';
 import { FROST_FLOOR, asksMore, leastAsking, levelTemp, mayRun } from './temperatures';
+
+/** Stands in the plan until the room's own lead is worked out, a day before. */
+const UNPLANNED_HOMECOMING_LEAD = 3 * HOUR;
 
 /** Something that outranks the schedule for a time. */
 export interface Override extends Period {
@@ -37,23 +40,32 @@ export function homecomings(modes: RoomFacts['modes']): number[] {
   return modeRuns(modes).flatMap((run, _, runs) => (endsInHomecoming(run, runs) ? run.end : []));
 }
 
-/** The warm-ups that take the last part of an override, because they ask for more. Most asking first. */
-function warmUpsOver(facts: RoomFacts, end: number, target: number): Override[] {
-  return warmUpsBefore(facts, end)
-    .filter((warmUp) => asksMore(facts.systemMode, warmUp.target, target))
-    .sort((a, b) => Math.abs(b.target - target) - Math.abs(a.target - target))
-    .map((warmUp) => ({ ...warmUp, end }));
+/** The last part of a mode, in which the room gets ready for the household. Most asking first. */
+function homecomingOverrides(
+  facts: RoomFacts,
+  { start, end }: Period,
+  setback: number,
+): Override[] {
+  // Or else a slow floor would warm up from the first minute of a short Away.
+  const halfway = end - Math.floor((end - start) / 2 / MINUTE) * MINUTE;
+  return warmUpsBefore(facts, end, UNPLANNED_HOMECOMING_LEAD)
+    .filter(({ target }) => asksMore(facts.systemMode, target, setback))
+    .sort((a, b) => Math.abs(b.target - setback) - Math.abs(a.target - setback))
+    .map((warmUp) => ({ ...warmUp, start: Math.max(warmUp.start, halfway), end }));
 }
 
-/** Whoever sets a target during a warm-up means to overrule it. */
-function holdOverrides(facts: RoomFacts): Override[] {
-  if (!facts.hold) return [];
-  const { temp, until, kind, setAt = -Infinity } = facts.hold;
-  const warmUps = kind === 'nextSchedule' ? warmUpsOver(facts, until, temp) : [];
-  return [
-    ...warmUps.filter(({ start }) => start > setAt),
-    { start: -Infinity, end: until, target: temp, reason: 'hold' },
-  ];
+/**
+ * When the room's hold really ends. One "until next schedule" gives way to a warm-up that asks for
+ * more, unless it was set during that warm-up to overrule it.
+ */
+export function holdEnd(facts: RoomFacts): number {
+  if (facts.hold?.kind !== 'nextSchedule') return facts.hold?.until ?? -Infinity;
+  const { temp, until, setAt = -Infinity } = facts.hold;
+  const modes = modeRuns(facts.modes).filter(({ mode }) => mode.type !== 'home');
+  const starts = warmUpsBefore(facts, until)
+    .filter(({ start, target }) => start > setAt && asksMore(facts.systemMode, target, temp))
+    .map(({ start }) => modes.find((run) => run.start <= start && start < run.end)?.end ?? start);
+  return Math.min(until, ...starts);
 }
 
 /** Eco, but never more than a room with no schedule is kept at. */
@@ -87,18 +99,13 @@ function modeOverrides(facts: RoomFacts, run: ModeRun, runs: ModeRun[]): Overrid
   if (mode.type === 'party') return partyOverrides(facts, { start, end });
   const setback = mode.type === 'holiday' ? mode.setbackTemp : null;
   const target = setback ?? awayTemp(facts);
-  const warmUps = endsInHomecoming(run, runs) ? warmUpsOver(facts, end, target) : [];
-  // Or else a slow floor would warm up from the first minute of a short Away.
-  const halfway = end - Math.floor((end - start) / 2 / MINUTE) * MINUTE;
-  return [
-    ...warmUps.map((warmUp) => ({ ...warmUp, start: Math.max(warmUp.start, halfway) })),
-    { start, end, target, reason: mode.type },
-  ];
+  const warmUps = endsInHomecoming(run, runs) ? homecomingOverrides(facts, run, target) : [];
+  return [...warmUps, { start, end, target, reason: mode.type }];
 }
 
 /** Everything that outranks the room's schedule, highest priority first. */
 export function overridesOf(facts: RoomFacts): Override[] {
-  const { systemMode, windowOpenUntil } = facts;
+  const { systemMode, hold, windowOpenUntil } = facts;
   const resting = systemMode === 'heating' ? FROST_FLOOR : null;
   const overrides: Override[] = [];
 
@@ -108,8 +115,10 @@ export function overridesOf(facts: RoomFacts): Override[] {
   if (windowOpenUntil !== null) {
     overrides.push({ start: -Infinity, end: windowOpenUntil, target: resting, reason: 'window' });
   }
+  if (hold) {
+    overrides.push({ start: -Infinity, end: holdEnd(facts), target: hold.temp, reason: 'hold' });
+  }
   return overrides.concat(
-    holdOverrides(facts),
     modeRuns(facts.modes).flatMap((run, _, runs) => modeOverrides(facts, run, runs)),
   );
 }

@@ -1,11 +1,14 @@
 import type { PlannedStart, RoomFacts, Stretch } from '../contract';
-import { MINUTE } from '../time';
+import { DAY, HOUR, MINUTE } from '../time';
 import type { ComfortPeriod } from './comfort-calendar';
 import { comfortPeriods, scheduledTemp } from './comfort-periods';
 import { NO_EARLY_START } from './defaults';
 import { asksMore, levelTemp } from './temperatures';
 
 type EarlyStart = RoomFacts['earlyStart'];
+
+/** So that a station that has lost its server still has its rooms warm on time. */
+const REPEAT = { days: 6, within: 2 * HOUR };
 
 /** The lead for cold weather is for heating alone. */
 function earlyStartOf({ systemMode, earlyStart }: RoomFacts): EarlyStart {
@@ -21,13 +24,23 @@ function longestLead({ coldLeadMinutes, planned }: EarlyStart): number {
   );
 }
 
-function earliestStart(earlyStart: EarlyStart, comfortAt: number): PlannedStart {
-  const coldLead = comfortAt < earlyStart.coldLeadUntil ? earlyStart.coldLeadMinutes * MINUTE : 0;
-  return earlyStart.planned.reduce(
-    (earliest, planned) =>
-      planned.comfortAt === comfortAt && planned.startAt < earliest.startAt ? planned : earliest,
-    { startAt: comfortAt - coldLead, comfortAt, reason: 'earlyStart' },
-  );
+function isSameTimeOfALaterDay(at: number, than: number): boolean {
+  const days = Math.round((at - than) / DAY);
+  return days > 0 && days <= REPEAT.days && Math.abs(at - than - days * DAY) <= REPEAT.within;
+}
+
+function earliestStart(earlyStart: EarlyStart, comfortAt: number, unplannedLead = 0): PlannedStart {
+  const { planned, coldLeadUntil, coldLeadMinutes } = earlyStart;
+  const coldLead = comfortAt < coldLeadUntil ? coldLeadMinutes * MINUTE : 0;
+  const known =
+    planned.find((start) => start.comfortAt === comfortAt) ??
+    planned.find(
+      (start) =>
+        unplannedLead === 0 && start.daily && isSameTimeOfALaterDay(comfortAt, start.comfortAt),
+    );
+  const lead = known ? known.comfortAt - known.startAt : unplannedLead;
+  const reason = lead > coldLead ? (known?.reason ?? 'warmOnTime') : 'earlyStart';
+  return { startAt: comfortAt - Math.max(lead, coldLead), comfortAt, reason };
 }
 
 interface WarmUp {
@@ -37,15 +50,15 @@ interface WarmUp {
 }
 
 /** The warm-ups that are under way just before `end`: for that very time, or for comfort after it. */
-export function warmUpsBefore(facts: RoomFacts, end: number): WarmUp[] {
+export function warmUpsBefore(facts: RoomFacts, end: number, unplannedLead = 0): WarmUp[] {
   const earlyStart = earlyStartOf(facts);
-  const temp = facts.schedule ? scheduledTemp(facts, end) : facts.manualTarget;
-  return [
-    { start: end, temp },
-    ...comfortPeriods(facts, end, end + longestLead(earlyStart)),
-  ].flatMap(({ start, temp }) => {
-    const { startAt, reason } = earliestStart(earlyStart, start);
-    return start >= end && startAt < end ? { start: startAt, target: temp, reason } : [];
+  const later = [...comfortPeriods(facts, end, end + longestLead(earlyStart))].filter(
+    ({ start }) => start > end,
+  );
+  const then = facts.schedule ? scheduledTemp(facts, end) : facts.manualTarget;
+  return [{ start: end, temp: then }, ...later].flatMap(({ start, temp }) => {
+    const { startAt, reason } = earliestStart(earlyStart, start, start === end ? unplannedLead : 0);
+    return startAt < end ? { start: startAt, target: temp, reason } : [];
   });
 }
 

@@ -69,7 +69,7 @@ function learnedStart(
   model: RoomModel,
   earlier: PlannedStart[],
   comfortAt: number,
-): PlannedStart | null {
+): PlannedStart {
   const { facts, now, forecast } = inputs;
   const timelineWith = (planned: PlannedStart[]): ReturnType<typeof timeline> =>
     timeline(
@@ -80,12 +80,12 @@ function learnedStart(
 
   // The timeline knows what gives way to a warm-up, so the earliest one imaginable is put to it.
   const soonest = Math.max(now, (facts.hold?.setAt ?? -Infinity) + HOLD_RESPITE);
-  const start = { startAt: soonest, comfortAt, reason: 'warmOnTime' } as const;
-  const longest = timelineWith([...earlier, start]).at(-2);
-  const without = timelineWith(earlier);
+  const none = { startAt: comfortAt, comfortAt, reason: 'warmOnTime' } as const;
+  const longest = timelineWith([...earlier, { ...none, startAt: soonest }]).at(-2);
+  const without = timelineWith([...earlier, none]);
   const [before, comfort] = without.slice(-2);
-  if (!before || comfort?.at !== comfortAt || !isStepUp(facts, before, comfort)) return null;
-  if (longest?.reason !== 'warmOnTime' || longest.target === null) return null;
+  if (!before || comfort?.at !== comfortAt || !isStepUp(facts, before, comfort)) return none;
+  if (longest?.reason !== 'warmOnTime' || longest.target === null) return none;
 
   const hours = forecast && outlookAt(forecast, now) ? forecast.hourly : [];
   const { lead, late } = warmUpLead(model, {
@@ -95,7 +95,9 @@ function learnedStart(
     comfortAt,
     comfortTemp: longest.target,
   });
-  return lead > 0 ? { ...start, startAt: comfortAt - lead, ...(late && { late }) } : null;
+  const daily =
+    inputs.warmOnTime && !without.some(({ reason }) => reason === 'away' || reason === 'holiday');
+  return { ...none, startAt: comfortAt - lead, late, daily };
 }
 
 /** A room's early starts from now on. No forecast, newer or missing, undoes one that has begun. */

@@ -2,7 +2,6 @@ export type { ThermalModel, ThermalState } from '../contract';
 export * from './early-start';
 export { FIT_HISTORY, fitThermalModel } from './fit';
 export * from './from-readings';
-export { DAY as MAX_LEAD } from '../time';
 export { isLearned } from './lead';
 export { THERMAL_STEP, coolingHours, settledState, stateAfter, type ThermalReading } from './model';
 export { describeWarmUp } from './next-warm-up';

@@ -1,11 +1,8 @@
 import type { SystemMode } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { SwitchRow } from '../../components';
-
-const WORDS = {
-  heating: { title: 'Warm when we’re back', subtitle: 'Heating starts in time for your return.' },
-  cooling: { title: 'Cool when we’re back', subtitle: 'Cooling starts in time for your return.' },
-};
+import { SEASONS } from '../../format';
+import { ON_TIME } from '../../format/reasons';
 
 interface WarmOnReturnRowProps {
   season: SystemMode;
@@ -14,5 +11,11 @@ interface WarmOnReturnRowProps {
 }
 
 export function WarmOnReturnRow({ season, ...control }: WarmOnReturnRowProps): ReactNode {
-  return <SwitchRow {...WORDS[season]} {...control} />;
+  return (
+    <SwitchRow
+      title={ON_TIME[season].onReturn}
+      subtitle={`${SEASONS[season].label} starts in time for your return.`}
+      {...control}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import type { Room, SystemMode } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
-import { isWarmUp } from '../../format/reasons';
+import { ON_TIME, isWarmUp } from '../../format/reasons';
 
 /** A card's line about the target: "21.0° until 22:00". */
 export function targetSummary(room: Room, zone: string, now: number): string {
@@ -33,7 +33,7 @@ export function targetReason({ why, hold }: Room, season: SystemMode): string {
     away: withOrigin('Away', why),
     party: withOrigin('Party', why),
     earlyStart: 'Starting early for the cold weather',
-    warmOnTime: 'Starting early to be warm on time',
+    warmOnTime: `Starting early to be ${ON_TIME[season].ready} on time`,
     comfort: 'Comfort, from your schedule',
     eco: 'Eco, from your schedule',
     manual: 'Set by hand, with no schedule',

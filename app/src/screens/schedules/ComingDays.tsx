@@ -1,5 +1,5 @@
 import type { Home, RoomFacts, ScheduleFacts } from '@roomtide/core/contract';
-import { comingDays, type ComingDay } from '@roomtide/core/schedule';
+import { comingDays, homecomings, type ComingDay } from '@roomtide/core/schedule';
 import { daysBetween, localDate } from '@roomtide/core/time';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useRoomFacts } from '../../api/rooms';
 import { Badge, Card, IconTile, QueryView, Row, Stack, Text, ZoneNote } from '../../components';
 import { formatLocalDate, formatTarget, formatTempShort } from '../../format';
-import { REASONS, holdSign } from '../../format/reasons';
+import { stretchSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { makeStyles, useTheme } from '../../theme';
 import { placeOnDay } from './week/day-geometry';
@@ -40,6 +40,11 @@ function daysToShow(facts: RoomFacts, now: number, dates: ComingDaysProps['dates
   );
 }
 
+function startsEarly(home: Home, { systemMode, earlyStart, modes }: RoomFacts): boolean {
+  const forFrost = home.predictionEnabled && systemMode === 'heating';
+  return forFrost || earlyStart.planned.length > 0 || homecomings(modes).length > 0;
+}
+
 /** A room's coming days as they will really run, each stretch with its reason. */
 export function ComingDays({ home, roomId, schedule, dates }: ComingDaysProps): ReactNode {
   const now = useNow();
@@ -56,9 +61,9 @@ export function ComingDays({ home, roomId, schedule, dates }: ComingDaysProps): 
           {daysToShow(schedule ? { ...facts, schedule } : facts, now, dates).map((day) => (
             <DayCard key={day.date} day={day} facts={facts} now={now} />
           ))}
-          {home.predictionEnabled && facts.systemMode === 'heating' && (
+          {startsEarly(home, facts) && (
             <Text variant="caption" tone="muted" align="center">
-              Early starts appear here once the forecast reaches them.
+              Early starts follow the weather, so their times may still move.
             </Text>
           )}
         </Stack>
@@ -94,13 +99,13 @@ function DayCard({
       <Stack gap="xs">
         <View style={styles.track}>
           {stretches
-            .filter(({ reason }) => REASONS[reason].tone !== 'muted')
+            .filter((stretch) => stretchSign(stretch, facts).tone !== 'muted')
             .map((stretch) => (
               <View
                 key={stretch.at}
                 style={[
                   placeOnDay(stretch),
-                  { backgroundColor: fill(REASONS[stretch.reason].tone).background },
+                  { backgroundColor: fill(stretchSign(stretch, facts).tone).background },
                 ]}
               />
             ))}
@@ -113,9 +118,9 @@ function DayCard({
         </View>
         <HourAxis />
       </Stack>
-      {stretches.map(({ at, start, end, target, reason, limitedFrom }) => {
-        const { icon, tone, label } =
-          reason === 'hold' ? holdSign(facts.hold?.kind) : REASONS[reason];
+      {stretches.map((stretch) => {
+        const { at, start, end, target, limitedFrom } = stretch;
+        const { icon, tone, label } = stretchSign(stretch, facts);
         return (
           <Row key={at} accessible gap="md">
             <IconTile icon={icon} tone={tone} size={32} />

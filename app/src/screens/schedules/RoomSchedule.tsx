@@ -7,23 +7,23 @@ import { useSchedules } from '../../api/schedules';
 import { useOnline } from '../../api/useOnline';
 import { ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, formatTemp } from '../../format';
-import { holdSign, isWarmUp, REASONS } from '../../format/reasons';
+import { holdSign, isWarmUp, ON_TIME, REASONS } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 
 /** To be followed by a temperature. */
-function nameOf(reason: Reason, hold: Room['hold']): string {
+function nameOf(reason: Reason, hold: Room['hold'], { systemMode }: Home): string {
   const { label } = reason === 'hold' ? holdSign(hold?.kind) : REASONS[reason];
-  return isWarmUp(reason) ? 'warm-up to' : label.toLowerCase();
+  return isWarmUp(reason) ? `${ON_TIME[systemMode].run} to` : label.toLowerCase();
 }
 
-function describeNext({ next, why, hold }: Room, zone: string, now: number): string {
+function describeNext({ next, why, hold }: Room, home: Home, now: number): string {
   if (!next) return 'No change is planned';
-  const what = nameOf(next.reason, hold);
+  const what = nameOf(next.reason, hold, home);
   const target = next.target === null ? '' : ` ${formatTemp(next.target)}`;
   // A pause can end at any moment, and an open contact's end keeps moving.
   if (why.reason === 'window') return `Afterwards: ${what}${target}`;
-  return `Next: ${what}${target} ${formatDayAt(next.at, zone, now).replace('today ', '')}`;
+  return `Next: ${what}${target} ${formatDayAt(next.at, home.timezone, now).replace('today ', '')}`;
 }
 
 /** Room Detail's part on the schedule: which one, the next change, and the ways to change it. */
@@ -42,7 +42,7 @@ export function RoomSchedule({ home, room }: { home: Home; room: Room }): ReactN
         <ListRow
           icon={CalendarDays}
           title={scheduleId ? (schedule?.name ?? 'Schedule') : 'No schedule'}
-          subtitle={describeNext(room, home.timezone, now)}
+          subtitle={describeNext(room, home, now)}
           onPress={
             scheduleId ? () => navigation.navigate('ScheduleEditor', { scheduleId }) : undefined
           }

@@ -7,9 +7,9 @@ import { Button, Notice } from '../../components';
 
 const CAUSES = {
   ready: 'The forecast on this phone is out of date.',
-  noLocation: 'The forecast needs your home’s location. Until then, nothing starts early.',
-  noFeed: 'This Roomtide server has no weather service, so nothing starts early.',
-  feedDown: 'The weather service isn’t answering. Nothing starts early until it is back.',
+  noLocation: 'The forecast needs your home’s location. Until then, a frost starts nothing early.',
+  noFeed: 'This Roomtide server has no weather service, so a frost starts nothing early.',
+  feedDown: 'The weather service isn’t answering. Until it is back, a frost starts nothing early.',
 };
 
 export function NoForecast({

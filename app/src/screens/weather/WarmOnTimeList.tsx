@@ -3,8 +3,16 @@ import type { ReactNode } from 'react';
 import { useRooms } from '../../api/rooms';
 import { ListGroup, QueryView, Section, Text } from '../../components';
 import { ROOM_ICONS } from '../../format';
+import { ON_TIME } from '../../format/reasons';
 import { PredictionSwitch } from './PredictionSwitch';
 import { roomLead } from './weather-words';
+
+const ABOUT = {
+  heating:
+    'A room learns how fast it warms, and starts just early enough. That takes a little more heating. In a frost, the earlier of the two starts applies.',
+  cooling:
+    'A room learns how fast it cools, and starts just early enough. That takes a little more cooling.',
+};
 
 export function WarmOnTimeList({
   home,
@@ -15,11 +23,11 @@ export function WarmOnTimeList({
 }): ReactNode {
   const query = useRooms(home.id);
   if (prediction.rooms.length === 0) return null;
+  const { title } = ON_TIME[home.systemMode];
   return (
-    <Section title="Warm on time">
+    <Section title={title}>
       <Text variant="small" tone="muted">
-        A room learns how fast it warms, then starts just early enough, up to 4 hours. That takes a
-        little more heating. In a frost, the earlier of the two starts applies.
+        {ABOUT[home.systemMode]}
       </Text>
       <QueryView query={query}>
         {(rooms) => (
@@ -34,8 +42,8 @@ export function WarmOnTimeList({
                     roomId={id}
                     icon={ROOM_ICONS[icon].icon}
                     title={name}
-                    aria-label={`${name}: warm on time`}
-                    subtitle={roomLead(home, prediction, state)}
+                    aria-label={`${name}: ${title.toLowerCase()}`}
+                    subtitle={roomLead(home, state)}
                     value={state.warmOnTime}
                   />
                 )

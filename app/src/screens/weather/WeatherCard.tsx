@@ -50,7 +50,7 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
   const outside =
     home.outdoorTemp === null ? forecast && outsideNow(forecast, now) : outsideAt(home.outdoorTemp);
   const message = forecast
-    ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode)}${holds}`
+    ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode, now)}${holds}`
     : withoutForecast(home, prediction);
 
   return (

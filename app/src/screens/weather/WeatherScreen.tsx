@@ -33,7 +33,7 @@ export const WeatherScreen = withHome(function Weather({
                 home={home}
                 icon={CloudSun}
                 title="Prediction"
-                subtitle="Start heating early when it’s cold"
+                subtitle="Start heating early in a frost"
                 value={prediction.enabled}
               />
               <HomeLocationRow home={home} />

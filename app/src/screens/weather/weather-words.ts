@@ -1,11 +1,19 @@
 import type { Home, Mode, Prediction, RoomPrediction } from '@roomtide/core/contract';
-import { FORECAST_MAX_AGE, MAX_LEAD, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
+import { FORECAST_MAX_AGE, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
 import { HOUR, MINUTE, localMinutes } from '@roomtide/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
-import { formatDay, formatDuration, formatTempShort, formatTime, plural } from '../../format';
+import {
+  formatDay,
+  formatDuration,
+  formatTempShort,
+  formatTime,
+  plural,
+  SEASONS,
+} from '../../format';
+import { ON_TIME } from '../../format/reasons';
 import type { Tone } from '../../theme';
 
 export type Forecast = NonNullable<Prediction['forecast']>;
@@ -49,50 +57,53 @@ export function leadSentence({ leadMinutes }: Prediction): string {
   return `Heating starts ${leadMinutes} min early`;
 }
 
+function isGettingReady({ rooms }: Prediction, { type }: Mode, now: number): boolean {
+  const isAbsence = type === 'away' || type === 'holiday';
+  return isAbsence && rooms.some(({ next }) => next && Date.parse(next.startAt) <= now);
+}
+
 /** What the weather means for the home just now. */
 export function advice(
   home: Home,
   prediction: Prediction,
   forecast: Forecast,
   mode: Mode | null,
+  now: number,
 ): string {
+  const { label } = SEASONS[home.systemMode];
+  if (mode && isGettingReady(prediction, mode, now)) return `${label} has started for your return.`;
   if (mode?.type === 'holiday' && mode.setbackTemp !== null) {
     return `Rooms stay at ${formatTempShort(mode.setbackTemp)}.`;
   }
   if (mode?.type === 'away') return 'Rooms stay at eco while you’re away.';
   if (mode?.type === 'party') return 'Rooms stay at comfort for the party.';
-  if (home.systemMode === 'cooling') return 'Cooling follows your schedules.';
 
   const sooner = prediction.rooms.filter(({ next }) => next?.reason === 'warmOnTime').length;
-  if (prediction.leadMinutes > 0) {
+  if (prediction.leadMinutes > 0 && prediction.rooms.some(({ next }) => next)) {
     return `${leadSentence(prediction)}${sooner > 0 ? `, sooner in ${plural(sooner, 'room')}` : ''}.`;
   }
-  if (sooner > 0) return `Heating starts early in ${plural(sooner, 'room')}, to be warm on time.`;
-  return !prediction.enabled && coldLeadMinutes(forecast.low.tempC) > 0
+  if (sooner > 0) {
+    return `${label} starts early in ${plural(sooner, 'room')}, to be ${ON_TIME[home.systemMode].ready} on time.`;
+  }
+  return home.systemMode === 'heating' &&
+    !prediction.enabled &&
+    coldLeadMinutes(forecast.low.tempC) > 0
     ? 'With prediction on, heating would start early.'
-    : 'Heating follows your schedules.';
+    : `${label} follows your schedules.`;
 }
 
 /** Which lead applies to a room's next comfort period, or why none does. */
-export function roomLead(
-  home: Home,
-  prediction: Prediction,
-  { warmOnTime, learned, next }: RoomPrediction,
-): string {
-  if (home.systemMode === 'cooling') return 'Rests until the heating season';
-  if (!prediction.enabled) return 'Needs prediction to be on';
-  const learning = warmOnTime && !learned;
-  if (!next?.reason && prediction.status !== 'ready') return 'Needs a forecast';
-  if (!next) return learning ? 'Still learning' : 'No warm-up in the next 24 hours';
-
+export function roomLead(home: Home, { warmOnTime, learned, next }: RoomPrediction): string {
+  if (!next) return 'No start in the next 24 hours';
+  const { ready } = ON_TIME[home.systemMode];
   const start = `Starts at ${formatTime(next.startAt, home.timezone)}`;
   const minutes = Math.round((Date.parse(next.comfortAt) - Date.parse(next.startAt)) / MINUTE);
-  // At the limit the room may need longer, so no time is promised.
-  if (minutes * MINUTE >= MAX_LEAD) return `${start}\n${formatDuration(minutes)} early, the limit`;
-  const sentence = {
-    warmOnTime: `${start}, warm by ${formatTime(next.comfortAt, home.timezone)}\n${formatDuration(minutes)} early, as learned`,
-    earlyStart: `${start}\n${minutes} min early for the cold`,
-    none: `${start}, as scheduled`,
-  }[next.reason ?? 'none'];
-  return learning ? `Still learning. ${sentence}` : sentence;
+  if (next.reason === 'earlyStart') return `${start}\n${minutes} min early for the cold`;
+  if (next.reason === null) {
+    if (!warmOnTime) return `${start}, as scheduled`;
+    return `${start}, as scheduled\n${learned ? `It should still be ${ready} enough` : 'Still learning'}`;
+  }
+  const by = `${ready} by ${formatTime(next.comfortAt, home.timezone)}`;
+  if (next.late) return `${start}, as early as it can\nMay not be ${by}`;
+  return `${start}, ${by}\n${formatDuration(minutes)} early, ${learned ? 'as learned' : 'while it learns'}`;
 }

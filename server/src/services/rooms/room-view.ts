@@ -1,5 +1,5 @@
 import type { Reason, Room } from '@roomtide/core/contract';
-import { clampTarget, currentAndNext } from '@roomtide/core/schedule';
+import { clampTarget, currentAndNext, holdEnd } from '@roomtide/core/schedule';
 import { toIso } from '@roomtide/core/time';
 import type { Context } from '../../foundation/context';
 import { roomFacts } from '../../foundation/room-facts';
@@ -28,10 +28,8 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
   const facts = roomFacts(snapshot, room);
   const { current, next } = currentAndNext(facts, now);
   const { live } = room;
-  const hold =
-    room.hold && facts.hold && facts.hold.until > now
-      ? { ...room.hold, until: facts.hold.until }
-      : null;
+  const until = holdEnd(facts);
+  const hold = room.hold && until > now ? { ...room.hold, until } : null;
   return {
     id: room.id,
     homeId: room.homeId,

@@ -41,7 +41,7 @@ export async function catchUpOnRooms(
 ): Promise<Map<string, RoomModel>> {
   const { systemMode } = home;
   const models = await loadLearnedRooms(tx, rooms, systemMode);
-  for (const { id: roomId } of rooms) {
+  for (const { id: roomId, emitter } of rooms) {
     const stored = models.get(roomId) ?? null;
     const values = [roomId, ...unseenReadings(stored, now).map((at) => toIso(at))];
     const { rows } = await runNamed<Lesson>(tx, {
@@ -49,7 +49,7 @@ export async function catchUpOnRooms(
       text: READINGS_OF_ROOM,
       values,
     });
-    const model = learnFromReadings(stored, rows, { systemMode, emitter: null });
+    const model = learnFromReadings(stored, rows, { systemMode, emitter });
     if (!model) continue;
     models.set(roomId, model);
     if (stored && model.course.at - stored.course.at < STORE_EVERY) continue;
