@@ -63,6 +63,24 @@ test('a move to a zone whose hours start at half past counts no heating twice', 
   ]);
 });
 
+test('older hours are recut after the request has been answered', async () => {
+  const { server, owner, params, report, rowsOf } = await furnished();
+  await report({ activeSeconds: 600 }, Date.parse('2027-01-03T11:10:00Z'));
+  const hours = async () =>
+    (await rowsOf('hourly_readings')).map(({ at, heating_seconds }) => [
+      at.toISOString(),
+      heating_seconds,
+    ]);
+
+  await owner.ok('updateHome', { params, body: { timezone: 'Asia/Kolkata' } });
+  expect(await hours()).toEqual([['2027-01-03T11:00:00.000Z', 600]]);
+
+  for (let slice = 0; slice < 3; slice++) await server.advance(1);
+  expect(await hours()).toEqual([['2027-01-03T10:30:00.000Z', 600]]);
+  const { rows } = await server.db.$client.query('select recut_before from homes');
+  expect(rows).toEqual([{ recut_before: null }]);
+});
+
 test('a late sample fills history but changes no live state and raises nothing', async () => {
   const { server, owner, report, readRoom, rowsOf } = await furnished();
   await report({ temp: 21 });

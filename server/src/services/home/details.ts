@@ -16,7 +16,7 @@ export async function updateHomeDetails(
   if (change.home.timezone !== oldZone) {
     await moveHolidays(change, oldZone);
   }
-  if (localHourStart(change.now, change.home.timezone) !== hourStart) recutHours(change);
+  if (localHourStart(change.now, change.home.timezone) !== hourStart) await recutHours(change);
   if (location !== undefined) {
     const { lat, lon } = location ?? { lat: null, lon: null };
     const moved = lat !== change.home.lat || lon !== change.home.lon;

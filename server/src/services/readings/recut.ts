@@ -1,18 +1,12 @@
 import { DAY, HOUR, localHourStart } from '@roomtide/core/time';
 import { and, gte, inArray, lt } from 'drizzle-orm';
-import type { Duty } from '../../foundation/duty';
+import { type Duty, settleDuty } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
 import { hourlyReadings } from '../../models/readings';
 import { rollUpHours } from './store';
 
 /** Short enough that the home's requests hardly wait for its lock. */
 const SLICE = 4 * DAY;
-
-/** For a home whose new time zone starts its hours at another minute. */
-export function recutHours(change: HomeChange): void {
-  change.updateHome({ recutBefore: localHourStart(change.now + 2 * HOUR, change.home.timezone) });
-  change.wake('recut', change.now);
-}
 
 /** Works back through the hourly history, a slice at a time. */
 export const recutDuty: Duty = {
@@ -37,3 +31,9 @@ export const recutDuty: Duty = {
     return now;
   },
 };
+
+/** For a home whose new time zone starts its hours at another minute. The latest days follow at once. */
+export async function recutHours(change: HomeChange): Promise<void> {
+  change.updateHome({ recutBefore: localHourStart(change.now + 2 * HOUR, change.home.timezone) });
+  await settleDuty(change, 'recut');
+}
