@@ -63,6 +63,8 @@ const TABLE = [
       'POST /rooms/:id/boost',
       'DELETE /rooms/:id/hold',
       'GET /rooms/:id/facts',
+      'GET /homes/:id/faults',
+      'GET /homes/:id/device-health',
       'GET /homes/:id/delivery',
       'GET /homes/:id/modes',
       'POST /homes/:id/modes',

@@ -19,6 +19,8 @@ export type Role = z.infer<typeof roleSchema>;
 
 export const stationStatusSchema = z.object({
   stationOnline: z.boolean(),
+  /** False from the moment its link drops, ten minutes before it counts as offline. */
+  stationConnected: z.boolean().default(true),
   stationLastSeen: dateTimeSchema.nullable(),
   /** Changes are stored that the station has not received. */
   waitingForStation: z.boolean(),

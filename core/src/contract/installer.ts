@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { deviceIdSchema } from './devices';
+import { faultSchema } from './faults';
 import {
   channelNumberSchema,
   channelTypeSchema,
@@ -70,6 +71,7 @@ export const installationSchema = equipmentSchema.extend({
   isOwner: z.boolean(),
   rooms: z.array(installedRoomSchema),
   channels: z.array(channelSchema),
+  faults: z.array(faultSchema),
 });
 export type Installation = z.infer<typeof installationSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { faultSchema } from './faults';
 import {
   activeStateSchema,
   dateTimeSchema,
@@ -81,6 +82,8 @@ export const roomSchema = z.object({
   lastSeen: dateTimeSchema.nullable(),
   warmOnTime: z.boolean(),
   hold: holdSchema.nullable(),
+  /** Most urgent first. */
+  faults: z.array(faultSchema).default([]),
   watch: roomWatchSchema,
   /** Why `targetTemp` is what it is. It lasts until `next.at`. */
   why: z.object({

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { costRoutes } from './costs';
+import { faultRoutes } from './faults';
 import { geofenceRoutes } from './geofence';
 import { homeRoutes } from './homes';
 import { householdRoutes } from './household';
@@ -22,6 +23,7 @@ export const routes = {
   ...accountRoutes,
   ...authRoutes,
   ...costRoutes,
+  ...faultRoutes,
   ...geofenceRoutes,
   ...homeRoutes,
   ...householdRoutes,

@@ -9,11 +9,4 @@ export {
   windowOpenUntil,
   type WindowState,
 } from './state';
-export {
-  INITIAL_HEATING_STATE,
-  hasStalledLong,
-  observeHeating,
-  type HeatingAlert,
-  type HeatingState,
-} from './heating-alerts';
 export { suddenDropSize } from './sudden-drop';

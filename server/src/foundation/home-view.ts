@@ -8,13 +8,14 @@ import { voiceLinks } from '../models/voice';
 import { homeGone } from '../refusal';
 
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
-  const { stationOnline, waitingForStation, stationOutdated } = home;
+  const { stationOnline, stationConnected, waitingForStation, stationOutdated } = home;
   return {
     stationOnline,
+    stationConnected: stationOnline && stationConnected,
     waitingForStation,
     stationOutdated,
     stationLastSeen: toIso(lastSeen),
-    boiler: home.boiler && (stationOnline ? home.boiler : 'unknown'),
+    boiler: home.boiler && (stationOnline && stationConnected ? home.boiler : 'unknown'),
     outdoorTemp: stationOnline ? home.outdoorTemp : null,
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '@roomtide/core/contract';
 import { vitalsSchema } from '@roomtide/core/faults';
 import { trustSchema } from '@roomtide/core/thermometer';
-import type { HeatingState, WindowState } from '@roomtide/core/window';
+import type { WindowState } from '@roomtide/core/window';
 import {
   bigint,
   boolean,
@@ -65,7 +65,6 @@ const SHOWN_LIVE = roomLiveSchema.omit({ measuredAt: true }).keyof().options;
 
 export interface StoredWatch {
   window: WindowState;
-  heating: HeatingState;
   autoPause: boolean;
   contactOpen: boolean;
 }
@@ -142,12 +141,7 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   watch: {
     parts: [
       {
-        of: (watch) => [
-          watch?.window.episode,
-          watch?.contactOpen,
-          watch?.heating.frost,
-          watch?.heating.notWarming,
-        ],
+        of: (watch) => [watch?.window.episode, watch?.contactOpen],
         effects: ['room'],
       },
       {
@@ -203,5 +197,5 @@ export const channels = pgTable(
     index().on(table.roomId),
   ],
 );
-affects(channels, ['plan', 'installer']);
+affects(channels, ['plan', 'installer', 'health']);
 export type ChannelRow = typeof channels.$inferSelect;

@@ -28,6 +28,7 @@ export function attachRealtime(http: Server, context: Context): Realtime {
   return {
     announceTime,
     async close() {
+      stations.stop();
       close();
       await Promise.all([phones.tasks.finished(), stations.tasks.finished()]);
     },

@@ -10,6 +10,7 @@ import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../foundation/context';
 import { takeNetwork } from '../services/devices/network';
 import { acknowledgePlan } from '../services/stations/acknowledge';
+import { stationLeft } from '../services/stations/heartbeat';
 import { loadPlanUnless } from '../services/stations/plan-store';
 import { DatabaseRestored, takeReports } from '../services/stations/reports';
 import { signInStation } from '../services/stations/sign-in';
@@ -67,7 +68,10 @@ export class StationGateway {
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
     socket.on('close', () => {
       clearTimeout(helloTimer);
-      if (link.serial && this.links.get(link.serial) === link) this.links.delete(link.serial);
+      const { serial } = link;
+      if (!serial || this.links.get(serial) !== link) return;
+      this.links.delete(serial);
+      this.queue(link, () => this.bulk(() => this.noteLeaving(serial)), socket);
     });
     socket.on('message', (data) => {
       clearTimeout(helloTimer);
@@ -81,6 +85,15 @@ export class StationGateway {
       // Reports can wait long in a burst, and a command's plan must not wait behind them.
       this.queue(link, answer, link.serial && message.type !== 'plan.ack' ? socket : link);
     });
+  }
+
+  /** The server's own going says nothing about its stations. */
+  stop(): void {
+    this.links.clear();
+  }
+
+  private async noteLeaving(serial: string): Promise<void> {
+    if (!this.links.has(serial)) await stationLeft(this.context, serial);
   }
 
   private async handle(link: Link, message: StationMessage): Promise<void> {

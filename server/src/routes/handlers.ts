@@ -3,6 +3,7 @@ import type { Handlers } from './handler';
 import { accountHandlers } from './account';
 import { authHandlers } from './auth';
 import { costHandlers } from './costs';
+import { faultHandlers } from './faults';
 import { geofenceHandlers } from './geofence';
 import { homeHandlers } from './homes';
 import { householdHandlers } from './household';
@@ -23,6 +24,7 @@ export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...authHandlers,
   ...costHandlers,
+  ...faultHandlers,
   ...geofenceHandlers,
   ...homeHandlers,
   ...householdHandlers,

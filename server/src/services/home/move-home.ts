@@ -49,7 +49,7 @@ export async function moveHome(
       layout: left.station.protocol > 1 ? [] : undefined,
     });
     await changeHomeIn(context, tx, homeId, async (change) => {
-      heardFromStation(change);
+      await heardFromStation(change);
       await followStation(change, left.station.wiring);
       change.renewPlan();
     });

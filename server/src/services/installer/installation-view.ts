@@ -10,6 +10,7 @@ import type { ChannelRow } from '../../models/rooms';
 import { stations } from '../../models/stations';
 import { loadChannels } from '../devices/channels';
 import { equippedRoom, loadEquipment } from '../devices/equipment-view';
+import { homeFaults } from '../faults/fault-view';
 import { settingsOf } from './room-settings';
 import { requireInstallerMode } from './session';
 
@@ -56,6 +57,7 @@ export async function loadInstallation(
     systemMode: home.systemMode,
     grant: grant && { id: grant.id, expiresAt: toIso(grant.expiresAt) },
     isOwner: caller.role === 'owner',
+    faults: homeFaults(snapshot),
     rooms: rooms.map((room) => ({
       ...equippedRoom(room),
       ...settingsOf(room, home.systemMode),

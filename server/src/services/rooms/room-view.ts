@@ -6,6 +6,7 @@ import { roomFacts } from '../../foundation/room-facts';
 import { roomName } from '../../foundation/room-name';
 import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
+import { faultsWhere, hasFault } from '../faults/fault-view';
 import { watchView } from '../windows/watch';
 
 function origin(
@@ -30,6 +31,8 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
   const { live } = room;
   const until = holdEnd(facts);
   const hold = room.hold && until > now ? { ...room.hold, until } : null;
+  const faults = faultsWhere(snapshot, ({ roomId }) => roomId === room.id);
+  const { windowOpen, ...watch } = watchView(room, now);
   return {
     id: room.id,
     homeId: room.homeId,
@@ -70,7 +73,13 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
       ...origin(snapshot, room, current.reason),
     },
     next: next && { at: toIso(next.at), target: next.target, reason: next.reason },
-    ...watchView(room, now),
+    faults,
+    windowOpen,
+    watch: {
+      ...watch,
+      frost: hasFault(faults, 'frost'),
+      notWarming: hasFault(faults, 'notWarming'),
+    },
   };
 }
 

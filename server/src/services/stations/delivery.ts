@@ -11,7 +11,9 @@ function grace({ options }: Context): number {
 }
 
 export function awaitDelivery(change: HomeChange): void {
-  if (change.home.stationOnline) change.wake('delivery', change.now + grace(change.context));
+  const { stationOnline, stationConnected } = change.home;
+  if (stationOnline && stationConnected)
+    change.wake('delivery', change.now + grace(change.context));
   else change.updateHome({ waitingForStation: true });
 }
 

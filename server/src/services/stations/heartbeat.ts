@@ -1,7 +1,9 @@
 import { MINUTE } from '@roomtide/core/time';
+import type { Context } from '../../foundation/context';
 import type { Duty } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
-import { notify } from '../notifications/notify';
+import { changeHomeOfStation } from '../../foundation/run-change';
+import { recordStation } from '../faults/record';
 
 export const OFFLINE_AFTER = 10 * MINUTE;
 /** After the server's own outage every station looks silent, until it has had time to reconnect. */
@@ -9,17 +11,20 @@ const OWN_UPTIME_NEEDED = 2 * MINUTE;
 /** Moving the indexed deadline with every report would bloat the index, so it moves when it is near. */
 const DEADLINE_MARGIN = 3 * MINUTE;
 
-function setOnline(change: HomeChange, stationOnline: boolean): void {
-  change.updateHome({ stationOnline });
-  change.signal({ kind: 'station', homeId: change.home.id });
-}
-
-export function heardFromStation(change: HomeChange): void {
+export async function heardFromStation(change: HomeChange): Promise<void> {
   const { home, now } = change;
   change.updateStation({ lastSeen: now });
-  if (!home.stationOnline) setOnline(change, true);
+  change.updateHome({ stationConnected: true });
+  if (!home.stationOnline) await recordStation(change, true);
   if ((home.deadlines.heartbeat ?? 0) < now + DEADLINE_MARGIN)
     change.setDeadline('heartbeat', now + OFFLINE_AFTER);
+}
+
+/** If it has already connected anew to another process, its next report puts this right. */
+export async function stationLeft(context: Context, serial: string): Promise<void> {
+  await changeHomeOfStation(context, serial, (change) =>
+    change.updateHome({ stationConnected: false }),
+  );
 }
 
 export const heartbeatDuty: Duty = {
@@ -32,12 +37,7 @@ export const heartbeatDuty: Duty = {
       (change.context.signals.connectedSince ?? now) + OWN_UPTIME_NEEDED,
     );
     if (offlineAt > now) return offlineAt;
-    setOnline(change, false);
-    await notify(change, {
-      type: 'stationOffline',
-      title: 'Base station offline',
-      body: `Nothing has been heard from ${home.name} for 10 minutes. If the station has power, rooms keep following their schedules. Check its plug and the internet connection.`,
-    });
+    await recordStation(change, false);
     return null;
   },
 };

@@ -8,6 +8,8 @@ import type { HomeChange } from '../../foundation/home-change';
 import { changeHomeOfStation } from '../../foundation/run-change';
 import { type StationRow, stations } from '../../models/stations';
 import { storeStatuses } from '../devices/network';
+import { withThermometersJudged } from '../faults/first-protocol';
+import { watchFaults } from '../faults/watch';
 import { retentionStart, withPartitions } from '../readings/partitions';
 import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
@@ -45,14 +47,15 @@ function unseen(reports: Report[], { lastSeq, logSince }: StationRow): Report[] 
 
 async function applyReports(change: HomeChange, received: Report[]): Promise<void> {
   const { home, now } = change;
-  const reports = unseen(received, change.station).map((report) => ({
+  const fresh = unseen(received, change.station).map((report) => ({
     ...report,
     outdoor: within(report.outdoor ?? null, -60, 60) ?? undefined,
     rooms: report.rooms
       .filter(({ roomId }) => change.rooms.some(({ id }) => id === roomId))
       .map((sample) => plausible(sample, now)),
   }));
-  if (reports.length === 0) return;
+  if (fresh.length === 0) return;
+  const reports = await withThermometersJudged(change, fresh);
   const { outdoorAt, sunAt } = await outdoorLookup(
     change,
     Math.min(...reports.map(({ at }) => at)),
@@ -70,10 +73,15 @@ async function applyReports(change: HomeChange, received: Report[]): Promise<voi
     for (const sample of rooms) {
       const room = change.room(sample.roomId);
       await takeDialTurn(change, room, sample, report);
-      await updateLiveState(change, room, sample);
+      updateLiveState(change, room, sample);
       await watchRoom(change, room, { ...sample, at, outdoor: outdoor ?? outdoorAt(at) });
     }
   }
+  await watchFaults(
+    change,
+    reports.filter(({ at }) => now - at <= LIVE_AGE),
+    outdoorAt,
+  );
 }
 
 /**
@@ -96,7 +104,7 @@ export async function takeReports(
     changeHomeOfStation(context, serial, async (change) => {
       const { planVersion, lastSeq } = change.station;
       if (planVersion < told.planVersion || lastSeq < told.lastSeq) throw new DatabaseRestored();
-      heardFromStation(change);
+      await heardFromStation(change);
       await applyReports(change, reports);
       change.updateStation({ lastSeq: Math.max(seq, lastSeq) });
       return true;

@@ -53,7 +53,7 @@ function compare(
 
 async function greetClaimed(change: HomeChange, hello: Hello): Promise<StationRow> {
   const { patch, needsPlan } = compare(change.station, hello);
-  heardFromStation(change);
+  await heardFromStation(change);
   // Any other version may be one that a restored database never issued.
   if (hello.planVersion === change.station.planVersion)
     await planInForce(change, hello.planVersion);

@@ -14,7 +14,7 @@ export function actOnWindow(
   const room = change.room(roomId);
   // A pause of minutes would be over before a station that is away heard of it.
   if (!change.home.stationOnline) throw conflict('station_offline', 'The base station is offline');
-  if (watchView(room, change.now).watch.episode?.endsBy === 'contact') {
+  if (watchView(room, change.now).episode?.endsBy === 'contact') {
     throw conflict('contact_open', 'The room stays paused until its window is closed');
   }
   return stepWindow(change, room, action);

@@ -1,5 +1,5 @@
 import type { Notification, SystemMode } from '@roomtide/core/contract';
-import type { Episode, HeatingAlert, WindowAlert } from '@roomtide/core/window';
+import type { Episode, WindowAlert } from '@roomtide/core/window';
 
 type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
 
@@ -22,24 +22,5 @@ export function windowNotice(
     type: 'windowOpen',
     title: `Window ${state} in ${room}`,
     body: `${whatWasSeen(episode)} ${system} ${effect}.`,
-  };
-}
-
-export function heatingNotice(alert: HeatingAlert, room: string, systemMode: SystemMode): Notice {
-  if (alert === 'notWarming') {
-    return {
-      type: alert,
-      title: `${room} is not warming up`,
-      body: 'It heated for a long time without a rise. Window still open, or a heating fault?',
-    };
-  }
-  const advice =
-    systemMode === 'heating'
-      ? 'Check its windows and the heating'
-      : 'The system is set to cooling and will not heat it';
-  return {
-    type: alert,
-    title: `Risk of frost in ${room}`,
-    body: `The room fell below 5°, so its pipes could freeze. ${advice}.`,
   };
 }

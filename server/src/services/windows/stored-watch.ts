@@ -1,5 +1,4 @@
 import {
-  INITIAL_HEATING_STATE,
   INITIAL_WINDOW_STATE,
   runningEpisode,
   windowOpenUntil,
@@ -12,7 +11,6 @@ import { saveEpisode } from './episodes';
 
 const UNWATCHED: StoredWatch = {
   window: INITIAL_WINDOW_STATE,
-  heating: INITIAL_HEATING_STATE,
   autoPause: false,
   contactOpen: false,
 };

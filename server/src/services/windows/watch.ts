@@ -1,24 +1,21 @@
 import type { Room, RoomSample, RunningEpisode } from '@roomtide/core/contract';
 import { toIso } from '@roomtide/core/time';
-import {
-  hasStalledLong,
-  observeHeating,
-  observeWindow,
-  runningEpisode,
-  settleWindow,
-  type Episode,
-} from '@roomtide/core/window';
+import { observeWindow, runningEpisode, settleWindow, type Episode } from '@roomtide/core/window';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomName } from '../../foundation/room-name';
 import type { RoomRow } from '../../models/rooms';
 import { notify } from '../notifications/notify';
-import { loadRoomModels } from '../weather/room-models';
-import { heatingNotice, windowNotice } from './notices';
+import { windowNotice } from './notices';
 import { applyWindowState, updateWatch, watchOf } from './stored-watch';
 
 type LiveSample = RoomSample & { at: number; outdoor: number | null };
 
-async function watchWindow(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {
+/** Sees each live sample of a room, in order. */
+export async function watchRoom(
+  change: HomeChange,
+  room: RoomRow,
+  sample: LiveSample,
+): Promise<void> {
   const { window, autoPause } = watchOf(room);
   const { systemMode } = change.home;
   const { state, episodes, alert } = observeWindow(window, sample, {
@@ -35,59 +32,35 @@ async function watchWindow(change: HomeChange, room: RoomRow, sample: LiveSample
   }
 }
 
-async function watchHeating(change: HomeChange, room: RoomRow, sample: LiveSample): Promise<void> {
-  const before = watchOf(room).heating;
-  const models = hasStalledLong(before, sample.at)
-    ? await loadRoomModels(change.tx, [room], 'heating')
-    : null;
-  const { state, alerts } = observeHeating(before, sample, models?.get(room.id) ?? null);
-  updateWatch(change, room, { heating: state });
-  for (const alert of alerts) {
-    const notice = heatingNotice(alert, roomName(room), change.home.systemMode);
-    await notify(change, { ...notice, roomId: room.id });
-  }
-}
-
-/** Sees each live sample of a room, in order. */
-export async function watchRoom(
-  change: HomeChange,
-  room: RoomRow,
-  sample: LiveSample,
-): Promise<void> {
-  await watchWindow(change, room, sample);
-  await watchHeating(change, room, sample);
-}
-
 function endsBy(episode: Episode, contactOpen: boolean): RunningEpisode['endsBy'] {
   if (contactOpen && episode.cause === 'contact') return 'contact';
   if (episode.timed) return 'time';
   return episode.direction < 0 ? 'warming' : 'cooling';
 }
 
-export function watchView(room: RoomRow, now: number): Pick<Room, 'windowOpen' | 'watch'> {
-  const { window, heating, contactOpen } = watchOf(room);
+export function watchView(
+  room: RoomRow,
+  now: number,
+): Pick<Room, 'windowOpen'> & Pick<Room['watch'], 'windowSuspected' | 'episode'> {
+  const { window, contactOpen } = watchOf(room);
   const episode = runningEpisode(settleWindow(window, now)) ?? undefined;
   const seen = episode?.seen;
   return {
     windowOpen: (room.windowOpenUntil ?? 0) > now,
-    watch: {
-      windowSuspected: episode?.pausedAt === null,
-      notWarming: heating.notWarming,
-      frost: heating.frost,
-      episode: episode && {
-        startAt: toIso(episode.startAt),
-        cause: episode.cause,
-        seen: seen
-          ? {
-              at: toIso(seen.at),
-              change: seen.change / 100,
-              minutes: seen.minutes,
-              humidity: seen.humidity,
-            }
-          : null,
-        until: toIso(episode.until),
-        endsBy: endsBy(episode, contactOpen),
-      },
+    windowSuspected: episode?.pausedAt === null,
+    episode: episode && {
+      startAt: toIso(episode.startAt),
+      cause: episode.cause,
+      seen: seen
+        ? {
+            at: toIso(seen.at),
+            change: seen.change / 100,
+            minutes: seen.minutes,
+            humidity: seen.humidity,
+          }
+        : null,
+      until: toIso(episode.until),
+      endsBy: endsBy(episode, contactOpen),
     },
   };
 }

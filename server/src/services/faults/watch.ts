@@ -1,0 +1,32 @@
+import type { Report } from '@roomtide/core/contract';
+import { findSymptoms, takeVitals, type WatchedHome } from '@roomtide/core/faults';
+import type { HomeChange } from '../../foundation/home-change';
+import { loadDevicesInUse } from './device-health';
+import { recordSymptoms } from './record';
+
+/** Sees the live reports of one message, in order. Only the newest has the devices' statuses. */
+export async function watchFaults(
+  change: HomeChange,
+  reports: Report[],
+  outdoorAt: (at: number) => number | null,
+): Promise<void> {
+  const { tx, home, now } = change;
+  if (reports.length === 0) return;
+  const devices = await loadDevicesInUse(tx, home, reports.at(-1)?.devices);
+  const watched = (): WatchedHome => ({
+    timezone: home.timezone,
+    devices,
+    rooms: change.rooms.map(({ id, vitals, allowHeating, allowCooling }) => ({
+      id,
+      vitals,
+      isOff: !(home.systemMode === 'heating' ? allowHeating : allowCooling),
+    })),
+  });
+  for (const report of reports) {
+    const outdoor = report.outdoor ?? outdoorAt(report.at);
+    for (const [roomId, vitals] of takeVitals(watched(), report, outdoor)) {
+      change.updateRoom(change.room(roomId), { vitals });
+    }
+  }
+  await recordSymptoms(change, findSymptoms(watched(), now));
+}
