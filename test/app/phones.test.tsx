@@ -8,7 +8,7 @@ import { AccessibilityInfo, AppState, RefreshControl, ScrollView, TextInput } fr
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { createFakeServices } from './support/fake-services';
 import { aHome, aNotification, everyday, id, user } from './support/fixtures';
-import { someInsights } from './support/insights-fixtures';
+import { someCosts, someInsights } from './support/insights-fixtures';
 import { grant, installation } from './support/installer-fixtures';
 import { renderApp } from './support/render-app';
 import { aHistory } from './support/statistics-fixtures';
@@ -19,6 +19,7 @@ const room = { roomId: id(100) };
 
 const answers = {
   listSchedules: [everyday],
+  getCosts: someCosts(),
   getInsights: someInsights(),
   getReadings: ({ params }) => aHistory({ roomId: params.id }),
   getPrediction: aPrediction(),
@@ -60,7 +61,7 @@ const STACK = {
   ComingUp: ['Tomorrow', room],
   DataKept: ['Crash reports'],
   DeleteAccount: ['You still own 1 home'],
-  EnergyUse: ['Price of one kWh', {}],
+  EnergyUse: ['Price of one kWh', { season: 'heating' }],
   Geofencing: ['Who is home'],
   HomeArea: ['Radius'],
   HomeLocation: ['Latitude'],
@@ -68,10 +69,13 @@ const STACK = {
   InstallerCode: ['Support code'],
   InstallerMode: ['No signal', { homeId: aHome().id }],
   InstallerPin: ['Installer PIN'],
+  Meter: ['Hot water and cooking', { season: 'heating' }],
   NotificationSettings: ['Low battery'],
   Notifications: ['Party ended'],
+  Prices: ['Add a price', { season: 'heating' }],
   RemoteSupport: ['Not used yet'],
   RoomDetail: ['Room', room],
+  RoomSizes: ['Save', { season: 'heating' }],
   RoomsSetup: ['Save rooms'],
   ScheduleEditor: ['Add a block', { scheduleId: everyday.id }],
   Statistics: ['Export this week'],

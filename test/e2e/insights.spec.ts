@@ -10,7 +10,7 @@ test('a suggestion changes the rooms that share its schedule, and can be undone'
   const targets = async () =>
     Promise.all(['Living room', 'Kitchen'].map(async (name) => (await home.room(name)).targetTemp));
   await phone.getByRole('tab', { name: 'Insights' }).click();
-  await expect(phone.getByText('less heating', { exact: true })).toBeVisible();
+  await expect(phone.getByText('less energy', { exact: true })).toBeVisible();
   await phone.getByRole('button', { name: 'See all' }).click();
 
   await phone.getByRole('button', { name: /^Preview: Lower comfort to 21.5°, Living/ }).click();

@@ -1,32 +1,19 @@
 import { isTooSmallToTell } from '@roomtide/core/contract';
-import { summariseDays } from '@roomtide/core/insights';
 import { DAY, HOUR } from '@roomtide/core/time';
-import { roomDays } from '@roomtide/server/models/insights';
 import { importReadings } from '@roomtide/server/services/readings/store';
 import { expect, it } from 'vitest';
 import { LAST_MIDNIGHT, ZONE, live, percentSaved } from '../insights/support/lived-room';
+import { livedHome } from './support/lived-home';
 import { startServer } from './support/test-server';
 
 const STEADY = live();
 
 async function homeWith(readings) {
-  const server = await startServer();
-  const home = await server.addHome({ roomCount: 1 });
-  const { owner, params, room } = home;
-  const roomId = room.id;
-  const remember = (lived) =>
-    server.db
-      .insert(roomDays)
-      .values(summariseDays(lived, ZONE).map((day) => ({ ...day, roomId })))
-      .onConflictDoNothing();
-  await remember(readings);
-  const insights = () => owner.ok('getInsights', { params });
+  const home = await livedHome(readings);
+  const { owner, params, insights } = home;
   const schedule = async () => (await owner.ok('listSchedules', { params }))[0];
   return {
     ...home,
-    server,
-    remember,
-    insights,
     schedule,
     async edit(change) {
       const saved = await schedule();
@@ -63,6 +50,25 @@ it('counts a day only once its readings are all in, however late', async () => {
   await importReadings(server.db, ZONE, between(-12 * HOUR, HOUR));
   const seconds = between(-DAY, 0).reduce((total, reading) => total + reading.activeSeconds, 0);
   expect(await yesterday()).toBeCloseTo(seconds / 3600, 1);
+});
+
+it('makes a long history’s days from its readings, also across a gap', async () => {
+  const server = await startServer();
+  const { owner, params, room } = await server.addHome({ roomCount: 1 });
+  const lived = live({ fromDay: -30, untilDay: 1 }).map((one) => ({
+    ...one,
+    roomId: room.id,
+    estimated: true,
+  }));
+  await importReadings(server.db, ZONE, [
+    ...lived.slice(0, 3 * 288),
+    ...lived.slice(18 * 288, -200),
+  ]);
+  expect(await owner.ok('getInsights', { params })).toMatchObject({
+    recordedDays: 15,
+    estimatedPercent: 100,
+    savings: { status: 'ready' },
+  });
 });
 
 it('puts a mild month after a cold one down to the weather', async () => {
@@ -110,6 +116,18 @@ it('overwrites no newer edit, by applying or by undoing', async () => {
   expect((await owner.call('undoSuggestion', undo)).status).toBe(409);
   expect((await schedule()).comfortHeat).toBe(19.5);
   expect((await insights()).applied).toMatchObject([{ canUndo: false }]);
+});
+
+it('offers a suggestion again once it has been set back by hand', async () => {
+  const { server, insights, edit, applyBest } = await homeWith(STEADY);
+  await applyBest();
+  await edit({ comfortHeat: 21 });
+  const { applied, suggestions } = await insights();
+  expect([applied, suggestions[0].advice.kind]).toEqual([[], 'lowerComfort']);
+
+  await server.advance(DAY);
+  await edit({ comfortHeat: 20 });
+  expect((await insights()).applied).toEqual([]);
 });
 
 it.each([

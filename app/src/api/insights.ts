@@ -13,7 +13,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { request, type Answer, type Body } from './client';
+import { request, type Answer } from './client';
 import { homeKey } from './keys';
 
 type Change<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
@@ -42,7 +42,7 @@ export function useScheduleEstimate(
 }
 
 /** Refetches after a refusal too, since that means the screen was out of date. */
-function useInsightsChange<Input, Result>(
+export function useInsightsChange<Input, Result>(
   homeId: string,
   mutationFn: (input: Input) => Promise<Result>,
 ): Change<Input, Result> {
@@ -51,10 +51,6 @@ function useInsightsChange<Input, Result>(
     mutationFn,
     onSettled: () => client.invalidateQueries({ queryKey: homeKey(homeId, 'insights') }),
   });
-}
-
-export function useSetEnergyUse(id: string): Change<Body<'setEnergyUse'>> {
-  return useInsightsChange(id, (body) => request('setEnergyUse', { params: { id }, body }));
 }
 
 export function useApplySuggestion(

@@ -7,3 +7,8 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 export function goHome(): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
 }
+
+export function goToSavings(): void {
+  const tab = { screen: 'Insights', params: { panel: 'savings' } };
+  navigationRef.dispatch(StackActions.popTo('Tabs', tab));
+}

@@ -1,15 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { InsightsView } from '@roomtide/core/contract';
+import type { InsightsView, SystemMode } from '@roomtide/core/contract';
 import type { TemplateKey } from '@roomtide/core/schedule';
 import type { ComponentType } from 'react';
 
 export type SignedOutParams = { SignIn: undefined; Code: { email: string } };
 
+export type InsightsPanel = 'savings' | 'costs' | 'statistics';
+
 export type TabParams = {
   Home: undefined;
   Schedules: undefined;
-  Insights: undefined;
+  Insights: { panel: InsightsPanel } | undefined;
   More: undefined;
 };
 
@@ -22,8 +24,7 @@ export type StackParams = {
   ComingUp: { roomId: string };
   DataKept: undefined;
   DeleteAccount: undefined;
-  /** Like Suggestions, it takes the view that the tab shows, to open on an answer that is cached. */
-  EnergyUse: InsightsView;
+  EnergyUse: { season: SystemMode };
   Geofencing: undefined;
   HomeArea: undefined;
   HomeLocation: undefined;
@@ -31,15 +32,19 @@ export type StackParams = {
   InstallerCode: undefined;
   InstallerMode: { homeId: string };
   InstallerPin: undefined;
+  Meter: { season: SystemMode };
   NewStation: undefined;
   NotificationSettings: undefined;
   Notifications: undefined;
+  Prices: { season: SystemMode };
   RemoteSupport: undefined;
   RoomDetail: { roomId: string };
+  RoomSizes: { season: SystemMode };
   RoomsSetup: undefined;
   /** Without `scheduleId`, a new schedule for `roomId`, from a template or as a copy. */
   ScheduleEditor: { scheduleId?: string; template?: TemplateKey; copyOf?: string; roomId?: string };
   Statistics: { roomId?: string } | undefined;
+  /** It takes the view that the tab shows, to open on an answer that is cached. */
   Suggestions: InsightsView;
   TimeZone: undefined;
   Voice: undefined;

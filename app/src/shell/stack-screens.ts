@@ -3,10 +3,13 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { DataKeptScreen } from '../screens/account/DataKeptScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { TimeZoneScreen } from '../screens/account/TimeZoneScreen';
+import { EnergyUseScreen } from '../screens/costs/EnergyUseScreen';
+import { MeterScreen } from '../screens/costs/MeterScreen';
+import { PricesScreen } from '../screens/costs/PricesScreen';
+import { RoomSizesScreen } from '../screens/costs/RoomSizesScreen';
 import { GeofencingScreen } from '../screens/geofence/GeofencingScreen';
 import { HomeAreaScreen } from '../screens/geofence/HomeAreaScreen';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
-import { EnergyUseScreen } from '../screens/insights/EnergyUseScreen';
 import { SuggestionsScreen } from '../screens/insights/SuggestionsScreen';
 import { InstallerCodeScreen } from '../screens/installer/entry/InstallerCodeScreen';
 import { InstallerPinScreen } from '../screens/installer/entry/InstallerPinScreen';
@@ -42,11 +45,14 @@ export const stackScreens: ScreenList = {
   InstallerCode: InstallerCodeScreen,
   InstallerMode: InstallerModeScreen,
   InstallerPin: InstallerPinScreen,
+  Meter: MeterScreen,
   NewStation: NewStationScreen,
   NotificationSettings: NotificationSettingsScreen,
   Notifications: NotificationsScreen,
+  Prices: PricesScreen,
   RemoteSupport: RemoteSupportScreen,
   RoomDetail: RoomDetailScreen,
+  RoomSizes: RoomSizesScreen,
   RoomsSetup: RoomsSetupScreen,
   ScheduleEditor: ScheduleEditorScreen,
   Statistics: StatisticsScreen,

@@ -38,24 +38,24 @@ function isInCents(pricePerKwh: number, currency: string): boolean {
   return pricePerKwh >= 3 && BILLED_IN_CENTS.includes(currency);
 }
 
-/** Two figures from a bill. */
-export const energyUseSchema = z
-  .object({
-    yearlyKwh: between(50, 200_000, 'Enter between 50 and 200,000 kWh'),
-    pricePerKwh: pricePerKwhSchema,
-    currency: currencySchema,
-  })
+export const quotedPriceSchema = z
+  .object({ pricePerKwh: pricePerKwhSchema, currency: currencySchema })
   .refine(({ pricePerKwh, currency }) => !isInCents(pricePerKwh, currency), {
     path: ['pricePerKwh'],
     error: IN_CENTS,
   });
+
+/** Two figures from a bill. */
+export const energyUseSchema = quotedPriceSchema.safeExtend({
+  yearlyKwh: between(50, 200_000, 'Enter between 50 and 200,000 kWh'),
+});
 export type EnergyUse = z.output<typeof energyUseSchema>;
 
 /** From a local date until the next price. The first also stands for the time before it. */
-export const priceSchema = z.object({ from: localDateSchema, pricePerKwh: pricePerKwhSchema });
+const priceSchema = z.object({ from: localDateSchema, pricePerKwh: pricePerKwhSchema });
 export type Price = z.infer<typeof priceSchema>;
 
-export const tariffSchema = z
+const tariffSchema = z
   .object({
     currency: currencySchema,
     prices: z
@@ -73,6 +73,10 @@ export const tariffSchema = z
     });
   });
 export type Tariff = z.output<typeof tariffSchema>;
+
+export function priceOn(tariff: Tariff | null, date: string): Price | undefined {
+  return tariff?.prices.findLast(({ from }) => from <= date) ?? tariff?.prices[0];
+}
 
 export const kwhPerM3Schema = between(7, 35, 'Enter between 7 and 35 kWh, as on your bill');
 

@@ -1,6 +1,6 @@
 export { changeResult } from './change-result';
 export { chooseView, seasonsOf } from './choose-view';
-export { UNVALUED, priceOn, type EnergyValue } from './energy-value';
+export { UNVALUED, type EnergyValue } from './energy-value';
 export { PERIOD_DAYS, daysBefore, type DateSpan, type RecordedRoom } from './history';
 export { monthSummary, type MonthSummary } from './month-summary';
 export { periodReport } from './period-report';

@@ -1,8 +1,8 @@
-import { isTooSmallToTell } from '../contract';
+import { isTooSmallToTell, priceOn } from '../contract';
 import type { InsightPeriod, Insights, RoomInsight, Savings } from '../contract';
 import { roundTo } from '../rounding';
 import { comparePeriods } from './compare-periods';
-import { amountOver, priceOn, type EnergyValue } from './energy-value';
+import { amountOver, type EnergyValue } from './energy-value';
 import { PERIOD_DAYS, dampPercent } from './history';
 import { sumBy } from './numbers';
 import type { RoomDay } from './room-day';

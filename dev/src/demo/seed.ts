@@ -16,6 +16,7 @@ import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
 import { ELM_STREET_HOUSE, SPARE_FITTINGS, SPARE_HOUSE } from './houses';
 import { moveMember } from './member-phone';
+import { recordMeters } from './meter-readings';
 import { recordPastChange, withWarmerPast } from './past-change';
 import { DEMO_SCHEDULES } from './schedules';
 
@@ -90,6 +91,7 @@ export async function seedDemoHome(
     },
   });
   await moveMember(world, true);
+  await recordMeters(world, home.id, home.meter);
   await recordPastChange(world, home.id);
   return home;
 }

@@ -5,12 +5,42 @@ export const insights = {
       await phone.signIn();
       await phone.openTab('Insights');
       await phone.shot('savings');
-      await phone.sheet('Last 30', 'period');
+      await phone.sheet('Heating, last 30', 'period');
       await phone.sheet('How this is worked out', 'method');
-      await phone.screen('Energy use', 'energy-use');
       await phone.tap('See all');
       await phone.shot('suggestions');
       await phone.sheet('Preview', 'preview');
+    },
+
+    async costs(phone) {
+      phone.expectRefusals();
+      await phone.signIn();
+      await phone.openTab('Insights', 'Costs');
+      await phone.shot('costs');
+      await phone.screen('Room sizes', 'room-sizes');
+      await phone.tap('Prices');
+      await phone.shot('prices');
+      await phone.sheet('Add a price', 'price');
+      await phone.tap('Back', 'Gas meter');
+      await phone.shot('meter');
+      await phone.sheet('Gas meter', 'meter-kind');
+      await phone.tap('Read the meter');
+      await phone.type('The number on the meter', '12.345,6');
+      await phone.tap('Save reading');
+      await phone.see('Is that right?');
+      await phone.shot('slipped-digit');
+      await phone.tap('Today');
+      await phone.shot('reading-day');
+    },
+
+    async 'no meter'(phone, { home }) {
+      const body = { season: 'heating', meter: null, tariff: null };
+      await home.owner.ok('changeCostSettings', { params: home.params, body });
+      await phone.signIn();
+      await phone.openTab('Insights', 'See kWh and money');
+      await phone.shot('no-costs');
+      await phone.sheet('Read the meter', 'first-reading');
+      await phone.screen('Yearly figure', 'yearly-figure');
     },
 
     async statistics(phone) {

@@ -43,7 +43,7 @@ export const readme = {
             'Decrease Comfort',
             'Done',
           );
-          await phone.see('less heating time');
+          await phone.see('less energy');
           await phone.page
             .getByRole('radio', { name: /^Monday/ })
             .evaluate((day) => day.scrollIntoView({ block: 'end' }));

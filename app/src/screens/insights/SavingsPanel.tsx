@@ -51,7 +51,7 @@ interface AnswersProps {
 function Answers({ home, insights, view, onView }: AnswersProps): ReactNode {
   const navigation = useNavigation();
   const [showsMethod, setShowsMethod] = useState(false);
-  const { season, suggestions, energyUse } = insights;
+  const { season, suggestions, kwhPerHour } = insights;
   const [lastChange] = insights.applied;
   const seeAll = { label: 'See all', onPress: () => navigation.navigate('Suggestions', view) };
 
@@ -90,16 +90,14 @@ function Answers({ home, insights, view, onView }: AnswersProps): ReactNode {
       <RoomsSection homeId={home.id} insights={insights} />
       <PeriodChangeSection insights={insights} />
       <ListGroup>
-        {home.role === 'owner' && (
+        {!kwhPerHour && (
           <ListRow
             icon={Wallet}
-            title="Energy use and price"
-            subtitle={
-              energyUse
-                ? `${formatNumber(energyUse.yearlyKwh)} kWh a year for ${season}`
-                : 'See your savings in kWh and money'
+            title="See kWh and money"
+            subtitle="From your meter or your bill"
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Insights', params: { panel: 'costs' } })
             }
-            onPress={() => navigation.navigate('EnergyUse', view)}
           />
         )}
         <ListRow

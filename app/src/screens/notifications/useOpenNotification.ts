@@ -5,7 +5,7 @@ import { useMarkRead } from '../../api/notifications';
 import { useCurrentHome } from '../../api/useCurrentHome';
 import { useOnline } from '../../api/useOnline';
 import { toast } from '../../components';
-import { goHome, navigationRef } from '../../navigation/navigation-ref';
+import { goHome, goToSavings, navigationRef } from '../../navigation/navigation-ref';
 import { selectHome } from '../../store/preferences';
 import { KINDS } from './signs';
 
@@ -42,8 +42,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       const { shownOn } = KINDS[notification.type];
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
       else if (shownOn === 'support') navigationRef.navigate('RemoteSupport');
-      else if (shownOn === 'insights')
-        navigationRef.navigate('Tabs', { screen: 'Insights' }, { pop: true });
+      else if (shownOn === 'insights') goToSavings();
       else goHome();
     },
     [currentId, homes, markRead, online],

@@ -1,4 +1,4 @@
-import { USUAL_KWH_PER_M3 } from '@roomtide/core/contract';
+import { USUAL_KWH_PER_M3, priceOn } from '@roomtide/core/contract';
 import type {
   CostSettings,
   CostSettingsChange,
@@ -6,7 +6,6 @@ import type {
   RoomSize,
   SystemMode,
 } from '@roomtide/core/contract';
-import { priceOn } from '@roomtide/core/insights';
 import { localDate } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';

@@ -1,8 +1,7 @@
+import { USUAL_KWH_PER_M3 } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import type { PlantView } from '../../house-view';
 import { DeviceList } from './DeviceList';
-
-const KWH_PER_CUBIC_METRE = 10.5;
 
 export function PlantTile({ serial, plant }: { serial: string; plant: PlantView }): ReactNode {
   const name = plant.season === 'heating' ? 'Boiler' : 'Chiller';
@@ -15,7 +14,7 @@ export function PlantTile({ serial, plant }: { serial: string; plant: PlantView 
             {plant.running ? 'Running' : 'Off'}
           </span>
         </div>
-        <span className="figure">{(plant.gasKwh / KWH_PER_CUBIC_METRE).toFixed(2)} m³</span>
+        <span className="figure">{(plant.gasKwh / USUAL_KWH_PER_M3).toFixed(2)} m³</span>
       </div>
       <small>
         The gas meter, with hot water and cooking. {plant.starts.toLocaleString('en')}{' '}

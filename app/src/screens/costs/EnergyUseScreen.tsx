@@ -1,53 +1,45 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { EnergyUse, Home, Insights } from '@roomtide/core/contract';
-import { type ReactNode } from 'react';
+import { energyUseSchema, priceOn, type EnergyUse } from '@roomtide/core/contract';
+import { localDate } from '@roomtide/core/time';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useInsights, useSetEnergyUse } from '../../api/insights';
+import { z } from 'zod';
+import { useSetEnergyUse } from '../../api/costs';
 import { useOnline } from '../../api/useOnline';
-import {
-  BackHeader,
-  Button,
-  FormTextField,
-  Notice,
-  QueryView,
-  Screen,
-  Text,
-} from '../../components';
+import { Button, FormTextField, Notice, Text } from '../../components';
 import { SEASONS } from '../../format';
-import type { ScreenProps } from '../../navigation/types';
 import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
-import { withHome } from '../no-home/withHome';
-import { energyUseFormSchema } from './energy-use-form';
+import { useNow } from '../../store/useNow';
+import { costsScreen, type CostsProps } from './costsScreen';
+import { parseLarge, parseSmall } from './typed-amounts';
 
-export const EnergyUseScreen = withHome(function EnergyUseAndPrice({
-  home,
-  route,
-}: ScreenProps<'EnergyUse'> & { home: Home }) {
-  return (
-    <Screen header={<BackHeader title="Energy and price" />}>
-      <QueryView query={useInsights(home.id, route.params)}>
-        {(insights) => <EnergyUseForm homeId={home.id} insights={insights} />}
-      </QueryView>
-    </Screen>
-  );
-});
+const energyUseFormSchema = z
+  .object({
+    yearlyKwh: z.string().transform((text) => parseLarge(text)),
+    pricePerKwh: z.string().transform(parseSmall),
+    currency: z.string(),
+  })
+  .pipe(energyUseSchema);
 
-function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insights }): ReactNode {
-  const { season, energyUse: stored } = insights;
+function YearlyFigure({ home, costs: { season, settings } }: CostsProps): ReactNode {
+  const { yearlyKwh, tariff } = settings;
+  const price = priceOn(tariff, localDate(useNow(), home.timezone));
   const online = useOnline();
-  const saving = useSetEnergyUse(homeId);
+  const saving = useSetEnergyUse(home.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(energyUseFormSchema),
     defaultValues: {
-      yearlyKwh: String(stored?.yearlyKwh ?? ''),
-      pricePerKwh: String(stored?.pricePerKwh ?? ''),
-      currency: stored?.currency ?? 'EUR',
+      yearlyKwh: String(yearlyKwh ?? ''),
+      pricePerKwh: String(price?.pricePerKwh ?? ''),
+      currency: tariff?.currency ?? 'EUR',
     },
   });
 
   useLeaveOnceSaved(
     formState.isDirty,
-    saving.isSuccess ? `Energy use ${saving.variables.energyUse ? 'saved' : 'removed'}` : undefined,
+    saving.isSuccess
+      ? `Yearly figure ${saving.variables.energyUse ? 'saved' : 'removed'}`
+      : undefined,
   );
 
   const save = (energyUse: EnergyUse | null): void => saving.mutate({ season, energyUse });
@@ -55,8 +47,8 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
   return (
     <>
       <Text tone="muted">
-        Roomtide has no meter. With two figures from your last bill it can estimate your savings in
-        kWh and money.
+        With two figures from your last bill, Roomtide can estimate your costs and savings. Meter
+        readings take over once there are enough.
       </Text>
       <FormTextField
         control={control}
@@ -87,10 +79,10 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
         loading={saving.isPending}
         onPress={handleSubmit((energyUse) => save(energyUse))}
       />
-      {stored && (
+      {yearlyKwh !== null && (
         <Button
           variant="ghost"
-          label="Stop showing kWh and money"
+          label="Remove the yearly figure"
           disabled={!online || saving.isPending}
           onPress={() => save(null)}
         />
@@ -98,3 +90,5 @@ function EnergyUseForm({ homeId, insights }: { homeId: string; insights: Insight
     </>
   );
 }
+
+export const EnergyUseScreen = costsScreen('Yearly figure', YearlyFigure);

@@ -1,0 +1,65 @@
+import { USUAL_KWH_PER_M3, type MeterKind } from '@roomtide/core/contract';
+import { roundTo } from '@roomtide/core/rounding';
+import { periodAround } from '@roomtide/core/statistics';
+import { DAY, localDate } from '@roomtide/core/time';
+import { changeHome } from '@roomtide/server/foundation/run-change';
+import { meterReadings } from '@roomtide/server/models/insights';
+import { changeCostSettings } from '@roomtide/server/services/insights/cost-settings';
+import { HOUSE_TIMEZONE, gasUsed } from '../house';
+import type { MeterState } from '../world/past';
+import type { World } from '../world/world';
+
+/** The chiller has a meter of its own. */
+const DIALS: [MeterKind, (state: MeterState) => number][] = [
+  ['gas', (state) => gasUsed(state) / USUAL_KWH_PER_M3],
+  ['electricity', ({ cooling }) => cooling],
+];
+const PRICE_RISE_AGE = 80 * DAY;
+
+/** Early in each month, though never on quite the same day. */
+function isReadingDay({ at }: MeterState): boolean {
+  const date = new Date(at);
+  return date.getUTCDate() === 1 + (date.getUTCMonth() % 3);
+}
+
+/** What the household has read off the simulated house's meters, and what it pays. */
+export async function recordMeters(
+  { context }: World,
+  homeId: string,
+  states: MeterState[],
+): Promise<void> {
+  const [first] = states;
+  if (!first) return;
+  const monthOf = (at: number): string =>
+    periodAround('month', localDate(at, HOUSE_TIMEZONE)).first;
+  const readings = states
+    .filter((state) => state === first || isReadingDay(state))
+    .flatMap((state) =>
+      DIALS.map(([meter, valueOf]) => ({
+        homeId,
+        meter,
+        at: state.at,
+        value: roundTo(valueOf(state), 1),
+        newMeter: false,
+      })),
+    );
+  await changeHome(context, homeId, async (change) => {
+    const rise = change.now - PRICE_RISE_AGE;
+    const from = monthOf(rise - 365 * DAY);
+    const gasPrices = [
+      { from, pricePerKwh: 0.11 },
+      { from: monthOf(rise), pricePerKwh: 0.12 },
+    ];
+    await change.tx.insert(meterReadings).values(readings);
+    await changeCostSettings(change, {
+      season: 'heating',
+      meter: 'gas',
+      tariff: { currency: 'EUR', prices: gasPrices },
+    });
+    await changeCostSettings(change, {
+      season: 'cooling',
+      meter: 'electricity',
+      tariff: { currency: 'EUR', prices: [{ from, pricePerKwh: 0.34 }] },
+    });
+  });
+}
