@@ -28,7 +28,7 @@ it.each([
 
 it('shows a member the costs, and asks before saving a reading that looks mistyped', async () => {
   const { api } = await openCosts({ listHomes: [aHome({ role: 'member' })] });
-  await screen.findByText('Likely about €210 for the whole month');
+  await screen.findByText('Likely €210 for the month, give or take €48');
   screen.getByText('8% less, allowing for the weather');
   expect(screen.queryByText(/Room sizes|Yearly figure/)).toBeNull();
 

@@ -143,6 +143,8 @@ const monthCostSchema = z.object({
   unknownDays: z.int(),
   soFar: amountSchema,
   likely: amountSchema,
+  /** How far the weather may take it either way. */
+  margin: amountSchema,
   /** Dearest first. They add up to `soFar`. */
   rooms: z.array(amountSchema.extend({ roomId: idSchema })),
 });

@@ -13,6 +13,9 @@ import { yearOnYear } from './year-on-year';
 /** Between readings closer than this, a day's use cannot be told. */
 const HALF_A_DAY = 0.5;
 
+/** Eight months in ten end within these shares of the whole, and of the part that is not known yet. */
+const MARGIN = { whole: 0.04, unknown: 0.28 };
+
 function rounded({ kwh, cost }: Amount): Amount {
   return { kwh: roundTo(kwh, 2), cost: cost === null ? null : roundTo(cost, 2) };
 }
@@ -44,13 +47,18 @@ function monthOf(metering: Metering): MonthCost | null {
       ),
     );
   const energyOn = likelyEnergy(metering);
+  const shareOfMonth = (share: number): Amount =>
+    rounded(amountOver(study, whole, tariff, (day) => share * kwhPerUnit * energyOn(day)));
+  const [known, likely] = [usedBy(study.rooms), shareOfMonth(1)];
+  const unknownShare = 1 - known.kwh / likely.kwh || 0;
   return {
     first,
     days: whole.until - whole.from,
     daysSoFar: soFar.until - soFar.from,
     unknownDays: placesIn(soFar).filter((day) => Number.isNaN(daily[day] ?? NaN)).length,
-    soFar: usedBy(study.rooms),
-    likely: rounded(amountOver(study, whole, tariff, (day) => kwhPerUnit * energyOn(day))),
+    soFar: known,
+    likely,
+    margin: shareOfMonth(Math.hypot(MARGIN.whole, MARGIN.unknown * unknownShare)),
     rooms: study.rooms
       .map((one) => ({ roomId: one.room.id, ...usedBy([one]) }))
       .sort((a, b) => b.kwh - a.kwh),

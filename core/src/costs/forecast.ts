@@ -4,21 +4,18 @@ import type { Metering } from './metering';
 import { DAYS_PER_YEAR } from './usual-year';
 
 /** A cold or mild spell goes on for a few days, and then the time of year takes over. */
-export const SPELL = { seenDays: 3, fadesOverDays: 6 };
+const SPELL = { seenDays: 2, fadesOverDays: 6 };
 /** Days this close to the same date, in this year or an earlier one, are the time of year. */
-export const TIME_OF_YEAR = { days: 60 };
+const TIME_OF_YEAR_DAYS = 45;
 
 /** The home's energy on any day of the month: as it was where that is known, and otherwise as is likely. */
-export function likelyEnergy({
-  daily,
-  usualShare,
-}: Pick<Metering, 'daily' | 'usualShare'>): (day: number) => number {
+export function likelyEnergy({ daily, usualShare }: Metering): (day: number) => number {
   const today = daily.length;
   const known = placesIn({ from: 0, until: today }).filter((day) => !Number.isNaN(daily[day]));
   const yearAtRateOf = (days: number[]): number =>
     sumBy(days, (day) => daily[day] ?? 0) / sumBy(days, usualShare);
   const isTimeOfYear = (day: number): boolean =>
-    (today - day + TIME_OF_YEAR.days) % DAYS_PER_YEAR <= 2 * TIME_OF_YEAR.days;
+    (today - day + TIME_OF_YEAR_DAYS) % DAYS_PER_YEAR <= 2 * TIME_OF_YEAR_DAYS;
 
   const spell = yearAtRateOf(known.slice(-SPELL.seenDays)) || 0;
   const alike = known.filter(isTimeOfYear);

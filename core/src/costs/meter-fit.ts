@@ -5,7 +5,7 @@ import { sumBetween } from './daily-energy';
 import { spanBetween, spansOf, type Mark, type MeterSpan } from './meter-spans';
 
 /** A week, give or take the time of day. */
-export const LEAST_SPAN_DAYS = 6;
+const LEAST_SPAN_DAYS = 6;
 /** The kWh a day that usually go on other things: hot water and cooking, or a whole household. */
 const USUAL_OTHER: Record<MeterKind, Belief> = {
   gas: { value: 7, spread: 4 },
@@ -18,7 +18,7 @@ const ANY_RATE: Belief = { value: 0.08, spread: 0.5 };
 /** How far a month's kWh a day tend to be from the fit. */
 const MONTH_SCATTER = { share: 0.06, kwh: 1 };
 /** Boilers and habits drift with the seasons, so a span this old counts half. */
-export const HALF_WEIGHT = { days: 60 };
+const HALF_WEIGHT_DAYS = 60;
 /** A slipped digit puts the meter further than this from what is expected. */
 const SLIP = { share: 0.3, kwh: 100 };
 const LEAST_SPANS_TO_DOUBT = 3;
@@ -50,7 +50,7 @@ function fitSpans(spans: MeterSpan[], energies: Float64Array[], meter: MeterKind
   const latest = spans.at(-1)?.to.place ?? 0;
   const rows = spans
     .map(({ from, to, days, kwh }) => {
-      const weight = Math.min(1, days / 30) / (1 + (latest - to.place) / HALF_WEIGHT.days);
+      const weight = Math.min(1, days / 30) / (1 + (latest - to.place) / HALF_WEIGHT_DAYS);
       const trust = Math.sqrt(weight) / (MONTH_SCATTER.kwh + (MONTH_SCATTER.share * kwh) / days);
       const loads = energies.map((daily) => sumBetween(daily, from.place, to.place));
       return [days, ...loads, kwh].map((amount) => (trust * amount) / days);

@@ -2,7 +2,7 @@ import type { SeasonStudy } from '../insights/study';
 import { dayNumber } from '../time';
 
 export const DAYS_PER_YEAR = 365.25;
-const COLDEST_DAY = dayNumber('2001-01-18');
+const COLDEST_DAY = dayNumber('2001-01-15');
 /** No day is ruled out: some homes heat in June. */
 const LEAST = 0.03;
 
@@ -16,7 +16,8 @@ export function usualShares(
   return (day) => {
     const winter = north * Math.cos((2 * Math.PI * (first + day - COLDEST_DAY)) / DAYS_PER_YEAR);
     // Each curve averages 1 over a year.
-    const need = season === 'heating' ? 1 + winter : 6.4 * Math.min(0, winter) ** 6;
+    const need =
+      season === 'heating' ? 1.64 * Math.max(0, 0.5 + winter) : 6.4 * Math.min(0, winter) ** 6;
     return (LEAST + (1 - LEAST) * need) / DAYS_PER_YEAR;
   };
 }

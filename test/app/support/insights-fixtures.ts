@@ -69,6 +69,7 @@ export const someCosts = (overrides: Partial<Costs> = {}): Costs => ({
     unknownDays: 0,
     soFar: { kwh: 350, cost: 42 },
     likely: { kwh: 1750, cost: 210 },
+    margin: { kwh: 400, cost: 48 },
     rooms: [
       { roomId: id(100), kwh: 250, cost: 30 },
       { roomId: id(101), kwh: 100, cost: 12 },

@@ -8,7 +8,7 @@ import { energyOf, formatAmount } from './amount-words';
 
 export function MonthCard({ costs, month }: { costs: Costs; month: MonthCost }): ReactNode {
   const styles = useStyles();
-  const { soFar, likely, daysSoFar, days, unknownDays } = month;
+  const { soFar, likely, margin, daysSoFar, days, unknownDays } = month;
   const source = costs.rate?.source === 'meter' ? 'your meter readings' : 'your yearly figure';
   return (
     <Card gap="md">
@@ -20,7 +20,10 @@ export function MonthCard({ costs, month }: { costs: Costs; month: MonthCost }):
         <View style={[styles.bar, { width: `${(100 * soFar.kwh) / (likely.kwh || 1)}%` }]} />
       </View>
       <Stack gap="none">
-        <Text variant="label">Likely about {formatAmount(likely, costs)} for the whole month</Text>
+        <Text variant="label">
+          Likely {formatAmount(likely, costs)} for the month, give or take{' '}
+          {formatAmount(margin, costs)}
+        </Text>
         <Text variant="caption" tone="muted">
           {soFar.cost === null ? 'After' : `${energyOf(soFar)} in`} {daysSoFar} of {days} days,
           estimated from {source}.

@@ -1,7 +1,9 @@
-import type { Costs, Home, SystemMode } from '@roomtide/core/contract';
-import type { ComponentType, ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { Costs, Home } from '@roomtide/core/contract';
+import type { ReactNode } from 'react';
 import { useCosts } from '../../api/costs';
 import { BackHeader, QueryView, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
 import { withHome } from '../no-home/withHome';
 
 export interface CostsProps {
@@ -9,16 +11,15 @@ export interface CostsProps {
   costs: Costs;
 }
 
-interface RouteProps {
-  route: { params: { season: SystemMode } };
-}
+type CostsScreenName = 'EnergyUse' | 'Meter' | 'Prices' | 'RoomSizes';
 
 /** An inner screen about one season's costs. It opens on the answer that the tab has cached. */
 export function costsScreen(
   title: string,
   Content: (props: CostsProps) => ReactNode,
-): ComponentType<RouteProps> {
-  return withHome(function CostsScreen({ home, route }: RouteProps & { home: Home }) {
+): () => ReactNode {
+  const ForHome = withHome(function CostsOfHome({ home }: { home: Home }) {
+    const route = useRoute<ScreenProps<CostsScreenName>['route']>();
     return (
       <Screen header={<BackHeader title={title} />}>
         <QueryView query={useCosts(home.id, route.params.season)}>
@@ -27,4 +28,7 @@ export function costsScreen(
       </Screen>
     );
   });
+  return function CostsScreen() {
+    return <ForHome />;
+  };
 }
