@@ -1,5 +1,4 @@
 import type { RoomIcon } from '@roomtide/core/contract';
-import { addressOf, fittingsOf, type Fitted } from '../devices';
 import {
   ROOM_KINDS,
   houseOf,
@@ -120,12 +119,3 @@ export const SPARE_HOUSE = houseOf(2, [
   fit('kitchen', 9, { facing: 180, heatedBy: { floor: 1 } }),
   fit('office', 10, { facing: -90, heatedBy: { danfoss: 1 } }),
 ]);
-
-/** Nobody has named the office's devices, and the network holds things that do not heat. */
-export const SPARE_FITTINGS: Fitted[] = [
-  ...fittingsOf(SPARE_HOUSE).map((fitted) =>
-    fitted.name.startsWith('Office') ? { ...fitted, name: fitted.address } : fitted,
-  ),
-  { address: addressOf(SPARE_HOUSE.seed, -1), name: 'Freezer', fitting: { kind: 'plug' } },
-  { address: addressOf(SPARE_HOUSE.seed, -2), name: 'Reading lamp', fitting: { kind: 'lamp' } },
-];

@@ -14,11 +14,12 @@ import type { Diary, MeterState } from '../world/past';
 import type { World } from '../world/world';
 import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
-import { ELM_STREET_HOUSE, SPARE_FITTINGS, SPARE_HOUSE } from './houses';
+import { ELM_STREET_HOUSE, SPARE_HOUSE } from './houses';
 import { moveMember } from './member-phone';
 import { recordMeters } from './meter-readings';
 import { recordPastChange, withWarmerPast } from './past-change';
 import { DEMO_SCHEDULES } from './schedules';
+import { SPARE_FITTINGS } from './spare-fittings';
 
 /** Thirteen months, so that a month can be set beside the same one a year before. */
 const DEMO_DAYS = 397;
@@ -68,9 +69,10 @@ export async function seedHome(world: World, seed: HomeSeed): Promise<SeededHome
 export async function seedDemoHome(
   world: World,
   historyDays: number = DEMO_DAYS,
+  house: SimulatedHouse = ELM_STREET_HOUSE,
 ): Promise<SeededHome> {
   const home = await seedHome(world, {
-    house: ELM_STREET_HOUSE,
+    house,
     historyDays,
     diary: withWarmerPast(elmStreetDiary, world.clock.now()),
     async setUp(change) {

@@ -47,12 +47,17 @@ export async function apiAs(world, email) {
  */
 export async function addHome(
   world,
-  { demo = false, historyDays = 0, systemMode = 'heating' } = {},
+  {
+    demo = false,
+    historyDays = 0,
+    systemMode = 'heating',
+    design = demo ? ELM_STREET_HOUSE : QUIET_HOUSE,
+  } = {},
 ) {
   const setUp = (change) => change.updateHome({ systemMode });
   const { id, house } = demo
-    ? await seedDemoHome(world, historyDays)
-    : await seedHome(world, { house: QUIET_HOUSE, historyDays, setUp });
+    ? await seedDemoHome(world, historyDays, design)
+    : await seedHome(world, { house: design, historyDays, setUp });
   const owner = await apiAs(world, OWNER.email);
   const params = { id };
 

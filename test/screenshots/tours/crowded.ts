@@ -1,19 +1,27 @@
 import { LIMITS } from '@roomtide/core/contract';
+import { ELM_STREET_HOUSE } from '@roomtide/dev/demo/houses';
+import { houseOf } from '@roomtide/dev/house/index';
 import { addHome } from '../../e2e/support/scratch-world';
 
 const longest = (name) =>
   `${name} at the far end of the Donaudampfschifffahrt wing, upstairs`.slice(0, LIMITS.nameLength);
 
-/** Gives every channel a room of its own, and everything the longest name that it can have. */
+const { rooms: downstairs } = ELM_STREET_HOUSE;
+const upstairs = downstairs.map((room) => ({
+  ...room,
+  name: `Guest ${room.name.toLowerCase()}`,
+  seed: room.seed + 20,
+}));
+
+/** Twelve rooms, and everything with the longest name that it can have. */
 async function furnish(world, scene) {
-  const home = await addHome(world, scene);
+  const home = await addHome(world, { ...scene, design: houseOf(3, [...downstairs, ...upstairs]) });
   const { owner, member, params } = home;
-  await owner.ok('enterInstallerMode', { params, body: { pin: home.house.label.installerPin } });
-  const { channels } = await owner.ok('getInstallation', { params });
-  for (const { id, number } of channels.filter(({ type }) => type === 'actuator')) {
-    const body = { name: `Room ${number}`, icon: 'other', channelId: id };
-    await owner.ok('addRoom', { params, body });
-  }
+  await home.change((change) => {
+    const { scheduleId } = change.rooms[0];
+    for (const room of change.rooms.slice(downstairs.length))
+      change.updateRoom(room, { scheduleId });
+  });
   const rooms = (await owner.ok('listRooms', { params })).map(({ id, icon, name }) => ({
     id,
     icon,
