@@ -1,16 +1,7 @@
-import { directionOf, effectAfter, type Course } from '../room-model';
+import { directionOf, type Course } from '../room-model';
 import { MINUTE } from '../time';
-import { C, prospectOf, type Checkpoint, type Task } from './prospect';
-
-/** The run or rest that a room is in. */
-export interface Phase {
-  running: boolean;
-  elapsed: number;
-  /** From a demand until water flows: the valve has to open and the boiler to fire. */
-  delay: number;
-  /** The shortest runs and rests spare the valve, but never keep a new target waiting. */
-  newTarget: boolean;
-}
+import { SHORTEST_PHASE, SWING, cycleOf, shortestPhase, type Phase } from './cycle';
+import { prospectOf, shortfall, type Checkpoint, type Task } from './prospect';
 
 export interface Decision {
   run: boolean;
@@ -19,112 +10,82 @@ export interface Decision {
   easing: 'coasting' | 'sun' | null;
 }
 
-const SHORTEST_PHASE = 5 * MINUTE;
-export const LONGEST_LOOK = 15 * MINUTE;
-/** So far from its target, a room needs no looking ahead. */
+const LONGEST_STAND = 15 * MINUTE;
+export const REST: Decision = { run: false, standsFor: LONGEST_STAND, easing: null };
+
+/** So many degrees from its target, a room needs no looking ahead. */
 const FAR = 1.5;
-/** What the next quarter of an hour may bring that the model does not expect, in °C. */
+/** What a quarter of an hour may bring that the model does not expect, in °C. */
 const UNFORESEEN = 0.1;
-const STEPS_PER_CYCLE = 8;
+/** A room that would start within this share of its cycle starts with the boiler's present run. */
+const JOINING = 0.25;
+/** The rise in W/m² that a household would call the sun coming out. */
+const SUN_COMING = 100;
 
-/** The time from one start to the next: as long as the room allows without swinging. */
-export function cycleOf(room: Course): number {
-  let cycle = C.minCycle * MINUTE;
-  // At half load a room rises for half a cycle, by half of what full flow does in that time.
-  while (cycle < C.maxCycle * MINUTE && effectAfter(room, cycle / 2) / 2 < C.swing) {
-    cycle += STEPS_PER_CYCLE * MINUTE;
+/** One look ahead from a room's present state. */
+class Look {
+  private readonly cycle: number;
+  private readonly prospect: Checkpoint[];
+
+  constructor(
+    private readonly room: Course,
+    private readonly task: Task,
+    private readonly phase: Phase,
+  ) {
+    this.cycle = cycleOf(room, phase);
+    this.prospect = prospectOf(room, task, this.cycle);
   }
-  return cycle;
-}
 
-export function shortestRun(cycle: number): number {
-  return Math.max(SHORTEST_PHASE, cycle * C.minRun);
-}
-
-/** By how much the room misses its target at worst if its flow pauses, where flow could help it. */
-function shortfall(
-  room: Course,
-  prospect: Checkpoint[],
-  pauseFrom: number,
-  pauseUntil: number,
-): number {
-  let worst = -Infinity;
-  let peak = 0;
-  for (const { surplus } of prospect) peak = Math.max(peak, surplus);
-  const worth = C.worth + C.over * Math.min(2, Math.max(0, peak - C.swing));
-  for (const { after, surplus, relief } of prospect) {
-    const forgone = effectAfter(room, after - pauseFrom);
-    if (forgone < worth) continue;
-    const given = effectAfter(room, after) - forgone + effectAfter(room, after - pauseUntil);
-    worst = Math.max(worst, -(surplus + relief + given));
+  /**
+   * Below zero if the run or rest should be over after `wait`. A rest ends at the last moment that
+   * keeps the room at its target, and a run once the room can rest for what is left of the cycle.
+   */
+  marginAfter(wait: number): number {
+    const { room, cycle, prospect } = this;
+    const { running, delay, newTarget } = this.phase;
+    const elapsed = this.phase.elapsed + wait;
+    const shortest = shortestPhase(cycle);
+    if (!newTarget && elapsed < shortest + (running ? delay : 0)) return Infinity;
+    if (running)
+      return shortfall(room, prospect, wait, wait + Math.max(shortest, cycle - elapsed) + delay);
+    const joining = this.task.othersCalling && elapsed > cycle / 3 ? JOINING * cycle : 0;
+    return -shortfall(room, prospect, 0, wait + MINUTE + joining + delay);
   }
-  return worst - C.dip - C.patience * Math.min(2, effectAfter(room, 16 * MINUTE));
-}
 
-/**
- * Above zero if the room should be running after `wait`. A rest ends at the last moment that keeps
- * the room at its target, and a run once the room can rest for what is left of the cycle.
- */
-function need(
-  room: Course,
-  prospect: Checkpoint[],
-  task: Task,
-  phase: Phase,
-  cycle: number,
-  wait: number,
-): number {
-  const { running, delay, newTarget } = phase;
-  const elapsed = phase.elapsed + wait;
-  const shortestRest = Math.max(SHORTEST_PHASE, cycle * C.minRest);
-  if (running) {
-    if (!newTarget && elapsed < delay + shortestRun(cycle)) return Infinity;
-    return shortfall(room, prospect, wait, wait + delay + Math.max(shortestRest, cycle - elapsed));
+  easing(): Decision['easing'] {
+    const { room, task, cycle, prospect } = this;
+    if (directionOf(room.systemMode) * (room.temp - task.target) > SWING || this.wouldRun(prospect))
+      return null;
+    if (this.wouldRun(prospect.map(({ after, surplus }) => ({ after, surplus, relief: 0 }))))
+      return 'coasting';
+
+    const rise = task.weather(room.at + cycle).sunWm2 - task.weather(room.at).sunWm2;
+    if (rise < SUN_COMING) return null;
+    const dull: Task = { ...task, weather: (at) => ({ ...task.weather(at), sunWm2: 0 }) };
+    return this.wouldRun(prospectOf(room, dull, cycle)) ? 'sun' : null;
   }
-  if (!newTarget && elapsed < shortestRun(cycle)) return -Infinity;
-  const joining = task.othersCalling && elapsed > cycle / 3 ? C.join * cycle : 0;
-  return shortfall(room, prospect, 0, wait + MINUTE + delay + joining);
-}
 
-function easingOf(
-  room: Course,
-  prospect: Checkpoint[],
-  task: Task,
-  phase: Phase,
-  cycle: number,
-): Decision['easing'] {
-  const wouldRun = (instead: Checkpoint[]): boolean => shortfall(room, instead, 0, phase.delay) > 0;
-  if (wouldRun(prospect)) return null;
-  if (
-    prospect.some(({ relief }) => relief > 0) &&
-    wouldRun(prospect.map((point) => ({ ...point, relief: 0 })))
-  )
-    return 'coasting';
-  if (room.systemMode === 'cooling' || room.temp > task.target + C.swing) return null;
-  const { sunWm2 } = task.weather(room.at);
-  if (task.weather(room.at + cycle).sunWm2 < sunWm2 + 100) return null;
-  const dull = { ...task, weather: (at: number) => ({ ...task.weather(at), sunWm2: 0 }) };
-  return wouldRun(prospectOf(room, dull, cycle / STEPS_PER_CYCLE)) ? 'sun' : null;
+  private wouldRun(prospect: Checkpoint[]): boolean {
+    return shortfall(this.room, prospect, 0, this.phase.delay) > 0;
+  }
 }
 
 export function decide(room: Course, task: Task, phase: Phase): Decision {
   const surplus = directionOf(room.systemMode) * (room.temp - task.target);
-  if (phase.running ? surplus < -FAR : surplus > FAR) {
-    return {
-      run: phase.running,
-      standsFor: phase.running ? SHORTEST_PHASE : LONGEST_LOOK,
-      easing: null,
-    };
+  if (
+    Math.abs(surplus) > FAR &&
+    (phase.newTarget || phase.elapsed >= SHORTEST_PHASE + phase.delay)
+  ) {
+    return surplus > 0 ? REST : { run: true, standsFor: SHORTEST_PHASE, easing: null };
   }
-  const cycle = cycleOf(room);
-  const prospect = prospectOf(room, task, cycle / STEPS_PER_CYCLE);
-  const needAfter = (wait: number): number => need(room, prospect, task, phase, cycle, wait);
-  const run = needAfter(0) > 0;
-  const easing = run ? null : easingOf(room, prospect, task, phase, cycle);
-  if (run !== phase.running) return { run, standsFor: SHORTEST_PHASE, easing };
-
-  const lead = (wait: number): number => (run ? needAfter(wait) : -needAfter(wait));
-  if (lead(LONGEST_LOOK) > UNFORESEEN) return { run, standsFor: LONGEST_LOOK, easing };
+  const look = new Look(room, task, phase);
+  const switches = look.marginAfter(0) < 0;
+  const run = phase.running !== switches;
+  const easing = run ? null : look.easing();
+  if (switches) return { run, standsFor: SHORTEST_PHASE, easing };
+  if (look.marginAfter(LONGEST_STAND) > UNFORESEEN)
+    return { run, standsFor: LONGEST_STAND, easing };
   let standsFor = SHORTEST_PHASE;
-  while (standsFor > MINUTE && lead(standsFor - MINUTE) < 0) standsFor -= MINUTE;
+  while (standsFor > MINUTE && look.marginAfter(standsFor - MINUTE) < 0) standsFor -= MINUTE;
   return { run, standsFor, easing };
 }

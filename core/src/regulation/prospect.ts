@@ -1,20 +1,26 @@
-import { copyOf, directionOf, glide, spanOf, type Course, type Outside } from '../room-model';
+import {
+  copyOf,
+  directionOf,
+  effectAfter,
+  glide,
+  spanOf,
+  type Course,
+  type Outside,
+} from '../room-model';
+import { MINUTE } from '../time';
+import { SWING } from './cycle';
 import type { Situation } from './situation';
 
-export const C = {
-  steps: 12,
-  swing: 0.3,
-  minCycle: 32,
-  maxCycle: 176,
-  worth: 0.03,
-  dip: 0.02,
-  join: 0.25,
-  minRun: 0.15,
-  minRest: 0.2,
-  over: 0.05,
-  coast: 0.1,
-  patience: 0.06,
-};
+/** A prospect reaches one and a half cycles ahead. */
+const STEPS = { count: 12, perCycle: 8 };
+/** A room may end its comfort this far short of it. */
+const COASTING_ALLOWANCE = 0.05;
+/** No run is made for the sake of fewer degrees than this. */
+const WORTH_RUNNING = 0.03;
+/** That much more for each degree by which sun or stored heat is about to carry the room too far. */
+const OVERSHOOT_WEIGHT = 0.04;
+/** A quick room's dips are brief, so it may dip by this share of what a quarter of an hour's flow gives. */
+const DIP = { share: 0.03, of: 15 * MINUTE };
 
 /** What a room is to do, and in which weather. */
 export interface Task extends Pick<Situation, 'coming' | 'othersCalling'> {
@@ -27,8 +33,14 @@ export interface Checkpoint {
   after: number;
   /** The degrees by which it is past its present target. */
   surplus: number;
-  /** The degrees by which the target then asks for less. */
+  /** The degrees by which less is asked of it then. */
   relief: number;
+}
+
+function allowCoasting(checkpoints: Checkpoint[], until: number, length: number): void {
+  for (const point of checkpoints) {
+    point.relief += COASTING_ALLOWANCE * Math.max(0, 1 - (until - point.after) / length);
+  }
 }
 
 /**
@@ -38,29 +50,27 @@ export interface Checkpoint {
 export function prospectOf(
   room: Course,
   { target, coming, weather }: Task,
-  step: number,
+  cycle: number,
 ): Checkpoint[] {
   const direction = directionOf(room.systemMode);
   const course = copyOf(room);
+  const step = Math.ceil(cycle / STEPS.perCycle / MINUTE) * MINUTE;
   const span = spanOf(step);
   const checkpoints: Checkpoint[] = [];
   let relief = 0;
   let next = 0;
   while ((coming[next]?.[0] ?? Infinity) <= room.at) next++;
 
-  for (let count = 0; count < C.steps; count++) {
+  for (let count = 0; count < STEPS.count; count++) {
     const { at: from, temp: before } = course;
     glide(course, span, 0, weather(from + step / 2));
     for (let change = coming[next]; change && change[0] <= course.at; change = coming[++next]) {
-      const [at, newTarget] = change;
+      const [at, then] = change;
       const temp = before + ((course.temp - before) * (at - from)) / step;
-      const newRelief =
-        newTarget === null ? Infinity : Math.max(0, direction * (target - newTarget));
       checkpoints.push({ after: at - room.at, surplus: direction * (temp - target), relief });
-      if (newRelief > relief)
-        for (const point of checkpoints)
-          point.relief += C.coast * Math.max(0, 1 - (at - room.at - point.after) / (4 * step));
-      relief = newRelief;
+      const reliefThen = then === null ? Infinity : Math.max(0, direction * (target - then));
+      if (reliefThen > relief) allowCoasting(checkpoints, at - room.at, cycle / 2);
+      relief = reliefThen;
     }
     checkpoints.push({
       after: course.at - room.at,
@@ -69,4 +79,25 @@ export function prospectOf(
     });
   }
   return checkpoints;
+}
+
+/** Above zero if a room that pauses its flow would miss its target where flow could have helped. */
+export function shortfall(
+  room: Course,
+  prospect: Checkpoint[],
+  pauseFrom: number,
+  pauseUntil: number,
+): number {
+  let overshoot = 0;
+  for (const { surplus } of prospect) overshoot = Math.max(overshoot, surplus - SWING);
+  const worthRunning = WORTH_RUNNING + OVERSHOOT_WEIGHT * overshoot;
+
+  let worst = -Infinity;
+  for (const { after, surplus, relief } of prospect) {
+    const forgone = effectAfter(room, after - pauseFrom);
+    if (forgone < worthRunning) continue;
+    const given = effectAfter(room, after) - forgone + effectAfter(room, after - pauseUntil);
+    worst = Math.max(worst, -(surplus + relief + given));
+  }
+  return worst - DIP.share * effectAfter(room, DIP.of);
 }

@@ -1,5 +1,5 @@
 import { copyOf, glide, spanOf, type Course } from '../room-model';
-import { LONGEST_LOOK, decide } from './decision';
+import { REST, decide } from './decision';
 import type { Task } from './prospect';
 
 /** Where a room that does just what its model says stands at `until`, under the regulator. */
@@ -18,7 +18,7 @@ export function simulate(
       const phase = { running, elapsed: course.at - since, delay: 0, newTarget };
       const { run, standsFor } =
         target === null
-          ? { run: false, standsFor: LONGEST_LOOK }
+          ? REST
           : decide(course, { target, coming: targets, weather, othersCalling: false }, phase);
       if (run !== running) [running, since] = [run, course.at];
       const length = Math.min(standsFor, end - course.at);

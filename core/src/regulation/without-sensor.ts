@@ -1,7 +1,8 @@
 import { heatBalance, type Course } from '../room-model';
 import { FROST_FLOOR } from '../schedule';
 import { MINUTE } from '../time';
-import { cycleOf, shortestRun, type Decision, type Phase } from './decision';
+import { cycleOf, shortestPhase, type Phase } from './cycle';
+import { REST, type Decision } from './decision';
 
 /** Nobody would notice such a room overheating, so it never runs flat out. */
 const MOST_FLOW = 0.75;
@@ -17,12 +18,12 @@ export function decideWithoutSensor(
   // An empty house has no free heat, so its pipes are not left to that.
   const againstFrost = heatBalance(room, Math.min(target, FROST_FLOOR), outdoor).lost;
   const share = Math.min(MOST_FLOW, Math.max(lost - free, againstFrost));
-  const decision = { run: false, standsFor: MINUTE, easing: null };
-  if (room.systemMode === 'cooling' || share <= 0) return decision;
+  if (room.systemMode === 'cooling' || share <= 0) return REST;
 
-  const cycle = cycleOf(room);
-  const runFor = Math.max(shortestRun(cycle), share * cycle);
+  const cycle = cycleOf(room, phase);
+  const runFor = Math.max(shortestPhase(cycle), share * cycle);
   const restFor = runFor / share - runFor;
   const { running, elapsed, delay } = phase;
-  return { ...decision, run: running ? elapsed < runFor + delay : elapsed >= restFor - delay };
+  const run = running ? elapsed < runFor + delay : elapsed >= restFor - delay;
+  return { run, standsFor: MINUTE, easing: null };
 }

@@ -19,20 +19,18 @@ interface Experience {
   disturbed: boolean;
 }
 
-export const K = {
-  level: 0.006,
-  passing: 0.01,
-  drift: 0.002,
-  forget: 600,
-  up: 0.03,
-  minUnrest: 0.1,
-  maxUnrest: 30,
-};
+/** The variance that a usual room gains unexplained in an hour, and one that is disturbed. */
+const WANDERING = { level: 0.006, passing: 0.01, drift: 0.0015 };
+const UPSET = { level: 0.1, passing: 0.3 };
+const UNREST = { least: 0.1, most: 30, learningRate: 0.03 };
+/** Doubt in what is learned grows at a rate that would restore the first guess's in this time. */
+const FORGETTING = 600 * DAY;
 /** Air that was swapped through a window takes this long to fall in with the walls again. */
 const RECOVERY = 45 * MINUTE;
 /** Nothing is known of a longer time between two experiences. */
 const LONGEST_SPAN = HOUR;
 
+/** The weights that say how the room is built, rather than how it stands. */
 const TRAITS = firstGuess('heating', null)
   .map((guess, term) => ({ ...guess, term }))
   .filter(({ term }) => term > TERM.passing && term !== TERM.drift);
@@ -46,12 +44,12 @@ function pass(
   passDoubtToLevel(doubt, factors);
   scaleDoubt(doubt, TERM.passing, 1 - span.passing);
   scaleDoubt(doubt, TERM.drift, 1 - span.drift);
-  addDoubt(doubt, TERM.level, K.level * unrest * span.hours);
-  addDoubt(doubt, TERM.passing, K.passing * unrest * span.hours);
-  addDoubt(doubt, TERM.drift, K.drift * unrest * span.hours);
+  addDoubt(doubt, TERM.level, WANDERING.level * unrest * span.hours);
+  addDoubt(doubt, TERM.passing, WANDERING.passing * unrest * span.hours);
+  addDoubt(doubt, TERM.drift, WANDERING.drift * unrest * span.hours);
   for (const { term, spread } of TRAITS) {
     const known = Math.max(0, spread ** 2 - doubtOf(doubt, term));
-    addDoubt(doubt, term, (known * span.length) / (K.forget * DAY));
+    addDoubt(doubt, term, (known * span.length) / FORGETTING);
   }
 }
 
@@ -60,8 +58,8 @@ function takeLesson(model: RoomModel, { temp, variance }: Evidence): void {
   const surprise = correct(course.weights, doubt, factors, temp - course.temp, variance);
   for (const { term, least } of TRAITS) keepAtLeast(course.weights, doubt, term, least);
   course.temp = tempOf(course);
-  const unrest = model.unrest * (1 + K.up * (surprise - 1));
-  model.unrest = Math.min(K.maxUnrest, Math.max(K.minUnrest, unrest));
+  const unrest = model.unrest * (1 + UNREST.learningRate * (surprise - 1));
+  model.unrest = Math.min(UNREST.most, Math.max(UNREST.least, unrest));
 }
 
 /** Starts from a reading that has no known bearing on the one before. */
@@ -91,8 +89,8 @@ export function learn(model: RoomModel, experience: Experience): void {
     if (at < model.disturbedUntil) {
       model.sensor = { ...sensor, step: model.sensor.step };
       if (evidence) putAt(course, TERM.passing, evidence.temp);
-      addDoubt(doubt, TERM.passing, 0.3 * span.hours);
-      addDoubt(doubt, TERM.level, 0.1 * span.hours);
+      addDoubt(doubt, TERM.passing, UPSET.passing * span.hours);
+      addDoubt(doubt, TERM.level, UPSET.level * span.hours);
     } else {
       model.sensor = sensor;
       if (evidence) takeLesson(model, evidence);

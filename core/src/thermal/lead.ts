@@ -11,7 +11,13 @@ import {
 } from '../room-model';
 import { MINUTE } from '../time';
 
-export const L = { short: 0.05, spare: 0.05, novice: 0.5, sun: 0.8, stay: 30 };
+/** The room is to be this near its target, and to be able to stay there for this long. */
+const AIM = { within: 0.05, for: 30 * MINUTE };
+const LATE_BY = 0.5;
+/** The share that is added to a lead: always, and while nothing is known of the room. */
+const CAUTION = { lasting: 0.03, atFirst: 0.5 };
+/** The share of the forecast's sun that a warm-up relies on. */
+const SUN_TRUST = 0.8;
 /** Starts lie on this grid before the time that they are for. */
 const GRID = READING_SPAN;
 const STRIDE = 15 * MINUTE;
@@ -46,7 +52,7 @@ export function warmUpLead(model: RoomModel, warmUp: WarmUp): { lead: number; la
   const targets = warmUp.timeline.map(({ at, target }) => [at, target] as const);
   const weather = (at: number): Outside => {
     const { tempC, sunWm2 } = warmUp.weather(at);
-    return { tempC, sunWm2: sunWm2 * (direction > 0 ? L.sun : 1) };
+    return { tempC, sunWm2: sunWm2 * (direction > 0 ? SUN_TRUST : 1) };
   };
   const longest = Math.ceil((comfortAt - earliest) / GRID);
   let before = simulate(model.course, targets, weather, comfortAt - longest * GRID);
@@ -54,23 +60,21 @@ export function warmUpLead(model: RoomModel, warmUp: WarmUp): { lead: number; la
   function shortfallFrom(start: Course): number {
     const course = copyOf(start);
     // A floor that the sun has warmed may be on its way down just then.
-    const temps = [comfortAt, comfortAt + L.stay * MINUTE].map((at) =>
-      runFlatOut(course, at, weather),
-    );
+    const temps = [comfortAt, comfortAt + AIM.for].map((at) => runFlatOut(course, at, weather));
     return Math.max(...temps.map((temp) => direction * (comfortTemp - temp)));
   }
 
   const unavoidable = shortfallFrom(before);
-  let [tooShort, enough] = [unavoidable > L.short ? longest - 1 : -1, longest];
+  let [tooShort, enough] = [unavoidable > AIM.within ? longest - 1 : -1, longest];
   while (enough - tooShort > 1) {
     const middle = Math.floor((tooShort + enough) / 2);
     const start = simulate(before, targets, weather, comfortAt - middle * GRID);
-    if (shortfallFrom(start) > L.short) tooShort = middle;
+    if (shortfallFrom(start) > AIM.within) tooShort = middle;
     else [enough, before] = [middle, start];
   }
-  const caution = L.spare + L.novice / (1 + model.flowHours / LEARNED_AFTER);
+  const caution = CAUTION.lasting + CAUTION.atFirst / (1 + model.flowHours / LEARNED_AFTER);
   return {
     lead: Math.min(longest, Math.ceil(enough * (1 + caution))) * GRID,
-    late: unavoidable > 0.5,
+    late: unavoidable > LATE_BY,
   };
 }

@@ -14,21 +14,18 @@ const setupSchema = z.object({
   schedule: roomFactsSchema.shape.schedule.unwrap().omit({ exceptions: true }),
 });
 
-const messageSchema = z.discriminatedUnion('report', [
-  z.object({
-    at: instantSchema,
-    report: z.undefined().optional(),
-    temps: z.array(z.number()),
-    outdoor: z.number(),
-    forecast: planSchema.shape.outlook,
-  }),
-  z.object({ at: instantSchema, report: z.literal(true) }),
-]);
+const minuteSchema = z.object({
+  at: instantSchema,
+  report: z.undefined().optional(),
+  outdoor: z.number(),
+  forecast: planSchema.shape.outlook,
+});
+const reportSchema = z.object({ at: instantSchema, report: z.literal(true) });
 
 /** A heated home with prediction and Warm on time, whose building is simulated by somebody else. */
 function controlledHome(
   setup: z.infer<typeof setupSchema>,
-): (message: z.infer<typeof messageSchema>) => unknown {
+): (line: string, number: number) => unknown {
   const devices = new IdealDevices(Array.from({ length: setup.rooms }, (_, index) => index + 1));
   const facts = { ...newRoomFacts(ZONE), schedule: { ...setup.schedule, exceptions: [] } };
   const server = new MemoryServer({
@@ -43,7 +40,14 @@ function controlledHome(
   });
   let station: MemoryStation | undefined;
 
-  return (message) => {
+  const temps = z.array(z.number()).length(setup.rooms, 'Give one for each room');
+  const messageSchema = z.discriminatedUnion('report', [
+    minuteSchema.extend({ temps }),
+    reportSchema,
+  ]);
+
+  return (line, number) => {
+    const message = parseJsonLine(line, number, messageSchema);
     const { at } = message;
     if (message.report) {
       const readings = server.rooms.map((room) => room.readings);
@@ -67,7 +71,7 @@ export async function* replayControl(
   for await (const line of lines) {
     number++;
     if (!line.trim()) continue;
-    if (answer) yield answer(parseJsonLine(line, number, messageSchema));
+    if (answer) yield answer(line, number);
     else answer = controlledHome(parseJsonLine(line, number, setupSchema));
   }
 }
