@@ -10,4 +10,5 @@ export { room } from './room';
 export { schedules } from './schedules';
 export { settings } from './settings';
 export { setup } from './setup';
+export { station } from './station';
 export { trouble } from './trouble';
