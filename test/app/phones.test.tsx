@@ -63,6 +63,7 @@ const STACK = {
   DeleteAccount: ['You still own 1 home'],
   EnergyUse: ['Price of one kWh', { season: 'heating' }],
   Geofencing: ['Who is home'],
+  Health: ['No devices yet'],
   HomeArea: ['Radius'],
   HomeLocation: ['Latitude'],
   Household: ['Anna (you)'],

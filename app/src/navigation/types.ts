@@ -26,6 +26,7 @@ export type StackParams = {
   DeleteAccount: undefined;
   EnergyUse: { season: SystemMode };
   Geofencing: undefined;
+  Health: undefined;
   HomeArea: undefined;
   HomeLocation: undefined;
   Household: undefined;

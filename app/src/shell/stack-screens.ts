@@ -9,6 +9,7 @@ import { PricesScreen } from '../screens/costs/PricesScreen';
 import { RoomSizesScreen } from '../screens/costs/RoomSizesScreen';
 import { GeofencingScreen } from '../screens/geofence/GeofencingScreen';
 import { HomeAreaScreen } from '../screens/geofence/HomeAreaScreen';
+import { HealthScreen } from '../screens/health/HealthScreen';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { SuggestionsScreen } from '../screens/insights/SuggestionsScreen';
 import { InstallerCodeScreen } from '../screens/installer/entry/InstallerCodeScreen';
@@ -39,6 +40,7 @@ export const stackScreens: ScreenList = {
   DeleteAccount: DeleteAccountScreen,
   EnergyUse: EnergyUseScreen,
   Geofencing: GeofencingScreen,
+  Health: HealthScreen,
   HomeArea: HomeAreaScreen,
   HomeLocation: HomeLocationScreen,
   Household: HouseholdScreen,

@@ -23,6 +23,8 @@ export const defaultAnswers: Answers = {
     }),
   ],
   getSetup: aSetup(),
+  listFaults: [],
+  listDeviceHealth: [],
   getRoomFacts: someFacts(),
   getModes: { active: null, booked: [] },
   startMode: aMode(),

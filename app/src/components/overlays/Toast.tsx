@@ -97,8 +97,11 @@ export function Toast(): ReactNode {
                     {title}
                   </Text>
                 ) : null}
-                {/* One with a title is a notification, whose whole text is in the inbox. */}
-                <Text variant={title ? 'caption' : 'label'} numberOfLines={title ? 2 : undefined}>
+                {/* One with a title and a button is a notification, whose whole text is in the inbox. */}
+                <Text
+                  variant={title ? 'caption' : 'label'}
+                  numberOfLines={title && action ? 2 : undefined}
+                >
                   {message}
                 </Text>
               </Stack>

@@ -4,7 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import type { Tone } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { space, type Tone } from '../../theme';
 import { Row, Stack } from '../base/Stack';
 import { useAnnouncement } from '../base/useAnnouncement';
 import { Card } from '../display/Card';
@@ -20,6 +21,7 @@ const ICONS: Partial<Record<Tone, LucideIcon>> = {
 interface NoticeProps {
   message: string;
   title?: string;
+  footnote?: string;
   /** `primary` and `muted` inform quietly; the others colour the border and the title. */
   tone?: Tone;
   icon?: LucideIcon;
@@ -30,6 +32,7 @@ interface NoticeProps {
 export function Notice({
   message,
   title,
+  footnote,
   tone = 'primary',
   icon = ICONS[tone] ?? Info,
   children,
@@ -50,9 +53,16 @@ export function Notice({
           <Text variant={title ? 'caption' : 'small'} tone={title ? 'muted' : 'text'}>
             {message}
           </Text>
+          {footnote ? (
+            <Text variant="badge" tone="muted" style={styles.footnote}>
+              {footnote}
+            </Text>
+          ) : null}
         </Stack>
       </Row>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { marginTop: space.xs } });

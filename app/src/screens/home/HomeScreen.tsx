@@ -1,10 +1,12 @@
 import type { Home } from '@roomtide/core/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useFaults } from '../../api/faults';
 import { useRooms } from '../../api/rooms';
 import { useCurrentHome } from '../../api/useCurrentHome';
 import { BrandHeader, QueryView, Screen } from '../../components';
 import { PresenceNotices } from '../geofence/PresenceNotices';
+import { AttentionLine } from '../health/AttentionLine';
 import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
 import { ModePanel } from '../modes/ModePanel';
 import { NoHomeState } from '../no-home/NoHomeScreen';
@@ -21,11 +23,16 @@ function UnlessUnreachable({ home, children }: PropsWithChildren<{ home: Home }>
   return unreachable ? <QueryView query={rooms}>{() => children}</QueryView> : children;
 }
 
+function Attention({ home }: { home: Home }): ReactNode {
+  return <AttentionLine faults={useFaults(home.id).data} />;
+}
+
 function Overview({ home }: { home: Home }): ReactNode {
   return (
     <>
       <StationNotice home={home} />
       <UnlessUnreachable home={home}>
+        <Attention home={home} />
         <ModePanel home={home} />
         {home.geofenceEnabled && <PresenceNotices home={home} />}
         <WeatherCard home={home} />

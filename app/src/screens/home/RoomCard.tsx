@@ -9,7 +9,7 @@ import { useNow } from '../../store/useNow';
 import { roomBadges } from '../room/room-badges';
 import { targetSummary } from '../room/room-status';
 
-interface RoomCardProps extends Pick<Home, 'timezone' | 'stationOnline'> {
+interface RoomCardProps extends Pick<Home, 'timezone' | 'stationOnline' | 'stationConnected'> {
   room: Room;
   /** Has a row of the grid to itself. */
   wide: boolean;
@@ -21,12 +21,13 @@ export const RoomCard = memo(function RoomCard({
   wide,
   timezone,
   stationOnline,
+  stationConnected,
 }: RoomCardProps) {
   const navigation = useNavigation();
   const now = useNow();
-  const badges = roomBadges(room, stationOnline);
+  const badges = roomBadges(room, { stationOnline, stationConnected });
   const target = targetSummary(room, timezone, now);
-  const lastSeen = room.online && stationOnline ? null : room.lastSeen;
+  const lastSeen = room.online && stationOnline && stationConnected ? null : room.lastSeen;
   const spoken = [
     room.name,
     room.currentTemp === null ? 'no reading' : formatTemp(room.currentTemp),

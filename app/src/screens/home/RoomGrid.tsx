@@ -59,6 +59,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
               wide={columns === 1}
               timezone={home.timezone}
               stationOnline={home.stationOnline}
+              stationConnected={home.stationConnected}
             />
           </View>
         ))}

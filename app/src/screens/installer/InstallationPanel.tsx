@@ -4,6 +4,7 @@ import { request } from '../../api/client';
 import { useInstallerAction } from '../../api/installer';
 import { Chips } from '../../components';
 import { ChannelList } from './ChannelList';
+import { InstallationFaults } from './InstallationFaults';
 import { RoomList } from './RoomList';
 import { StationCard } from './StationCard';
 import { SystemSettings } from './SystemSettings';
@@ -32,6 +33,7 @@ export function InstallationPanel({ installation }: { installation: Installation
   return (
     <>
       <StationCard installation={installation} />
+      <InstallationFaults installation={installation} />
       <Chips label="Part of the installation" options={OPTIONS} value={shown} onChange={show} />
       <Part installation={installation} onActivity={stay.mutate} />
     </>

@@ -8,10 +8,12 @@ import type { ReactNode } from 'react';
 import { Badge, Card, IconTile, Notice, Row, Stack, Text } from '../../components';
 import { formatAge, inGroups, SEASONS } from '../../format';
 import { useNow } from '../../store/useNow';
+import { useIsLive } from '../station/useIsLive';
 import { timeLeft } from '../support/grant-words';
 
 export function StationCard({ installation }: { installation: Installation }): ReactNode {
   const now = useNow();
+  const isLive = useIsLive(installation);
   const { stationSerial, stationOnline, stationLastSeen, systemMode, grant } = installation;
   return (
     <>
@@ -26,7 +28,7 @@ export function StationCard({ installation }: { installation: Installation }): R
           </Stack>
         </Row>
         <Row wrap gap="xs">
-          {stationOnline && <Badge icon={Wifi} tone="success" label="Online" />}
+          {isLive && <Badge icon={Wifi} tone="success" label="Online" />}
           <Badge {...SEASONS[systemMode]} />
           {grant && <Badge icon={Timer} label={timeLeft(grant.expiresAt, now)} />}
         </Row>

@@ -43,6 +43,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       if (roomId) navigationRef.navigate('RoomDetail', { roomId });
       else if (shownOn === 'support') navigationRef.navigate('RemoteSupport');
       else if (shownOn === 'insights') goToSavings();
+      else if (shownOn === 'health') navigationRef.navigate('Health');
       else goHome();
     },
     [currentId, homes, markRead, online],

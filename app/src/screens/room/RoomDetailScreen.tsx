@@ -4,25 +4,25 @@ import type { ReactNode } from 'react';
 import { useRoom } from '../../api/rooms';
 import { BackHeader, EmptyState, QueryView, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { RoomFaults } from '../health/RoomFaults';
 import { withHome } from '../no-home/withHome';
 import { RoomSchedule } from '../schedules/RoomSchedule';
 import { StationNotice } from '../station/StationNotice';
 import { RoomDayChart } from '../statistics/RoomDayChart';
 import { WarmOnTimeRow } from '../weather/WarmOnTimeRow';
 import { AirRoomButton } from '../windows/AirRoomButton';
-import { RoomWatchNotices } from '../windows/RoomWatchNotices';
 import { ThisAiring } from '../windows/ThisAiring';
+import { WindowCard } from '../windows/WindowCard';
 import { WindowHistoryLink } from '../windows/WindowHistoryLink';
 import { RenameRoom } from './RenameRoom';
-import { SensorNotices } from './SensorNotices';
 import { TargetPanel } from './TargetPanel';
 
 function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
   return (
     <>
       <StationNotice home={home} />
-      <SensorNotices home={home} room={room} />
-      <RoomWatchNotices home={home} room={room} />
+      <RoomFaults home={home} room={room} />
+      {room.watch.episode && <WindowCard home={home} room={room} episode={room.watch.episode} />}
       <TargetPanel home={home} room={room}>
         <AirRoomButton home={home} room={room} />
       </TargetPanel>

@@ -8,6 +8,7 @@ import { useOnline } from '../../api/useOnline';
 import { Button, Row } from '../../components';
 import { Dial } from '../../components/dial/Dial';
 import { formatPercent, formatTemp, SEASONS } from '../../format';
+import { useIsLive } from '../station/useIsLive';
 import { HoldChoice } from './HoldChoice';
 import { TargetReason } from './TargetReason';
 import { askedTarget, useTargetControl } from './useTargetControl';
@@ -31,6 +32,7 @@ interface TargetPanelProps {
 export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNode {
   const { pending, holdHours, setTarget, setHoldHours, send } = useTargetControl(room);
   const reachable = useOnline() && home.stationOnline && !home.stationOutdated;
+  const isLive = useIsLive(home);
   const mode = useModes(home.id).data?.active?.type ?? 'home';
   const isOff = room.why.reason === 'off';
   const isPaused = room.why.reason === 'window';
@@ -50,7 +52,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
         max={room.maxTarget}
         measured={room.currentTemp}
         heading={pending ? 'Confirming…' : heading}
-        caption={climate(room, reachable && room.online)}
+        caption={climate(room, isLive && room.online)}
         tone={isPaused ? 'window' : home.systemMode}
         disabled={disabled}
         onChange={setTarget}

@@ -4,7 +4,7 @@ import { Badge, Row, Stack, Text } from '../../components';
 import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format';
 import { holdSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
-import { activityBadge } from './room-badges';
+import { activityBadge, activityNote } from './activity';
 import { targetReason } from './room-status';
 
 function details(room: Room, zone: string, now: number): string[] {
@@ -25,20 +25,20 @@ function details(room: Room, zone: string, now: number): string[] {
 /** What the room is doing, why its target is what it is, and until when. */
 export function TargetReason({ home, room }: { home: Home; room: Room }): ReactNode {
   const now = useNow();
-  const small = details(room, home.timezone, now).join(' · ');
+  const lines = [details(room, home.timezone, now).join(' · '), activityNote(room, home)];
   return (
     <Stack gap="xs" aria-live="polite">
       <Row justify="center" wrap>
-        <Badge {...activityBadge(room, home.stationOnline)} />
+        <Badge {...activityBadge(room, home)} />
         <Text variant="small" align="center">
           {targetReason(room, home.systemMode)}
         </Text>
       </Row>
-      {small ? (
-        <Text variant="caption" tone="muted" align="center">
-          {small}
+      {lines.filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" tone="muted" align="center">
+          {line}
         </Text>
-      ) : null}
+      ))}
     </Stack>
   );
 }

@@ -1,41 +1,31 @@
 import type { Room } from '@roomtide/core/contract';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import Check from 'lucide-react-native/icons/check';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
-import Hand from 'lucide-react-native/icons/hand';
-import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import Zap from 'lucide-react-native/icons/zap';
-import type { ComponentProps } from 'react';
-import type { Badge } from '../../components';
-import { SEASONS } from '../../format';
+import { holdSign } from '../../format/reasons';
+import { FAULT_SIGNS } from '../health/fault-signs';
+import { activityBadge, type RoomBadge, type StationLink } from './activity';
 
-type RoomBadge = ComponentProps<typeof Badge>;
-
-/** What the room is doing. Without word from its sensor or the station, that is not known. */
-export function activityBadge(room: Room, stationOnline: boolean): RoomBadge {
-  if (!room.online || !stationOnline) return { label: 'Offline', icon: WifiOff, tone: 'warning' };
-  return room.activeState === 'idle' ? { label: 'Idle', icon: Check } : SEASONS[room.activeState];
-}
+const MOST_FAULTS = 2;
 
 function holdBadge({ hold }: Room): RoomBadge | false {
   if (!hold) return false;
-  const [label, icon] = hold.kind === 'boost' ? ['Boost', Zap] : ['Hold', Hand];
+  const { label, icon } = holdSign(hold.kind);
   return { label: hold.waiting ? `${label} waiting` : label, icon, tone: 'primary' };
 }
 
-export function roomBadges(room: Room, stationOnline: boolean): RoomBadge[] {
-  const { windowSuspected, frost, notWarming } = room.watch;
+export function roomBadges(room: Room, station: StationLink): RoomBadge[] {
+  const activity = activityBadge(room, station);
+  const isUnresponsive = room.faults.some(({ kind }) => kind === 'unresponsive');
+  // An open window says "idle" by itself, and a valve that does not respond says "not known".
+  const isImplied = !activity.tone && (room.windowOpen || isUnresponsive);
   const badges: (RoomBadge | false)[] = [
-    activityBadge(room, stationOnline),
+    !isImplied && activity,
     room.windowOpen && { label: 'Window open', icon: Grid2x2, tone: 'window' },
-    windowSuspected && { label: 'Window may be open', icon: Grid2x2, tone: 'window' },
-    frost && { label: 'Frost risk', icon: ThermometerSnowflake, tone: 'danger' },
-    notWarming && { label: 'Not warming', icon: TriangleAlert, tone: 'warning' },
+    room.watch.windowSuspected && { label: 'Window may be open', icon: Grid2x2, tone: 'window' },
+    ...room.faults
+      .slice(0, MOST_FAULTS)
+      .map(({ kind, label }) => ({ ...FAULT_SIGNS[kind], label })),
     holdBadge(room),
-    room.batteryLow && { label: 'Low battery', icon: BatteryLow, tone: 'warning' },
   ];
-  // An open window says "idle" by itself.
-  return badges.filter((badge) => badge !== false).filter(({ tone }) => tone || !room.windowOpen);
+  const byLabel = badges.filter((badge) => badge !== false).map((one) => [one.label, one] as const);
+  return [...new Map(byLabel).values()];
 }

@@ -25,7 +25,7 @@ function withOrigin(what: string, { source, author }: Room['why']): string {
 
 /** Why the target is what it is. */
 export function targetReason({ why, hold }: Room, season: SystemMode): string {
-  return {
+  const reasons = {
     off: `${SEASONS[season].label} is switched off for this room`,
     window: 'Paused while the window is open',
     hold: withOrigin(hold?.kind === 'boost' ? 'Boost' : 'Hold', why),
@@ -37,5 +37,6 @@ export function targetReason({ why, hold }: Room, season: SystemMode): string {
     comfort: 'Comfort, from your schedule',
     eco: 'Eco, from your schedule',
     manual: 'Set by hand, with no schedule',
-  }[why.reason];
+  };
+  return reasons[why.reason] ?? 'Set by Roomtide';
 }

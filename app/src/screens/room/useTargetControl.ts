@@ -1,8 +1,10 @@
-import { LIMITS, type Room } from '@roomtide/core/contract';
+import { LIMITS, NOT_CONFIRMED_MESSAGE, type Room } from '@roomtide/core/contract';
 import { HOUR } from '@roomtide/core/time';
 import { notifyManager } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { hasErrorCode } from '../../api/errors';
 import { useRoomCommand, type RoomCommand } from '../../api/rooms';
 import { toast } from '../../components';
 import { useServices } from '../../services';
@@ -29,6 +31,18 @@ function hoursLeft({ hold }: Room, now: number): number | null {
 
 export function askedTarget(pending: RoomCommand | null): number | undefined {
   return pending?.route === 'setTarget' ? pending.body.targetTemp : undefined;
+}
+
+function showFailure(error: Error, { name }: Room): void {
+  if (!hasErrorCode(error, 'not_confirmed')) return toast.failure(error);
+  const check =
+    error.status === null ? 'your connection' : 'that the base station is plugged in and online';
+  toast.show({
+    tone: 'danger',
+    icon: CircleAlert,
+    title: NOT_CONFIRMED_MESSAGE,
+    message: `Your change to ${name} got no answer. Check ${check}, then try again.`,
+  });
 }
 
 export function useTargetControl(room: Room): TargetControl {
@@ -68,7 +82,7 @@ export function useTargetControl(room: Room): TargetControl {
       // A newer command has taken over the dial, and its outcome is the one that counts.
       if (latest.current !== entry) return;
       setPending(null);
-      if (error) toast.error(error.message);
+      if (error) showFailure(error, room);
       else haptics.success();
     }
 

@@ -5,6 +5,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Headset from 'lucide-react-native/icons/headset';
 import Heater from 'lucide-react-native/icons/heater';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -52,6 +53,7 @@ const ROWS: MenuRow[] = [
     screen: 'RoomsSetup',
     needs: 'owner',
   },
+  { group: 'Your home', title: 'Health', icon: HeartPulse, screen: 'Health', needs: 'home' },
   { group: 'Your home', title: 'Household', icon: Users, screen: 'Household', needs: 'home' },
   { group: 'Your home', title: 'Add a home', icon: HousePlus, screen: 'AddHome' },
 

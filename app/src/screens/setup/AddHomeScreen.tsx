@@ -5,7 +5,6 @@ import Router from 'lucide-react-native/icons/router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { ApiError } from '../../api/errors';
 import { showRefusal } from '../../api/form-errors';
 import { useClaimHome } from '../../api/homes';
 import {
@@ -24,9 +23,11 @@ import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
 import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
 import { StationLabelFields } from '../station/StationLabelFields';
 
-const ADVICE_BY_STATUS: Record<number, string> = {
-  404: 'Check both the serial and the pairing code against the label.',
-  409: 'Ask its owner to invite you, or to delete the home so that you can add it.',
+/** By the refusal's words, since a station that is already one's own has the same status and code. */
+const ADVICE: Record<string, string> = {
+  'Serial not found': 'Check both the serial and the pairing code against the label.',
+  'Already claimed by another account':
+    'Ask its owner to invite you, or to delete the home so that you can add it.',
 };
 
 export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode {
@@ -49,7 +50,7 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
   const isFirstScreen = navigation.getState().routes[0]?.name === 'AddHome';
   const Header = isFirstScreen ? TabHeader : BackHeader;
   const refusal = form.formState.errors.root?.message;
-  const advice = claim.error instanceof ApiError && ADVICE_BY_STATUS[claim.error.status ?? 0];
+  const advice = refusal && ADVICE[refusal];
 
   return (
     <Screen header={<Header eyebrow="Step 1 of 3" title="Add home" />}>

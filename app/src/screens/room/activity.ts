@@ -1,0 +1,67 @@
+import type { ActiveState, Restraint, Room, StationStatus } from '@roomtide/core/contract';
+import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Sun from 'lucide-react-native/icons/sun';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps } from 'react';
+import type { Badge } from '../../components';
+import { orGeneric, SEASONS } from '../../format';
+
+export type RoomBadge = ComponentProps<typeof Badge>;
+export type StationLink = Pick<StationStatus, 'stationOnline' | 'stationConnected'>;
+
+const IDLE: RoomBadge = { label: 'Idle', icon: Check };
+const OFFLINE: RoomBadge = { label: 'Offline', icon: WifiOff, tone: 'warning' };
+const UNKNOWN: RoomBadge = { label: 'Not known', icon: CircleQuestionMark };
+
+const STATES = orGeneric<ActiveState, RoomBadge>({ ...SEASONS, idle: IDLE }, UNKNOWN);
+
+const RESTRAINTS = orGeneric<Restraint, { badge: RoomBadge; note: string | null }>(
+  {
+    coasting: {
+      badge: { label: 'Coasting', icon: Leaf },
+      note: 'It will stay comfortable until the target changes',
+    },
+    sun: {
+      badge: { label: 'Waiting for sun', icon: Sun },
+      note: 'The coming sunshine will warm it',
+    },
+    humid: {
+      badge: { label: 'Too humid', icon: Droplet, tone: 'warning' },
+      note: 'Cooling is paused until the air is drier, so that the floor does not sweat',
+    },
+    boiler: {
+      badge: { label: 'Starting soon', icon: Hourglass },
+      note: 'Waiting for the boiler or pump to start',
+    },
+  },
+  { badge: IDLE, note: null },
+);
+
+/** What the room is really doing, as far as anyone knows. */
+export function activityBadge(room: Room, station: StationLink): RoomBadge {
+  if (!station.stationOnline) return OFFLINE;
+  if (room.noValve) {
+    const isMissing = room.faults.some(({ kind }) => kind === 'noValve');
+    return { label: isMissing ? 'No valve' : 'Not in use', icon: CircleOff };
+  }
+  if (!room.online) return OFFLINE;
+  if (room.activity === 'unknown' || !station.stationConnected) return UNKNOWN;
+  if (room.restraint) return RESTRAINTS[room.restraint].badge;
+  const badge = STATES[room.activeState];
+  const isEstimate = room.activity !== 'measured' && badge !== UNKNOWN;
+  return isEstimate ? { ...badge, label: `Probably ${badge.label.toLowerCase()}` } : badge;
+}
+
+/** What the badge leaves unsaid. */
+export function activityNote(room: Room, station: StationLink): string | null {
+  if (!station.stationOnline || !station.stationConnected || !room.online) return null;
+  if (room.noValve)
+    return room.faults.length > 0 ? null : 'Nothing in this room works in this season';
+  if (room.restraint) return RESTRAINTS[room.restraint].note;
+  return room.activity === 'estimated' ? 'An estimate: the valve does not say if it is open' : null;
+}
