@@ -15,6 +15,7 @@ test('finds what each device is, and says why it cannot use the others', () => {
     manifold: 'SIN-4-2-20',
     sensor: 'SNZB-02D',
     window: 'MCCGQ11LM',
+    pilot: 'PO-BOCO-ELEC',
   });
   const like = (name, changes) => ({
     ...lamp,
@@ -47,6 +48,7 @@ test('finds what each device is, and says why it cannot use the others', () => {
     'failed pairing_failed',
     'novelty unknown_model',
     'shelved disabled',
+    'pilot no_setpoint',
   ]);
 });
 

@@ -40,7 +40,7 @@ export const unusableReasonSchema = z.enum([
   'unknown_model',
   /** It is disabled in Zigbee2MQTT. */
   'disabled',
-  /** A valve or thermostat without a setpoint that the station can set. */
+  /** A valve or thermostat without a setpoint that can turn it up and down. */
   'no_setpoint',
   /** A lamp, a button or the like. */
   'not_climate',

@@ -37,7 +37,3 @@ export function meanOfKnown(
 export function unknowns(length: number): Float64Array {
   return new Float64Array(length).fill(NaN);
 }
-
-export function clamp(value: number, least: number, most: number): number {
-  return value < least ? least : value > most ? most : value;
-}

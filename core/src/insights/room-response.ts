@@ -1,6 +1,6 @@
+import { clamp } from '../rounding';
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel series of one length */
 import { USUAL, type HeatBalance } from './heat-balance';
-import { clamp } from './numbers';
 import { regress } from './regression';
 import type { RoomHours } from './room-hours';
 

@@ -1,5 +1,6 @@
+import { clamp } from '../rounding';
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel series of one length */
-import { clamp, sumOfKnown } from './numbers';
+import { sumOfKnown } from './numbers';
 import type { DayRange } from './room-hours';
 import type { Settings } from './settings';
 import type { LearnedRoom } from './study';

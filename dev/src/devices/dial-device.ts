@@ -1,5 +1,6 @@
+import { clamp } from '@roomtide/core/rounding';
 import { HOUR } from '@roomtide/core/time';
-import { clamp, type Building } from '../house';
+import { type Building } from '../house';
 import {
   SimulatedDevice,
   isSetpoint,

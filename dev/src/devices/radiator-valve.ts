@@ -1,6 +1,6 @@
-import { roundTo } from '@roomtide/core/rounding';
+import { clamp, roundTo } from '@roomtide/core/rounding';
 import { HOUR, MINUTE } from '@roomtide/core/time';
-import { clamp, itemAt, type Building, type BuiltRoom } from '../house';
+import { itemAt, type Building, type BuiltRoom } from '../house';
 import type { Gauge, Payload, SavedDevice } from './device';
 import { DialDevice } from './dial-device';
 import type { Fitting } from './fittings';

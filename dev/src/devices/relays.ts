@@ -1,5 +1,6 @@
+import { clamp } from '@roomtide/core/rounding';
 import { SECOND } from '@roomtide/core/time';
-import { clamp, itemAt, type Building } from '../house';
+import { itemAt, type Building } from '../house';
 import { SimulatedDevice, type Payload, type SavedDevice } from './device';
 import { MANIFOLD_OUTPUTS, type Outlet } from './fittings';
 

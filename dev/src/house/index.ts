@@ -1,5 +1,4 @@
 export * from './building';
-export * from './clamp';
 export * from './emitters';
 export * from './habits';
 export * from './houses';

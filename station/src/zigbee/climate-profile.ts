@@ -13,6 +13,8 @@ import type { Assignment, ClimateProfile, Range, RoomInputProfile, Toggle } from
 import type { Quirk } from './quirks';
 
 const HEATING_SETPOINTS = ['occupied_heating_setpoint', 'current_heating_setpoint'];
+/** One that can neither go this low nor be switched off would heat an empty house. */
+const HIGHEST_SETBACK = 16;
 const DANFOSS_INPUT = 'external_measured_room_sensor';
 const ROOM_INPUTS = [
   DANFOSS_INPUT,
@@ -60,7 +62,7 @@ function offSwitchOf(features: Feature[]): Assignment | undefined {
   return feature && [feature.property, offIn(feature) ?? 'off'];
 }
 
-/** How to drive the valve or thermostat with these features. Null if it has no setpoint to set. */
+/** How to drive the valve or thermostat with these features. Null if no setpoint controls it. */
 export function climateProfile(
   features: Feature[],
   isValve: boolean,
@@ -88,12 +90,14 @@ export function climateProfile(
     seasons[season] = { setpoint, manual: manualMode(features, season, quirk) };
   }
   const anySetpoint = common ?? cooling;
-  if (!anySetpoint) return null;
+  const off = offSwitchOf(features);
+  const neverRests = !off && (seasons.heating?.setpoint.min ?? 0) > HIGHEST_SETBACK;
+  if (!anySetpoint || neverRests || quirk.noSetpoint) return null;
 
   return {
     seasons,
     gettable: quirk.gettable ?? isGettable(anySetpoint),
-    off: offSwitchOf(features),
+    off,
     lowerLimit: published('min_heat_setpoint_limit', 'min_temperature'),
     upperLimit: published('max_heat_setpoint_limit', 'max_temperature'),
     roomInput: isValve ? roomInputOf(features) : undefined,

@@ -1,8 +1,8 @@
 import { MAX_PAIRING_SECONDS } from '@roomtide/core/contract';
+import { clamp } from '@roomtide/core/rounding';
 import { MINUTE, SECOND } from '@roomtide/core/time';
 import type { MessageBus } from './bus';
 import { bridgeInfoSchema, failureSchema } from './payloads';
-import { clamp } from './range';
 
 /** Lets units onto the Zigbee network, and takes them off it. */
 export class Membership {

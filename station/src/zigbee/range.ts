@@ -1,9 +1,5 @@
-import { roundTo } from '@roomtide/core/rounding';
+import { clamp, roundTo } from '@roomtide/core/rounding';
 import type { Range } from './profile';
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The nearest value that the range holds. */
 export function fit(value: number, { min, max, step }: Range): number {

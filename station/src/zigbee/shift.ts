@@ -1,5 +1,5 @@
+import { clamp } from '@roomtide/core/rounding';
 import { HOUR, MINUTE } from '@roomtide/core/time';
-import { clamp } from './range';
 
 const LARGEST_SHIFT = 10;
 const AVERAGING = HOUR;
