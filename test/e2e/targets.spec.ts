@@ -9,7 +9,8 @@ test('a dial dragged to 26 stops at the limit of 24; the room heats and a second
   openPhone,
   home,
 }) => {
-  await home.configureRoom('Living room', { maxTarget: 24 });
+  const range = { minTarget: 5, maxTarget: 24 };
+  await home.configureRoom('Living room', { limits: { heating: range, cooling: range } });
   const second = await openPhone(MEMBER.email);
   await expect(roomCard(second, 'Living room')).toContainText('21.0° until 22:00');
   await roomCard(phone, 'Living room').click();
