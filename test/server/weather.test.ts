@@ -207,7 +207,7 @@ test('a floor is learned from its readings and starts hours early, except while 
   await server.db
     .insert(readings)
     .values(week.rooms[0].known.readings.map((reading) => ({ ...reading, roomId: floor.id })));
-  await server.advance(HOUR);
+  await server.advance(15 * MINUTE);
 
   const learned = { learned: true, next: { reason: 'warmOnTime' } };
   expect((await prediction()).rooms).toMatchObject([learned, { learned: false }]);
@@ -220,13 +220,73 @@ test('a floor is learned from its readings and starts hours early, except while 
   });
   expect((await prediction()).rooms[0].next).toBeNull();
   await owner.ok('cancelMode', { params: { ...params, modeId: away.id } });
+  await server.advance(0);
   expect((await prediction()).rooms[0]).toMatchObject(learned);
 
   await server.change(home.id, (change) => {
     change.updateHome({ systemMode: 'cooling' });
   });
+  await expect.poll(() => station.plan.systemMode).toBe('cooling');
+  await station.report({ [floor.id]: { temp: 21 } });
+  await server.advance(15 * MINUTE);
   expect(await prediction()).toMatchObject({
     leadMinutes: 0,
     rooms: [{ next: { reason: null } }, {}],
   });
+});
+
+test('each forecast reaches the station, and an offline one is not waited for', async () => {
+  const { server, owner, params, feed, station } = await predicting();
+  await expect
+    .poll(() => station.plan.outlook?.[0])
+    .toEqual({ at: Date.parse(MIDNIGHT), tempC: -12 });
+  await expect
+    .poll(async () => (await owner.ok('getHome', { params })).waitingForStation)
+    .toBe(false);
+  await station.close();
+  feed.tempAt = () => 5;
+  await server.advance(HOUR);
+  await server.advance(HOUR);
+  expect(await owner.ok('getHome', { params })).toMatchObject({ waitingForStation: false });
+});
+
+/** A home with no location, feed or prediction, whose first room has just been measured at midnight. */
+async function withoutWeather(temp) {
+  const server = await startServer({ at: MIDNIGHT });
+  const house = await server.addHome();
+  await house.station.report({ [house.room.id]: { temp } });
+  await server.advance(5 * MINUTE);
+  return { ...house, server };
+}
+
+test('a small hold at night ends where the warm-up begins, and one set during it stays', async () => {
+  const { server, owner, room, station, readRoom } = await withoutWeather(20.5);
+  const params = { id: room.id };
+  await owner.ok('setWarmOnTime', { params, body: { enabled: true } });
+  await owner.ok('setTarget', { params, body: { targetTemp: 19.5 } });
+  await server.advance(0);
+  const { hold, next } = await readRoom();
+  expect(next).toEqual({ at: hold.until, target: 21, reason: 'warmOnTime' });
+
+  await server.advanceTo(toIso(COMFORT_AT - 30 * MINUTE));
+  await station.report();
+  expect(await readRoom()).toMatchObject({ hold: null, targetTemp: 21 });
+  await owner.ok('setTarget', { params, body: { targetTemp: 18 } });
+  await server.advance(0);
+  expect(await readRoom()).toMatchObject({ holdUntil: toIso(COMFORT_AT), targetTemp: 18 });
+});
+
+test('a holiday warms up for its end unless that is switched off, sooner for a cold room', async () => {
+  const { server, owner, params, readRoom } = await withoutWeather(16);
+  const endAt = Date.parse(MIDNIGHT) + 18 * HOUR;
+  const holiday = { type: 'holiday', startAt: MIDNIGHT, endAt: toIso(endAt), setbackTemp: 16 };
+  const { id } = await owner.ok('startMode', { params, body: holiday });
+  await server.advance(0);
+  const { next } = await readRoom();
+  expect(next).toMatchObject({ target: 21, reason: 'warmOnTime' });
+  expect(endAt - Date.parse(next.at)).toBeGreaterThan(4 * HOUR);
+
+  await owner.ok('cancelMode', { params: { ...params, modeId: id } });
+  await owner.ok('startMode', { params, body: { ...holiday, warmOnReturn: false } });
+  expect((await readRoom()).next).toEqual({ at: toIso(endAt), target: 21, reason: 'comfort' });
 });

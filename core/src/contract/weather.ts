@@ -1,45 +1,6 @@
 import { z } from 'zod';
-import { dateTimeSchema, idSchema, instantSchema, systemModeSchema } from './fields';
+import { dateTimeSchema, idSchema } from './fields';
 import { defineRoutes } from './route';
-
-const thermalStateSchema = z.object({
-  at: instantSchema,
-  temp: z.number(),
-  /** Share of its rated power that the radiator or floor is giving off. */
-  output: z.number(),
-  /** The air temperature as the radiator or floor has followed it. */
-  emitterTemp: z.number(),
-  /** Walls and furniture. */
-  massTemp: z.number(),
-});
-export type ThermalState = z.infer<typeof thermalStateSchema>;
-
-/**
- * How one room warms and cools. In °C per hour:
- * `power·output + loss·(outdoor − temp) + massCoupling·(massTemp − temp)
- *  + emitterCoupling·(emitterTemp − temp) + gains`.
- */
-export const thermalModelSchema = z.object({
-  systemMode: systemModeSchema,
-  /** Negative in cooling. */
-  power: z.number(),
-  loss: z.number(),
-  massCoupling: z.number(),
-  massHours: z.number(),
-  emitterCoupling: z.number(),
-  /** Minutes for a radiator, hours for a floor. */
-  emitterHours: z.number(),
-  /** Sun, people and appliances, for equal parts of the UTC day. */
-  gains: z.array(z.number()),
-  /** Where the room stood at the end of the readings that were fitted. */
-  state: thermalStateSchema,
-  usableHours: z.number(),
-  /** Three in four of its 3-hour forecasts came closer than this, in °C. */
-  error: z.number(),
-  /** Whether plans and estimates may rest on it. */
-  good: z.boolean(),
-});
-export type ThermalModel = z.infer<typeof thermalModelSchema>;
 
 export const WEATHER_UNAVAILABLE_MESSAGE = 'Weather unavailable';
 
@@ -100,14 +61,14 @@ export const weatherRoutes = defineRoutes({
     method: 'get',
     path: '/homes/:id/prediction',
     access: 'household',
-    summary: 'The forecast and how early each room starts heating',
+    summary: 'The forecast and how early each room starts',
     response: predictionSchema,
   },
   setPrediction: {
     method: 'put',
     path: '/homes/:id/prediction',
     access: 'owner',
-    summary: 'Turn early starts on or off',
+    summary: 'Turn the early start for frost on or off',
     body: switchSchema,
     response: predictionSchema,
   },

@@ -91,7 +91,6 @@ export class RoomControl {
       now,
       systemMode: plan.systemMode,
       temp: climate.temp,
-      measuredAt: climate.measuredAt,
       thermometer: climate.thermometer ?? null,
       target,
       coming,

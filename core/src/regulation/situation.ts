@@ -1,23 +1,17 @@
 import type { Emitter, SystemMode } from '../contract';
 import type { OutsideHours } from '../room-model';
-import { HOUR } from '../time';
-
-/** How far ahead the regulator wants to know the targets. */
-export const LOOKAHEAD = 12 * HOUR;
 
 /** All that a room's regulator is told at one step. */
 export interface Situation {
   now: number;
   systemMode: SystemMode;
-  /** Null without a thermometer that can be believed. */
+  /** The last reading, however old. Null without a thermometer that can be believed. */
   temp: number | null;
-  /** Moves only with a new measurement. */
-  measuredAt: number | null;
   /** Names the thermometer, since a change to another one is no change of the room. */
   thermometer: string | null;
   /** Null is off. */
   target: number | null;
-  /** The changes of target, oldest first. Those that are past or beyond `LOOKAHEAD` are ignored. */
+  /** The changes of target, oldest first. Those that are past are ignored. */
   coming: readonly (readonly [at: number, target: number | null, ...rest: unknown[]])[];
   /** Nothing is learned while it is, or for a while after. */
   windowOpen: boolean;

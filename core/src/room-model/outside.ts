@@ -13,16 +13,18 @@ export const USUAL_OUTDOOR = { heating: 5, cooling: 27 };
 /** A thermometer that differs from the forecast is half believed this far ahead. */
 const LOCAL_FOR = 6 * HOUR;
 
-/** The weather between the hours of a forecast. Null over an hour from any of them. */
+/** The weather between the hours of a forecast. Null an hour or more from any of them. */
 export function outsideAt(hours: OutsideHours, at: number): Outside | null {
-  let index = 0;
-  while ((hours[index]?.at ?? Infinity) <= at) index++;
-  const after = hours[index];
-  const before = index > 0 ? hours[index - 1] : after;
-  if (!before || Math.abs(at - before.at) > HOUR) return null;
+  let before, after;
+  for (const hour of hours) {
+    if (hour.at >= at + HOUR) break;
+    if (hour.at <= at - HOUR) continue;
+    before ??= hour;
+    after = hour;
+  }
+  if (!before || !after) return null;
   const { tempC, sunWm2 = 0 } = before;
-  if (!after || after === before) return { tempC, sunWm2 };
-  const share = (at - before.at) / (after.at - before.at);
+  const share = after.at > before.at ? (at - before.at) / (after.at - before.at) : 0;
   return {
     tempC: tempC + share * (after.tempC - tempC),
     sunWm2: sunWm2 + share * ((after.sunWm2 ?? 0) - sunWm2),

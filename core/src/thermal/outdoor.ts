@@ -1,3 +1,5 @@
+import { outsideAt } from '../room-model';
+import { roundTo } from '../rounding';
 import { DAY, HOUR } from '../time';
 
 export interface OutdoorPoint {
@@ -56,19 +58,20 @@ export function nextColdLeadChange(forecast: Forecast, now: number): number {
   return Math.min(change?.at ?? Infinity, forecast.fetchedAt + FORECAST_MAX_AGE + 1);
 }
 
-/** Reads a series at instants that only grow: straight between its points, level past its ends. */
-export function outdoorReader(series: readonly OutdoorPoint[]): (at: number) => number {
-  const [first] = series;
-  if (!first) throw new RangeError('At least one outdoor temperature is needed');
-  let index = 1;
-  let last = first;
-  return (at) => {
-    let next = series[index];
-    while (next && next.at <= at) {
-      last = next;
-      next = series[++index];
-    }
-    if (!next || at <= last.at) return last.tempC;
-    return last.tempC + ((next.tempC - last.tempC) * (at - last.at)) / (next.at - last.at);
+type Lookup = (instant: number) => number | null;
+export type WeatherLookups = Record<'outdoorAt' | 'sunAt', Lookup>;
+
+/** The weather that readings are given, from the forecast hours that `hours` then returns. */
+export function weatherLookups(hours: () => readonly OutdoorPoint[]): WeatherLookups {
+  return {
+    outdoorAt(instant) {
+      const outside = outsideAt(hours(), instant);
+      return outside && roundTo(outside.tempC, 1);
+    },
+    sunAt(instant) {
+      const known = hours().some(({ sunWm2 }) => sunWm2 !== undefined);
+      const outside = known ? outsideAt(hours(), instant) : null;
+      return outside && Math.round(outside.sunWm2);
+    },
   };
 }

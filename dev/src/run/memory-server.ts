@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Plan, Report, RoomFacts, RoomPlan, RoomSample } from '@roomtide/core/contract';
-import { roundTo } from '@roomtide/core/rounding';
 import { roomProgram, timeline } from '@roomtide/core/schedule';
-import { outdoorReader, type Forecast } from '@roomtide/core/thermal';
-import { DAY, HOUR } from '@roomtide/core/time';
+import { weatherLookups, type Forecast } from '@roomtide/core/thermal';
+import { DAY } from '@roomtide/core/time';
 import { windowOpenUntil } from '@roomtide/core/window';
 import { RoomPlanner } from './planning';
 import { ReadingStore, type Reading } from './reading-store';
@@ -90,10 +89,8 @@ export class MemoryServer {
   readonly rooms: ServedRoom[];
   plansEarlyStarts = true;
   private plan: Plan = { version: 0, afterSeq: 0, systemMode: 'heating', rooms: [] };
-  private readonly store = new ReadingStore(
-    (at) => this.outdoorAt(at),
-    (at) => this.sunAt(at),
-  );
+  private readonly weather = weatherLookups(() => this.forecast?.hourly ?? []);
+  private readonly store = new ReadingStore(this.weather.outdoorAt, this.weather.sunAt);
   private forecast: Forecast | null = null;
   private lastSeq = 0;
 
@@ -132,17 +129,7 @@ export class MemoryServer {
   receive(report: Report): void {
     this.lastSeq = report.seq;
     this.store.add(report);
-    const outdoor = report.outdoor ?? this.outdoorAt(report.at);
+    const outdoor = report.outdoor ?? this.weather.outdoorAt(report.at);
     report.rooms.forEach((sample, index) => this.rooms[index]?.see(sample, report, outdoor));
-  }
-
-  private outdoorAt(instant: number): number | null {
-    const hours = this.forecast?.hourly;
-    return hours?.length ? roundTo(outdoorReader(hours)(instant), 1) : null;
-  }
-
-  private sunAt(instant: number): number | null {
-    const hours: Plan['outlook'] = this.forecast?.hourly;
-    return hours?.find(({ at }) => instant < at + HOUR)?.sunWm2 ?? null;
   }
 }

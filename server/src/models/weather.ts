@@ -1,10 +1,9 @@
-import type { SystemMode, ThermalModel } from '@roomtide/core/contract';
+import type { SystemMode } from '@roomtide/core/contract';
 import { roomModelSchema } from '@roomtide/core/room-model';
 import {
   boolean,
   doublePrecision,
   index,
-  json,
   pgTable,
   primaryKey,
   text,
@@ -33,27 +32,11 @@ export const weatherCache = pgTable(
     /** The last try brought no forecast. */
     failed: boolean().notNull().default(false),
     refreshAt: instant().notNull(),
-    /** When the rooms' models are next fitted, which needs outdoor temperatures. */
-    refitAt: instant().notNull(),
   },
   (table) => [index().on(table.refreshAt)],
 );
 affects(weatherCache, ['weather']);
 export type WeatherRow = typeof weatherCache.$inferSelect;
-
-/** The last good fit of each season, so that autumn starts with what last winter taught. */
-export const thermalModels = pgTable(
-  'thermal_models',
-  {
-    roomId: uuid()
-      .notNull()
-      .references(() => rooms.id, { onDelete: 'cascade' }),
-    systemMode: text().$type<SystemMode>().notNull(),
-    model: json().$type<ThermalModel>().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.roomId, table.systemMode] })],
-);
-affects(thermalModels, ['weather']);
 
 /** One for each season, so that autumn starts with what last winter taught. */
 export const roomModels = pgTable(

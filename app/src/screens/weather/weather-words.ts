@@ -1,5 +1,5 @@
 import type { Home, Mode, Prediction, RoomPrediction } from '@roomtide/core/contract';
-import { FORECAST_MAX_AGE, coldLeadMinutes, outdoorReader } from '@roomtide/core/thermal';
+import { FORECAST_MAX_AGE, coldLeadMinutes, weatherLookups } from '@roomtide/core/thermal';
 import { HOUR, MINUTE, localMinutes } from '@roomtide/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -25,9 +25,9 @@ export function freshForecast({ forecast }: Prediction, now: number): Forecast |
 
 type Outside = { temp: number; icon: LucideIcon; tone: Tone };
 
-export function outsideNow({ hours }: Forecast, now: number): Outside {
+export function outsideNow({ hours, low }: Forecast, now: number): Outside {
   const points = hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC }));
-  return outsideAt(outdoorReader(points)(now));
+  return outsideAt(weatherLookups(() => points).outdoorAt(now) ?? low.tempC);
 }
 
 export function outsideAt(temp: number): Outside {

@@ -9,14 +9,14 @@ import { weatherCache, type WeatherRow } from '../../models/weather';
 
 export type ForecastPlace = Pick<WeatherRow, 'homeId' | 'lat' | 'lon'>;
 
-interface CachedWeather extends Pick<WeatherRow, 'lat' | 'lon' | 'failed' | 'refitAt'> {
+interface CachedWeather extends Pick<WeatherRow, 'lat' | 'lon' | 'failed'> {
   forecast: Forecast | null;
 }
 
 const weatherOfHome = prepared((queries) => {
-  const { lat, lon, fetchedAt, hourly, failed, refitAt } = weatherCache;
+  const { lat, lon, fetchedAt, hourly, failed } = weatherCache;
   return queries
-    .select({ lat, lon, fetchedAt, hourly, failed, refitAt })
+    .select({ lat, lon, fetchedAt, hourly, failed })
     .from(weatherCache)
     .where(eq(weatherCache.homeId, sql.placeholder('homeId')))
     .prepare('weather_of_home');
@@ -84,9 +84,7 @@ export async function locationChanged(change: HomeChange): Promise<void> {
 
   await tx.delete(weatherCache).where(eq(weatherCache.homeId, home.id));
   if (lat !== undefined && lon !== undefined) {
-    const refitAt = nextStaggered(home.id, DAY, now);
-    await tx.insert(weatherCache).values({ homeId: home.id, lat, lon, refreshAt: 0, refitAt });
-    change.wake('weather', refitAt);
+    await tx.insert(weatherCache).values({ homeId: home.id, lat, lon, refreshAt: 0 });
   }
   change.updateHome({ outdoor: [] });
   if (cached?.forecast) change.renewPlan();

@@ -6,7 +6,7 @@ import { roomFacts } from '../../foundation/room-facts';
 import { loadHomeFacts, type HomeFacts } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
 import { loadForecast } from './cache';
-import { catchUpOnRooms } from './learned-rooms';
+import { catchUpOnRooms } from './room-models';
 
 /** The plan that such a change issues has no reason to ask for another look. */
 const consulted = new WeakSet<HomeChange>();

@@ -10,7 +10,7 @@ import { roomFacts } from '../../foundation/room-facts';
 import { requireSnapshot } from '../../foundation/snapshot';
 import { Refusal } from '../../refusal';
 import { loadForecast, loadWeather } from './cache';
-import { loadLearnedRooms } from './learned-rooms';
+import { loadRoomModels } from './room-models';
 
 function hourView({ at, tempC }: OutdoorPoint): ForecastHour {
   return { time: toIso(at), tempC };
@@ -32,7 +32,7 @@ export async function loadPrediction(context: Context, homeId: string): Promise<
     requireSnapshot(db, homeId),
     loadWeather(db, homeId),
   ]);
-  const models = await loadLearnedRooms(db, snapshot.rooms, snapshot.home.systemMode);
+  const models = await loadRoomModels(db, snapshot.rooms, snapshot.home.systemMode);
   const forecast = cached?.forecast ?? null;
   const outlook = outlookAt(forecast, now);
 
