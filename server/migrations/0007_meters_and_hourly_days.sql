@@ -48,3 +48,11 @@ SELECT "home_id", "season", ("energy_use"->>'yearlyKwh')::float8, json_build_obj
 	'prices', json_build_array(json_build_object(
 		'from', ("homes"."created_at" AT TIME ZONE 'UTC')::date, 'pricePerKwh', "energy_use"->'pricePerKwh')))
 FROM "energy_uses" JOIN "homes" ON "homes"."id" = "home_id";
+--> statement-breakpoint
+-- An hour's target leaves out window pauses.
+UPDATE "hourly_readings" AS "hour" SET "target" = (
+	SELECT avg("target") FROM "readings"
+	WHERE "room_id" = "hour"."room_id" AND "at" >= "hour"."at" AND "at" < "hour"."at" + interval '1 hour' AND "reason" <> 'window')
+FROM "readings" AS "paused"
+WHERE "paused"."reason" = 'window' AND "hour"."room_id" = "paused"."room_id"
+	AND "hour"."at" <= "paused"."at" AND "hour"."at" > "paused"."at" - interval '1 hour';

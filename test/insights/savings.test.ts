@@ -43,6 +43,13 @@ describe('the figure', () => {
     ).toBeLessThan(2);
   });
 
+  it('is not misled by earlier months whose valve time was counted otherwise', () => {
+    const doubled = changed(STEADY, ({ activeSeconds }, index) =>
+      index < 30 * 288 ? {} : { activeSeconds: activeSeconds / 2 },
+    );
+    expect(report(doubled).savings.percent).toBeCloseTo(report(STEADY).savings.percent, -0.3);
+  });
+
   it('is nothing for a room that is at comfort all day', () => {
     const { savings } = report(live({ eco: 21 }));
     expect([savings.percent, isTooSmallToTell(savings)]).toEqual([0, true]);

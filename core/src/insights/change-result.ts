@@ -4,7 +4,7 @@ import { doubtAbout, estimateOf } from './estimate';
 import { sumBy } from './numbers';
 import type { DayRange } from './room-hours';
 import { livedWeek } from './settings';
-import { placeOf, usedIn, type SeasonStudy } from './study';
+import { learnedDuring, placeOf, usedIn, type SeasonStudy } from './study';
 import { extraByDay } from './what-if';
 
 const TRIAL = { daysBefore: 28, daysAfter: 14, minDays: 7 };
@@ -36,7 +36,11 @@ export function changeResult(
     return { status: 'fewDays' };
 
   const saved = sumBy(changed, (room) => {
-    const extra = extraByDay(room, livedWeek(room.hours, before), trial);
+    const extra = extraByDay(
+      learnedDuring(study, room, trial),
+      livedWeek(room.hours, before),
+      trial,
+    );
     return sumBy(after, (day) => extra[day] ?? 0);
   });
   const used = sumBy(study.rooms, (room) =>

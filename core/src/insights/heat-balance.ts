@@ -43,13 +43,13 @@ function warmingOn({ indoor }: RoomHours, day: number): number {
 
 /**
  * `days` are those on which the home ran. Null if none of them is known well enough.
- * `homeLoss` is what its rooms have shown together, which steadies one that seldom runs.
+ * `knownLoss` is what other rooms or days have shown, which steadies a room that seldom runs.
  */
 export function fitBalance(
   hours: RoomHours,
   days: number[],
   season: SystemMode,
-  homeLoss?: number,
+  knownLoss?: number,
 ): HeatBalance | null {
   const { daily } = hours;
   const ran = days.filter(
@@ -71,7 +71,7 @@ export function fitBalance(
   );
   const given = meanBy(rows, (row) => row.at(-1)!);
   const rough =
-    homeLoss ??
+    knownLoss ??
     (given * asked + USUAL.loss[season] * TELLING_DEGREES ** 2) /
       (asked ** 2 + TELLING_DEGREES ** 2);
 
@@ -79,7 +79,7 @@ export function fitBalance(
   const [loss, free, sun] = regress(
     rows,
     [
-      { value: rough, spread: rough * LOSS_SPREAD[homeLoss ? season : 'guessed'] },
+      { value: rough, spread: rough * LOSS_SPREAD[knownLoss ? season : 'guessed'] },
       { value: 0, spread: rough * USUAL.freeDegrees.spread },
       { value: 0, spread: rough * USUAL.sunDegrees.spread },
       { value: 0, spread: rough * USUAL.storeHours.spread },

@@ -4,7 +4,13 @@ import { sumBy, sumOfKnown } from './numbers';
 import type { DayRange } from './room-hours';
 import { comfortAllDay } from './settings';
 import { stepwise, type Steps } from './steps';
-import { usedIn, type LearnedRoom, type SeasonStudy, type StudiedRoom } from './study';
+import {
+  learnedDuring,
+  usedIn,
+  type LearnedRoom,
+  type SeasonStudy,
+  type StudiedRoom,
+} from './study';
 import { extraByDay } from './what-if';
 
 /** The baseline's walls get this long to warm through before counting starts. */
@@ -51,7 +57,7 @@ export function* savingsByRoom(study: SeasonStudy, range: DayRange): Steps<RoomS
   return yield* stepwise(study.rooms, (studied) => {
     const learned = study.learned.find(({ room }) => room === studied.room);
     const savedByDay = learned
-      ? extraByDay(learned, comfortAllDay(learned.hours), withRunIn)
+      ? extraByDay(learnedDuring(study, learned, range), comfortAllDay(learned.hours), withRunIn)
       : null;
     const saved = savedByDay ? sumOfKnown(savedByDay, range.from) : 0;
     return { ...studied, learned, used: usedIn(studied, range), saved, savedByDay };

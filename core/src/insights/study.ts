@@ -109,6 +109,18 @@ function* learn(rooms: StudiedRoom[], days: number[], season: SystemMode): Steps
   return learned.filter((room) => room !== null);
 }
 
+/** A new valve or flow temperature changes what an hour gives, so a period's own days have the last word. */
+export function learnedDuring(
+  study: SeasonStudy,
+  room: LearnedRoom,
+  { from, until }: DayRange,
+): LearnedRoom {
+  const days = study.activeDays.filter((day) => from <= day && day < until);
+  if (days.length === study.activeDays.length) return room;
+  const { loss } = fitBalance(room.hours, days, study.season, room.balance.loss) ?? room.balance;
+  return { ...room, balance: { ...room.balance, loss } };
+}
+
 export function* studySeason(
   recorded: RecordedRoom[],
   season: SystemMode,

@@ -29,8 +29,10 @@ export class RowWriter<
     if (this.rows.size === 0) return undefined;
     const table = getTableName(this.table);
     const fields = [...this.fields].sort();
-    const assignments = fields.map(toSnakeCase).map((column) => `"${column}" = edited."${column}"`);
-    const key = toSnakeCase(this.key);
+    const assignments = fields
+      .map((field) => this.columnName(field))
+      .map((column) => `"${column}" = edited."${column}"`);
+    const key = this.columnName(this.key);
     const rows = [...this.rows];
     return {
       // The key list lets the planner use the index; it cannot see into the JSON.
@@ -44,11 +46,16 @@ export class RowWriter<
     };
   }
 
+  private columnName(field: string): string {
+    const column = getTableColumns(this.table)[field];
+    return column && !column.keyAsName ? column.name : toSnakeCase(field);
+  }
+
   private toRecords(rows: Row[], fields: string[]): Record<string, unknown>[] {
     const columns = getTableColumns(this.table);
     const written = fields.map((field) => ({
       field,
-      name: toSnakeCase(field),
+      name: this.columnName(field),
       column: columns[field],
     }));
     return rows.map((row) => {

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Bug from 'lucide-react-native/icons/bug';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Headset from 'lucide-react-native/icons/headset';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
@@ -51,6 +52,11 @@ const KEPT = {
       title: 'Room climate',
       subtitle:
         'Temperatures, humidity, running time, open windows and the reason for each target, such as Away. For two years.',
+    },
+    {
+      icon: Gauge,
+      title: 'Meter readings and prices',
+      subtitle: 'Without who typed them, until someone deletes them.',
     },
     {
       icon: Plane,
