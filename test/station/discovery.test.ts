@@ -15,7 +15,7 @@ test('finds what each device is, and says why it cannot use the others', () => {
     manifold: 'SIN-4-2-20',
     sensor: 'SNZB-02D',
     window: 'MCCGQ11LM',
-    pilot: 'PO-BOCO-ELEC',
+    neverUnder20: 'XZ-AKT101',
   });
   const like = (name, changes) => ({
     ...lamp,
@@ -48,7 +48,7 @@ test('finds what each device is, and says why it cannot use the others', () => {
     'failed pairing_failed',
     'novelty unknown_model',
     'shelved disabled',
-    'pilot no_setpoint',
+    'neverUnder20 no_setpoint',
   ]);
 });
 

@@ -92,7 +92,7 @@ export function climateProfile(
   const anySetpoint = common ?? cooling;
   const off = offSwitchOf(features);
   const neverRests = !off && (seasons.heating?.setpoint.min ?? 0) > HIGHEST_SETBACK;
-  if (!anySetpoint || neverRests || quirk.noSetpoint) return null;
+  if (!anySetpoint || neverRests) return null;
 
   return {
     seasons,

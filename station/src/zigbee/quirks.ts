@@ -10,8 +10,6 @@ export interface Quirk {
   gettable?: false;
   /** Its definition names no endpoints, so Zigbee2MQTT finds them only in the topic. */
   endpointTopics?: true;
-  /** The converter drops the setpoint that the definition exposes. */
-  noSetpoint?: true;
   /** An endpoint that is no room's. */
   ignore?: string;
 }
@@ -44,7 +42,6 @@ const QUIRKS: [models: string[], quirk: Quirk][] = [
   [['POK020', 'HP6000ZB'], { gettable: false }],
   // `system_mode` is their power, so `state` is left to their own regulator.
   [['BTH-RM230Z', 'POK020'], { manual: { state: null } }],
-  [['PO-BOCO-ELEC'], { noSetpoint: true }],
   [['Icon2'], { endpointTopics: true }],
   [['SLR2', 'SLR2b', 'SLR2c', 'SLR2d'], { ignore: 'water' }],
 ];
