@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import manifest from '../../package.json';
+import { upgradeCache } from './upgrade-cache';
 
 const storageKey = (userId: string): string => `roomtide.cache.${userId}`;
 
@@ -29,7 +30,11 @@ export function openStoredCache(userId: string): StoredCache {
   };
   return {
     options: {
-      persister: createAsyncStoragePersister({ key: storageKey(userId), storage }),
+      persister: createAsyncStoragePersister({
+        key: storageKey(userId),
+        storage,
+        deserialize: (text) => upgradeCache(JSON.parse(text), manifest.version),
+      }),
       buster: manifest.version,
       maxAge: Infinity,
       dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
