@@ -26,7 +26,7 @@ const notificationPageSchema = z.object({
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
 
-const notificationSettingsSchema = z.record(mutableTypeSchema, z.boolean());
+const notificationSettingsSchema = z.record(mutableTypeSchema, z.boolean().default(true));
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 const mailSettingsSchema = z.record(mailedTypeSchema, z.boolean());

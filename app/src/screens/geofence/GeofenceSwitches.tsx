@@ -84,13 +84,6 @@ export function GeofenceSwitches({
           />
         )}
       </ListGroup>
-      {!geofencing.available && (
-        <Notice
-          icon={Smartphone}
-          title="Geofencing needs the phone app"
-          message="A browser cannot tell when you leave or come home. To be counted, turn on Count me in with the Roomtide app on your phone."
-        />
-      )}
       {enabled && phone === 'other' && geofencing.available && (
         <Button
           label="Use this phone instead"

@@ -1,5 +1,6 @@
 import type { Geofence, Home } from '@roomtide/core/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useGeofence } from '../../api/geofence';
 import {
@@ -7,11 +8,13 @@ import {
   EmptyState,
   ListGroup,
   ListRow,
+  Notice,
   QueryView,
   Screen,
   Section,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services';
 import { formatCoordinates } from '../location/coordinates';
 import { withHome } from '../no-home/withHome';
 import { StationNotice } from '../station/StationNotice';
@@ -25,6 +28,7 @@ export const GeofencingScreen = withHome(function Geofencing({
   home,
   navigation,
 }: ScreenProps<'Geofencing'> & { home: Home }): ReactNode {
+  const { geofencing } = useServices();
   const query = useGeofence(home.id);
   const onEditArea = home.role === 'owner' ? () => navigation.navigate('HomeArea') : undefined;
   return (
@@ -32,6 +36,13 @@ export const GeofencingScreen = withHome(function Geofencing({
       header={<BackHeader eyebrow={home.name} title="Geofencing" />}
       onRefresh={query.refetch}
     >
+      {!geofencing.available && (
+        <Notice
+          icon={Smartphone}
+          title="Geofencing needs the phone app"
+          message="A browser cannot tell when you leave or come home. To be counted, turn on Count me in with the Roomtide app on your phone."
+        />
+      )}
       <QueryView query={query}>
         {(geofence) => <Settings home={home} geofence={geofence} onEditArea={onEditArea} />}
       </QueryView>
