@@ -1,6 +1,6 @@
 import { MINUTE, toIso } from '@roomtide/core/time';
 import { describe, expect, test } from 'vitest';
-import { aDevice, claimedWith, sortedWith } from './support/equipped-home';
+import { aDevice, claimedWith, fitter, sortedWith } from './support/equipped-home';
 
 const valve = aDevice('valve', 'Bedroom valve');
 const sensor = aDevice('sensor', 'Bedroom sensor');
@@ -35,7 +35,7 @@ describe('set-up', () => {
     const [bedroom, kitchen, ...twins] = (await save(proposal).expect(200)).body.rooms;
 
     expect(twins).toEqual([]);
-    expect(await places()).toMatchObject({ 'Bedroom valve': 'Bedroom', 'Freezer plug': null });
+    expect(await places()).toMatchObject({ 'Bedroom valve': 'Bedroom', 'Freezer plug': 'unused' });
     await expect
       .poll(() => station.places())
       .toEqual({
@@ -45,6 +45,7 @@ describe('set-up', () => {
         [boiler.id]: 'boiler',
       });
     expect(station.targetOf(kitchen.id)).toBe(21);
+    expect(station.plan.rooms.map(({ emitter }) => emitter)).toEqual(['radiator', 'floor']);
   });
 
   test('a sorting that cannot be is refused with its cause, and stores nothing', async () => {
@@ -86,6 +87,26 @@ describe('set-up', () => {
       'Bedroom sensor': 'Study',
       Boiler: 'boiler',
     });
+  });
+
+  test('whoever claims the station of a deleted home finds its rooms, unnamed and still heated', async () => {
+    const { server, owner, params, station, change } = await sortedWith(NETWORK);
+    await change(floor, { normallyOpen: true, name: 'Anna’s loop' });
+    await owner.ok('deleteHome', { params });
+
+    const buyer = await server.signIn();
+    const { home, rooms } = await buyer.ok('claimHome', {
+      body: { ...station.credentials, name: 'Ours', timezone: 'Europe/Berlin' },
+    });
+
+    expect(rooms).toMatchObject([{ named: false }, { named: false }]);
+    expect(await fitter(buyer, { id: home.id }).places()).toMatchObject({
+      'Bedroom valve': 'Room 1',
+      'Kitchen floor': 'Room 2',
+      Boiler: 'boiler',
+    });
+    await expect.poll(() => station.places()[floor.id]).toBe(rooms[1].id);
+    expect(station.plan.layout[0]).toMatchObject({ id: floor.id, normallyOpen: true });
   });
 
   test('twelve rooms hold 64 devices, and no more', async () => {
@@ -160,7 +181,7 @@ describe('devices in installer mode', () => {
       'Anna changed Bedroom sensor: its offset from 0 °C to -0.7 °C and its place from Bedroom to Kitchen.',
       'Anna changed Kitchen floor: its name to Loop 1 and its actuator from normally closed to normally open.',
       'Anna changed Freezer plug: its place from no room to the boiler, in place of Boiler.',
-      'Anna changed the child lock from off to on, what heats it from unknown to a radiator and the humidity limit from 75% to 65%.',
+      'Anna changed the child lock from off to on, what heats it from a floor to a radiator and the humidity limit from 75% to 65%.',
     ]);
   });
 
@@ -171,6 +192,22 @@ describe('devices in installer mode', () => {
     await expect
       .poll(() => station.plan.layout?.[0])
       .toMatchObject({ place: 'boiler', normallyOpen: false });
+  });
+
+  test('an installer sees no target on a dial, and no door that is not in use', async () => {
+    const door = aDevice('contact', 'Front door');
+    const { server, owner, params, station, save } = await sortedWith([valve, door]);
+    await save({ unusedIds: [door.id] });
+    await station.reportDevices({
+      [valve.id]: { setpoint: 16, temp: 18 },
+      [door.id]: { contactOpen: true },
+    });
+    const { code } = await owner.ok('createGrant', { params, body: { hours: 2 } });
+    const body = { serial: station.credentials.serial, code };
+    expect((await (await server.signIn()).ok('acceptGrant', { body })).devices).toMatchObject([
+      { status: { setpoint: null, temp: 18 } },
+      { status: { contactOpen: null } },
+    ]);
   });
 
   test('a channel shows the weakest of its devices', async () => {

@@ -6,11 +6,11 @@ import { proposeSorting } from './propose';
 let serial = 0x4f00;
 
 function found(kind, name, more = {}) {
-  const id = `0x00158d000123${(serial++).toString(16)}`;
-  const described = { kind, vendor: 'Aqara', model: 'E1', name: name ?? id };
+  const id = more.id ?? `0x00158d000123${(serial++).toString(16)}`;
+  const described = { id, kind, vendor: 'Aqara', model: 'E1', name: name ?? id };
   const abilities = ['relay', 'contact'].includes(kind) ? [] : ['temperature'];
   const unplaced = { channel: null, roomId: null, role: null, membership: 'joined' };
-  return { id, ...described, name: deviceName(described), abilities, ...unplaced, ...more };
+  return { ...described, name: deviceName(described), abilities, ...unplaced, ...more };
 }
 
 /** The proposal with names in place of ids. */
@@ -22,6 +22,7 @@ function propose(devices, rooms = []) {
       proposal.rooms.map((room) => [room.name, room.deviceIds.map(nameOf)]),
     ),
     icons: proposal.rooms.map(({ icon }) => icon),
+    unused: proposal.unusedIds.map(nameOf),
     boiler: nameOf(proposal.boilerId),
     outdoor: nameOf(proposal.outdoorId),
   };
@@ -52,7 +53,7 @@ test.each([
 });
 
 test('what is not there for the climate stays out of its room', () => {
-  const { rooms } = propose([
+  const { rooms, unused } = propose([
     found('sensor', 'Kitchen sensor'),
     found('relay', 'Kitchen floor'),
     found('contact', 'Kitchen window'),
@@ -66,6 +67,7 @@ test('what is not there for the climate stays out of its room', () => {
     found('contact', 'Attic window'),
   ]);
   expect(rooms).toEqual({ Kitchen: ['Kitchen floor', 'Kitchen sensor', 'Kitchen window'] });
+  expect(unused).toEqual(['Kitchen floor lamp', 'Kitchen fridge']);
 });
 
 test('nothing is guessed from an address or the number of an output', () => {
@@ -75,6 +77,7 @@ test('nothing is guessed from an address or the number of an output', () => {
     found('relay', 'Manifold l3', { id: '0x00124b0001a2b3c4:l3' }),
   ];
   expect(devices[0].name).toMatch(/^Aqara valve 4F[\dA-F]{2}$/);
+  expect(devices[2].name).toBe('Manifold output 3');
   expect(propose(devices).rooms).toEqual({});
 });
 

@@ -1,17 +1,19 @@
 import {
   LIMITS,
   nameSchema,
+  type Emitter,
   type HomeDevice,
   type Room,
   type RoomIcon,
   type Sorting,
 } from '../contract';
-import { isActuator, isInUse, isNew, suitsRole } from './fitness';
+import { hasDial, isActuator, isInUse, isNew, suitsRole } from './fitness';
 import {
   APPLIANCE_WORDS,
   BOILER_WORDS,
   DEVICE_WORD,
   FILLER_WORD,
+  FLOOR_WORDS,
   HEATING_WORDS,
   OUTDOOR_WORDS,
   ROOM_WORDS,
@@ -51,6 +53,14 @@ export function iconFor(name: string): RoomIcon | undefined {
   return ROOM_WORDS.find(([, words]) => words.test(plain(name)))?.[0];
 }
 
+/** What a room's devices give away about how it is heated. A manifold can feed radiators too. */
+export function likelyEmitter(devices: Pick<HomeDevice, 'kind' | 'name'>[]): Emitter | null {
+  const relays = devices.filter(({ kind }) => kind === 'relay');
+  const hasValve = devices.some(({ kind }) => kind === 'valve');
+  if (relays.length === 0) return hasValve ? 'radiator' : null;
+  return !hasValve && relays.every(({ name }) => FLOOR_WORDS.test(plain(name))) ? 'floor' : null;
+}
+
 /** What is left of a name without the device's own part: "Bedroom 2" of "bedroom 2 valve 1". */
 function placeIn({ id, name, vendor, model }: HomeDevice): string {
   const ownWords = plain(`${vendor ?? 'Unknown'} ${model ?? ''}`).split(' ');
@@ -70,11 +80,15 @@ function placeIn({ id, name, vendor, model }: HomeDevice): string {
   return place.charAt(0).toUpperCase() + place.slice(1);
 }
 
+function isOnAnAppliance(device: HomeDevice): boolean {
+  return !hasDial(device) && APPLIANCE_WORDS.test(plain(device.name));
+}
+
 /** Whether its name allows that it is there for a room's climate. */
-function servesARoom({ kind, name }: HomeDevice): boolean {
-  const words = plain(name);
+function servesARoom(device: HomeDevice): boolean {
+  const [kind, words] = [device.kind, plain(device.name)];
   if (kind === 'valve') return true;
-  if (APPLIANCE_WORDS.test(words) || BOILER_WORDS.test(words)) return false;
+  if (isOnAnAppliance(device) || BOILER_WORDS.test(words)) return false;
   if (kind === 'relay') return HEATING_WORDS.test(words);
   return kind === 'contact' ? WINDOW_WORDS.test(words) : !OUTDOOR_WORDS.test(words);
 }
@@ -91,7 +105,7 @@ function soleCandidate(
       isNew(device) &&
       suitsRole(device, role) &&
       words.test(plain(device.name)) &&
-      !APPLIANCE_WORDS.test(plain(device.name)),
+      !isOnAnAppliance(device),
   );
   return first && !second ? first.id : null;
 }
@@ -138,6 +152,8 @@ export function proposeSorting(devices: HomeDevice[], known: KnownRoom[]): Sorti
     rooms: [...new Set(rooms.values())].filter(({ deviceIds }) => deviceIds.length > 0),
     boilerId,
     outdoorId,
-    unusedIds: [],
+    unusedIds: devices
+      .filter((device) => isNew(device) && isOnAnAppliance(device))
+      .map(({ id }) => id),
   };
 }

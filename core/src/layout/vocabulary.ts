@@ -31,6 +31,8 @@ export const FILLER_WORD = /^(the|in|of|for|and)$/;
 export const HEATING_WORDS =
   /\b(heating|heater|underfloor|(?<!(ground|first|second|third|top|upper|lower|\d\w\w) )floor|ufh|loop|manifold|actuator|valve|radiator|heizung|fbh|fussboden(heizung)?)\b/;
 
+export const FLOOR_WORDS = /\b(underfloor|floor|ufh|fbh|fussboden(heizung)?)\b/;
+
 export const BOILER_WORDS =
   /\b(boiler(?! room)|furnace|(heat|heating|circulation) ?pump|central heating|(heiz)?kessel|(gas)?therme|ketel|chaudiere)\b/;
 

@@ -1,5 +1,5 @@
 import { sortingSchema, type Sorting } from '@roomtide/core/contract';
-import { placesOf, type SavedInstallation } from '../devices';
+import { MANIFOLD_OUTPUTS, placesOf, type SavedInstallation } from '../devices';
 import { mainEmitter } from '../house';
 import { ICONS } from './houses';
 
@@ -17,5 +17,10 @@ export function sortingOf({ house, devices }: SavedInstallation): Sorting {
     })),
     boilerId: idsAt('boiler')[0],
     outdoorId: idsAt('outdoor')[0],
+    unusedIds: devices.flatMap(({ address, fitting }) =>
+      fitting.kind === 'manifold'
+        ? MANIFOLD_OUTPUTS.slice(fitting.outlets.length).map((output) => `${address}:${output}`)
+        : [],
+    ),
   });
 }

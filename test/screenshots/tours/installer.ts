@@ -19,7 +19,7 @@ export const installer = {
       await phone.sheet('Living room thermostat', 'thermostat');
       await phone.tap('Boiler,', 'Remove device');
       await phone.shot('remove-device');
-      await phone.tap('Remove from the network');
+      await phone.tap('Remove it');
       await phone.sheet('Choose its relay', 'choose-boiler');
       await phone.tap('Rooms');
       await phone.shot('rooms');

@@ -63,7 +63,7 @@ export const setup = {
       await phone.see('has joined');
       await phone.shot('pairing');
       await phone.tap('Stop pairing', 'Next');
-      await phone.shot('ready-to-heat');
+      await phone.shot('nearly-done');
       await phone.tap('Finish');
       await phone.see('Following your schedules');
       await phone.shot('new-home');
@@ -73,6 +73,7 @@ export const setup = {
       const saved = await world.buildHouse(
         newInstallation(SPARE_HOUSE, world.clock.now(), { fittings: [] }),
       );
+      await world.advance(15 * MINUTE);
       await phone.signIn('otto@example.com');
       await phone.type('Home name', 'The barn');
       await phone.type('Serial', saved.label.serial);

@@ -1,6 +1,7 @@
 import type { HomeDevice } from '@roomtide/core/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactNode } from 'react';
-import { Badge, ListRow, Stack, Text } from '../../components';
+import { Badge, Icon, ListRow, Row, Stack, Text } from '../../components';
 import { DEVICE_ICONS } from '../../format/devices';
 import { kindOf, mainReading, silence } from './device-words';
 
@@ -22,12 +23,13 @@ export function DeviceRow({ device, badge, onPress }: DeviceRowProps): ReactNode
       title={device.name}
       subtitle={details.join(' · ')}
       right={
-        reading || badge ? (
+        <Row gap="xs">
           <Stack gap="xs" align="flex-end">
             {reading ? <Text variant="value">{reading}</Text> : null}
             {badge && <Badge {...badge} />}
           </Stack>
-        ) : undefined
+          <Icon icon={ChevronRight} tone="muted" size={18} />
+        </Row>
       }
       onPress={onPress}
     />

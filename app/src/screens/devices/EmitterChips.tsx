@@ -1,4 +1,5 @@
 import type { Emitter, HomeDevice } from '@roomtide/core/contract';
+import { isActuator, likelyEmitter } from '@roomtide/core/layout';
 import type { ReactNode } from 'react';
 import { Chips, Field, type ChipOption } from '../../components';
 
@@ -8,8 +9,8 @@ const OPTIONS: ChipOption<Emitter>[] = [
 ];
 
 /** A radiator valve leaves no doubt about what it feeds. */
-export function mayFeedAFloor({ kind }: HomeDevice): boolean {
-  return kind === 'relay' || kind === 'thermostat';
+export function mayHaveFloor(devices: HomeDevice[]): boolean {
+  return devices.some(isActuator) && likelyEmitter(devices) !== 'radiator';
 }
 
 interface EmitterChipsProps {

@@ -1,28 +1,27 @@
-import type { DeviceKind, Equipment, HomeDevice } from '@roomtide/core/contract';
+import type { Equipment, HomeDevice } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { Card, Row, Text } from '../../components';
 import { formatPercent, formatTempShort } from '../../format';
 import { mainReading, silence } from './device-words';
 import { RelayTest } from './RelayTest';
 
-const TURN_IT = 'Turn its dial, and watch the setting change here.';
-const HOW_TO_TELL: Record<DeviceKind, string> = {
-  valve: TURN_IT,
-  thermostat: TURN_IT,
-  sensor: 'Warm it in your hand, and watch the reading rise.',
-  contact: 'Open its window, and watch the reading change.',
-  relay:
-    'Switch it on and see what moves. On a manifold, the pin of one actuator rises within 3 minutes.',
-  unusable: '',
-};
+function howToTell({ kind, status }: HomeDevice): string {
+  if (kind === 'relay') {
+    return 'Switch it on and see what moves. On a manifold, the pin of one actuator rises within 3 minutes.';
+  }
+  if (kind === 'contact') return 'Open its window, and watch the reading change.';
+  return typeof status?.setpoint === 'number'
+    ? 'Turn its dial, and watch the setting change here.'
+    : 'Warm it in your hand, and watch the reading rise.';
+}
 
-function advice({ kind, membership, role }: HomeDevice): string {
-  if (membership === 'missing') {
+function advice(device: HomeDevice): string {
+  if (device.membership === 'missing') {
     return 'It is not in the base station’s network. Pair it again, and it returns to its place.';
   }
-  return role === 'boiler'
+  return device.role === 'boiler'
     ? 'It switches on once a room needs heat and its valve is open. Turn a room up to try it.'
-    : `Not sure which one this is? ${HOW_TO_TELL[kind]}`;
+    : `Not sure which one this is? ${howToTell(device)}`;
 }
 
 /** A device's live reading, and how to make it show itself. */

@@ -36,26 +36,32 @@ export function whatItIs(device: HomeDevice): string {
   return [kindOf(device), make].filter(Boolean).join(' · ');
 }
 
-export function correctedTemp(device: HomeDevice): number | null {
+function correctedTemp(device: HomeDevice): number | null {
   const temp = isThermometer(device) ? (device.status?.temp ?? null) : null;
   return temp === null ? null : temp + device.offset;
+}
+
+function either(state: boolean | null, yes: string, no: string): string | null {
+  if (state === null) return null;
+  return state ? yes : no;
 }
 
 /** The one thing that tells it from its neighbours: "21.4°", "Open" or "On". Null while it is silent. */
 export function mainReading(device: HomeDevice): string | null {
   const { kind, status } = device;
   if (!status?.online) return null;
-  if (kind === 'contact')
-    return status.contactOpen === null ? null : status.contactOpen ? 'Open' : 'Closed';
-  if (kind === 'relay') return status.active === null ? null : status.active ? 'On' : 'Off';
+  if (kind === 'contact') return either(status.contactOpen, 'Open', 'Closed');
+  if (kind === 'relay') return either(status.active, 'On', 'Off');
   const temp = correctedTemp(device);
-  return temp === null ? null : formatTemp(temp);
+  if (temp !== null) return formatTemp(temp);
+  // A valve that follows the room's sensor has no temperature of its own.
+  return either(status.active, 'Open', 'Shut');
 }
 
 /** Why it has no reading. */
 export function silence({ membership, status }: HomeDevice): string {
   if (membership !== 'joined') return membership === 'missing' ? 'Not paired' : 'Leaving';
-  return status?.online === false ? 'No signal' : 'No reading yet';
+  return status?.online === false ? 'No signal' : 'No reading';
 }
 
 export function scheduleNote({ newRoomSchedule }: Equipment): string {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Badge, EmptyState, ListGroup, ListRow, Section, Stack, Text } from '../../components';
 import { signalBadge } from '../../format/devices';
 import { useNow } from '../../store/useNow';
-import { makeStyles, radius } from '../../theme';
+import { makeStyles, radius, useTheme } from '../../theme';
 import { ROLES } from '../devices/device-words';
 import { DeviceRow } from '../devices/DeviceRow';
 import { PairingCard } from '../devices/PairingCard';
@@ -122,6 +122,7 @@ interface ChannelRowProps {
 
 function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode {
   const styles = useStyles();
+  const { foreground } = useTheme().fill('primary');
   const now = useNow();
   const { number, type, batteryLow } = channel;
   const signal = signalBadge(channel);
@@ -134,7 +135,7 @@ function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode 
       subtitle={`${CHANNEL_TYPES[type]}, ${seen.replaceAll(' ', NO_BREAK)}`}
       left={
         <View style={styles.number}>
-          <Text variant="value" tone="primary" maxFontSizeMultiplier={1.4}>
+          <Text variant="value" color={foreground} maxFontSizeMultiplier={1.4}>
             {number}
           </Text>
         </View>
@@ -150,13 +151,13 @@ function ChannelRow({ channel, roomName, onPress }: ChannelRowProps): ReactNode 
   );
 }
 
-const useStyles = makeStyles(({ tint }) => ({
+const useStyles = makeStyles(({ fill }) => ({
   number: {
     width: 36,
     height: 36,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.tile,
-    backgroundColor: tint('primary'),
+    backgroundColor: fill('primary').background,
   },
 }));

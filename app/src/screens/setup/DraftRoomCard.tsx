@@ -1,5 +1,5 @@
 import type { HomeDevice } from '@roomtide/core/contract';
-import { isActuator, isInUse, isThermometer } from '@roomtide/core/layout';
+import { isActuator, isInUse, isThermometer, likelyEmitter } from '@roomtide/core/layout';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconButton, ListGroup, Row, Stack, Text } from '../../components';
 import { formatTemp, ROOM_ICONS } from '../../format';
 import { space } from '../../theme';
-import { EmitterChips, mayFeedAFloor } from '../devices/EmitterChips';
+import { EmitterChips, mayHaveFloor } from '../devices/EmitterChips';
 import { RoomLabelFields } from '../room-label/RoomLabelFields';
 import type { DraftRoom, RoomEdit } from './draft';
 
@@ -35,7 +35,8 @@ export function DraftRoomCard({ room, error, onChange, rowOf }: DraftRoomCardPro
   const { saved, devices, title } = room;
   const [naming, setNaming] = useState(room.name === '');
   const lack = lackOf(room);
-  const asksEmitter = !saved?.emitter && devices.some((one) => mayFeedAFloor(one) && !isInUse(one));
+  const asksEmitter =
+    mayHaveFloor(devices) && devices.some((one) => isActuator(one) && !isInUse(one));
   if (error && !naming) setNaming(true);
 
   return (
@@ -70,7 +71,7 @@ export function DraftRoomCard({ room, error, onChange, rowOf }: DraftRoomCardPro
         <Stack style={styles.part}>
           <EmitterChips
             roomName={title}
-            value={room.emitter}
+            value={room.emitter ?? likelyEmitter(devices)}
             onChange={(emitter) => onChange({ ...room, emitter })}
           />
         </Stack>

@@ -2,7 +2,7 @@ import type { HomeDevice } from '@roomtide/core/contract';
 import { isInUse, suitsRole } from '@roomtide/core/layout';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CheckRow, ListGroup, ListRow, Notice, Section, SwitchRow, Text } from '../../components';
 import { formatNames, plural, ROOM_ICONS } from '../../format';
 import { ROLES, scheduleNote, whatItIs } from '../devices/device-words';
@@ -29,7 +29,9 @@ interface FinishStepProps extends StepProps {
 
 function BoilerQuestion({ setup, draft, edit, choices, choose }: FinishStepProps): ReactNode {
   const [boiler] = draft.boiler;
-  const candidates = boilerCandidates(draft);
+  // A relay that has been picked already needs only confirming.
+  const [pickedId] = useState(boiler?.id);
+  const candidates = boilerCandidates(draft).filter(({ id }) => id === (pickedId ?? id));
   const without = !boiler && (choices.noBoilerRelay || candidates.length === 0);
 
   function chooseNone(): void {
@@ -60,7 +62,7 @@ function BoilerQuestion({ setup, draft, edit, choices, choose }: FinishStepProps
               ))}
             <CheckRow
               role="radio"
-              title="None of these"
+              title="No relay"
               subtitle="It has its own controls, or the building supplies the heat"
               checked={without}
               onPress={chooseNone}

@@ -5,7 +5,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactNode } from 'react';
 import { useSaveSetup, useSetup } from '../../api/setup';
 import { useOnline } from '../../api/useOnline';
-import { BackHeader, Button, FieldError, Notice, QueryView, Screen } from '../../components';
+import { BackHeader, Button, FieldError, Notice, QueryView, Screen, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useLeaveOnceSaved } from '../../navigation/useLeaveOnceSaved';
 import { PairingCard } from '../devices/PairingCard';
@@ -14,7 +14,7 @@ import { withHome } from '../no-home/withHome';
 import { draftOf, NO_EDITS, sortingOf, type Draft } from './draft';
 import { boilerCandidates, FinishStep, type Choices } from './FinishStep';
 import { NothingFound } from './NothingFound';
-import { SortStep } from './SortStep';
+import { introduction, SortStep } from './SortStep';
 
 const TITLE = 'Rooms and devices';
 
@@ -82,7 +82,7 @@ function SetupFlow({ setup }: { setup: Setup }): ReactNode {
         header={
           <BackHeader
             eyebrow="Step 3 of 3"
-            title="Ready to heat"
+            title="Nearly done"
             onBack={() => setAtLastStep(false)}
           />
         }
@@ -124,6 +124,11 @@ function SetupFlow({ setup }: { setup: Setup }): ReactNode {
           title="Base station offline"
           message="These readings are its last. What you save takes effect once it is back."
         />
+      )}
+      {!isEmpty && (
+        <Text variant="small" tone="muted">
+          {introduction(setup)}
+        </Text>
       )}
       <PairingCard equipment={setup} prominent={isEmpty} />
       {!isEmpty && (

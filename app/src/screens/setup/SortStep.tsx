@@ -16,7 +16,7 @@ export interface StepProps {
   edit: (change: (edits: Edits) => Edits) => void;
 }
 
-function introduction({ rooms, devices, proposal }: Setup): string {
+export function introduction({ rooms, devices, proposal }: Setup): string {
   const found = devices.filter(isNew).length;
   if (rooms.some(({ named }) => !named)) {
     return `Your base station reports ${plural(rooms.length, 'room')}. Not sure which is which? Warm a sensor in your hand and watch its reading rise.`;
@@ -25,7 +25,7 @@ function introduction({ rooms, devices, proposal }: Setup): string {
     return 'Every device has its place. Pair another to add to a room, or to start a new one.';
   const finding = `Your base station found ${plural(found, rooms.length > 0 ? 'new device' : 'device')}.`;
   return proposal.rooms.length > 0
-    ? `${finding} Where a name says which room, it is filled in. Check them, and tap any to move it.`
+    ? `${finding} Those with a room in their name are sorted already. Tap any that is wrong.`
     : finding;
 }
 
@@ -61,9 +61,6 @@ export function SortStep({
 
   return (
     <>
-      <Text variant="small" tone="muted">
-        {introduction(setup)}
-      </Text>
       {draft.unsorted.length > 0 && (
         <Section title={`${draft.unsorted.length} to sort`}>
           <Text variant="caption" tone="muted">

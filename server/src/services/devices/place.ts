@@ -1,5 +1,5 @@
 import { type DeviceRole, LIMITS, unitOf } from '@roomtide/core/contract';
-import { channelTypeOf, isThermometer, suitsRole } from '@roomtide/core/layout';
+import { channelTypeOf, isThermometer, likelyEmitter, suitsRole } from '@roomtide/core/layout';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomName } from '../../foundation/room-name';
 import { conflict } from '../../refusal';
@@ -46,17 +46,18 @@ export async function forgetRecentTemps(
   }
 }
 
-/** A thermostat beside a valve or relay is taken for its dial, and stays one if that is moved away. */
-export async function markDials(change: HomeChange): Promise<void> {
+/** Fills in the settings that nobody has chosen and that a room's devices give away. */
+export async function inferSettings(change: HomeChange): Promise<void> {
   const placed = await loadPlacedDevices(change.tx, change.home.id);
-  const valved = placed.flatMap(({ kind, roomId }) =>
-    kind === 'valve' || kind === 'relay' ? (roomId ?? []) : [],
-  );
-  const dials = placed.filter(
-    ({ kind, dialOnly, roomId }) =>
-      kind === 'thermostat' && dialOnly === null && valved.includes(roomId ?? ''),
-  );
-  if (dials.length > 0) await updateDevices(change, dials, { dialOnly: true });
+  for (const room of change.rooms) {
+    const own = placed.filter(({ roomId }) => roomId === room.id);
+    change.updateRoom(room, { emitter: room.emitter ?? likelyEmitter(own) });
+    // A thermostat beside a valve or relay is its dial, and stays one if that is moved away.
+    const dials = own.filter(({ kind, dialOnly }) => kind === 'thermostat' && dialOnly === null);
+    if (dials.length > 0 && own.some(({ kind }) => kind === 'valve' || kind === 'relay')) {
+      await updateDevices(change, dials, { dialOnly: true });
+    }
+  }
 }
 
 /** The one way that devices get or change their place. */
@@ -80,7 +81,7 @@ export async function placeDevices(
   if (place.roomId) {
     const channel = await channelOf(change, change.room(place.roomId).id, channelTypeOf(moving));
     await updateDevices(change, moving, { channelId: channel.id });
-    await markDials(change);
+    await inferSettings(change);
   }
   if (layoutOf(await loadPlacedDevices(change.tx, change.home.id)).length > LIMITS.devicesPerHome) {
     throw conflict('limit', `A home can use at most ${LIMITS.devicesPerHome} devices`);

@@ -63,7 +63,11 @@ export async function saveSorting(change: HomeChange, sorting: Sorting): Promise
   }
 
   for (const [room, { deviceIds, emitter }] of await saveRooms(change, sorting.rooms)) {
-    change.updateRoom(room, { emitter: room.emitter ?? emitter, warmOnTime: sorting.warmOnTime });
+    const gains = deviceIds.some((id) => deviceIn(all, id).roomId !== room.id);
+    change.updateRoom(room, {
+      emitter: gains ? emitter : undefined,
+      warmOnTime: sorting.warmOnTime,
+    });
     await place(deviceIds, { roomId: room.id, role: null });
   }
   for (const [role, ids] of roles) await place(ids, { roomId: null, role });

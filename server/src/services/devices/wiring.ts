@@ -6,7 +6,7 @@ import { devices } from '../../models/devices';
 import { channels } from '../../models/rooms';
 import { addRoom } from '../rooms/add-room';
 import { loadChannels } from './channels';
-import { markDials } from './place';
+import { inferSettings } from './place';
 import { blankRow } from './store';
 
 async function firstRoomId(change: HomeChange, wiredRoom: number | null): Promise<string | null> {
@@ -66,5 +66,5 @@ export async function adoptWiredDevices(
       .map((device) => ({ ...blankRow(home.id, device), channelId: id })),
   );
   await tx.insert(devices).values(rows);
-  await markDials(change);
+  await inferSettings(change);
 }

@@ -14,6 +14,7 @@ import { type StationRow, stations } from '../../models/stations';
 import { conflict, Refusal } from '../../refusal';
 import { codeMatches } from '../auth/secrets';
 import { throttle } from '../auth/throttle';
+import { inheritLayout } from '../devices/inherit';
 import { followStation } from '../devices/network';
 import { OFFLINE_AFTER } from '../stations/heartbeat';
 import { loadPlan } from '../stations/plan-store';
@@ -67,6 +68,7 @@ export async function claimHome(
   return transaction(db, async (tx) => {
     const now = clock.now();
     const offlineAt = (station.lastSeen ?? -Infinity) + OFFLINE_AFTER;
+    const lastPlan = await loadPlan(tx, serial);
     const [home] = await tx
       .insert(homes)
       .values({
@@ -74,7 +76,7 @@ export async function claimHome(
         timezone,
         stationSerial: serial,
         // The water in the pipes is as warm or cold as it was for the station's last home.
-        systemMode: (await loadPlan(tx, serial))?.systemMode,
+        systemMode: lastPlan?.systemMode,
         stationOnline: offlineAt > now,
         createdAt: now,
       })
@@ -84,6 +86,7 @@ export async function claimHome(
     await tx.insert(schedules).values({ ...DEFAULT_SCHEDULE, homeId: home.id });
     await changeHomeIn(context, tx, home.id, async (change) => {
       await addMember(change, userId, 'owner');
+      if (lastPlan?.layout) await inheritLayout(change, lastPlan);
       await followStation(change, []);
       change.renewPlan();
       if (home.stationOnline) change.wake('heartbeat', offlineAt);

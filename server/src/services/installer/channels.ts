@@ -4,7 +4,7 @@ import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName, roomName } from '../../foundation/room-name';
 import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
-import { forgetRecentTemps, markDials } from '../devices/place';
+import { forgetRecentTemps, inferSettings } from '../devices/place';
 import { loadPlacedDevices } from '../devices/store';
 import { addRoom } from '../rooms/add-room';
 import type { LogEntry } from './installer-change';
@@ -27,7 +27,7 @@ export async function assignChannel(
   if (from === to) return null;
 
   await tx.update(channels).set({ roomId }).where(isChannel);
-  await markDials(change);
+  await inferSettings(change);
   await forgetRecentTemps(change, [channel.roomId, roomId]);
   const onIt = (await loadPlacedDevices(tx, home.id)).filter(
     (device) => device.channelId === channelId,

@@ -10,7 +10,7 @@ import { askOfNetwork } from '../devices/network-requests';
 import {
   forgetRecentTemps,
   isAt,
-  markDials,
+  inferSettings,
   type Place,
   placeDevices,
   placeInWords,
@@ -156,7 +156,7 @@ export async function replaceDevice(
   const { channelId, role, normallyOpen, dialOnly } = device;
   await placeDevices(change, [successor], UNUSED);
   await updateDevices(change, [successor], { channelId, role, normallyOpen, dialOnly });
-  await markDials(change);
+  await inferSettings(change);
   await setAside(change, device);
   return {
     title: `${device.name} replaced`,

@@ -1,5 +1,5 @@
 import type { Channel, ChannelStatus, HomeDevice, Installation } from '@roomtide/core/contract';
-import { channelTypeOf } from '@roomtide/core/layout';
+import { channelTypeOf, isNew } from '@roomtide/core/layout';
 import { toIso } from '@roomtide/core/time';
 import { eq } from 'drizzle-orm';
 import { only } from '../../database/connection';
@@ -35,6 +35,13 @@ function channelWith(channel: ChannelRow, devices: HomeDevice[]): Channel {
   };
 }
 
+/** A dial shows the target, and a front door or a light shows whether anyone is in. */
+function withoutHabits(device: HomeDevice): HomeDevice {
+  const hidden = device.role === 'unused' ? { contactOpen: null, active: null } : {};
+  const status = device.status && { ...device.status, setpoint: null, ...hidden };
+  return isNew(device) ? device : { ...device, status };
+}
+
 export async function loadInstallation(
   context: Context,
   caller: HomeCaller,
@@ -52,6 +59,7 @@ export async function loadInstallation(
   ]);
   return {
     ...equipment,
+    devices: caller.role ? equipment.devices : equipment.devices.map(withoutHabits),
     homeName: home.name,
     stationSerial: home.stationSerial,
     systemMode: home.systemMode,

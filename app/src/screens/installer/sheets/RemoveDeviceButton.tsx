@@ -25,7 +25,7 @@ export function RemoveDeviceButton({ installation, device, onClose }: DeviceForm
     const consequences = [
       loss && `${loss.title}.`,
       isPaired
-        ? 'It leaves the Zigbee network, and has to be paired again before it can be used.'
+        ? 'The device leaves the Zigbee network, and has to be paired again before it can be used.'
         : 'It gives up its place.',
       siblings.length > 0 && `All ${siblings.length + 1} outputs of the unit go together.`,
     ];
@@ -33,7 +33,7 @@ export function RemoveDeviceButton({ installation, device, onClose }: DeviceForm
       icon: Trash,
       title: `Remove ${device.name}?`,
       message: consequences.filter(Boolean).join(' '),
-      confirmLabel: isPaired ? 'Remove from the network' : 'Remove for good',
+      confirmLabel: 'Remove it',
       destructive: true,
     });
     if (sure) removal.mutate(undefined, closeWith(`${device.name} removed`, onClose));

@@ -23,7 +23,7 @@ import {
   ROOM_ICONS,
   SEASONS,
 } from '../../../format';
-import { EmitterChips, mayFeedAFloor } from '../../devices/EmitterChips';
+import { EmitterChips, mayHaveFloor } from '../../devices/EmitterChips';
 import { channelsOf } from '../channel-words';
 import { closeWith } from './close-with';
 import { RemoveRoomButton } from './RemoveRoomButton';
@@ -57,7 +57,6 @@ export function RoomSettingsSheet({
     (key) => edits[key] !== room[key],
   );
   const devices = installation.devices.filter(({ roomId }) => roomId === room.id);
-  const mayHaveFloor = devices.some(mayFeedAFloor);
   const locking = devices.filter(({ abilities }) => abilities.includes('child_lock'));
   const lockless = devices
     .filter((one) => hasDial(one) && !locking.includes(one))
@@ -107,7 +106,7 @@ export function RoomSettingsSheet({
           max={LIMITS.maxTarget}
           onChange={(maxTarget) => edit({ maxTarget })}
         />
-        {shown.allowCooling && mayHaveFloor && (
+        {shown.allowCooling && mayHaveFloor(devices) && (
           <Stepper
             label="Humidity limit"
             subtitle="Cooling pauses here"
@@ -130,7 +129,7 @@ export function RoomSettingsSheet({
           />
         )}
       </ListGroup>
-      {mayHaveFloor && (
+      {mayHaveFloor(devices) && (
         <EmitterChips
           roomName={room.name}
           value={shown.emitter}
