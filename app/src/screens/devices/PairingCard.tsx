@@ -43,7 +43,7 @@ interface PairingCardProps {
 }
 
 export function PairingCard({ equipment, prominent }: PairingCardProps): ReactNode {
-  const { homeId: id, pairing, networkListed, stationOnline } = equipment;
+  const { homeId: id, pairing, networkListed, stationConnected } = equipment;
   const online = useOnline();
   const members = equipment.devices.filter(({ membership }) => membership === 'joined');
   const [knownBefore, setKnownBefore] = useState<string[]>();
@@ -69,7 +69,7 @@ export function PairingCard({ equipment, prominent }: PairingCardProps): ReactNo
           label="Pair a device"
           icon={Plus}
           variant={prominent ? 'solid' : 'outline'}
-          disabled={!online || !stationOnline}
+          disabled={!online || !stationConnected}
           loading={opening.isPending}
           onPress={() => opening.mutate(true)}
         />

@@ -14,7 +14,7 @@ export function RelayTest({
   equipment: Equipment;
   device: HomeDevice;
 }): ReactNode {
-  const { homeId: id, relayTest, stationOnline } = equipment;
+  const { homeId: id, relayTest, stationConnected } = equipment;
   const online = useOnline();
   const test = useInstallerAction(id, (deviceId: string | null) =>
     request('testRelay', { params: { id }, body: { deviceId } }),
@@ -31,7 +31,7 @@ export function RelayTest({
           icon={Power}
           variant="outline"
           size="small"
-          disabled={!online || !stationOnline}
+          disabled={!online || !stationConnected}
           loading={test.isPending}
           onPress={() => test.mutate(running ? null : device.id)}
         />

@@ -1,5 +1,5 @@
 import type { HomeDevice } from '@roomtide/core/contract';
-import { isActuator, isInUse, isThermometer, likelyEmitter } from '@roomtide/core/layout';
+import { isActuator, isInUse, likelyEmitter } from '@roomtide/core/layout';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -10,12 +10,6 @@ import { space } from '../../theme';
 import { EmitterChips, mayHaveFloor } from '../devices/EmitterChips';
 import { RoomLabelFields } from '../room-label/RoomLabelFields';
 import type { DraftRoom, RoomEdit } from './draft';
-
-export function lackOf({ devices, saved }: DraftRoom): string | null {
-  if (devices.length === 0) return saved?.named ? 'It has no devices yet.' : null;
-  if (!devices.some(isActuator)) return 'Nothing heats it yet. It needs a valve or a relay.';
-  return devices.some(isThermometer) ? null : 'Nothing measures it yet. It needs a sensor.';
-}
 
 function readingOf({ saved, devices }: DraftRoom): string | undefined {
   if (!saved || devices.length > 0) return undefined;
@@ -32,9 +26,8 @@ interface DraftRoomCardProps {
 }
 
 export function DraftRoomCard({ room, error, onChange, rowOf }: DraftRoomCardProps): ReactNode {
-  const { saved, devices, title } = room;
+  const { saved, devices, title, lack } = room;
   const [naming, setNaming] = useState(room.name === '');
-  const lack = lackOf(room);
   const asksEmitter =
     mayHaveFloor(devices) && devices.some((one) => isActuator(one) && !isInUse(one));
   if (error && !naming) setNaming(true);

@@ -7,7 +7,6 @@ import { CheckRow, ListGroup, ListRow, Notice, Section, SwitchRow, Text } from '
 import { formatNames, plural, ROOM_ICONS } from '../../format';
 import { ROLES, scheduleNote, whatItIs } from '../devices/device-words';
 import { withPlace, type Draft } from './draft';
-import { lackOf } from './DraftRoomCard';
 import type { StepProps } from './SortStep';
 
 export interface Choices {
@@ -83,7 +82,7 @@ function BoilerQuestion({ setup, draft, edit, choices, choose }: FinishStepProps
 
 function LooseEnds({ draft }: { draft: Draft }): ReactNode {
   const { unsorted } = draft;
-  const lacking = draft.rooms.filter(lackOf);
+  const lacking = draft.rooms.filter(({ lack }) => lack);
   if (lacking.length + unsorted.length === 0) return null;
   return (
     <Section title="Left for later">
@@ -94,7 +93,7 @@ function LooseEnds({ draft }: { draft: Draft }): ReactNode {
             icon={ROOM_ICONS[room.icon].icon}
             tone="warning"
             title={room.title}
-            subtitle={lackOf(room) ?? undefined}
+            subtitle={room.lack}
           />
         ))}
         {unsorted.length > 0 && (

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components';
 
 export function NothingFound({ setup }: { setup: Setup }): ReactNode {
-  if (!setup.stationOnline) {
+  if (!setup.stationConnected) {
     return (
       <EmptyState
         icon={Router}

@@ -117,7 +117,7 @@ function SetupFlow({ setup }: { setup: Setup }): ReactNode {
       }
     >
       {isEmpty && <NothingFound setup={setup} />}
-      {!isEmpty && !setup.stationOnline && (
+      {!isEmpty && !setup.stationConnected && (
         <Notice
           tone="warning"
           icon={Unplug}

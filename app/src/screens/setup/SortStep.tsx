@@ -16,10 +16,13 @@ export interface StepProps {
   edit: (change: (edits: Edits) => Edits) => void;
 }
 
-export function introduction({ rooms, devices, proposal }: Setup): string {
+export function introduction({ rooms, devices, proposal, networkListed }: Setup): string {
   const found = devices.filter(isNew).length;
   if (rooms.some(({ named }) => !named)) {
     return `Your base station reports ${plural(rooms.length, 'room')}. Not sure which is which? Warm a sensor in your hand and watch its reading rise.`;
+  }
+  if (!networkListed) {
+    return 'Your base station has not listed its devices. Check that its program is up to date, and that Zigbee2MQTT is running.';
   }
   if (found === 0)
     return 'Every device has its place. Pair another to add to a room, or to start a new one.';

@@ -1,5 +1,5 @@
 import type { DeviceRole, Emitter, HomeDevice, RoomLabel, Setup } from '@roomtide/core/contract';
-import { hasDial, isInUse } from '@roomtide/core/layout';
+import { hasDial, isActuator, isInUse, isThermometer } from '@roomtide/core/layout';
 import type { Body } from '../../api/client';
 
 export interface RoomEdit extends RoomLabel {
@@ -22,6 +22,8 @@ export interface DraftRoom extends RoomEdit {
   /** Its name, or what stands for one while it has none. */
   title: string;
   devices: HomeDevice[];
+  /** Why it could not be heated as it is. */
+  lack: string | undefined;
 }
 
 export interface Draft extends Record<DeviceRole | 'unsorted', HomeDevice[]> {
@@ -43,6 +45,12 @@ function proposedPlaces({
     [outdoorId, 'outdoor'],
     ...rooms.flatMap((room) => room.deviceIds.map((id) => [id, idOf(room)] as const)),
   ]);
+}
+
+function lackOf(devices: HomeDevice[]): string | undefined {
+  if (devices.length === 0) return 'It has no devices yet.';
+  if (!devices.some(isActuator)) return 'Nothing heats it yet. It needs a valve or a relay.';
+  return devices.some(isThermometer) ? undefined : 'Nothing measures it yet. It needs a sensor.';
 }
 
 export function draftOf(setup: Setup, edits: Edits): Draft {
@@ -77,6 +85,7 @@ export function draftOf(setup: Setup, edits: Edits): Draft {
         saved,
         title: label.name.trim() || (saved?.name ?? 'Unnamed room'),
         devices: at(id),
+        lack: setup.networkListed ? lackOf(at(id)) : undefined,
       };
     })
     .filter(({ saved, devices }) => saved || devices.length > 0);

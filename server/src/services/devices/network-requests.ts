@@ -12,7 +12,8 @@ export function askOfNetwork(change: HomeChange, requests: HomeRow['networkReque
 
 /** Someone is standing by for the result, so it cannot wait for the station's return. */
 function requireStation({ home }: HomeChange): void {
-  if (!home.stationOnline) throw conflict('station_offline', 'The base station is offline');
+  if (!home.stationOnline || !home.stationConnected)
+    throw conflict('station_offline', 'The base station is offline');
 }
 
 export async function setPairing(change: HomeChange, open: boolean): Promise<void> {
