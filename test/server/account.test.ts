@@ -26,6 +26,7 @@ test('every table goes with its home, except those of accounts and stations', as
   const { db } = await startServer();
   expect(await tablesOutliving(db, 'homes')).toEqual([
     'first_answers',
+    'networks',
     'notifications',
     'rate_limits',
     'sessions',
@@ -68,6 +69,10 @@ test('no row refers to a deleted home, and its station is claimed again with no 
 
   await owner.ok('deleteHome', { params });
 
+  const farewells = 'delete from notifications where home_id is null returning title';
+  expect((await server.db.$client.query(farewells)).rows).toEqual([
+    { title: 'Elm Street was deleted' },
+  ]);
   expect(await tablesMentioning(server.db, traces)).toEqual([]);
   await inviteesPhone.next('access.changed');
 

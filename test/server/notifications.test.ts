@@ -76,7 +76,8 @@ test('a room that was left without channels has no battery to check', async () =
 
   await station.report({ [rooms[1].id]: { temp: null, sensorLost: true } });
 
-  expect([(await readRoom(rooms[1].id)).online, await typesOf(owner)]).toEqual([false, []]);
+  expect((await readRoom(rooms[1].id)).faults).toMatchObject([{ label: 'No sensor' }]);
+  expect(await typesOf(owner)).toEqual([]);
 });
 
 test("the inbox pages without repeats, and one member's reading and deleting leave another's", async () => {

@@ -21,7 +21,7 @@ test('samples are averaged into 5-minute readings and hours, and a resent batch 
   const { server, station, room, rowsOf } = await furnished();
   const start = server.clock.now();
   await server.advance(6 * MINUTE);
-  const reports = [20, 21, 22, 23, 24, 30].map((temp, minute) =>
+  const reports = [20, 21, 22, 23, 24, 28].map((temp, minute) =>
     station.makeReport(
       { [room.id]: { temp, activeSeconds: minute && 60 } },
       start + minute * MINUTE,
@@ -34,10 +34,10 @@ test('samples are averaged into 5-minute readings and hours, and a resent batch 
 
   expect(await rowsOf('readings')).toMatchObject([
     { temp: 22, samples: 5, active_seconds: 300, target: 21, reason: 'comfort' },
-    { temp: 30, samples: 1, active_seconds: 0 },
+    { temp: 28, samples: 1, active_seconds: 0 },
   ]);
   expect(await rowsOf('hourly_readings')).toMatchObject([
-    { temp: 26, heating_seconds: 300, reading_count: 2 },
+    { temp: 25, heating_seconds: 300, reading_count: 2 },
   ]);
 });
 

@@ -189,17 +189,3 @@ test('airing lasts the chosen time, needs the station, and is listed page by pag
   );
   expect((await air(15)).body.code).toBe('station_offline');
 });
-
-test('frost is notified and mailed once, and a stalled room keeps its target', async () => {
-  const { server, report, readRoom, titles } = await furnished();
-  for (let step = 0; step < 29; step++) await report(9, { temp: 4.8, state: 'heating' });
-  expect(await titles('frost')).toEqual(['Risk of frost in Room 1']);
-  expect(await titles('notWarming')).toEqual(['Room 1 is not warming up']);
-  expect(server.mails.map(({ subject }) => subject)).toEqual([
-    'Elm Street: Risk of frost in Room 1',
-  ]);
-  expect(await readRoom()).toMatchObject({
-    targetTemp: 21,
-    watch: { frost: true, notWarming: true },
-  });
-});

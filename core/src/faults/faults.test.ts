@@ -78,6 +78,13 @@ describe('a room that does not answer its valve', () => {
     expect(watch(15 * H, (minute) => ({ a: sample(minute) })).told).toEqual([]);
   });
 
+  it('is told sooner where it has always answered quickly', () => {
+    const { told } = watch(D + 4 * H, (minute) => ({
+      a: { ...COLD, temp: 14 + (minute < D ? (minute % H) / 15 : 0) },
+    }));
+    expect(told).toEqual([[D - 5 + 2.5 * H, 'notWarming a']]);
+  });
+
   it('was not calling for heat while the station had no power', () => {
     expect(watch(D, () => ({ a: COLD }), { step: 3 * H }).told).toEqual([]);
   });
@@ -158,6 +165,13 @@ describe('an episode', () => {
     expect([0, 1, 2, 3].map((minute) => shownAt(minute)[0])).toEqual([
       ...Array(3).fill('frost a'),
       undefined,
+    ]);
+  });
+
+  it('of frost waits half an hour in a room that is being aired', () => {
+    const aired = { temp: 4, target: 7, reason: 'window' };
+    expect(watch(H, (minute) => ({ a: minute < 30 && aired, b: aired })).told).toEqual([
+      [30, 'frost b'],
     ]);
   });
 

@@ -18,6 +18,7 @@ export const vitalsSchema = z.object({
   measuredAt: z.number().default(0),
   calledAt: z.number().default(0),
   thermometer: z.string().nullable().default(null),
+  frostAt: z.number().nullable().default(null),
   frost: z.boolean().default(false),
   noValve: z.boolean().default(false),
   noSensor: z.boolean().default(false),
@@ -33,6 +34,8 @@ export type Vitals = z.infer<typeof vitalsSchema>;
 const FROST_BELOW = 5;
 /** Higher than `FROST_BELOW`, so that the warning stays on a room that hovers around 5 °C. */
 const THAWED_AT = 6;
+/** Airing in a hard frost chills a room's air for some minutes, but not its pipes. */
+const AIRING_CHILL = HOUR / 2;
 const LONGEST_GAP = HOUR / 2;
 
 interface Circumstances extends Surroundings {
@@ -46,6 +49,16 @@ interface Circumstances extends Surroundings {
 function inSeason(before: Vitals | null, { at, systemMode }: Circumstances): Vitals {
   if (before?.systemMode === systemMode) return before;
   return vitalsSchema.parse({ systemMode, calledAt: at, frost: before?.frost });
+}
+
+function followFrost(
+  before: Vitals,
+  { at, temp }: Moment,
+  isAiring: boolean,
+): Pick<Vitals, 'frostAt' | 'frost'> {
+  if (temp >= (before.frost ? THAWED_AT : FROST_BELOW)) return { frostAt: null, frost: false };
+  const frostAt = before.frostAt ?? (isAiring ? at + AIRING_CHILL : at);
+  return { frostAt, frost: before.frost || at >= frostAt };
 }
 
 export function followVitals(
@@ -66,18 +79,15 @@ export function followVitals(
   const gap = at - before.measuredAt;
   const elapsed = gap >= 0 && gap <= LONGEST_GAP ? gap : null;
   const moment: Moment = { at, elapsed, systemMode, temp, target, wanted };
+  const isAiring = sample.reason === 'window';
   const thermometer = sample.thermometer ?? null;
   const stillness = thermometer === before.thermometer ? before.stillness : NEVER_HEARD;
   return {
     ...reported,
     measuredAt: at,
     thermometer,
-    frost: temp < (before.frost ? THAWED_AT : FROST_BELOW),
-    response: followResponse(
-      before.response,
-      moment,
-      now.cutOff || noValve || sample.reason === 'window',
-    ),
+    ...followFrost(before, moment, isAiring),
+    response: followResponse(before.response, moment, now.cutOff || noValve || isAiring),
     overheating: followOverheating(before.overheating, moment, now),
     stillness: followStillness(stillness, moment),
   };

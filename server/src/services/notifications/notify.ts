@@ -57,5 +57,6 @@ export async function notify(
       paragraphs: [notice.body],
       footer: `You get this mail because you belong to ${home.name} in Roomtide.${wayOut}`,
     }));
-  await queueMail(change, letters, { faultKey, urgent: mailed === 'first' });
+  // A room that has been near freezing is worth a look even after it has thawed.
+  await queueMail(change, letters, mailed === 'first' ? { urgent: true } : { faultKey });
 }
