@@ -76,7 +76,8 @@ test('a holiday of 365 days ends on time; a longer or backwards one is refused',
     endAt: 'The holiday must end after it starts',
   });
 
-  const endAt = Date.parse((await start(holiday('2027-01-14', '2028-01-14'))).body.endAt);
+  const aYear = { ...holiday('2027-01-14', '2028-01-14'), warmOnReturn: false };
+  const endAt = Date.parse((await start(aYear)).body.endAt);
   await expect.poll(() => station.targetOf(room.id, endAt - 1)).toBe(16);
   await server.advance(endAt - 1 - server.clock.now());
   expect((await readRoom()).targetTemp).toBe(16);

@@ -236,18 +236,16 @@ test('a floor is learned from its readings and starts hours early, except while 
 });
 
 test('each forecast reaches the station, and an offline one is not waited for', async () => {
-  const { server, owner, params, feed, station } = await predicting();
+  const { server, owner, feed, station } = await predicting();
   await expect
     .poll(() => station.plan.outlook?.[0])
     .toEqual({ at: Date.parse(MIDNIGHT), tempC: -12 });
-  await expect
-    .poll(async () => (await owner.ok('getHome', { params })).waitingForStation)
-    .toBe(false);
+  await expect.poll(async () => (await owner.ok('listHomes'))[0].waitingForStation).toBe(false);
   await station.close();
   feed.tempAt = () => 5;
   await server.advance(HOUR);
   await server.advance(HOUR);
-  expect(await owner.ok('getHome', { params })).toMatchObject({ waitingForStation: false });
+  expect(await owner.ok('listHomes')).toMatchObject([{ waitingForStation: false }]);
 });
 
 /** A home with no location, feed or prediction, whose first room has just been measured at midnight. */
