@@ -4,10 +4,10 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
-test('the workbench signs in, shows mail as text, and opens a window that the app notices', async ({
+test('the workbench signs in, shows mail as text, opens a window and drains a battery', async ({
   page,
   world,
-  home: _home,
+  home,
 }) => {
   const workbench = await createWorkbench(world, world.url);
   await page.goto(`http://localhost:${await listenOnLoopback(workbench)}`);
@@ -24,6 +24,11 @@ test('the workbench signs in, shows mail as text, and opens a window that the ap
   await page.getByRole('article', { name: 'Kitchen' }).getByText('Wide').click();
   await page.getByText('+5 min').click();
   await expect(app.getByText('Window open', { exact: true })).toBeVisible();
+
+  await page.getByRole('article', { name: 'Office' }).getByText('2 devices').click();
+  await page.getByLabel('Condition of Office valve').selectOption('Low battery');
+  await page.getByText('+5 min').click();
+  await expect.poll(() => home.room('Office')).toMatchObject({ batteryLow: true });
 
   await page.close();
   await closeNow(workbench);

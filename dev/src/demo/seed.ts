@@ -23,7 +23,7 @@ import { SPARE_FITTINGS } from './spare-fittings';
 
 /** Thirteen months, so that a month can be set beside the same one a year before. */
 const DEMO_DAYS = 397;
-const WARM_ON_TIME: RoomIcon[] = ['living', 'bathroom'];
+const WARM_ON_TIME: RoomIcon[] = ['living', 'bathroom', 'kitchen'];
 
 interface SeededHome {
   id: string;

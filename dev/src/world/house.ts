@@ -46,7 +46,7 @@ export interface RoomControls {
 export interface LiveRoom extends Pick<BuiltRoom, 'design' | 'state'> {
   index: number;
   devices: SimulatedDevice[];
-  /** The wall thermostat, or else a valve. */
+  /** The wall thermostat, or else the newest valve. */
   dial: DialDevice | undefined;
   /** Whether a valve of the room is open, and on which water. */
   valve: ActiveState;
@@ -121,13 +121,14 @@ export class House {
     const devices = this.installation.devices.filter(
       ({ saved: { fitting } }) => 'room' in fitting && fitting.room === index,
     );
+    const dials = devices.filter((device) => device instanceof DialDevice);
     const { design, state } = room;
     return {
       index,
       design,
       state,
       devices,
-      dial: devices.find((device) => device instanceof DialDevice),
+      dial: dials.find(({ saved }) => saved.fitting.kind === 'thermostat') ?? dials.at(-1),
       valve: state.openings.some((opening) => opening > 0) ? building.state.plant.season : 'idle',
     };
   }

@@ -108,6 +108,9 @@ article {
 article {
   gap: 8px;
   padding: 12px;
+  &.plant {
+    grid-column: 1 / -1;
+  }
   &.airing {
     --chosen: var(--window);
     border-color: var(--window);
@@ -155,6 +158,9 @@ article {
     }
   }
   ul {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(190px, 1fr));
+    gap: 0 36px;
     margin: 0;
     padding: 0;
   }
@@ -168,6 +174,7 @@ article {
     }
     select {
       flex: 1;
+      width: 0;
     }
     &.broken select {
       border-color: var(--heating);

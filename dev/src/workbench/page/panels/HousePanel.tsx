@@ -30,10 +30,10 @@ export function HousePanel({ house }: { house: HouseView }): ReactNode {
         <Copyable label="Installer PIN" value={house.installerPin} />
       </div>
       <div className="rooms">
+        <PlantTile serial={serial} plant={house.plant} />
         {house.rooms.map((room) => (
           <RoomTile key={room.name} serial={serial} room={room} />
         ))}
-        <PlantTile serial={serial} plant={house.plant} />
       </div>
     </Panel>
   );

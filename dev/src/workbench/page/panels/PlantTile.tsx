@@ -6,7 +6,7 @@ import { DeviceList } from './DeviceList';
 export function PlantTile({ serial, plant }: { serial: string; plant: PlantView }): ReactNode {
   const name = plant.season === 'heating' ? 'Boiler' : 'Chiller';
   return (
-    <article aria-label={name}>
+    <article aria-label={name} className="plant">
       <div>
         <div className="row spread">
           <h3>{name}</h3>
