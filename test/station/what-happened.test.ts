@@ -1,4 +1,4 @@
-import { MINUTE } from '@roomtide/core/time';
+import { HOUR, MINUTE } from '@roomtide/core/time';
 import { expect, test } from 'vitest';
 import { startServer } from '../server/support/test-server';
 import { homeOnMqtt } from './support/mqtt-house';
@@ -139,6 +139,21 @@ test('a room whose only actuator is moved away has no valve, no heating time and
   expect(house.installation.building.state.plant.starts).toBe(0);
 });
 
+test('a room whose thermostat is moved away has no sensor, and gets heat by its target', async () => {
+  const house = await start({ hasBoiler: false, outdoor: 8 });
+  await takeOutOfRoom(house, 'Living room thermostat');
+  await takeOutOfRoom(house, 'Kitchen sensor');
+  await house.change('setTarget', { params: await house.room('Kitchen'), body: { targetTemp: 7 } });
+  await house.pass(2 * HOUR, 5 * MINUTE);
+  expect(await house.room('Living room')).toMatchObject({
+    noSensor: true,
+    online: true,
+    currentTemp: null,
+  });
+  expect(minutes(await house.readings('Living room'))).toBeGreaterThan(10);
+  expect(minutes(await house.readings('Kitchen'))).toBe(0);
+});
+
 test('a humid floor is not cooled, and its room says why', async () => {
   const house = await start({ temp: 28, outdoor: 30 });
   const { state, rooms } = house.installation.building;
@@ -160,7 +175,7 @@ test('a humid floor is not cooled, and its room says why', async () => {
 });
 
 test('a station whose home was deleted keeps its season, also when it is claimed again', async () => {
-  const house = await start();
+  const house = await start({ outdoor: 28 });
   const { rooms } = house.installation.building;
   await house.asInstaller('setRoomSettings', {
     params: await house.room('Kitchen'),

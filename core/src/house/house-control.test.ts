@@ -111,6 +111,19 @@ describe('the boiler', () => {
     expect(house.pass(5 * MINUTE)).toEqual([0, 0, 0, 0, 60]);
   });
 
+  it('finishes that run through any radiator valve that is open, and not once all are shut', () => {
+    const house = build({ valve: 1, 'valve-2': 2, 'relay-boiler': 'boiler' });
+    house.says = { valve: { active: true }, 'valve-2': { active: true } };
+    house.aim([25, 10]);
+    house.pass(2 * MINUTE);
+    const runsAfterShutting = (id) => {
+      house.says[id] = { active: false };
+      house.pass(MINUTE);
+      return house.isOn('relay-boiler');
+    };
+    expect(['valve', 'valve-2'].map(runsAfterShutting)).toEqual([true, false]);
+  });
+
   it('does not run on into an open window', () => {
     const house = build(WITH_BOILER);
     house.aim([25, 10]);
@@ -244,6 +257,29 @@ describe('a cooled floor', () => {
     house.says.sensor = { humidity: 95 };
     house.aim([25]);
     expect(house.room.state).toBe('heating');
+  });
+});
+
+describe('a room without a temperature', () => {
+  function minutesADay(target, outdoor, systemMode = 'heating') {
+    const house = build({ ...FLOOR, 'sensor-out': 'outdoor' }, { systemMode });
+    house.says = { sensor: { online: false }, 'sensor-out': { temp: outdoor } };
+    house.aim([target]);
+    return house.pass(DAY).filter(Boolean).length;
+  }
+
+  it('gets heat by its target, and none for a low one in mild weather', () => {
+    expect(minutesADay(7.5, 8)).toBe(0);
+    expect(minutesADay(17, 0)).toBeGreaterThan(60);
+    expect(minutesADay(21, 0)).toBeGreaterThan(minutesADay(17, 0));
+  });
+
+  it('is kept from freezing', () => {
+    expect(minutesADay(7.5, -10)).toBeGreaterThan(60);
+  });
+
+  it('is not cooled', () => {
+    expect(minutesADay(24, 35, 'cooling')).toBe(0);
   });
 });
 

@@ -150,7 +150,7 @@ export class HouseControl {
       this.boilerState = undefined;
       return true;
     }
-    const canFlow = rooms.some((room) => room.asked && room.flow.ready);
+    const canFlow = runOn && rooms.some((room) => room.staysOpen);
     memory.firing = fire(before, called, canFlow, now);
     demands.set(boiler.id, this.switched(memory.firing.on));
 

@@ -66,6 +66,12 @@ export class RoomControl {
     return this.wanted && this.flow.ready;
   }
 
+  /** A relay that is not asked is about to shut, whereas a radiator valve decides for itself. */
+  get staysOpen(): boolean {
+    if (!this.flow.ready || this.asked) return this.flow.ready;
+    return !this.isPaused && this.setup.fittings.actuators.every(({ kind }) => kind !== 'relay');
+  }
+
   get isHumid(): boolean {
     return this.memory.humid;
   }
@@ -110,9 +116,7 @@ export class RoomControl {
 
   /** With `runOn`, a room that has just had enough stays open for the boiler's minimum run. */
   ask(runOn: boolean): void {
-    const { target, reason } = this.aim;
-    const paused = this.isHumid || target === null || reason === 'window';
-    this.asked = this.wanted || (runOn && this.asked && !paused);
+    this.asked = this.wanted || (runOn && this.asked && !this.isPaused);
   }
 
   supply(supplied: boolean | null): void {
@@ -172,6 +176,10 @@ export class RoomControl {
       estimated,
       opening,
     };
+  }
+
+  private get isPaused(): boolean {
+    return this.isHumid || this.aim.target === null || this.aim.reason === 'window';
   }
 
   private get active(): boolean | null {

@@ -53,6 +53,7 @@ function couldFollow(earlier: Measurement | null, next: Measurement, unseenFor =
 }
 
 function isErratic(leaps: number[], now: number): boolean {
+  if (leaps.length < LEAPS_A_DAY) return false;
   const recent = leaps.filter((at) => now - at < DAY);
   return recent.length >= LEAPS_A_DAY && now - Math.max(...recent) < MENDED_AFTER;
 }
@@ -66,8 +67,8 @@ function bearsOut({ doubted, leaps }: Trust, next: Measurement, now: number): bo
 
 function follow(before: Trust, next: Measurement, now: number): Trust {
   const { believed, heldAt, doubted, leaps } = before;
-  const taken = { believed: next, heldAt: now, doubted: null };
-  if (couldFollow(believed, next, now - heldAt)) return { ...taken, leaps };
+  const taken = { believed: next, heldAt: now, doubted: null, leaps };
+  if (couldFollow(believed, next, now - heldAt)) return taken;
   if (bearsOut(before, next, now)) return { ...taken, leaps: leaps.slice(0, -1) };
   if (!doubted) return { ...before, doubted: next, leaps: [...leaps, now].slice(-LEAPS_A_DAY) };
   return doubted.temp === next.temp ? before : { ...before, doubted: next };

@@ -93,7 +93,7 @@ export async function runOnMqtt(
   }
 
   await quiet();
-  for (const device of installation.devices) device.report();
+  for (const device of installation.devices) device.report(Object.keys(device.state)[0]);
   await settle();
   return { station, settle, log };
 }
