@@ -31,7 +31,7 @@ export const deviceKindSchema = z.enum([
 ]);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
 
-export const unusableReasonSchema = z.enum([
+const unusableReasonSchema = z.enum([
   /** It has joined, and has not yet said what it is. */
   'pairing',
   /** It never said what it is, and has to be paired again. */

@@ -10,7 +10,7 @@ import type { MessageBus } from './bus';
 const MAX_BRIDGE_BYTES = 16 * 1024 * 1024;
 const anyJson = z.unknown();
 
-export interface MqttBus extends MessageBus {
+interface MqttBus extends MessageBus {
   /** Waits for what has been published to leave. */
   close(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import type { Value } from './exposes';
 import { Retries } from './retries';
 
 /** Zigbee2MQTT echoes a command on delivery. The device's own answer follows within this. */
-export const ANSWER_TIME = 5 * SECOND;
+const ANSWER_TIME = 5 * SECOND;
 
 /** One value that the station keeps on a device, and repeats until the device shows it. */
 export class Setting {

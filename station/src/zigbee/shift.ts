@@ -15,7 +15,7 @@ const SHORTEST_PAUSE = 5 * MINUTE;
 /** In steps. It is over a half, so that the setpoint does not flutter between two. */
 const WORTH_A_CHANGE = 0.75;
 
-export interface Conditions {
+interface Conditions {
   target: number;
   room: number;
   /** By the valve's own thermometer. */

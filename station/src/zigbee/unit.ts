@@ -16,7 +16,7 @@ const LOW_BATTERY_PCT = 15;
 /** A weak battery recovers a little in a warm room, and must not be announced at every dip. */
 const NEW_BATTERY_PCT = 40;
 
-export interface Delivery {
+interface Delivery {
   now: number;
   retained: boolean;
   /** Zigbee2MQTT has just started, and replays its cache. */
