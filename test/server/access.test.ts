@@ -51,6 +51,7 @@ const TABLE = [
       'GET /notifications/unread',
       'POST /notifications/read',
       'DELETE /notifications/:id',
+      'POST /notifications/:id/restore',
       'POST /support-grants/accept',
       'DELETE /installer/session',
     ],

@@ -41,8 +41,10 @@ function comfortOf(today: Span[], yesterday: Span[]): ComfortPeriod[] {
   const lastNight = yesterday
     .filter(({ end }) => end > MINUTES_PER_DAY)
     .map((span) => ({ ...span, start: 0, end: span.end - MINUTES_PER_DAY }));
-  return today
-    .reduce((rest, own) => rest.flatMap((span) => around(span, own)), lastNight)
+  return lastNight
+    .flatMap((night) =>
+      today.reduce((rest, own) => rest.flatMap((span) => around(span, own)), [night]),
+    )
     .concat(today)
     .filter(({ level }) => level === 'comfort')
     .map(({ start, end, temp }) => ({ start, end: Math.min(end, MINUTES_PER_DAY), temp }))

@@ -4,7 +4,7 @@ export * from './defaults';
 export * from './dragging';
 export * from './editing';
 export * from './merge-edits';
-export { awayTemp, holdEnd, homecomings, modeRuns } from './overrides';
+export { holdEnd, homecomings, modeRuns } from './overrides';
 export * from './room-program';
 export * from './schedule-facts';
 export * from './target-change';

@@ -1,4 +1,4 @@
-import { MAX_PARTY_MINUTES, type Reason, type RoomFacts, type ScheduleTemps } from '../contract';
+import { MAX_PARTY_MINUTES, type Reason, type RoomFacts } from '../contract';
 import { HOUR, MINUTE } from '../time';
 import type { Period } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
@@ -69,11 +69,7 @@ export function holdEnd(facts: RoomFacts): number {
 }
 
 /** Eco, but never more than a room with no schedule is kept at. */
-export function awayTemp({
-  schedule,
-  systemMode,
-  manualTarget,
-}: Pick<RoomFacts, 'systemMode' | 'manualTarget'> & { schedule: ScheduleTemps | null }): number {
+function awayTemp({ schedule, systemMode, manualTarget }: RoomFacts): number {
   const eco = levelTemp(schedule, systemMode, 'eco');
   return schedule ? eco : leastAsking(systemMode, [eco, manualTarget]);
 }

@@ -67,7 +67,7 @@ type Phase = Omit<Stretch, 'at'> & { until: number };
 /** The schedule's phases in order. One that ends no later than the one before it does not happen. */
 function* phases(facts: RoomFacts, from: number, to: number): Generator<Phase> {
   const { schedule, systemMode } = facts;
-  const eco = { target: levelTemp(schedule, systemMode, 'eco'), reason: 'eco' } as const;
+  const eco = levelTemp(schedule, systemMode, 'eco');
   const earlyStart = earlyStartOf(facts);
 
   let before: ComfortPeriod | undefined;
@@ -78,12 +78,12 @@ function* phases(facts: RoomFacts, from: number, to: number): Generator<Phase> {
       const cutAt = asksMore(systemMode, period.temp, before.temp) ? early.startAt : Infinity;
       yield { until: Math.min(before.end, cutAt), target: before.temp, reason: 'comfort' };
     }
-    yield { until: early.startAt, ...eco };
+    yield { until: early.startAt, target: eco, reason: 'eco' };
     yield { until: period.start, target: period.temp, reason: early.reason };
     before = period;
   }
   if (before) yield { until: before.end, target: before.temp, reason: 'comfort' };
-  yield { until: Infinity, ...eco };
+  yield { until: Infinity, target: eco, reason: 'eco' };
 }
 
 /** What the room does while nothing outranks its schedule, before its limits are applied. */

@@ -27,6 +27,7 @@ function Shrinking({ style, numberOfLines, ...text }: FittedTextProps): ReactNod
   const { fontScale } = useWindowDimensions();
   const {
     fontSize = SMALLEST_SIZE,
+    lineHeight = fontSize,
     letterSpacing = 0,
     textTransform,
   } = StyleSheet.flatten([typography[text.variant], style]);
@@ -35,6 +36,7 @@ function Shrinking({ style, numberOfLines, ...text }: FittedTextProps): ReactNod
     .map((word) => [...word].map(widthOf))
     .map((widths) => (width - widths.length * letterSpacing) / widths.reduce((a, b) => a + b, 0))
     .reduce((least, size) => Math.min(least, Math.floor(size / fontScale)), fontSize);
+  const size = Math.max(SMALLEST_SIZE, fitting);
   return (
     <Text
       {...text}
@@ -42,7 +44,11 @@ function Shrinking({ style, numberOfLines, ...text }: FittedTextProps): ReactNod
       numberOfLines={numberOfLines && fitting < SMALLEST_SIZE ? 1 : numberOfLines}
       // A screen that is covered by another measures nothing.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      style={[style, !text.grow && styles.wide, { fontSize: Math.max(SMALLEST_SIZE, fitting) }]}
+      style={[
+        style,
+        !text.grow && styles.wide,
+        { fontSize: size, lineHeight: lineHeight - (fontSize - size) },
+      ]}
     />
   );
 }

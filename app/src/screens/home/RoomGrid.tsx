@@ -13,6 +13,8 @@ import { ReorderRooms } from './ReorderRooms';
 import { RoomCard } from './RoomCard';
 
 const NARROWEST_CARD = 160;
+/** What a card needs around its name, and for each letter of a word at the smallest size. */
+const NAME_NEEDS = { around: 80, perLetter: 7 };
 const GUTTER = 10;
 /** A phone shows no more cards than this until it is scrolled. The rest follow the first frame. */
 const CARDS_AT_FIRST = 6;
@@ -40,7 +42,11 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
   const now = useNow(HOUR);
   const { width, fontScale } = useWindowDimensions();
   const available = Math.min(width, size.content) - 2 * space.lg;
-  const columns = Math.max(1, Math.floor(available / (NARROWEST_CARD * Math.max(1, fontScale))));
+  const letters = Math.max(
+    ...rooms.flatMap(({ name }) => name.split(/[\s-]/)).map((word) => word.length),
+  );
+  const narrowest = Math.max(NARROWEST_CARD, NAME_NEEDS.around + letters * NAME_NEEDS.perLetter);
+  const columns = Math.max(1, Math.floor(available / (narrowest * Math.max(1, fontScale))));
   const drawn = useDeferredValue(Infinity, CARDS_AT_FIRST);
   const compare = { label: 'Compare', onPress: () => navigation.navigate('Statistics', {}) };
 
