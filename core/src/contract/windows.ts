@@ -3,11 +3,17 @@ import { dateTimeSchema, doneSchema, instantSchema } from './fields';
 import { defineRoutes } from './route';
 
 /** `drop` is the five-minute rule, `drift` the second detector, `airing` a tap on "Air the room". */
-const episodeCauseSchema = z.enum(['drop', 'drift', 'contact', 'airing']);
+export const episodeCauseSchema = z.enum(['drop', 'drift', 'contact', 'airing']);
 export type EpisodeCause = z.infer<typeof episodeCauseSchema>;
 
 /** `turnedBack`: the temperature did. `closed`: the contact did. `dismissed`: "Not a window". */
-const episodeEndingSchema = z.enum(['turnedBack', 'closed', 'timeUp', 'resumed', 'dismissed']);
+export const episodeEndingSchema = z.enum([
+  'turnedBack',
+  'closed',
+  'timeUp',
+  'resumed',
+  'dismissed',
+]);
 export type EpisodeEnding = z.infer<typeof episodeEndingSchema>;
 
 const runningEpisodeSchema = z.object({

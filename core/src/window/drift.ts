@@ -1,26 +1,28 @@
 import { median } from 'simple-statistics';
+import { z } from 'zod';
 import type { WindowSensitivity } from '../contract';
 import { HOUR, MINUTE } from '../time';
 import { seasonDirection, toHundredths, type WatchSample, type WindowContext } from './sample';
 import type { Evidence } from './sudden-drop';
-import { TRAIL_STEP, extendTrail, vapourPressure, type Trail } from './trail';
+import { TRAIL_STEP, extendTrail, trailSchema, vapourPressure, type Trail } from './trail';
 
 /**
  * The second detector, for tilted windows and slow sensors. It is written for heating, and
  * mirrored in cooling. Temperatures are hundredths of a degree.
  */
-export interface Drift {
-  trail: Trail;
+export const driftSchema = z.object({
+  trail: trailSchema,
   /** The room's mean over about half a day. */
-  usualTemp: number;
+  usualTemp: z.number(),
   /** The size of its larger dips with the window closed, such as between two runs of heating. */
-  usualDip: number;
-  target: number | null;
+  usualDip: z.number(),
+  target: z.number().nullable(),
   /** When the target was last lowered. */
-  easedAt: number | null;
+  easedAt: z.number().nullable(),
   /** Since when the dip has been past its limit. */
-  since: number | null;
-}
+  since: z.number().nullable(),
+});
+type Drift = z.infer<typeof driftSchema>;
 
 const FACTORS: Record<WindowSensitivity, number> = { high: 0.8, medium: 1, low: 1.4 };
 const FACTOR_PER_CAUTION = 0.25;

@@ -1,28 +1,38 @@
-import type { EpisodeCause, EpisodeEnding } from '../contract';
+import { z } from 'zod';
+import { episodeCauseSchema, episodeEndingSchema, type EpisodeCause } from '../contract';
 import { HOUR, MINUTE } from '../time';
 import { toHundredths, type WatchSample } from './sample';
 
 /** One opening of a window, seen or suspected. Temperatures are hundredths of a degree. */
-export interface Episode {
+export const episodeSchema = z.object({
   /** Names the episode within its room. */
-  startAt: number;
-  cause: EpisodeCause;
+  startAt: z.number(),
+  cause: episodeCauseSchema,
   /** −1 where outside air cools the room, 1 where it warms it. */
-  direction: -1 | 1;
+  direction: z.literal([-1, 1]),
   /** What raised it, where temperature did. */
-  seen: { at: number; temp: number; change: number; minutes: number; humidity: boolean } | null;
-  startTemp: number | null;
+  seen: z
+    .object({
+      at: z.number(),
+      temp: z.number(),
+      change: z.number(),
+      minutes: z.number(),
+      humidity: z.boolean(),
+    })
+    .nullable(),
+  startTemp: z.number().nullable(),
   /** The furthest that the room moved in `direction`. */
-  worstTemp: number | null;
+  worstTemp: z.number().nullable(),
   /** Null while the window is only suspected. */
-  pausedAt: number | null;
+  pausedAt: z.number().nullable(),
   /** Someone chose `until`, so temperature does not end it. */
-  timed: boolean;
-  until: number;
-  endAt: number | null;
-  ending: EpisodeEnding | null;
-  recoveredAt: number | null;
-}
+  timed: z.boolean(),
+  until: z.number(),
+  endAt: z.number().nullable(),
+  ending: episodeEndingSchema.nullable(),
+  recoveredAt: z.number().nullable(),
+});
+export type Episode = z.infer<typeof episodeSchema>;
 
 export const EPISODE_SPAN = 30 * MINUTE;
 const TURNED_BACK = 20;

@@ -1,5 +1,5 @@
 export { dismissWindow, pauseRoom, resumeRoom } from './actions';
-export { episodeChange, type Episode } from './episode';
+export { episodeChange, episodeSchema, type Episode } from './episode';
 export { observeWindow, type WindowAlert } from './observe';
 export type { WatchSample, WindowContext } from './sample';
 export {
@@ -7,6 +7,7 @@ export {
   runningEpisode,
   settleWindow,
   windowOpenUntil,
+  windowStateSchema,
   type WindowState,
 } from './state';
 export { suddenDropSize } from './sudden-drop';

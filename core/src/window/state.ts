@@ -1,32 +1,26 @@
+import { z } from 'zod';
 import type { EpisodeEnding } from '../contract';
-import type { Drift } from './drift';
-import { EPISODE_SPAN, type Episode } from './episode';
+import { driftSchema } from './drift';
+import { EPISODE_SPAN, episodeSchema, type Episode } from './episode';
 import type { Measurement } from './sudden-drop';
 
 /** All that is remembered about a room's windows: plain JSON of bounded size. */
-export interface WindowState {
-  recent: Measurement[];
-  drift: Drift | null;
+export const windowStateSchema = z.object({
+  recent: z.array(z.tuple([z.number(), z.number()])).default([]),
+  drift: driftSchema.nullable().catch(null),
   /** The running episode, or the last one while the room recovers from it. */
-  episode: Episode | null;
+  episode: episodeSchema.nullable().default(null),
   /** How often "Not a window" was the answer here. */
-  caution: number;
+  caution: z.number().default(0),
   /** The second detector raises nothing before this. */
-  calmUntil: number;
+  calmUntil: z.number().default(0),
   /** When the household was last told of an open window that has not been seen to close. */
-  toldOpenAt: number | null;
-  toldSuspectedAt: number | null;
-}
+  toldOpenAt: z.number().nullable().default(null),
+  toldSuspectedAt: z.number().nullable().default(null),
+});
+export type WindowState = z.infer<typeof windowStateSchema>;
 
-export const INITIAL_WINDOW_STATE: WindowState = {
-  recent: [],
-  drift: null,
-  episode: null,
-  caution: 0,
-  calmUntil: 0,
-  toldOpenAt: null,
-  toldSuspectedAt: null,
-};
+export const INITIAL_WINDOW_STATE: WindowState = windowStateSchema.parse({});
 
 export function runningEpisode({ episode }: WindowState): Episode | null {
   return episode?.endAt === null ? episode : null;

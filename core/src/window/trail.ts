@@ -1,22 +1,19 @@
+import { z } from 'zod';
 import { MINUTE } from '../time';
 
 /** The last half hour of a room, one entry every five minutes, oldest first. */
-export interface Trail {
+export const trailSchema = z.object({
   /** Hundredths of a degree. */
-  temps: number[];
+  temps: z.array(z.number()),
   /** Vapour pressure in pascals. Empty without a humidity sensor. */
-  moistures: number[];
-  enteredAt: number;
+  moistures: z.array(z.number()),
+  enteredAt: z.number(),
   /** When the temperature last differed from the sample before. */
-  changedAt: number;
-  latest: Air;
-}
-
-export interface Air {
-  at: number;
-  temp: number;
-  moisture: number | null;
-}
+  changedAt: z.number(),
+  latest: z.object({ at: z.number(), temp: z.number(), moisture: z.number().nullable() }),
+});
+export type Trail = z.infer<typeof trailSchema>;
+type Air = Trail['latest'];
 
 export const TRAIL_STEP = 5 * MINUTE;
 const ENTRIES = 6;

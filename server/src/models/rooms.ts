@@ -11,13 +11,12 @@ import {
 } from '@roomtide/core/contract';
 import { vitalsSchema } from '@roomtide/core/faults';
 import { trustSchema } from '@roomtide/core/thermometer';
-import type { WindowState } from '@roomtide/core/window';
+import { INITIAL_WINDOW_STATE, windowStateSchema } from '@roomtide/core/window';
 import {
   bigint,
   boolean,
   index,
   integer,
-  json,
   pgTable,
   real,
   text,
@@ -63,11 +62,12 @@ const roomLiveSchema = roomSampleSchema.pick({
 export type RoomLive = z.infer<typeof roomLiveSchema>;
 const SHOWN_LIVE = roomLiveSchema.omit({ measuredAt: true }).keyof().options;
 
-export interface StoredWatch {
-  window: WindowState;
-  autoPause: boolean;
-  contactOpen: boolean;
-}
+export const storedWatchSchema = z.object({
+  window: windowStateSchema.default(INITIAL_WINDOW_STATE),
+  autoPause: z.boolean().default(false),
+  contactOpen: z.boolean().default(false),
+});
+export type StoredWatch = z.infer<typeof storedWatchSchema>;
 
 export const rooms = pgTable(
   'rooms',
@@ -104,7 +104,7 @@ export const rooms = pgTable(
     trust: parsedJson(trustSchema),
     windowSensitivity: text().$type<WindowSensitivity>().notNull().default('medium'),
     windowOpenUntil: instant(),
-    watch: json().$type<StoredWatch>(),
+    watch: parsedJson(storedWatchSchema),
     warmOnTime: boolean().notNull().default(false),
     plannedStarts: parsedJson(z.array(plannedStartSchema)).notNull().default([]),
   },

@@ -1,6 +1,6 @@
-import type { Episode } from '@roomtide/core/window';
-import { boolean, json, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { episodeSchema, type Episode } from '@roomtide/core/window';
+import { boolean, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, parsedJson } from './columns';
 import { affects } from './effects';
 import { rooms } from './rooms';
 
@@ -14,7 +14,7 @@ export const windowEpisodes = pgTable(
     startAt: instant().notNull(),
     cause: text().$type<Episode['cause']>().notNull(),
     direction: smallint().$type<Episode['direction']>().notNull(),
-    seen: json().$type<Episode['seen']>(),
+    seen: parsedJson(episodeSchema.shape.seen.unwrap()),
     startTemp: smallint(),
     worstTemp: smallint(),
     pausedAt: instant(),

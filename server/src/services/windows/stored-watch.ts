@@ -1,19 +1,14 @@
 import {
-  INITIAL_WINDOW_STATE,
   runningEpisode,
   windowOpenUntil,
   type Episode,
   type WindowState,
 } from '@roomtide/core/window';
 import type { HomeChange } from '../../foundation/home-change';
-import type { RoomRow, StoredWatch } from '../../models/rooms';
+import { storedWatchSchema, type RoomRow, type StoredWatch } from '../../models/rooms';
 import { saveEpisode } from './episodes';
 
-const UNWATCHED: StoredWatch = {
-  window: INITIAL_WINDOW_STATE,
-  autoPause: false,
-  contactOpen: false,
-};
+const UNWATCHED: StoredWatch = storedWatchSchema.parse({});
 
 export function watchOf(room: RoomRow): StoredWatch {
   return room.watch ?? UNWATCHED;
