@@ -1,4 +1,5 @@
 import { OverlayProvider, Sheet, Stepper } from '@roomtide/app/src/components';
+import { navigationRef } from '@roomtide/app/src/navigation/navigation-ref';
 import { useNow } from '@roomtide/app/src/store/useNow';
 import { stackScreens } from '@roomtide/app/src/shell/stack-screens';
 import { mutableTypeSchema } from '@roomtide/core/contract';
@@ -6,10 +7,12 @@ import { HOUR } from '@roomtide/core/time';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, RefreshControl, ScrollView, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { defaultAnswers } from './support/default-answers';
 import { createFakeServices } from './support/fake-services';
-import { aHome, aNotification, everyday, id, user } from './support/fixtures';
+import { aHome, aNotification, everyday, id, user, aMode, someFacts } from './support/fixtures';
 import { someCosts, someInsights } from './support/insights-fixtures';
 import { grant, installation } from './support/installer-fixtures';
+import { fromNewerServer, NOVEL } from './support/newer-server';
 import { renderApp } from './support/render-app';
 import { aHistory } from './support/statistics-fixtures';
 import { press } from './support/user';
@@ -123,6 +126,30 @@ it.each([...Object.keys(TABS), ...Object.keys(stackScreens)])(
     expect(logged).not.toHaveBeenCalled();
   },
 );
+
+it('shows every screen in general words when a newer server has new values for everything', async () => {
+  const logged = spy(console, 'error');
+  const getModes = { active: aMode(), booked: [] };
+  const getRoomFacts = someFacts({
+    modes: [{ type: 'away', startAt: 0, endAt: null, setbackTemp: null }],
+  });
+  const { navigate, emit } = await renderApp({
+    answers: fromNewerServer({ ...defaultAnswers, ...answers, getModes, getRoomFacts }),
+  });
+  await screen.findByText('Living room');
+  await emit({ type: NOVEL });
+  for (const [name, [, params]] of Object.entries({ ...TABS, ...STACK })) {
+    await (name in TABS ? navigate('Tabs', { screen: name }) : navigate(name, params));
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    const leaks = screen.queryAllByText(new RegExp(`${NOVEL}|undefined|NaN`, 'i'));
+    expect([name, leaks.map(({ props }) => props.children), logged.mock.calls[0]]).toEqual([
+      name,
+      [],
+      undefined,
+    ]);
+    if (name in STACK) await act(async () => navigationRef.goBack());
+  }
+}, 120_000);
 
 describe('coming to the foreground', () => {
   beforeEach(() => {

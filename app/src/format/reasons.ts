@@ -14,21 +14,25 @@ import Sun from 'lucide-react-native/icons/sun';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import Zap from 'lucide-react-native/icons/zap';
 import type { Tone } from '../theme';
+import { orGeneric } from './generic';
 
 /** How each reason for a target is shown. Each can be spread into a `Badge`. */
-export const REASONS: Record<Reason, { label: string; icon: LucideIcon; tone: Tone }> = {
-  off: { label: 'Off for this season', icon: Power, tone: 'muted' },
-  window: { label: 'Window open', icon: Grid2x2, tone: 'window' },
-  hold: { label: 'Hold', icon: Hand, tone: 'warning' },
-  holiday: { label: 'Holiday', icon: Plane, tone: 'holiday' },
-  away: { label: 'Away', icon: DoorOpen, tone: 'away' },
-  party: { label: 'Party', icon: PartyPopper, tone: 'party' },
-  earlyStart: { label: 'Early start for the cold', icon: ThermometerSnowflake, tone: 'heating' },
-  warmOnTime: { label: 'Warming up early', icon: AlarmClockCheck, tone: 'heating' },
-  comfort: { label: 'Comfort', icon: Sun, tone: 'primary' },
-  eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
-  manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },
-};
+export const REASONS = orGeneric<Reason, { label: string; icon: LucideIcon; tone: Tone }>(
+  {
+    off: { label: 'Off for this season', icon: Power, tone: 'muted' },
+    window: { label: 'Window open', icon: Grid2x2, tone: 'window' },
+    hold: { label: 'Hold', icon: Hand, tone: 'warning' },
+    holiday: { label: 'Holiday', icon: Plane, tone: 'holiday' },
+    away: { label: 'Away', icon: DoorOpen, tone: 'away' },
+    party: { label: 'Party', icon: PartyPopper, tone: 'party' },
+    earlyStart: { label: 'Early start for the cold', icon: ThermometerSnowflake, tone: 'heating' },
+    warmOnTime: { label: 'Warming up early', icon: AlarmClockCheck, tone: 'heating' },
+    comfort: { label: 'Comfort', icon: Sun, tone: 'primary' },
+    eco: { label: 'Eco', icon: Leaf, tone: 'muted' },
+    manual: { label: 'Manual target', icon: SlidersHorizontal, tone: 'muted' },
+  },
+  { label: 'Set by Roomtide', icon: SlidersHorizontal, tone: 'muted' },
+);
 
 /** A Boost is a hold to the rules, and goes by its own name for people. */
 export function holdSign(kind: Hold['kind'] | undefined): (typeof REASONS)['hold'] {

@@ -24,5 +24,8 @@ export function nameAdvice(advice: Advice, season: SystemMode): { title: string;
     }
     case 'shortenAiring':
       return named('Air', 'Aired', `for just ${ADVISED_AIRING_MINUTES} minutes`);
+    // An app may hear of kinds that are newer than itself.
+    default:
+      return named('Make', 'Made', 'a change that saves energy');
   }
 }

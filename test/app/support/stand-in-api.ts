@@ -1,6 +1,7 @@
 import type { Answer } from '@roomtide/app/src/api/client';
 import {
   fieldErrors,
+  IDEMPOTENCY_HEADER,
   routes,
   type ApiErrorBody,
   type RouteDefinition,
@@ -16,6 +17,7 @@ export interface Call<Name extends RouteName> {
   query: RouteParsed<Routes[Name], 'query'>;
   body: RouteParsed<Routes[Name], 'body'>;
   token: string | undefined;
+  idempotencyKey?: unknown;
 }
 
 type Handler<Name extends RouteName> =
@@ -50,9 +52,10 @@ export function createStandInApi(initialAnswers: Answers) {
   async function reply(config: InternalAxiosRequestConfig): Promise<Reply> {
     const { name, route, params } = findRoute(config);
     const token = config.headers.get('Authorization')?.toString().replace('Bearer ', '');
+    const idempotencyKey = config.headers.get(IDEMPOTENCY_HEADER);
     const query = route.query?.safeParse(config.params ?? {});
     const body = route.body?.safeParse(JSON.parse(config.data ?? '{}'));
-    const call = { params, query: query?.data, body: body?.data, token };
+    const call = { params, query: query?.data, body: body?.data, token, idempotencyKey };
     log.push({ name, call });
     await delays.get(name);
 

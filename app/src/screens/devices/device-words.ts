@@ -6,11 +6,14 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Flame from 'lucide-react-native/icons/flame';
 import { capitalise, formatTemp, orGeneric } from '../../format';
 
-export const ROLES: Record<DeviceRole, { label: string; icon: LucideIcon }> = {
-  boiler: { label: 'Boiler or pump', icon: Flame },
-  outdoor: { label: 'Outdoors', icon: CloudSun },
-  unused: { label: 'Not used', icon: CircleSlash },
-};
+export const ROLES = orGeneric<DeviceRole, { label: string; icon: LucideIcon }>(
+  {
+    boiler: { label: 'Boiler or pump', icon: Flame },
+    outdoor: { label: 'Outdoors', icon: CloudSun },
+    unused: { label: 'Not used', icon: CircleSlash },
+  },
+  { label: 'The house', icon: CircleSlash },
+);
 
 export const UNUSABLE_REASONS = orGeneric<UnusableReason, string>(
   {

@@ -1,12 +1,15 @@
 import type { Channel, ChannelType, HomeDevice, Installation } from '@roomtide/core/contract';
 import { isActuator, isThermometer } from '@roomtide/core/layout';
-import { formatAge, formatList } from '../../format';
+import { formatAge, formatList, orGeneric } from '../../format';
 
-export const CHANNEL_TYPES: Record<ChannelType, string> = {
-  thermostat: 'Thermostat',
-  sensor: 'Sensor',
-  actuator: 'Actuator',
-};
+export const CHANNEL_TYPES = orGeneric<ChannelType, string>(
+  {
+    thermostat: 'Thermostat',
+    sensor: 'Sensor',
+    actuator: 'Actuator',
+  },
+  'Device',
+);
 
 /** "Channels 1 and 2". */
 export function channelsOf({ channels }: Installation, roomId: string): string {

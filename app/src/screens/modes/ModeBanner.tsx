@@ -20,7 +20,7 @@ export function ModeBanner({
 }: ModeBannerProps): ReactNode {
   const now = useNow();
   const type = active?.type ?? 'home';
-  const { background, foreground } = useTheme().fill(type);
+  const { background, foreground } = useTheme().fill(MODES[type].tone);
   const lines = [
     modeSummary({ active, booked }, zone, now),
     ...booked.slice(0, 1).map((holiday) => bookingTitle(holiday, zone)),

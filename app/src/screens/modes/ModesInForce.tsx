@@ -52,7 +52,7 @@ function ModeRow({
   const now = useNow();
   const online = useOnline();
   const cancelMode = useCancelMode(home.id);
-  const { label, icon } = MODES[mode.type];
+  const { label, icon, tone } = MODES[mode.type];
   const zone = home.timezone;
   const [title, subtitle] =
     mode.state === 'active'
@@ -69,7 +69,7 @@ function ModeRow({
     if (await outcomeOnceDelivered(mode.homeId, cancelling, { done })) onCancelled();
   }
 
-  const words = { icon, tone: mode.type, title, subtitle };
+  const words = { icon, tone, title, subtitle };
   const button = { size: 'small', disabled: !online } as const;
   const cancelButton = {
     ...button,

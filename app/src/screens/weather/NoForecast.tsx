@@ -26,7 +26,7 @@ export function NoForecast({
       tone="muted"
       icon={CloudOff}
       title={WEATHER_UNAVAILABLE_MESSAGE}
-      message={CAUSES[status]}
+      message={CAUSES[status] ?? 'A frost starts nothing early.'}
     >
       {status === 'noLocation' && home.role === 'owner' && (
         <Button

@@ -28,11 +28,13 @@ function whatIsMissing(savings: Missing, season: SystemMode, home: Home): [strin
         'Weather unavailable',
         'Savings need the outdoor temperature, which is not coming in. Days count again once it does.',
       ];
-    default:
+    case 'noIndoor':
       return [
         'No room temperatures',
         'Savings need each room’s temperature, and none was recorded in this period.',
       ];
+    default:
+      return ['No figure', 'Savings cannot be worked out for this period.'];
   }
 }
 

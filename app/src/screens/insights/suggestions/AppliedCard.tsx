@@ -27,6 +27,8 @@ function describeResult({ result, season, estimate }: AppliedSuggestion): [strin
         describeEstimate(result),
         `${describeRange(result)} in the two weeks after, against your old settings in the same weather. ${expected}`,
       ];
+    default:
+      return ['No result', expected];
   }
 }
 

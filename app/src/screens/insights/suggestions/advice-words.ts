@@ -11,7 +11,14 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
-import { formatDuration, formatList, formatTempShort, nameAdvice, plural } from '../../../format';
+import {
+  formatDuration,
+  formatList,
+  formatTempShort,
+  nameAdvice,
+  plural,
+  orGeneric,
+} from '../../../format';
 
 interface AdviceWords {
   icon: LucideIcon;
@@ -21,13 +28,16 @@ interface AdviceWords {
   evidence: string;
 }
 
-const ICONS: Record<Advice['kind'], LucideIcon> = {
-  lowerComfort: Thermometer,
-  deepenEco: Leaf,
-  endEarlier: Clock,
-  adoptHold: Repeat,
-  shortenAiring: Wind,
-};
+const ICONS = orGeneric<Advice['kind'], LucideIcon>(
+  {
+    lowerComfort: Thermometer,
+    deepenEco: Leaf,
+    endEarlier: Clock,
+    adoptHold: Repeat,
+    shortenAiring: Wind,
+  },
+  Thermometer,
+);
 
 function describeHolds(holds: WeeklyHold[]): string {
   const days = formatList([...new Set(holds.map(({ weekday }) => weekdayName(weekday)))]);
@@ -50,6 +60,8 @@ function evidenceFor(advice: Advice, season: SystemMode): string {
       const often = advice.timesPerWeek === 1 ? 'once' : `${advice.timesPerWeek} times`;
       return `The window stays open for about ${formatDuration(advice.typicalMinutes)}, ${often} a week. Opened wide, it swaps the air before the walls ${season === 'heating' ? 'cool down' : 'warm up'}.`;
     }
+    default:
+      return 'Update the app to see why.';
   }
 }
 
