@@ -57,13 +57,20 @@ export function hidesSchedule(reason: Reason): boolean {
 /** The schedule's changes of level during, and next after, the stretches that hide it. */
 function hiddenChanges(facts: RoomFacts, stretches: Stretch[], now: number): number[] | undefined {
   const horizon = now + PLANNED_SPAN;
-  const hidden = stretches.flatMap(({ at, reason }, index) =>
-    hidesSchedule(reason) ? { start: at, end: stretches[index + 1]?.at ?? horizon } : [],
-  );
-  if (hidden.length === 0) return undefined;
-  const changes = [...comfortPeriods(facts, now, horizon)]
-    .flatMap(({ start, end }) => [start, end])
-    .filter((at) => at > now && at < horizon);
+  const hidden = stretches
+    .map(({ at, reason }, index) => ({
+      start: at,
+      end: stretches[index + 1]?.at ?? horizon,
+      reason,
+    }))
+    .filter(({ reason }) => hidesSchedule(reason));
+  const last = hidden.at(-1);
+  if (!last) return undefined;
+  const changes: number[] = [];
+  for (const { start, end } of comfortPeriods(facts, now, horizon)) {
+    changes.push(...[start, end].filter((at) => at > now && at < horizon));
+    if (end >= last.end) break;
+  }
   return changes.filter((at, index) =>
     hidden.some(({ start, end }) => start < at && (changes[index - 1] ?? now) < end),
   );
