@@ -12,3 +12,4 @@ export { settings } from './settings';
 export { setup } from './setup';
 export { station } from './station';
 export { trouble } from './trouble';
+export { warmUps } from './warm-ups';
