@@ -34,7 +34,7 @@ export function StationNotice({ home }: { home: Home }): ReactNode {
         <Notice
           icon={Hourglass}
           title="Waiting for the base station"
-          message="Modes, schedules and settings are saved, and take effect as soon as it is back."
+          message="Your changes are saved, and take effect as soon as it is back."
         />
       )}
     </>
