@@ -123,6 +123,7 @@ export const geofenceRoutes = defineRoutes({
     access: 'signedIn',
     summary: 'Report inside or outside, and learn which circles this phone should watch',
     body: z.object({ reports: z.array(presenceReportSchema).max(LIMITS.homesPerUser) }),
+    creates: false,
     response: z.object({ regions: z.array(regionSchema) }),
   },
 });

@@ -106,6 +106,7 @@ export const installerRoutes = defineRoutes({
     access: 'owner',
     summary: 'Enter installer mode on this phone by PIN. Five misses lock it for 15 minutes',
     body: pinSchema,
+    creates: false,
     response: installationSchema,
   },
   stayInInstallerMode: {

@@ -57,6 +57,7 @@ export const notificationRoutes = defineRoutes({
     access: 'signedIn',
     summary: 'Mark one notification as read, or all without an id',
     body: z.object({ id: idSchema.optional() }),
+    creates: false,
     response: doneSchema,
   },
   deleteNotification: {

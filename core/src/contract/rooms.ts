@@ -165,6 +165,7 @@ export const roomRoutes = defineRoutes({
     access: 'household',
     summary: 'Hold 2 °C past comfort or the present target for an hour, confirmed like a target',
     query: commandQuerySchema,
+    creates: false,
     response: roomSchema,
   },
   resumeSchedule: {

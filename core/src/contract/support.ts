@@ -57,6 +57,7 @@ export const supportRoutes = defineRoutes({
     access: 'signedIn',
     summary: 'Enter installer mode by support code. The code binds to the first account to use it',
     body: acceptGrantSchema,
+    creates: false,
     response: installationSchema,
   },
 });

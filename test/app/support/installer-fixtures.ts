@@ -37,6 +37,7 @@ export const installation: Installation = {
   homeName: 'Mill Lane',
   grant,
   isOwner: false,
+  faults: [],
   rooms: [
     aRoom({ id: id(500), name: 'Study', minTarget: 19.5, maxTarget: 20 }),
     aRoom({ id: id(501), name: 'Shower', allowCooling: false }),

@@ -1,5 +1,6 @@
 export { cooling } from './cooling';
 export { crowded } from './crowded';
+export { health } from './health';
 export { home } from './home';
 export { household } from './household';
 export { insights } from './insights';
