@@ -64,6 +64,7 @@ function fit(kind: RoomKind, seed: number, fittings: Fittings): SimulatedRoom {
     windowArea,
     sunAperture,
     sensorLag: 150,
+    blindsFrom: 25,
   };
   return { ...room, parameters, sensorStep: 0.2, ...rest };
 }
@@ -75,7 +76,7 @@ const DRYING_LAUNDRY = [
   ...ROOM_KINDS.bathroom.habits.map((habit) =>
     habit.window ? { ...habit, months: [5, 6, 7, 8, 9] } : habit,
   ),
-  { hour: 17, minutes: 780, chance: 0.8, months: [10, 11, 12, 1, 2, 3, 4], moisture: 85 },
+  { hour: 17, minutes: 780, chance: 0.8, months: [10, 11, 12, 1, 2, 3, 4], moisture: 110 },
 ];
 
 export const ELM_STREET_HOUSE = houseOf(1, [

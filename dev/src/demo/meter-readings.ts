@@ -16,10 +16,9 @@ const DIALS: [MeterKind, (state: MeterState) => number][] = [
 ];
 const PRICE_RISE_AGE = 80 * DAY;
 
-/** Early in each month, though never on quite the same day. */
-function isReadingDay({ at }: MeterState): boolean {
-  const date = new Date(at);
-  return date.getUTCDate() === 1 + (date.getUTCMonth() % 3);
+/** Every four weeks up to yesterday, so that the history reaches a year behind the last two. */
+function isReadingDay(daysAgo: number): boolean {
+  return daysAgo % 28 === 1;
 }
 
 /** What the household has read off the simulated house's meters, and what it pays. */
@@ -33,7 +32,7 @@ export async function recordMeters(
   const monthOf = (at: number): string =>
     periodAround('month', localDate(at, HOUSE_TIMEZONE)).first;
   const readings = states
-    .filter((state) => state === first || isReadingDay(state))
+    .filter((state, index) => state === first || isReadingDay(states.length - 1 - index))
     .flatMap((state) =>
       DIALS.map(([meter, valueOf]) => ({
         homeId,

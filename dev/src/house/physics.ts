@@ -29,6 +29,8 @@ export interface RoomParameters {
   emitters: Emitter[];
   /** m² of glass, less what frames, coatings and curtains keep out. */
   sunAperture: number;
+  /** Its people draw the blinds while it is warmer than this. Without it there are none. */
+  blindsFrom?: number;
   /** Degrees from south; east is positive. */
   facing: number;
   /** m² of the sash that opens. */
@@ -65,6 +67,7 @@ export const MAX_STEP_SECONDS = 60;
 
 const AIR_HEAT_PER_M3 = 1200;
 const TILTED_SHARE = 0.14;
+const THROUGH_BLINDS = 0.25;
 const SORPTION_PER_SECOND = 1.2 / 3600;
 const MOISTURE_STORE_RATIO = 25;
 
@@ -121,7 +124,8 @@ export function stepRoom(
     emitted += power;
     convected += power * EMITTER_KINDS[emitter.kind].shareToAir;
   });
-  const gained = sunGain(room, outdoors) + activity.heat;
+  const letIn = state.air > (room.blindsFrom ?? Infinity) ? THROUGH_BLINDS : 1;
+  const gained = letIn * sunGain(room, outdoors) + activity.heat;
 
   const difference = state.air - outdoors.temp;
   const airflow = windowAirflow(room.windowArea, activity.window, difference);
