@@ -4,7 +4,7 @@ import { usedIn, type SeasonStudy } from '../insights/study';
 const LEAST_KNOWN = { ofRooms: 0.5, ofDays: 0.75 };
 
 /** The home's energy on each day. A meter runs on through a gap, so known rooms stand in for the rest. */
-export function dailyEnergy({ rooms, length }: SeasonStudy): Float64Array {
+export function dailyEnergy({ rooms, length }: SeasonStudy): Float32Array {
   const sized = rooms.map((one) => ({
     power: one.power,
     outputs: one.hours.daily.output,
@@ -20,7 +20,7 @@ export function dailyEnergy({ rooms, length }: SeasonStudy): Float64Array {
 }
 
 /** The sum between two places, which may lie inside a day. NaN where too little of it is known. */
-export function sumBetween(daily: Float64Array, from: number, to: number): number {
+export function sumBetween(daily: Float32Array, from: number, to: number): number {
   let [sum, known] = [0, 0];
   for (let day = Math.max(0, Math.floor(from)); day < Math.min(to, daily.length); day += 1) {
     const value = daily[day] ?? NaN;

@@ -27,7 +27,7 @@ const MOST_DOUBTS = 5;
 /** `kWh = otherPerDay × days + Σ kwhPerUnit × energy`, over the seasons that share the meter. */
 export interface MeterFit {
   otherPerDay: number;
-  loads: { daily: Float64Array; kwhPerUnit: Belief }[];
+  loads: { daily: Float32Array; kwhPerUnit: Belief }[];
 }
 
 export function expectedKwh({ otherPerDay, loads }: MeterFit, from: number, to: number): number {
@@ -46,7 +46,7 @@ export function looksSlipped(fit: MeterFit, span: MeterSpan): boolean {
   return Math.abs(miss) > SLIP.kwh + SLIP.share * (span.kwh - miss);
 }
 
-function fitSpans(spans: MeterSpan[], energies: Float64Array[], meter: MeterKind): MeterFit | null {
+function fitSpans(spans: MeterSpan[], energies: Float32Array[], meter: MeterKind): MeterFit | null {
   const latest = spans.at(-1)?.to.place ?? 0;
   const rows = spans
     .map(({ from, to, days, kwh }) => {
@@ -83,7 +83,7 @@ function likeliestSlip(fit: MeterFit, spans: MeterSpan[]): [MeterSpan, MeterSpan
 /** Fits the meter to the home's energy, and says which readings it believed. */
 export function fitMeter(
   marks: Mark[],
-  energies: Float64Array[],
+  energies: Float32Array[],
   meter: MeterKind,
 ): { fit: MeterFit | null; believed: Mark[] } {
   const fitOf = (some: Mark[]): MeterFit | null =>

@@ -27,7 +27,7 @@ export interface CostFacts {
 export interface Metering extends EnergyValue {
   /** The season's own comes first, as its load does in `fit`. */
   studies: [SeasonStudy, ...SeasonStudy[]];
-  daily: Float64Array;
+  daily: Float32Array;
   usualShare: (day: number) => number;
   markOf: (reading: StoredReading) => Mark;
   /** The readings without the doubtful ones. */

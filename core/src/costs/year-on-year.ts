@@ -26,7 +26,7 @@ function meteredBetween(fit: MeterFit, marks: Mark[], from: number, to: number):
   return covered >= LEAST_COVERAGE ? sumBy(parts, ({ kwh }) => kwh) / covered : NaN;
 }
 
-function askedByDay(study: SeasonStudy): Float64Array {
+function askedByDay(study: SeasonStudy): Float32Array {
   return unknowns(study.length).map((_, day) =>
     study.rooms.some(({ days }) => days[day] && days[day].season !== study.season)
       ? 0

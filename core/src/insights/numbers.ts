@@ -10,7 +10,7 @@ export function meanBy<Item>(items: readonly Item[], amountOf: (item: Item) => n
   return sumBy(items, amountOf) / items.length;
 }
 
-export function sumOfKnown(values: Float64Array, from = 0, until = values.length): number {
+export function sumOfKnown(values: Float32Array, from = 0, until = values.length): number {
   let total = 0;
   for (let index = from; index < until; index += 1) total += values[index] || 0;
   return total;
@@ -18,7 +18,7 @@ export function sumOfKnown(values: Float64Array, from = 0, until = values.length
 
 /** NaN unless at least `least` values are known. */
 export function meanOfKnown(
-  values: Float64Array,
+  values: Float32Array,
   from = 0,
   until = values.length,
   least = 1,
@@ -34,6 +34,6 @@ export function meanOfKnown(
   return count < least ? NaN : total / count;
 }
 
-export function unknowns(length: number): Float64Array {
-  return new Float64Array(length).fill(NaN);
+export function unknowns(length: number): Float32Array {
+  return new Float32Array(length).fill(NaN);
 }

@@ -30,7 +30,7 @@ export function unpackHours(
   days: (Uint8Array | undefined)[],
   measure: HourlyMeasure,
   sign: number,
-): Float64Array {
+): Float32Array {
   const start = BYTES_PER_MEASURE * MEASURES.indexOf(measure);
   const scale = sign * SCALES[measure];
   const values = unknowns(24 * days.length);

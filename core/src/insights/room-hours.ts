@@ -22,7 +22,7 @@ export interface DayRange {
   until: number;
 }
 
-type Series<Name extends string> = Record<Name, Float64Array>;
+type Series<Name extends string> = Record<Name, Float32Array>;
 type Measured = 'indoor' | 'outdoor' | 'sun' | 'output';
 
 /**
@@ -34,7 +34,7 @@ export interface RoomHours extends Series<Measured | 'target' | 'comfort'> {
   daily: Series<Measured>;
 }
 
-function rateOutput(open: Float64Array, indoor: Float64Array, season: SystemMode): void {
+function rateOutput(open: Float32Array, indoor: Float32Array, season: SystemMode): void {
   const sign = energySign(season);
   const [water, room] = [sign * RATING[season].water, sign * RATING[season].room];
   for (let hour = 0; hour < open.length; hour += 1) {
@@ -44,7 +44,7 @@ function rateOutput(open: Float64Array, indoor: Float64Array, season: SystemMode
 }
 
 /** Between two comfort periods the thriftier of their settings stands. */
-function spreadComfort(comfort: Float64Array): void {
+function spreadComfort(comfort: Float32Array): void {
   let last = -1;
   for (let hour = 0; hour < comfort.length; hour += 1) {
     const next = comfort[hour]!;
@@ -78,8 +78,8 @@ function wasUnable(
   return shortHours >= UNABLE.hours;
 }
 
-function dailyMeans(hours: Float64Array): Float64Array {
-  const means = new Float64Array(hours.length / 24);
+function dailyMeans(hours: Float32Array): Float32Array {
+  const means = new Float32Array(hours.length / 24);
   for (let day = 0; day < means.length; day += 1) {
     means[day] = meanOfKnown(hours, 24 * day, 24 * day + 24, 12);
   }
@@ -103,7 +103,7 @@ export function placeDays(
 export function roomHours(days: (RoomDay | undefined)[], season: SystemMode): RoomHours {
   const packed = days.map((day) => day?.hours);
   const inSeason = days.map((day) => (day?.season === season ? day.hours : undefined));
-  const unpack = (measure: HourlyMeasure, from = packed): Float64Array =>
+  const unpack = (measure: HourlyMeasure, from = packed): Float32Array =>
     unpackHours(from, measure, energySign(season));
   const hours = {
     indoor: unpack('indoor'),

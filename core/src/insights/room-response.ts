@@ -28,10 +28,10 @@ export interface RoomResponse {
 }
 
 /** What the emitter gives off in each hour. */
-export function emitted(output: Float64Array, emitterHours: number): Float64Array {
+export function emitted(output: Float32Array, emitterHours: number): Float32Array {
   const kept = Math.exp(-1 / emitterHours);
   const keptOnAverage = emitterHours * (1 - kept);
-  const given = new Float64Array(output.length);
+  const given = new Float32Array(output.length);
   let level = 0;
   for (let hour = 0; hour < output.length; hour += 1) {
     const aim = output[hour]!;
@@ -57,7 +57,7 @@ function excessOf({ indoor, target, output }: RoomHours, days: number[]): number
 }
 
 /** From the middle of the first hour to the middle of the last. */
-function overSpan(values: Float64Array, first: number): number {
+function overSpan(values: Float32Array, first: number): number {
   let sum = (values[first]! + values[first + SPAN]!) / 2;
   for (let hour = first + 1; hour < first + SPAN; hour += 1) sum += values[hour]!;
   return sum;
@@ -65,7 +65,7 @@ function overSpan(values: Float64Array, first: number): number {
 
 function spansOf(
   { indoor, outdoor, sun, target }: RoomHours,
-  given: Float64Array,
+  given: Float32Array,
   { loss, freeDegrees, sunDegrees }: HeatBalance,
   days: number[],
 ): number[][] {

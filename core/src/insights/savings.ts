@@ -32,7 +32,7 @@ export interface RoomSavings extends StudiedRoom {
   used: number;
   saved: number;
   /** By the day's place. Null for a room that is not learned, which counts as saving nothing. */
-  savedByDay: Float64Array | null;
+  savedByDay: Float32Array | null;
   learned: LearnedRoom | undefined;
 }
 

@@ -12,7 +12,7 @@ const HOURS_PER_WEEK = WEEK / HOUR;
 
 /** Targets in step with a room's hours, which start again where they run out. NaN is off. */
 export interface Settings {
-  targets: Float64Array;
+  targets: Float32Array;
   perHour: number;
 }
 export type WeekSchedule = Omit<ScheduleFacts, 'exceptions'>;

@@ -26,7 +26,7 @@ export interface LearnedRoom extends StudiedRoom {
   balance: HeatBalance;
   response: RoomResponse;
   /** What its emitter gave off in each hour. */
-  given: Float64Array;
+  given: Float32Array;
 }
 
 /**

@@ -8,6 +8,13 @@ import type { LearnedRoom } from './study';
 /** Heat that ran this far above the target was a warm-up for what came next. */
 const WARM_UP_DEGREES = 1;
 
+function isSteady(targets: Float32Array, first: number, count: number): boolean {
+  for (let slot = first + 1; slot < first + count; slot += 1) {
+    if (targets[slot] !== targets[first]) return false;
+  }
+  return true;
+}
+
 /**
  * Lives some days again with other settings, and gives the energy that each would have taken more.
  * Only the difference from what really happened is simulated, so weather, sun, people and airing
@@ -17,13 +24,13 @@ export function extraByDay(
   { power, hours, given, balance, response }: LearnedRoom,
   { targets, perHour }: Settings,
   { from, until }: DayRange,
-): Float64Array {
+): Float32Array {
   const { indoor, target } = hours;
   const { quick, storeHours, excess } = response;
   const degreesPerOutput = 1 / balance.loss;
   const reach = quick + 0.5 / storeHours;
-  const [push, airShare, wallShare] = [1 / reach, reach / (1 + reach), 1 / storeHours];
-  const extra = new Float64Array(until);
+  const [push, intoWalls] = [1 / reach, 1 / (1 + reach) / storeHours];
+  const extra = new Float32Array(until);
   // How much warmer the walls are than they were. Output is counted in the degrees that it holds.
   let walls = 0;
 
@@ -38,8 +45,10 @@ export function extraByDay(
       let more = 0;
       if (!Number.isNaN(was + temp + gave)) {
         const spare = gave < degreesPerOutput ? degreesPerOutput - gave : 0;
-        for (let part = 0; part < perHour; part += 1) {
-          const setting = targets[firstSlot + ofDay * perHour + part]!;
+        const slot = firstSlot + ofDay * perHour;
+        const parts = isSteady(targets, slot, perHour) ? 1 : perHour;
+        for (let part = 0; part < parts; part += 1) {
+          const setting = targets[slot + part]!;
           if (Number.isNaN(setting) || (setting < was && temp > was + WARM_UP_DEGREES)) continue;
           // The real regulator's swings stay: a setting no lower never makes the room cooler.
           const warmer = clamp(
@@ -49,9 +58,9 @@ export function extraByDay(
           );
           more += clamp(warmer + (warmer - walls) * push, -gave, spare);
         }
-        more /= perHour;
+        if (parts > 1) more /= parts;
       }
-      walls += (more - walls) * (1 - airShare) * wallShare;
+      walls += (more - walls) * intoWalls;
       degreeHours += more;
     }
     extra[day] = degreeHours * balance.loss * power;
