@@ -1,4 +1,5 @@
 import type { MeterKind } from '../contract';
+import { PERIOD_DAYS } from '../insights/history';
 import { sumBy } from '../insights/numbers';
 import { regress, type Belief } from '../insights/regression';
 import { sumBetween } from './daily-energy';
@@ -48,7 +49,9 @@ export function looksSlipped(fit: MeterFit, span: MeterSpan): boolean {
 
 function fitSpans(spans: MeterSpan[], energies: Float32Array[], meter: MeterKind): MeterFit | null {
   const latest = spans.at(-1)?.to.place ?? 0;
+  const yearAgo = (energies[0]?.length ?? 0) - PERIOD_DAYS.year;
   const rows = spans
+    .filter(({ from }) => from.place >= yearAgo)
     .map(({ from, to, days, kwh }) => {
       const weight = Math.min(1, days / 30) / (1 + (latest - to.place) / HALF_WEIGHT_DAYS);
       const trust = Math.sqrt(weight) / (MONTH_SCATTER.kwh + (MONTH_SCATTER.share * kwh) / days);

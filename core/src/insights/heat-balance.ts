@@ -30,8 +30,11 @@ export interface HeatBalance {
   freeDegrees: number;
   /** How far each W/m² of sunshine does. */
   sunDegrees: number;
-  /** The mean indoor temperature of the days that it ran. */
+  /** The means of the days that it ran. */
   usualTemp: number;
+  usualOutdoor: number;
+  /** The share of a change outdoors that does not show in its output. */
+  compensation: number;
 }
 
 /** In °C an hour. That much of the day's heat went into the walls. */
@@ -76,7 +79,7 @@ export function fitBalance(
       (asked ** 2 + TELLING_DEGREES ** 2);
 
   // All but the first factor are departures from the usual, times the loss.
-  const [loss, free, sun] = regress(
+  const [loss, free, sun, , bend] = regress(
     rows,
     [
       { value: rough, spread: rough * LOSS_SPREAD[knownLoss ? season : 'guessed'] },
@@ -94,11 +97,14 @@ export function fitBalance(
     freeDegrees: usualFree + free.value / believed,
     sunDegrees: USUAL.sunDegrees.value + sun.value / believed,
     usualTemp: meanBy(ran, (day) => daily.indoor[day]!),
+    usualOutdoor: meanOutdoor,
+    compensation: bend.value / believed,
   };
 }
 
 /** The degrees that a day's weather leaves for the heating to make up. NaN where it is unknown. */
 export function degreesAsked(balance: HeatBalance, { daily }: RoomHours, day: number): number {
-  const { usualTemp, freeDegrees, sunDegrees } = balance;
-  return Math.max(0, usualTemp - daily.outdoor[day]! - freeDegrees - sunDegrees * daily.sun[day]!);
+  const { usualTemp, usualOutdoor, compensation, freeDegrees, sunDegrees } = balance;
+  const outdoor = usualOutdoor + (1 - compensation) * (daily.outdoor[day]! - usualOutdoor);
+  return Math.max(0, usualTemp - outdoor - freeDegrees - sunDegrees * daily.sun[day]!);
 }

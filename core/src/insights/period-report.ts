@@ -12,6 +12,8 @@ import type { Steps } from './steps';
 import { dateAt, daysIn, hoursIn, rangeOf, usedIn, type SeasonStudy } from './study';
 
 const DRIFT_DIFFERENCE = 15;
+/** Every fifth hour comes round to each time of day. */
+const SAMPLED_HOURS = 5;
 
 type Bars = Insights['bars'];
 type PeriodReport = Omit<Insights, 'seasons' | 'suggestions' | 'applied'>;
@@ -77,7 +79,7 @@ export function savedEnergyOf(
 
 function commonestComfort({ hours }: RoomSavings, { from, until }: DayRange): number | null {
   const counts = new Uint16Array(100);
-  for (let hour = 24 * from; hour < 24 * until; hour += 1) {
+  for (let hour = 24 * from; hour < 24 * until; hour += SAMPLED_HOURS) {
     const halves = Math.round(2 * Math.abs(hours.comfort[hour] || 0));
     counts[halves] = (counts[halves] ?? 0) + 1;
   }

@@ -27,13 +27,13 @@ export interface RoomResponse {
   excess: number;
 }
 
-/** What the emitter gives off in each hour. */
-export function emitted(output: Float32Array, emitterHours: number): Float32Array {
+/** What the emitter gives off in each hour, from a day on. */
+export function emitted(output: Float32Array, emitterHours: number, fromDay = 0): Float32Array {
   const kept = Math.exp(-1 / emitterHours);
   const keptOnAverage = emitterHours * (1 - kept);
   const given = new Float32Array(output.length);
   let level = 0;
-  for (let hour = 0; hour < output.length; hour += 1) {
+  for (let hour = 24 * fromDay; hour < output.length; hour += 1) {
     const aim = output[hour]!;
     given[hour] = aim + (level - aim) * keptOnAverage;
     level = aim + (level - aim) * kept;
@@ -104,7 +104,7 @@ export function fitResponse(hours: RoomHours, balance: HeatBalance, days: number
   const { emitterHours, factors } = EMITTER_HOURS.map((emitterHours) => ({
     emitterHours,
     ...regress(
-      spansOf(hours, emitted(hours.output, emitterHours), balance, busiest),
+      spansOf(hours, emitted(hours.output, emitterHours, busiest[0]), balance, busiest),
       [
         USUAL_QUICK,
         { value: usualRate, spread: usualRate },

@@ -23,18 +23,19 @@ export function comfortAllDay({ comfort }: RoomHours): Settings {
 
 /** The targets that the household chose on these days, averaged into one week. */
 export function livedWeek({ target }: RoomHours, days: number[]): Settings {
-  const targets = unknowns(HOURS_PER_WEEK);
+  const sums = new Float32Array(HOURS_PER_WEEK);
   const counts = new Uint16Array(HOURS_PER_WEEK);
   for (const day of days) {
-    for (let hour = 24 * day; hour < 24 * day + 24; hour += 1) {
-      const chosen = target[hour] ?? NaN;
+    const firstSlot = 24 * (day % 7);
+    for (let hour = 0; hour < 24; hour += 1) {
+      const chosen = target[24 * day + hour] ?? NaN;
       if (Number.isNaN(chosen)) continue;
-      const slot = hour % HOURS_PER_WEEK;
-      const mean = targets[slot] || chosen;
-      targets[slot] = mean + (chosen - mean) / (counts[slot] = (counts[slot] ?? 0) + 1);
+      const slot = firstSlot + hour;
+      sums[slot] = (sums[slot] ?? 0) + chosen;
+      counts[slot] = (counts[slot] ?? 0) + 1;
     }
   }
-  return { targets, perHour: 1 };
+  return { targets: sums.map((sum, slot) => sum / (counts[slot] ?? 0)), perHour: 1 };
 }
 
 /** An ordinary week on a schedule: no modes, holds, exceptions or early starts. */

@@ -49,9 +49,7 @@ export function CostLinks({ home, costs }: { home: Home; costs: Costs }): ReactN
           icon={ReceiptText}
           title="Yearly figure"
           subtitle={
-            yearlyKwh
-              ? `${formatKwh(yearlyKwh)} for ${season}`
-              : 'The quick way in: two figures from your bill'
+            yearlyKwh ? `${formatKwh(yearlyKwh)} for ${season}` : 'The quick way in, from your bill'
           }
           onPress={() => navigation.navigate('EnergyUse', { season })}
         />

@@ -21,7 +21,7 @@ export function MonthCard({ costs, month }: { costs: Costs; month: MonthCost }):
       </View>
       <Stack gap="none">
         <Text variant="label">
-          Likely {formatAmount(likely, costs)} for the month, give or take{' '}
+          Likely {formatAmount(likely, costs)} for the month, give or take&nbsp;
           {formatAmount(margin, costs)}
         </Text>
         <Text variant="caption" tone="muted">

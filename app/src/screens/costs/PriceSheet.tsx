@@ -79,6 +79,7 @@ export function PriceSheet({ home, costs, today, price, onClose }: PriceSheetPro
         control={control}
         name="pricePerKwh"
         label={`Price of one ${unit}`}
+        suffix={others.length > 0 ? tariff?.currency : undefined}
         hint="With tax. 12 cents or pence is 0.12."
         inputMode="decimal"
       />

@@ -98,6 +98,7 @@ export function ReadingSheet({ home, costs, reading, onClose }: ReadingSheetProp
       {doubt && <Notice tone="warning" title="Is that right?" message={doubt} />}
       {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
       <Button
+        variant={doubt ? 'outline' : 'solid'}
         label={doubt ? 'Save it as typed' : 'Save reading'}
         disabled={!online}
         loading={saving}

@@ -8,7 +8,8 @@ import { loadHomeFacts, requireSnapshot } from '../../foundation/snapshot';
 import type { HomeRow } from '../../models/homes';
 import type { RoomRow } from '../../models/rooms';
 import { scheduleView } from '../schedules/schedule-view';
-import { closeFinishedDays, loadDays } from './room-days';
+import { loadDays } from './load-days';
+import { closeFinishedDays } from './room-days';
 
 /** Twelve months are compared with the twelve before, and so is the meter. */
 export const BOTH_YEARS = 2 * PERIOD_DAYS.year;

@@ -41,11 +41,18 @@ export async function insightsView(
   asked: InsightsView,
 ): Promise<Insights> {
   const { db, clock } = context;
-  const history = await loadHistory(context, homeId, BOTH_YEARS);
+  const history = await loadHistory(
+    context,
+    homeId,
+    asked.period === 'year' ? BOTH_YEARS : undefined,
+  );
   const { home, rooms, today } = history;
   const { study, period, seasons } = await inSlices(
     chooseView(rooms, { systemMode: home.systemMode, today }, asked),
   );
+  if (period === 'year' && !asked.period)
+    return insightsView(context, homeId, { period, season: study.season });
+
   const metering = meteringOf(study, await loadCostFacts(db, history, study));
   const { suggestions, applied } = await answeredSuggestions(db, history, study, clock.now());
   return {

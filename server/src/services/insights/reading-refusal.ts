@@ -29,7 +29,7 @@ export function readingRefusal(
       const used = formatMeterValue(Math.round(Math.abs(value - other.value)), meter);
       const advice =
         problem.meant === undefined
-          ? 'Please check the digits'
+          ? 'Please check the digits.'
           : `Did you mean ${formatMeterValue(problem.meant, meter)}?`;
       return conflict(
         'reading_unlikely',

@@ -1,13 +1,8 @@
-import {
-  summariseDays,
-  type DateSpan,
-  type InsightReading,
-  type RoomDay,
-} from '@roomtide/core/insights';
+import { summariseDays, type InsightReading } from '@roomtide/core/insights';
 import { addDays, instantOf, localDate, toIso } from '@roomtide/core/time';
 import { runNamed, type Queries } from '../../database/connection';
 import type { HomeRow } from '../../models/homes';
-import { airingsSchema, holdsSchema, roomDays } from '../../models/insights';
+import { roomDays } from '../../models/insights';
 
 /** Keeps each piece of work short, also where two years have to be caught up on. */
 const DAYS_AT_A_TIME = 10;
@@ -27,19 +22,6 @@ const READINGS = `
   from readings
   where room_id = $1 and at >= $2 and at < $3
   order by readings.at`;
-
-// Plain SQL: mapping two years of a home through the ORM costs more than studying them.
-const DAYS = `
-  select date::text, season, hours, nullif(airings::text, '[]')::json as airings,
-    nullif(holds::text, '[]')::json as holds,
-    heating_minutes as "heatingMinutes", cooling_minutes as "coolingMinutes",
-    recorded_minutes as "recordedMinutes", unknown_minutes as "unknownMinutes",
-    estimated_minutes as "estimatedMinutes", comfort_minutes as "comfortMinutes",
-    on_target_minutes as "onTargetMinutes", damp_minutes as "dampMinutes",
-    absent_minutes as "absentMinutes"
-  from room_days
-  where room_id = $1 and date >= $2 and date < $3
-  order by room_days.date`;
 
 interface Progress {
   roomId: string;
@@ -92,20 +74,4 @@ export async function closeSomeDays(queries: Queries, home: Home): Promise<'done
 
 export async function closeFinishedDays(queries: Queries, home: Home): Promise<void> {
   while ((await closeSomeDays(queries, home)) === 'more');
-}
-
-/** Oldest first. */
-export async function loadDays(
-  queries: Queries,
-  roomId: string,
-  { from, until }: DateSpan,
-): Promise<RoomDay[]> {
-  const statement = { name: 'room_days', text: DAYS, values: [roomId, from, until] };
-  type Row = Omit<RoomDay, 'airings' | 'holds'> & Record<'airings' | 'holds', unknown>;
-  return (await runNamed<Row>(queries, statement)).rows.map((row) =>
-    Object.assign(row, {
-      airings: row.airings ? airingsSchema.parse(row.airings) : [],
-      holds: row.holds ? holdsSchema.parse(row.holds) : [],
-    }),
-  );
 }

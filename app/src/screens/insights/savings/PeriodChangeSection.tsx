@@ -49,7 +49,7 @@ export function PeriodChangeSection({ insights }: { insights: Insights }): React
         <ListRow
           icon={Sun}
           title="Everything else"
-          subtitle="Sun, airing and visitors"
+          subtitle="Airing, cooking and visitors"
           right={<Part percent={total - weather - settings} />}
         />
       </ListGroup>
