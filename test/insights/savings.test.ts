@@ -78,7 +78,7 @@ describe('the figure', () => {
     expect(report(changed(STEADY, () => ({ outdoor: null }))).savings).toEqual({
       status: 'noOutdoor',
     });
-    expect(report(changed(STEADY, () => ({ temp: null }))).savings).toEqual({ status: 'noIndoor' });
+    expect(report(changed(STEADY, () => ({ temp: null }))).savings).toEqual({ status: 'poorFit' });
   });
 
   it.each([

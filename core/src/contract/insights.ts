@@ -24,7 +24,8 @@ const readySchema = estimateSchema.extend({ status: z.literal('ready') });
 const savingsSchema = z.discriminatedUnion('status', [
   readySchema,
   z.object({ status: z.literal('fewDays'), usableDays: z.int() }),
-  z.object({ status: z.enum(['noOutdoor', 'noIndoor']) }),
+  /** Nothing can be fitted to a room whose temperature is not known. */
+  z.object({ status: z.enum(['noOutdoor', 'poorFit']) }),
 ]);
 export type Savings = z.infer<typeof savingsSchema>;
 

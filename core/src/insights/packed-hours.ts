@@ -1,5 +1,5 @@
 // A day's hourly values as 16-bit integers, high byte first. So a year of a home loads without being parsed.
-import { unknowns } from './numbers';
+import { clamp, unknowns } from './numbers';
 
 /** What each measure is multiplied by. Stored days depend on these and on their order. */
 const SCALES = { indoor: 100, outdoor: 100, sun: 10, target: 100, comfort: 100, open: 10_000 };
@@ -18,7 +18,9 @@ export function packHours(hours: Record<HourlyMeasure, number>[]): Uint8Array {
   const bytes = new DataView(new ArrayBuffer(BYTES_PER_MEASURE * MEASURES.length));
   MEASURES.forEach((measure, place) =>
     hours.forEach(({ [measure]: value }, hour) => {
-      const packed = Number.isNaN(value) ? UNKNOWN : Math.round(value * SCALES[measure]);
+      const packed = Number.isNaN(value)
+        ? UNKNOWN
+        : clamp(Math.round(value * SCALES[measure]), UNKNOWN + 1, -UNKNOWN - 1);
       bytes.setInt16(BYTES_PER_MEASURE * place + 2 * hour, packed);
     }),
   );

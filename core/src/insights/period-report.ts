@@ -95,7 +95,7 @@ function roomInsight(
 ): RoomInsight {
   const { room, used, learned } = one;
   const unlearned: Savings =
-    used > 0 ? { status: 'noIndoor' } : { status: 'fewDays', usableDays: 0 };
+    used > 0 ? { status: 'poorFit' } : { status: 'fewDays', usableDays: 0 };
   return {
     roomId: room.id,
     hours: roundTo(hoursIn(one, range, season), 1),

@@ -44,8 +44,7 @@ export function whatIsMissing(study: SeasonStudy, { from, until }: DayRange): No
     study.rooms.some(({ hours }) => !Number.isNaN(hours.daily.outdoor[day]));
   const active = study.activeDays.filter((day) => from <= day && day < until);
   const usableDays = active.filter(hasOutdoor).length;
-  if (usableDays >= MIN_USABLE_DAYS)
-    return study.learned.length > 0 ? null : { status: 'noIndoor' };
+  if (usableDays >= MIN_USABLE_DAYS) return study.learned.length > 0 ? null : { status: 'poorFit' };
   const latest = active.at(-1);
   return latest === undefined || hasOutdoor(latest)
     ? { status: 'fewDays', usableDays }

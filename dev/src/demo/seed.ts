@@ -5,6 +5,7 @@ import { memberships } from '@roomtide/server/models/homes';
 import { schedules } from '@roomtide/server/models/schedules';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import type { HomeChange } from '@roomtide/server/foundation/home-change';
+import { sendMonthSummary } from '@roomtide/server/services/insights/month-summary';
 import { eq } from 'drizzle-orm';
 import { newInstallation } from '../devices';
 import type { SimulatedHouse } from '../house';
@@ -95,6 +96,7 @@ export async function seedDemoHome(
   await moveMember(world, true);
   await recordMeters(world, home.id, home.meter);
   await recordPastChange(world, home.id);
+  await changeHome(world.context, home.id, sendMonthSummary);
   return home;
 }
 

@@ -28,7 +28,7 @@ function whatIsMissing(savings: Missing, season: SystemMode, home: Home): [strin
         'Weather unavailable',
         'Savings need the outdoor temperature, which is not coming in. Days count again once it does.',
       ];
-    case 'noIndoor':
+    case 'poorFit':
       return [
         'No room temperatures',
         'Savings need each room’s temperature, and none was recorded in this period.',

@@ -38,7 +38,7 @@ const WORDS = {
 const NO_FIGURE = {
   fewDays: 'Not enough days yet',
   noOutdoor: 'No outdoor temperature',
-  noIndoor: 'Its temperature is not known',
+  poorFit: 'Its temperature is not known',
 };
 
 export function RoomsSection({
