@@ -198,6 +198,7 @@ export const costRoutes = defineRoutes({
     access: 'household',
     summary:
       "This month's cost, the meter's readings and the prices; by default for the current season",
+    heavy: true,
     query: z.object({ season: systemModeSchema.optional() }),
     response: costsSchema,
   },
@@ -230,6 +231,7 @@ export const costRoutes = defineRoutes({
     path: '/homes/:id/meter-readings',
     access: 'household',
     summary: 'Add a reading, or 409 if it looks mistyped and is not confirmed',
+    heavy: true,
     body: newMeterEntrySchema,
     response: z.object({ id: idSchema }),
   },
@@ -238,6 +240,7 @@ export const costRoutes = defineRoutes({
     path: '/homes/:id/meter-readings/:readingId',
     access: 'household',
     summary: 'Correct a reading, with the same checks',
+    heavy: true,
     body: meterEntrySchema,
     response: doneSchema,
   },

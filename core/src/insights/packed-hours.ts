@@ -1,5 +1,6 @@
 // A day's hourly values as 16-bit integers, high byte first. So a year of a home loads without being parsed.
-import { clamp, unknowns } from './numbers';
+import { clamp } from '../rounding';
+import { unknowns } from './numbers';
 
 /** What each measure is multiplied by. Stored days depend on these and on their order. */
 const SCALES = { indoor: 100, outdoor: 100, sun: 10, target: 100, comfort: 100, open: 10_000 };
