@@ -4,7 +4,7 @@ import {
 } from '@roomtide/app/src/screens/location/coordinates';
 import { HOUR, MINUTE, toIso } from '@roomtide/core/time';
 import { screen } from '@testing-library/react-native';
-import { aHome, aMode, id, NOW, someFacts } from './support/fixtures';
+import { aHome, aMode, aRoom, id, NOW, someFacts } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
 import { aPrediction, COMFORT_AT, forecast } from './support/weather-fixtures';
@@ -15,6 +15,7 @@ describe('weather and prediction', () => {
     await press(/Low of −12° tonight\. Heating starts 60 min early, sooner in 1 room\./);
 
     await screen.findByText('Heating starts 60 min early');
+    expect(screen.getByText('Elm Street')).toBeOnTheScreen();
     expect(screen.getByLabelText(/Forecast for the next 24 hours.*lowest −12\.0°/)).toBeTruthy();
     expect(
       screen.getByText('Starts at 03:45, warm by 06:00 2 h 15 min early, as learned'),
@@ -22,12 +23,26 @@ describe('weather and prediction', () => {
     expect(screen.getByText('Starts at 05:00 60 min early for the cold')).toBeTruthy();
   });
 
-  it('promises no early start during a holiday', async () => {
+  it('promises no early start during a holiday, and names the rooms on hold', async () => {
+    const hold = {
+      temp: 25,
+      until: aMode().endAt,
+      kind: 'hours',
+      source: 'app',
+      author: null,
+      waiting: false,
+    };
     const active = aMode({ type: 'holiday', setbackTemp: 16 });
     await renderApp({
-      answers: { getPrediction: aPrediction(), getModes: { active, booked: [] } },
+      answers: {
+        getPrediction: aPrediction(),
+        getModes: { active, booked: [] },
+        listRooms: [aRoom({ hold })],
+      },
     });
-    expect(await screen.findByText('Low of −12° tonight. Rooms stay at 16°.')).toBeTruthy();
+    expect(
+      await screen.findByText('Low of −12° tonight. Rooms stay at 16°. Living room is on hold.'),
+    ).toBeTruthy();
   });
 
   it('does not call it the night’s low while it goes on falling', async () => {

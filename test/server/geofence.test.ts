@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
+import { startMode } from '@roomtide/server/services/modes/start-mode';
 import { expect, test } from 'vitest';
 import { startServer } from './support/test-server';
 
@@ -156,6 +157,15 @@ test('a party started while out outlasts coming and going, and its pause ends wi
 
   await anna.ok('cancelMode', { params: { ...params, modeId } });
   expect([await mode(), (await call('getGeofence')).pausedUntil]).toEqual(['away', null]);
+});
+
+test('a party started by voice pauses geofencing too', async () => {
+  const { server, params, mode, allLeave } = await household();
+  await server.change(params.id, (change) =>
+    startMode(change, party, { source: 'voice', createdBy: null }),
+  );
+  await allLeave();
+  expect(await mode()).toBe('party');
 });
 
 test('a party shortens no pause, and can do without its own', async () => {
