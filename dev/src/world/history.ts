@@ -1,4 +1,4 @@
-import { READING_SPAN, planSchema, type RoomFacts } from '@roomtide/core/contract';
+import { READING_SPAN, planSchema } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import type { Database } from '@roomtide/server';
 import { only } from '@roomtide/server/database/connection';
