@@ -76,7 +76,8 @@ describe('a database of release 1.0', () => {
   afterAll(() => server.close().then(database.drop));
 
   test('keeps every row, and each can be read', async () => {
-    const { energy_uses, room_days: _madeAgainFromReadings, ...kept } = countsBefore;
+    // Days and room models are worked out again from the readings.
+    const { energy_uses, room_days, thermal_models, ...kept } = countsBefore;
     expect(await rowCounts()).toMatchObject({ ...kept, cost_settings: energy_uses });
     for (const table of tables) await database.db.select().from(table);
   });
