@@ -1,12 +1,9 @@
 import { MAX_PARTY_MINUTES, type Reason, type RoomFacts } from '../contract';
-import { HOUR, MINUTE } from '../time';
+import { MINUTE } from '../time';
 import type { Period } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
-import { warmUpsBefore } from './scheduled-stretches';
 import { FROST_FLOOR, asksMore, leastAsking, levelTemp, mayRun } from './temperatures';
-
-/** Stands in the plan until the room's own lead is worked out, a day before. */
-const UNPLANNED_HOMECOMING_LEAD = 3 * HOUR;
+import { homecomingWarmUp, warmUpsBefore } from './warm-ups';
 
 /** Something that outranks the schedule for a time. */
 export interface Override extends Period {
@@ -48,7 +45,7 @@ function homecomingOverrides(
 ): Override[] {
   // Or else a slow floor would warm up from the first minute of a short Away.
   const halfway = end - Math.floor((end - start) / 2 / MINUTE) * MINUTE;
-  return warmUpsBefore(facts, end, UNPLANNED_HOMECOMING_LEAD)
+  return [homecomingWarmUp(facts, end), ...warmUpsBefore(facts, end)]
     .filter(({ target }) => asksMore(facts.systemMode, target, setback))
     .sort((a, b) => Math.abs(b.target - setback) - Math.abs(a.target - setback))
     .map((warmUp) => ({ ...warmUp, start: Math.max(warmUp.start, halfway), end }));

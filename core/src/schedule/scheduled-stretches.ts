@@ -1,66 +1,8 @@
-import type { PlannedStart, RoomFacts, Stretch } from '../contract';
-import { DAY, HOUR, MINUTE } from '../time';
+import type { RoomFacts, Stretch } from '../contract';
 import type { ComfortPeriod } from './comfort-calendar';
-import { comfortPeriods, scheduledTemp } from './comfort-periods';
-import { NO_EARLY_START } from './defaults';
+import { comfortPeriods } from './comfort-periods';
 import { asksMore, levelTemp } from './temperatures';
-
-type EarlyStart = RoomFacts['earlyStart'];
-
-/** So that a station that has lost its server still has its rooms warm on time. */
-const REPEAT = { days: 6, within: 2 * HOUR };
-
-/** The lead for cold weather is for heating alone. */
-function earlyStartOf({ systemMode, earlyStart }: RoomFacts): EarlyStart {
-  if (systemMode === 'heating') return earlyStart;
-  const planned = earlyStart.planned.filter(({ reason }) => reason === 'warmOnTime');
-  return { ...NO_EARLY_START, planned };
-}
-
-function longestLead({ coldLeadMinutes, planned }: EarlyStart): number {
-  return planned.reduce(
-    (longest, { startAt, comfortAt }) => Math.max(longest, comfortAt - startAt),
-    coldLeadMinutes * MINUTE,
-  );
-}
-
-function isSameTimeOfALaterDay(at: number, than: number): boolean {
-  const days = Math.round((at - than) / DAY);
-  return days > 0 && days <= REPEAT.days && Math.abs(at - than - days * DAY) <= REPEAT.within;
-}
-
-function earliestStart(earlyStart: EarlyStart, comfortAt: number, unplannedLead = 0): PlannedStart {
-  const { planned, coldLeadUntil, coldLeadMinutes } = earlyStart;
-  const coldLead = comfortAt < coldLeadUntil ? coldLeadMinutes * MINUTE : 0;
-  const known =
-    planned.find((start) => start.comfortAt === comfortAt) ??
-    planned.find(
-      (start) =>
-        unplannedLead === 0 && start.daily && isSameTimeOfALaterDay(comfortAt, start.comfortAt),
-    );
-  const lead = known ? known.comfortAt - known.startAt : unplannedLead;
-  const reason = lead > coldLead ? (known?.reason ?? 'warmOnTime') : 'earlyStart';
-  return { startAt: comfortAt - Math.max(lead, coldLead), comfortAt, reason };
-}
-
-interface WarmUp {
-  start: number;
-  target: number;
-  reason: PlannedStart['reason'];
-}
-
-/** The warm-ups that are under way just before `end`: for that very time, or for comfort after it. */
-export function warmUpsBefore(facts: RoomFacts, end: number, unplannedLead = 0): WarmUp[] {
-  const earlyStart = earlyStartOf(facts);
-  const later = [...comfortPeriods(facts, end, end + longestLead(earlyStart))].filter(
-    ({ start }) => start > end,
-  );
-  const then = facts.schedule ? scheduledTemp(facts, end) : facts.manualTarget;
-  return [{ start: end, temp: then }, ...later].flatMap(({ start, temp }) => {
-    const { startAt, reason } = earliestStart(earlyStart, start, start === end ? unplannedLead : 0);
-    return startAt < end ? { start: startAt, target: temp, reason } : [];
-  });
-}
+import { earliestStart, earlyStartOf, longestLead } from './warm-ups';
 
 type Phase = Omit<Stretch, 'at'> & { until: number };
 

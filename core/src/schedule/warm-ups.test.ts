@@ -38,6 +38,12 @@ describe('a hold at night', () => {
     expect(night(changes)).toBe(`0h ${changes.temp ?? 17.5} hold, 6h 21 comfort`);
   });
 
+  it('is not cut short by a frost where it is comfort that ends', () => {
+    const earlyStart = { coldLeadMinutes: 30, coldLeadUntil: at(24), planned: [] };
+    const evening = { ...hold, temp: 15, until: at(22) };
+    expect(hours({ hold: evening, earlyStart }, 20, 23)).toBe('20h 15 hold, 22h 17 eco');
+  });
+
   it('stays under Away, and is not brought back by an Away that starts after it gave way', () => {
     const away = (start) => ({ modes: [{ type: 'away', startAt: at(start), endAt: null }] });
     expect(night({}, away(-2))).toBe('0h 17.5 hold, 6h 17 away');

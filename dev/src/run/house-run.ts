@@ -28,7 +28,7 @@ export interface HouseRunOptions {
   /** A whole minute. */
   from: number;
   settings?(room: SimulatedRoom): RoomSettings;
-  /** The cold-weather early start, which Warm on time needs too. */
+  /** The cold-weather early start. */
   prediction?: boolean;
   /** Single events besides a room's habits, such as a window opened once. */
   once?(room: SimulatedRoom): Happening[];

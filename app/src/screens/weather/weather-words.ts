@@ -100,7 +100,8 @@ export function roomLead(home: Home, { warmOnTime, learned, next }: RoomPredicti
   const minutes = Math.round((Date.parse(next.comfortAt) - Date.parse(next.startAt)) / MINUTE);
   if (next.reason === 'earlyStart') return `${start}\n${minutes} min early for the cold`;
   if (next.reason === null) {
-    if (!warmOnTime) return `${start}, as scheduled`;
+    // Only a start that was worked out from the room's temperature knows whether it is late.
+    if (!warmOnTime || (learned && next.late === undefined)) return `${start}, as scheduled`;
     return `${start}, as scheduled\n${learned ? `It should still be ${ready} enough` : 'Still learning'}`;
   }
   const by = `${ready} by ${formatTime(next.comfortAt, home.timezone)}`;
