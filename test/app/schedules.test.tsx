@@ -56,7 +56,8 @@ test('the list says which rooms use each schedule, and a template starts a new o
   expect(screen.getByText('Not used by any room')).toBeOnTheScreen();
 
   await press('New schedule');
-  await press(/Bathroom.*23°/);
+  expect(await screen.findByRole('button', { name: /Bathroom/ })).toHaveTextContent(/evenings23°$/);
+  await press(/Bathroom/);
   await press(/Rooms/);
   await press('Bedroom', 'checkbox');
   expect(screen.getByText('Will leave Everyday')).toBeOnTheScreen();

@@ -22,7 +22,7 @@ export function Touchable({
     <Pressable
       role="button"
       onPressIn={({ nativeEvent: { pageX: x, pageY: y, timestamp: at } }) => {
-        stray.current = isStrayTap({ control: stray, x, y, at });
+        stray.current = isStrayTap({ control: stray, x, y }, at);
       }}
       onPress={(event) => {
         if (!stray.current) onPress?.(event);

@@ -77,8 +77,7 @@ export function Dial(props: DialProps): ReactNode {
       const offRing = Math.abs(Math.hypot(x - CENTRE, y - CENTRE) - RING_RADIUS);
       const temp = tempAt({ x, y });
       if (offRing >= 22 || temp < LIMITS.minTarget || temp > LIMITS.maxTarget) return;
-      const tap = { control: position, x: absoluteX, y: absoluteY, at: performance.now() };
-      if (!isStrayTap(tap)) jumpTo(temp);
+      if (!isStrayTap({ control: position, x: absoluteX, y: absoluteY })) jumpTo(temp);
     });
 
   const knobPlace = useAnimatedStyle(() => {

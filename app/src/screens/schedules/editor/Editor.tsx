@@ -22,7 +22,6 @@ import {
   Stack,
   TextField,
   ZoneNote,
-  toast,
 } from '../../../components';
 import { useDiscardPrompt } from '../../../navigation/useDiscardPrompt';
 import { useNow } from '../../../store/useNow';
