@@ -10,7 +10,7 @@ const OK = { ok: true } as const;
 const NEWS = { type: 'home.changed', homeId, topic: 'installer' } as const;
 
 it('leads from an empty network to sorted rooms, and does not let the boiler be forgotten', async () => {
-  let setup = aSetup({ stationOnline: false, networkListed: false });
+  let setup = aSetup({ stationOnline: false, stationConnected: false, networkListed: false });
   const { api, emit, navigate } = await renderApp({
     answers: {
       listRooms: [],
@@ -28,6 +28,7 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
 
   const others = [
     aDevice('sensor', 'Kitchen sensor'),
+    aDevice('relay', 'Freezer'),
     ...[1, 2, 3].map((n) => aDevice('relay', `Output ${n}`)),
   ];
   await become({
@@ -40,6 +41,7 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
     devices: [...others, aDevice('valve', 'Aqara valve', { status: { setpoint: 24 } })],
   });
 
+  await screen.findByText('4 to sort');
   await press('Aqara valve, Radiator valve, 19.0°, Turned');
   await press('New room', 'radio');
   screen.getByText('A new room joins the schedule “Everyday”.');
@@ -68,7 +70,7 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
     ],
     boilerId: 'Output-1',
     outdoorId: null,
-    unusedIds: ['Output-3'],
+    unusedIds: ['Freezer', 'Output-3'],
     warmOnTime: true,
   });
 });

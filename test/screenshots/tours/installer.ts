@@ -1,3 +1,5 @@
+import { addUnclaimedHouse } from '@roomtide/dev/demo/seed';
+
 export const installer = {
   legs: {
     async onSite(phone, { home }) {
@@ -30,14 +32,6 @@ export const installer = {
       await phone.sheet('Change the PIN', 'change-pin');
     },
 
-    async newStation(phone) {
-      await phone.signIn();
-      await phone.openTab('More');
-      await phone.screen('Rooms and devices', 'rooms-and-devices');
-      await phone.tap('Account');
-      await phone.screen('Base station', 'new-station');
-    },
-
     async support(phone) {
       await phone.signIn();
       await phone.openTab('More', 'Remote');
@@ -62,6 +56,21 @@ export const installer = {
       await owner.ok('revokeGrant', { params: { ...params, grantId: id } });
       await phone.see('Access ended');
       await phone.shot('access-ended');
+    },
+
+    async newStation(phone, { world }) {
+      const { label } = await addUnclaimedHouse(world);
+      await phone.signIn();
+      await phone.openTab('More');
+      await phone.screen('Rooms and devices', 'rooms-and-devices');
+      await phone.tap('Account', 'Base station');
+      await phone.type('Serial', label.serial);
+      await phone.type('Pairing code', label.pairingCode);
+      await phone.shot('new-station');
+      await phone.tap('Move this home', 'Move now');
+      await phone.see('Moved to the new base station');
+      await phone.tap('Back');
+      await phone.screen('Rooms and devices', 'not-paired');
     },
   },
 };

@@ -20,6 +20,8 @@ export function RelayTest({
     request('testRelay', { params: { id }, body: { deviceId } }),
   );
   const running = relayTest?.deviceId === device.id ? relayTest : null;
+  const isOn = !running && device.status?.active === true;
+  const offer = isOn ? 'It is on already' : `Switch on for ${RELAY_TEST_MINUTES} min`;
   return (
     <>
       <FieldError message={test.error?.message} />
@@ -27,11 +29,11 @@ export function RelayTest({
         {running && <Countdown until={running.until} />}
         <Button
           grow
-          label={running ? 'End the test' : `Switch on for ${RELAY_TEST_MINUTES} min`}
+          label={running ? 'End the test' : offer}
           icon={Power}
           variant="outline"
           size="small"
-          disabled={!online || !stationConnected}
+          disabled={!online || !stationConnected || isOn}
           loading={test.isPending}
           onPress={() => test.mutate(running ? null : device.id)}
         />

@@ -39,10 +39,12 @@ function proposedPlaces({
   rooms,
   boilerId,
   outdoorId,
+  unusedIds,
 }: Setup['proposal']): Map<string | null, string> {
   return new Map([
     [boilerId, 'boiler'],
     [outdoorId, 'outdoor'],
+    ...unusedIds.map((id) => [id, 'unused'] as const),
     ...rooms.flatMap((room) => room.deviceIds.map((id) => [id, idOf(room)] as const)),
   ]);
 }

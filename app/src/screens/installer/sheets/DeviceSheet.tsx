@@ -22,7 +22,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../../components';
-import { capitalise, formatPercent, formatTemp } from '../../../format';
+import { capitalise, formatTemp } from '../../../format';
 import { useNow } from '../../../store/useNow';
 import { batteryBadge, DEVICE_ICONS, signalBadge } from '../../../format/devices';
 import { ROLES, UNUSABLE_REASONS, whatItIs } from '../../devices/device-words';
