@@ -1,4 +1,3 @@
-export type { ReadDevice } from './climate';
-export { HouseControl, LONGEST_STEP, type HouseReport } from './house-control';
+export { HouseControl, LONGEST_STEP } from './house-control';
 export { houseMemorySchema, type HouseMemory } from './memory';
-export { turnEnd, type Turn } from './program';
+export { turnEnd } from './program';

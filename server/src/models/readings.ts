@@ -44,7 +44,6 @@ export const readings = pgTable(
   (table) => [primaryKey({ columns: [table.roomId, table.at] })],
 );
 affects(readings, []);
-export type ReadingRow = typeof readings.$inferSelect;
 
 /** The readings of one hour of the home's clock, from `at` on. The counts are of readings, 0 to 12. */
 export const hourlyReadings = pgTable(

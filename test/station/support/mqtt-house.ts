@@ -48,6 +48,9 @@ export async function runOnMqtt(
   bridge.start();
   for (const [topic, payload] of bridge.retained) await publish(topic, payload, { retain: true });
   bridge.start = () => {};
+  // Aedes drops a retained message that a later one overtakes.
+  const listen = bridge.listen.bind(bridge);
+  bridge.listen = (listener) => listen((topic, payload) => listener(topic, payload, false));
   const leaveBroker = await startOnBroker(bridge, url);
   const log = { info: vi.fn(), warn: vi.fn(), error: vi.fn() };
   const mqtt = connectMqtt({ url, baseTopic: 'zigbee2mqtt' }, log);
