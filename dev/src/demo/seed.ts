@@ -35,11 +35,12 @@ interface SeededHome {
 async function giveDemoSchedules(change: HomeChange): Promise<void> {
   const homeId = change.home.id;
   await change.tx.delete(schedules).where(eq(schedules.homeId, homeId));
-  for (const { rooms, ...schedule } of DEMO_SCHEDULES) {
+  for (const [index, { rooms, ...schedule }] of DEMO_SCHEDULES.entries()) {
     const scheduleId = randomUUID();
     await change.tx.insert(schedules).values({ ...schedule, id: scheduleId, homeId });
     for (const room of change.rooms) {
-      if (rooms.includes(room.name ?? '')) change.updateRoom(room, { scheduleId });
+      // The first is also for any room that no other names.
+      if (index === 0 || rooms.includes(room.name ?? '')) change.updateRoom(room, { scheduleId });
     }
   }
 }

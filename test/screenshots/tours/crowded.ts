@@ -17,11 +17,6 @@ const upstairs = downstairs.map((room) => ({
 async function furnish(world, scene) {
   const home = await addHome(world, { ...scene, design: houseOf(3, [...downstairs, ...upstairs]) });
   const { owner, member, params } = home;
-  await home.change((change) => {
-    const { scheduleId } = change.rooms[0];
-    for (const room of change.rooms.slice(downstairs.length))
-      change.updateRoom(room, { scheduleId });
-  });
   const rooms = (await owner.ok('listRooms', { params })).map(({ id, icon, name }) => ({
     id,
     icon,
