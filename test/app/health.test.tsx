@@ -54,7 +54,7 @@ it('shows a fault in one line on Home, on its room, on Health and to an installe
   await press('Needs attention: No sensor in Living room, and 1 more');
   await screen.findByText('What to do about Low battery');
   await screen.findByLabelText(
-    /^Window valve, Living room, heard \d min ago, Low battery 9%, Signal 80%$/,
+    /^Window valve, Living room, seen \d min ago, Low battery 9%, Signal 80%$/,
   );
 
   await navigate('RoomDetail', { roomId: id(100) });

@@ -18,10 +18,10 @@ test('while the database is cut off requests get a clear 503, and all recovers b
   expect([status, body.code, await readiness()]).toEqual([503, 'unavailable', 503]);
   const report = station.makeReport({ [room.id]: { temp: 18.5 } });
   await expect(station.sendReports([report])).rejects.toThrow('Closed with 1013');
+  expect(await phone.closed).toBe(1013);
 
   await relay.restore();
   await expect.poll(readiness).toBe(200);
-  expect(await phone.closed).toBe(1013);
   await station.connect();
   await station.sendReports([report]);
   await owner.ok('setTarget', { params: { id: room.id }, body: { targetTemp: 23 } });

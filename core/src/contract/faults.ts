@@ -48,7 +48,7 @@ const deviceHealthSchema = z.object({
   name: z.string(),
   kind: deviceKindSchema,
   roomId: idSchema.nullable(),
-  /** Its room's name, "Boiler" or "Outdoors". */
+  /** Its room's name, "Whole house" or "Outdoors". */
   place: z.string(),
   /** Null until the station has reported on it. */
   online: z.boolean().nullable(),

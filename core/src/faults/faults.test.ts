@@ -168,13 +168,6 @@ describe('an episode', () => {
     ]);
   });
 
-  it('of frost waits half an hour in a room that is being aired', () => {
-    const aired = { temp: 4, target: 7, reason: 'window' };
-    expect(watch(H, (minute) => ({ a: minute < 30 && aired, b: aired })).told).toEqual([
-      [30, 'frost b'],
-    ]);
-  });
-
   it('begins with the first unanswered command, and is told ten minutes on', () => {
     const script = (minute) => ({ aValve: minute >= 5 && { unansweredSince: at(5) } });
     expect(watch(H, script).told).toEqual([[15, 'unresponsive aValve']]);

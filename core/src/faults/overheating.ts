@@ -24,8 +24,8 @@ export interface Surroundings {
 }
 
 const COOLING_PER_HOUR = 0.15;
-const HOT = 24.5;
-const EXCESS = 3;
+const HOT = 23.5;
+const EXCESS = 2.5;
 const WARM_OUTSIDE = 15;
 const PATIENCE = 6 * HOUR;
 /** Between these hours it may be the sun, so they count for little. */

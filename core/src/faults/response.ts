@@ -30,7 +30,7 @@ export const UNKNOWN_RESPONSE: Response = { stall: null, slowest: 2 * HOUR, fail
 /** A cooled floor is weak, and rightly falls behind through a sunny afternoon. */
 const LIMITS: Record<SystemMode, { shortfall: number; patience: number }> = {
   heating: { shortfall: 150, patience: 2 * HOUR },
-  cooling: { shortfall: 300, patience: 7 * HOUR },
+  cooling: { shortfall: 200, patience: 7 * HOUR },
 };
 const MOST_PATIENCE = 7 * HOUR;
 const GAIN = 30;

@@ -18,7 +18,6 @@ export const vitalsSchema = z.object({
   measuredAt: z.number().default(0),
   calledAt: z.number().default(0),
   thermometer: z.string().nullable().default(null),
-  frostAt: z.number().nullable().default(null),
   frost: z.boolean().default(false),
   noValve: z.boolean().default(false),
   noSensor: z.boolean().default(false),
@@ -34,8 +33,6 @@ export type Vitals = z.infer<typeof vitalsSchema>;
 const FROST_BELOW = 5;
 /** Higher than `FROST_BELOW`, so that the warning stays on a room that hovers around 5 °C. */
 const THAWED_AT = 6;
-/** Airing in a hard frost chills a room's air for some minutes, but not its pipes. */
-const AIRING_CHILL = HOUR / 2;
 const LONGEST_GAP = HOUR / 2;
 
 interface Circumstances extends Surroundings {
@@ -49,16 +46,6 @@ interface Circumstances extends Surroundings {
 function inSeason(before: Vitals | null, { at, systemMode }: Circumstances): Vitals {
   if (before?.systemMode === systemMode) return before;
   return vitalsSchema.parse({ systemMode, calledAt: at, frost: before?.frost });
-}
-
-function followFrost(
-  before: Vitals,
-  { at, temp }: Moment,
-  isAiring: boolean,
-): Pick<Vitals, 'frostAt' | 'frost'> {
-  if (temp >= (before.frost ? THAWED_AT : FROST_BELOW)) return { frostAt: null, frost: false };
-  const frostAt = before.frostAt ?? (isAiring ? at + AIRING_CHILL : at);
-  return { frostAt, frost: before.frost || at >= frostAt };
 }
 
 export function followVitals(
@@ -86,7 +73,7 @@ export function followVitals(
     ...reported,
     measuredAt: at,
     thermometer,
-    ...followFrost(before, moment, isAiring),
+    frost: temp < (before.frost ? THAWED_AT : FROST_BELOW),
     response: followResponse(before.response, moment, now.cutOff || noValve || isAiring),
     overheating: followOverheating(before.overheating, moment, now),
     stillness: followStillness(stillness, moment),

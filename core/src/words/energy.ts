@@ -29,5 +29,5 @@ export function formatPrice(price: number, currency: string): string {
 
 /** "12,345.6 m³". */
 export function formatMeterValue(value: number, meter: MeterKind): string {
-  return `${formatNumber(value, 3).replace(/\.?0+$/, '')} ${METER_UNITS[meter]}`;
+  return `${formatNumber(value, 3).replace(/\.?0+$/, '')} ${METER_UNITS[meter] ?? 'units'}`;
 }

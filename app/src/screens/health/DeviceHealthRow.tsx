@@ -11,7 +11,7 @@ import { FAULT_SIGNS } from './fault-signs';
 export const DeviceHealthRow = memo(function DeviceHealthRow({ device }: { device: DeviceHealth }) {
   const now = useNow();
   const { name, kind, place, lastSeen, faults } = device;
-  const contact = lastSeen ? `heard ${formatAge(lastSeen, now)}` : 'not heard from yet';
+  const contact = lastSeen ? `seen ${formatAge(lastSeen, now)}` : 'not seen yet';
   const badges = [
     // The battery's own badge says so.
     ...faults

@@ -42,12 +42,16 @@ const RESTRAINTS = orGeneric<Restraint, { badge: RoomBadge; note: string | null 
   { badge: IDLE, note: null },
 );
 
+/** Lacking a valve is no fault in a room whose radiator rests through the cooling season. */
+function heatsOnly({ why, faults }: Room): boolean {
+  return why.reason !== 'off' && !faults.some(({ kind }) => kind === 'noValve');
+}
+
 /** What the room is really doing, as far as anyone knows. */
 export function activityBadge(room: Room, station: StationLink): RoomBadge {
   if (!station.stationOnline) return OFFLINE;
   if (room.noValve) {
-    const isMissing = room.faults.some(({ kind }) => kind === 'noValve');
-    return { label: isMissing ? 'No valve' : 'Not in use', icon: CircleOff };
+    return { label: heatsOnly(room) ? 'Heats only' : 'No valve', icon: CircleOff };
   }
   if (!room.online) return OFFLINE;
   if (room.activity === 'unknown' || !station.stationConnected) return UNKNOWN;
@@ -58,10 +62,11 @@ export function activityBadge(room: Room, station: StationLink): RoomBadge {
 }
 
 /** What the badge leaves unsaid. */
-export function activityNote(room: Room, station: StationLink): string | null {
-  if (!station.stationOnline || !station.stationConnected || !room.online) return null;
-  if (room.noValve)
-    return room.faults.length > 0 ? null : 'Nothing in this room works in this season';
+export function activityNote(room: Room, station: StationStatus): string | null {
+  if (station.waitingForStation) return 'The base station may not have this yet';
+  if (!station.stationOnline || !room.online) return null;
+  if (!station.stationConnected) return 'The base station has lost its connection';
+  if (room.noValve) return heatsOnly(room) ? 'Its valves cannot cool' : null;
   if (room.restraint) return RESTRAINTS[room.restraint].note;
   return room.activity === 'estimated' ? 'An estimate: the valve does not say if it is open' : null;
 }

@@ -14,9 +14,9 @@ function holdBadge({ hold }: Room): RoomBadge | false {
 
 export function roomBadges(room: Room, station: StationLink): RoomBadge[] {
   const activity = activityBadge(room, station);
-  const isUnresponsive = room.faults.some(({ kind }) => kind === 'unresponsive');
-  // An open window says "idle" by itself, and a valve that does not respond says "not known".
-  const isImplied = !activity.tone && (room.windowOpen || isUnresponsive);
+  const isAtFault = room.faults.some(({ kind }) => kind !== 'lowBattery');
+  // An open window says "idle" by itself, and a tick has no place beside a fault.
+  const isImplied = !activity.tone && (room.windowOpen || isAtFault);
   const badges: (RoomBadge | false)[] = [
     !isImplied && activity,
     room.windowOpen && { label: 'Window open', icon: Grid2x2, tone: 'window' },

@@ -32,7 +32,7 @@ export async function listDeviceHealth(queries: Queries, homeId: string): Promis
         name,
         kind,
         roomId,
-        place: room ? roomName(room) : role === 'boiler' ? 'Boiler' : 'Outdoors',
+        place: room ? roomName(room) : role === 'boiler' ? 'Whole house' : 'Outdoors',
         online: inNetwork && (status?.online ?? null),
         batteryPct: status?.batteryPct ?? null,
         batteryLow: status?.batteryLow ?? false,

@@ -12,7 +12,8 @@ export async function watchFaults(
 ): Promise<void> {
   const { tx, home, now } = change;
   if (reports.length === 0) return;
-  const devices = await loadDevicesInUse(tx, home, reports.at(-1)?.devices);
+  const devices =
+    change.station.protocol === 1 ? [] : await loadDevicesInUse(tx, home, reports.at(-1)?.devices);
   const watched = (): WatchedHome => ({
     timezone: home.timezone,
     devices,

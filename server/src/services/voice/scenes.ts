@@ -43,7 +43,8 @@ export function scenes(context: Context, { homeId, userId }: Speaker): Device[] 
       return changeHome(context, homeId, async (change) => {
         if (command.params?.deactivate) await endMode(change, mode, userId);
         else await startMode(change, mode, { source: 'voice', createdBy: userId });
-        return { status: change.home.stationOnline ? 'SUCCESS' : 'PENDING' };
+        const { stationOnline, stationConnected } = change.home;
+        return { status: stationOnline && stationConnected ? 'SUCCESS' : 'PENDING' };
       });
     },
   }));
