@@ -14,7 +14,7 @@ const USUAL_SILENCE = 5 * MINUTE;
 
 /** One output that switches an actuator, a pump or a boiler. */
 export class Relay implements Actuator {
-  private setting = new Setting();
+  private setting = new Setting(USUAL_SILENCE);
   private shown: Value | null = null;
   /** Where it is put once nothing is asked of it. Null while it is left alone. */
   private rest: Value | null = null;
@@ -58,7 +58,7 @@ export class Relay implements Actuator {
     this.put(this.rest, now);
     if (!this.setting.isSettled(now)) return;
     this.rest = null;
-    this.setting = new Setting();
+    this.setting = new Setting(USUAL_SILENCE);
   }
 
   stop(now: number): void {
