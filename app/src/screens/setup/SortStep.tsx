@@ -1,6 +1,6 @@
 import { nameKey, type HomeDevice, type RoomLabel, type Setup } from '@roomtide/core/contract';
 import { isNew } from '@roomtide/core/layout';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { ListGroup, Section, Text } from '../../components';
 import { plural } from '../../format';
 import { ROLES } from '../devices/device-words';
@@ -9,6 +9,9 @@ import { withPlace, withRoom, type Draft, type Edits } from './draft';
 import { DraftRoomCard } from './DraftRoomCard';
 import { SortSheet } from './SortSheet';
 import { useStirrings } from './useStirrings';
+
+/** A phone shows no more rooms than this until it is scrolled. The rest follow the first frame. */
+const ROOMS_AT_FIRST = 3;
 
 export interface StepProps {
   setup: Setup;
@@ -40,6 +43,7 @@ export function SortStep({
 }: StepProps & { errors: (string | undefined)[] }): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const open = setup.devices.find(({ id }) => id === openId);
+  const drawn = useDeferredValue(Infinity, ROOMS_AT_FIRST);
   const stirringOf = useStirrings(setup);
 
   const rowOf = (device: HomeDevice): ReactNode => (
@@ -75,7 +79,7 @@ export function SortStep({
       )}
       {draft.rooms.length > 0 && (
         <Section title="Rooms">
-          {draft.rooms.map((room, index) => (
+          {draft.rooms.slice(0, drawn).map((room, index) => (
             <DraftRoomCard
               key={room.id}
               room={room}
