@@ -61,7 +61,13 @@ export class Memory {
       Math.floor(now / HOUR),
       firing,
       [...this.lowBatteries],
-      Object.values(rooms).map(({ sensorLost, humid }) => [sensorLost, humid]),
+      Object.values(rooms).map(({ sensorLost, humid, window: { episode, tap } }) => [
+        sensorLost,
+        humid,
+        episode?.until,
+        episode?.endAt,
+        tap,
+      ]),
     ]);
     if (facts !== this.savedFacts) this.save();
     this.savedFacts = facts;

@@ -43,7 +43,7 @@ export class NetworkKeeper {
     const usable = this.devices.list().filter(({ kind }) => kind !== 'unusable');
     const ids = new Set([...layout, ...usable].map(({ id }) => id));
     return [...ids].slice(0, MAX_FOUND_DEVICES).map((id) => {
-      const { asleep, likelyActive, ...status } = this.read(id);
+      const { asleep, heldFor, likelyActive, ...status } = this.read(id);
       return status;
     });
   }

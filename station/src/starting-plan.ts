@@ -1,4 +1,10 @@
-import { LIMITS, type FoundDevice, type Plan, type Segment } from '@roomtide/core/contract';
+import {
+  DEFAULT_WINDOW_PLAN,
+  LIMITS,
+  type FoundDevice,
+  type Plan,
+  type Segment,
+} from '@roomtide/core/contract';
 
 /** Between comfort and eco, since a station without a plan does not know the time of day. */
 const TARGET_WITHOUT_PLAN = 19;
@@ -12,6 +18,7 @@ export function startingPlan(found: readonly FoundDevice[]): Plan {
     channels: wiring.filter((wired) => wired.room === room).map(({ channel }) => channel),
     minTarget: LIMITS.minTarget,
     maxTarget: LIMITS.maxTarget,
+    window: DEFAULT_WINDOW_PLAN,
     segments: always,
     fallbackFrom: 0,
     fallbackWeek: always,

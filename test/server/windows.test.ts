@@ -97,12 +97,15 @@ test('open, server restart, close: the scheduled target', async () => {
   expect(await titles()).toHaveLength(1);
 });
 
-test('falling for 45 minutes: one notification', async () => {
+test('falling for 45 minutes: one notification and one reminder', async () => {
   const { report, readRoom, titles, history } = await furnished();
   for (let step = 0; step <= 18; step++) await report(2.5, { temp: 24 - 0.8 * step });
   expect((await readRoom()).windowOpen).toBe(true);
   expect(await history()).toHaveLength(2);
-  expect(await titles()).toEqual(['Window open in Room 1']);
+  expect(await titles()).toEqual([
+    'The window may still be open in Room 1',
+    'Window open in Room 1',
+  ]);
 });
 
 test('two days of late samples with drops and frost in them: history fills, no alert', async () => {

@@ -124,6 +124,8 @@ export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
 export interface DeviceReading extends DeviceStatus {
   /** A thermometer that has said nothing since the station started, and is not overdue yet. */
   asleep: boolean;
+  /** How long after `measuredAt` it last measured the same again. */
+  heldFor?: number;
   /** Where `active` is null: an estimate from its own setpoint and thermometer, if it has both. */
   likelyActive: boolean | null;
 }

@@ -12,8 +12,9 @@ import {
   systemModeSchema,
   targetTempSchema,
 } from './fields';
-import { roomLabelSchema, roomSchema, windowSensitivitySchema } from './rooms';
+import { roomLabelSchema, roomSchema } from './rooms';
 import { defineRoutes } from './route';
+import { windowSensitivitySchema } from './windows';
 import { deviceRoleSchema, equipmentSchema } from './setup';
 import { emitterSchema } from './station-plan';
 

@@ -11,7 +11,7 @@ import { LIMITS } from './limits';
 import { defineRoutes } from './route';
 import { restraintSchema } from './station-report';
 import { holdKindSchema, reasonSchema, roomFactsSchema } from './timeline';
-import { roomWatchSchema } from './windows';
+import { roomWatchSchema, windowSensitivitySchema } from './windows';
 
 export const roomIconSchema = z.enum(
   [
@@ -31,9 +31,6 @@ export const roomIconSchema = z.enum(
   'Choose an icon',
 );
 export type RoomIcon = z.infer<typeof roomIconSchema>;
-
-export const windowSensitivitySchema = z.enum(['low', 'medium', 'high']);
-export type WindowSensitivity = z.infer<typeof windowSensitivitySchema>;
 
 export const holdSchema = z.object({
   temp: z.number(),

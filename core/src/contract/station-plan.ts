@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { deviceIdSchema } from './devices';
 import { channelNumberSchema, idSchema, instantSchema, systemModeSchema } from './fields';
 import type { Reason } from './timeline';
+import { windowSensitivitySchema, windowTapSchema } from './windows';
 
 /** A station only echoes a reason, so it also takes one that is newer than its own program. */
 export const echoedReasonSchema = z.custom<Reason>(
@@ -41,10 +42,16 @@ const roomPlanSchema = roomProgramSchema.extend({
   /** Left as it is on each device unless given. */
   childLock: z.boolean().optional(),
   humidityLimit: z.number().optional(),
+  /** Lets the station pause the room by itself. Without it nothing could lift such a pause. */
+  window: z
+    .object({ sensitivity: windowSensitivitySchema, tap: windowTapSchema.nullable().catch(null) })
+    .optional(),
   /** The program holds a command that is not committed. From `at` on, this one runs instead. */
   unlessCommitted: roomProgramSchema.extend({ at: instantSchema }).optional(),
 });
 export type RoomPlan = z.infer<typeof roomPlanSchema>;
+
+export const DEFAULT_WINDOW_PLAN: RoomPlan['window'] = { sensitivity: 'medium', tap: null };
 
 const placedDeviceSchema = z.object({
   id: deviceIdSchema,

@@ -9,6 +9,7 @@ import {
 } from './fields';
 import { LIMITS } from './limits';
 import { echoedReasonSchema } from './station-plan';
+import { episodeSchema } from './windows';
 
 /** Why a room gets no heat or cold although its target alone would give it some. */
 export const restraintSchema = z.enum([
@@ -28,8 +29,13 @@ export const roomSampleSchema = z.object({
   temp: z.number().nullable(),
   /** When `temp` was measured. It moves only with a new measurement. */
   measuredAt: instantSchema.nullable(),
-  /** The device that `temp` is from. */
+  /** How long after that the same was last measured again. */
+  heldFor: z.number().min(0).optional(),
+  /** The device that `temp` is from, and what was added to its reading. */
   thermometer: deviceIdSchema.nullish(),
+  offset: z.number().optional(),
+  /** With a new `temp`: how the room's model had it moving, in °C an hour, from what its valves did. */
+  expectedRate: z.number().min(-1000).max(1000).optional().catch(undefined),
   /** Thermometers of the room that still talk, and cannot be believed. */
   distrusted: z.array(deviceIdSchema).max(LIMITS.devicesPerHome).optional(),
   humidity: z.number().nullable(),
@@ -55,6 +61,8 @@ export const roomSampleSchema = z.object({
   estimated: z.boolean().default(true),
   /** How far the valves were open during `activeSeconds`, where they say so. */
   opening: z.number().min(0).max(1).optional(),
+  /** The station's own pause for a window: while it lasts, and whenever it changes afterwards. */
+  pause: episodeSchema.optional().catch(undefined),
   /** Present once, when a person turned a wall dial to this value. */
   dial: z.number().optional(),
   /** When that was, if not at this report. */

@@ -2,19 +2,56 @@ import { z } from 'zod';
 import { dateTimeSchema, doneSchema, instantSchema } from './fields';
 import { defineRoutes } from './route';
 
+export const windowSensitivitySchema = z.enum(['low', 'medium', 'high']);
+export type WindowSensitivity = z.infer<typeof windowSensitivitySchema>;
+
 /** `drop` is the five-minute rule, `drift` the second detector, `airing` a tap on "Air the room". */
-export const episodeCauseSchema = z.enum(['drop', 'drift', 'contact', 'airing']);
+const episodeCauseSchema = z.enum(['drop', 'drift', 'contact', 'airing']);
 export type EpisodeCause = z.infer<typeof episodeCauseSchema>;
 
 /** `turnedBack`: the temperature did. `closed`: the contact did. `dismissed`: "Not a window". */
-export const episodeEndingSchema = z.enum([
-  'turnedBack',
-  'closed',
-  'timeUp',
-  'resumed',
-  'dismissed',
-]);
+const episodeEndingSchema = z.enum(['turnedBack', 'closed', 'timeUp', 'resumed', 'dismissed']);
 export type EpisodeEnding = z.infer<typeof episodeEndingSchema>;
+
+const hundredthsSchema = z.int().min(-30_000).max(30_000);
+
+/** One opening of a window, seen or suspected. Temperatures are hundredths of a degree. */
+export const episodeSchema = z.object({
+  /** Names the episode within its room. */
+  startAt: instantSchema,
+  cause: episodeCauseSchema,
+  /** −1 where outside air cools the room, 1 where it warms it. */
+  direction: z.literal([-1, 1]),
+  /** What raised it, where temperature did. */
+  seen: z
+    .object({
+      at: instantSchema,
+      temp: hundredthsSchema,
+      change: hundredthsSchema,
+      minutes: z.number(),
+      humidity: z.boolean(),
+    })
+    .nullable(),
+  startTemp: hundredthsSchema.nullable(),
+  /** The furthest that the room moved in `direction`. */
+  worstTemp: hundredthsSchema.nullable(),
+  /** Null while the window is only suspected. */
+  pausedAt: instantSchema.nullable(),
+  /** Someone chose `until`, so temperature does not end it. */
+  timed: z.boolean(),
+  until: instantSchema,
+  endAt: instantSchema.nullable(),
+  ending: episodeEndingSchema.nullable(),
+  recoveredAt: instantSchema.nullable(),
+});
+export type Episode = z.infer<typeof episodeSchema>;
+
+/** What a person last said of a room's window: "Air the room" or "Keep paused", "Resume now", "Not a window". */
+export const windowTapSchema = z.union([
+  z.object({ at: instantSchema, minutes: z.number() }),
+  z.object({ at: instantSchema, ending: episodeEndingSchema.extract(['resumed', 'dismissed']) }),
+]);
+export type WindowTap = z.infer<typeof windowTapSchema>;
 
 const runningEpisodeSchema = z.object({
   startAt: dateTimeSchema,
@@ -36,6 +73,12 @@ export const roomWatchSchema = z.object({
   frost: z.boolean(),
   /** Present while a window is open or suspected. */
   episode: runningEpisodeSchema.optional(),
+  /** The last episode ran out at `since`, and the room is still `change` degrees from where it began. */
+  leftOpen: z.object({ since: dateTimeSchema, change: z.number() }).optional(),
+  /** A working contact ends any pause when it closes. */
+  hasContact: z.boolean().optional(),
+  /** While the room is paused, the target that it would otherwise have. */
+  unpausedTarget: z.number().nullish(),
 });
 export type RoomWatch = z.infer<typeof roomWatchSchema>;
 
@@ -78,7 +121,8 @@ export const windowRoutes = defineRoutes({
     method: 'delete',
     path: '/rooms/:id/window/pause',
     access: 'household',
-    summary: 'End the pause. Refused while a window contact is open',
+    summary:
+      'End the pause, or say that the window is closed. Refused while a window contact is open',
     response: doneSchema,
   },
   dismissWindow: {

@@ -9,7 +9,9 @@ export type Climate = Pick<
   RoomSample,
   | 'temp'
   | 'measuredAt'
+  | 'heldFor'
   | 'thermometer'
+  | 'offset'
   | 'distrusted'
   | 'humidity'
   | 'contactOpen'
@@ -21,7 +23,9 @@ export function unknownClimate(sensorLost: boolean): Climate {
   return {
     temp: null,
     measuredAt: null,
+    heldFor: undefined,
     thermometer: null,
+    offset: undefined,
     distrusted: undefined,
     humidity: null,
     contactOpen: null,
@@ -41,7 +45,7 @@ export function climateOf(
   const climate = unknownClimate(false);
   let mayYetSpeak = false;
   for (const { id, kind, offset = 0 } of thermometers) {
-    const { online, asleep, temp, measuredAt, humidity } = read(id);
+    const { online, asleep, temp, measuredAt, heldFor, humidity } = read(id);
     if (!online) continue;
     mayYetSpeak ||= asleep || kind === null;
     climate.humidity ??= humidity;
@@ -52,7 +56,9 @@ export function climateOf(
     if (climate.temp !== null || !verdict.believed) continue;
     climate.temp = roundTo(verdict.believed.temp + offset, 2);
     climate.measuredAt = verdict.believed.measuredAt;
+    if (verdict.believed.measuredAt === measuredAt) climate.heldFor = heldFor;
     climate.thermometer = id;
+    climate.offset = offset || undefined;
   }
   for (const { id } of all) {
     const { online, batteryLow, humidity, contactOpen } = read(id);

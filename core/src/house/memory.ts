@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AT_REST, regulationSchema } from '../regulation';
 import { trustSchema, UNTRIED } from '../thermometer';
+import { INITIAL_WINDOW_STATE, windowStateSchema } from '../window';
 import { COLD, firingSchema } from './boiler';
 
 const roomMemorySchema = z.object({
@@ -8,6 +9,7 @@ const roomMemorySchema = z.object({
   /** Its cooling is paused until the air is drier. */
   humid: z.boolean().catch(false),
   sensorLost: z.boolean().catch(false),
+  window: windowStateSchema.catch(INITIAL_WINDOW_STATE),
 });
 export type RoomMemory = z.infer<typeof roomMemorySchema>;
 

@@ -7,12 +7,15 @@ import {
   type RoomSample,
 } from '../contract';
 import { regulate } from '../regulation';
+import { expectedRate, outsideAt } from '../room-model';
+import { roundTo } from '../rounding';
 import { climateOf, unknownClimate, type Climate, type ReadDevice } from './climate';
 import { flowOf, NO_FLOW, type Flow } from './flow';
 import type { Fitting, RoomFittings } from './layout';
 import { roomMemoryIn, type HouseMemory, type RoomMemory } from './memory';
 import { aimOf, type Aim, type Turn } from './program';
 import { Tally } from './tally';
+import { WindowGuard } from './window-guard';
 
 /** Cooling resumes this far under the humidity limit, so that it does not flutter. */
 const DRIER_BY = 3;
@@ -48,7 +51,11 @@ export class RoomControl {
   /** The actuators that are open, by device id. */
   readonly openSince = new Map<string, number>();
   private readonly memory: RoomMemory;
+  private readonly guard: WindowGuard;
+  /** By the plan and the dial, and with the station's own pause laid over that. */
+  private planned = NO_AIM;
   private aim = NO_AIM;
+  private reportedTemp: number | null = null;
   private turn: Turn | undefined;
   /** Whether warm or cold water is at the valves. */
   private supplied: boolean | null = null;
@@ -59,6 +66,7 @@ export class RoomControl {
     private readonly house: HouseMemory,
   ) {
     this.memory = roomMemoryIn(house, setup.room.roomId);
+    this.guard = new WindowGuard(this.memory);
     this.climate = unknownClimate(this.memory.sensorLost);
   }
 
@@ -79,7 +87,7 @@ export class RoomControl {
   follow(setup: RoomSetup): void {
     if (setup.plan.systemMode !== this.setup.plan.systemMode) this.asked = false;
     this.setup = setup;
-    this.aim = NO_AIM;
+    this.planned = NO_AIM;
   }
 
   /** Counts the time since the last step, in which the room stood as that step left it. */
@@ -90,8 +98,9 @@ export class RoomControl {
   regulate({ now, read, turns, outdoor, humidity, callers }: Surroundings): void {
     const { memory } = this;
     const { plan, room, fittings } = this.setup;
-    const { target, reason, coming } = this.aimAt(now, turns);
     const climate = climateOf(fittings, read, this.house.trusts, memory.sensorLost, now);
+    this.aim = this.guarded(this.plannedAt(now, turns), climate, now, outdoor);
+    const { target, reason, coming } = this.aim;
     const { active } = this;
     memory.regulation = regulate(memory.regulation, {
       now,
@@ -142,6 +151,7 @@ export class RoomControl {
     return (
       this.setup.room.roomId !== sample?.roomId ||
       this.state !== sample.state ||
+      this.guard.hasNews ||
       this.restraint !== sample.restraint ||
       this.climate.contactOpen !== sample.contactOpen ||
       this.lacks('thermometers') !== sample.noSensor ||
@@ -153,13 +163,18 @@ export class RoomControl {
   takeSample(): RoomSample {
     const { climate } = this;
     const { activeSeconds, estimated, opening } = this.tally.total(this.active, this.estimated);
+    const isMeasured = climate.temp !== this.reportedTemp;
     this.tally = new Tally();
+    this.reportedTemp = climate.temp;
     // Spelled out, since spreading would be the dearest part of a step.
     return {
       roomId: this.setup.room.roomId,
       temp: climate.temp,
       measuredAt: climate.measuredAt,
+      heldFor: climate.heldFor,
       thermometer: climate.thermometer,
+      offset: climate.offset,
+      expectedRate: isMeasured ? this.expectedRate : undefined,
       distrusted: climate.distrusted,
       humidity: climate.humidity,
       contactOpen: climate.contactOpen,
@@ -175,6 +190,7 @@ export class RoomControl {
       activeSeconds,
       estimated,
       opening,
+      pause: this.guard.report(),
     };
   }
 
@@ -189,6 +205,13 @@ export class RoomControl {
 
   private get estimated(): boolean {
     return this.flow.estimated && this.supplied !== false && this.active !== null;
+  }
+
+  /** A model that is not told what the valves do has nothing to go by. */
+  private get expectedRate(): number | undefined {
+    const { model } = this.memory.regulation;
+    if (!model || this.active === null || this.lacks('actuators')) return undefined;
+    return roundTo(expectedRate(model.course), 2);
   }
 
   private get state(): RoomSample['state'] {
@@ -208,14 +231,29 @@ export class RoomControl {
     return this.setup.fittings[part].length === 0 || undefined;
   }
 
-  private aimAt(now: number, turns: readonly Turn[]): Aim {
+  private plannedAt(now: number, turns: readonly Turn[]): Aim {
     const { room } = this.setup;
     const turn = turns.find(({ roomId }) => roomId === room.roomId);
-    if (turn !== this.turn || now < this.aim.from || now >= this.aim.until) {
-      this.aim = aimOf(room, turn, now);
+    if (turn !== this.turn || now < this.planned.from || now >= this.planned.until) {
+      this.planned = aimOf(room, turn, now);
       this.turn = turn;
     }
-    return this.aim;
+    return this.planned;
+  }
+
+  private guarded(aim: Aim, climate: Climate, at: number, outdoor: number | null): Aim {
+    const { plan, room } = this.setup;
+    const { systemMode, outlook = [] } = plan;
+    const { temp, measuredAt, heldFor, thermometer, offset, humidity, contactOpen } = climate;
+    const { target, reason } = aim;
+    this.guard.watch(
+      { at, temp, measuredAt, heldFor, thermometer, offset, humidity, contactOpen, target, reason },
+      room.window,
+      systemMode,
+      // Only in cooling does a sudden drop depend on it.
+      systemMode === 'cooling' ? (outdoor ?? outsideAt(outlook, at)?.tempC ?? null) : null,
+    );
+    return this.guard.over(aim, room, systemMode);
   }
 
   private wouldSweat(houseHumidity: number | null): boolean {

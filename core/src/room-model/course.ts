@@ -123,6 +123,16 @@ export function glide(course: Course, span: Span, flow: number, outside: Outside
   course.temp = tempOf(course);
 }
 
+/** In °C an hour: how heating and weather are moving the room, leaving out all that is unexplained. */
+export function expectedRate(course: Course): number {
+  const plain = copyOf(course);
+  plain.weights[TERM.passing] = plain.weights[TERM.drift] = 0;
+  const from = tempOf(plain);
+  const span = spanOf(MINUTE);
+  glide(plain, span, Math.abs(plain.heat[0]!), { tempC: plain.outdoor, sunWm2: plain.sun * 1000 });
+  return (plain.temp - from) / span.hours;
+}
+
 function follow(value: number, goal: number, share: number): number {
   // Left to fade for weeks it would become a denormal number, which is slow to work with.
   return Math.abs(goal - value) < 1e-9 ? goal : value + share * (goal - value);

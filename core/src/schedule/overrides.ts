@@ -2,7 +2,7 @@ import { MAX_PARTY_MINUTES, type Reason, type RoomFacts } from '../contract';
 import { MINUTE } from '../time';
 import type { Period } from './comfort-calendar';
 import { comfortPeriods } from './comfort-periods';
-import { FROST_FLOOR, asksMore, leastAsking, levelTemp, mayRun } from './temperatures';
+import { asksMore, leastAsking, levelTemp, mayRun, restingTemp } from './temperatures';
 import { homecomingWarmUp, warmUpsBefore } from './warm-ups';
 
 /** Something that outranks the schedule for a time. */
@@ -99,7 +99,7 @@ function modeOverrides(facts: RoomFacts, run: ModeRun, runs: ModeRun[]): Overrid
 /** Everything that outranks the room's schedule, highest priority first. */
 export function overridesOf(facts: RoomFacts): Override[] {
   const { systemMode, hold, windowOpenUntil } = facts;
-  const resting = systemMode === 'heating' ? FROST_FLOOR : null;
+  const resting = restingTemp(systemMode);
   const overrides: Override[] = [];
 
   if (!mayRun(facts, systemMode)) {

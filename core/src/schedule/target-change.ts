@@ -45,16 +45,20 @@ export function holdFor(
   return { temp, until: nextLevelChange(facts, now), kind: 'nextSchedule', setAt: now };
 }
 
+/** What "warmer" starts from: while a room is aired, its usual target and not the frost floor. */
+export function unpausedTarget(facts: RoomFacts, now: number): number | null {
+  return currentAndNext({ ...facts, windowOpenUntil: null }, now).current.target;
+}
+
 /** An hour at 2 °C past comfort, or past a target that asks for more. Repeating it adds nothing. */
 export function boostHold(facts: RoomFacts, now: number): NewHold {
   const { schedule, systemMode, hold } = facts;
   const boosting = hold?.kind === 'boost' && hold.until > now;
-  const unboosted = { ...facts, hold: boosting ? null : hold, windowOpenUntil: null };
   const comfort = levelTemp(schedule, systemMode, 'comfort');
   const from = mostAsking(systemMode, [
     comfort,
     schedule ? scheduledTemp(facts, now) : facts.manualTarget,
-    currentAndNext(unboosted, now).current.target ?? comfort,
+    unpausedTarget({ ...facts, hold: boosting ? null : hold }, now) ?? comfort,
   ]);
   const temp = mostAsking(systemMode, [
     from + BOOST_DEGREES[systemMode],

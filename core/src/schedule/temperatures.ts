@@ -13,6 +13,11 @@ export const FROST_FLOOR = 7;
 /** The field that holds a season's comfort temperature, in a schedule and in a block. */
 export const COMFORT_FIELD = { heating: 'comfortHeat', cooling: 'comfortCool' } as const;
 
+/** The target of a room that is paused or switched off, before its limits. */
+export function restingTemp(systemMode: SystemMode): number | null {
+  return systemMode === 'heating' ? FROST_FLOOR : null;
+}
+
 export function levelTemp(
   schedule: ScheduleTemps | null,
   systemMode: SystemMode,

@@ -1,137 +1,181 @@
-import { median } from 'simple-statistics';
 import { z } from 'zod';
 import type { WindowSensitivity } from '../contract';
-import { HOUR, MINUTE } from '../time';
+import { clamp, roundTo } from '../rounding';
+import { DAY, HOUR, MINUTE } from '../time';
+import {
+  QUICK,
+  SLOW,
+  extendTrace,
+  quickChangeAt,
+  startTrace,
+  traceSchema,
+  type Trace,
+} from './fading';
 import { seasonDirection, toHundredths, type WatchSample, type WindowContext } from './sample';
-import type { Evidence } from './sudden-drop';
-import { TRAIL_STEP, extendTrail, trailSchema, vapourPressure, type Trail } from './trail';
+import { measurementSchema, minutesBetween, type Evidence } from './sudden-drop';
 
 /**
- * The second detector, for tilted windows and slow sensors. It is written for heating, and
+ * The second detector, for tilted windows and slow sensors. It is worded for heating, and
  * mirrored in cooling. Temperatures are hundredths of a degree.
  */
 export const driftSchema = z.object({
-  trail: trailSchema,
-  /** The room's mean over about half a day. */
-  usualTemp: z.number(),
-  /** The size of its larger dips with the window closed, such as between two runs of heating. */
-  usualDip: z.number(),
-  target: z.number().nullable(),
-  /** When the target was last lowered. */
-  easedAt: z.number().nullable(),
-  /** Since when the dip has been past its limit. */
-  since: z.number().nullable(),
+  /** The last two temperatures that differed. */
+  previous: traceSchema,
+  latest: traceSchema,
+  /** The last one before the room began to fall. */
+  crest: measurementSchema,
+  humidity: z.number().nullable(),
+  moisture: traceSchema.nullable(),
+  /** The usual time between two temperatures. */
+  pace: z.number(),
+  /** The mean size of the quick change with the window closed, over about a day. */
+  unrest: z.number(),
+  /** The quick fall that the heating alone would cause at `latest`. Negative while it warms the room. */
+  expected: z.number(),
 });
 type Drift = z.infer<typeof driftSchema>;
 
 const FACTORS: Record<WindowSensitivity, number> = { high: 0.8, medium: 1, low: 1.4 };
 const FACTOR_PER_CAUTION = 0.25;
-const SUSTAINED_FOR = 4 * MINUTE;
-/** More than a door's draught takes, so two samples in a row are enough. */
-const STEEP_FALL = 70;
-const LEAST_FALL = 10;
 const LEAST_OUTDOOR_GAP = 3;
-const LEAST_ENTRIES = 3;
 
-const LIMIT = 16;
-/** Where no humidity backs a fall up, or a room above its target is expected to cool. */
-const DOUBTFUL_LIMIT = 45;
-const TIMES_USUAL_DIP = 1.45;
-const FIRST_USUAL_DIP = 35;
-const EASING = { allowance: 40, span: 90 * MINUTE };
+/** A quiet room's rare dips are many times its usual ones, whereas a swinging room's are all alike. */
+const LIMIT = { least: 10, timesUnrest: 7, plain: 35, timesSwing: 3 };
+/** Losing 1% of the air's moisture weighs as much as this fall. */
+const DRYING_WEIGHT = 2;
+/** At least this share of the limit must be a fall that was really measured. */
+const MEASURED_SHARE = 1 / 3;
+/** A sensor that speaks this often is worth waiting for: no lone reading of it is believed. */
+const BRISK = 15 * MINUTE;
 
-/** Losing 1% of the air's moisture weighs as much as losing 0.03 °C, up to 15%. */
-const MOISTURE = { weight: 300, most: 0.15 };
-/** A room that the sun or the oven has warmed sheds this share of the excess by itself. */
-const EXCESS_SHED = 0.15;
-
-function fallOf({ temps, latest }: Trail, direction: number): number {
-  return temps.length < LEAST_ENTRIES ? 0 : (latest.temp - median(temps)) * direction;
+/**
+ * The logarithm of the vapour pressure by Magnus's formula, so that 1 is 1%. Unlike relative
+ * humidity, it stays put when a closed room only cools.
+ */
+function moistureOf(temp: number, humidity: number): number {
+  return roundTo(100 * (Math.log(Math.max(1, humidity)) + (17.62 * temp) / (243.12 + temp)), 2);
 }
 
-/** The share of its moisture that the air has lost. Cold outside air is dry. */
-function dryingOf({ moistures, latest }: Trail, { systemMode }: WindowContext): number {
-  if (systemMode === 'cooling' || latest.moisture === null || moistures.length === 0) return 0;
-  const lost = 1 - latest.moisture / Math.max(1, median(moistures));
-  return Math.max(-MOISTURE.most, Math.min(MOISTURE.most, lost));
-}
-
-function limitOf(drift: Drift, context: WindowContext, caution: number): number {
-  const { at, temp, moisture } = drift.trail.latest;
-  const direction = seasonDirection(context.systemMode);
-  const coasting = drift.target !== null && (drift.target - temp) * direction > 0;
-  const doubtful = coasting || moisture === null || context.systemMode === 'cooling';
-  const easing = drift.easedAt !== null && at - drift.easedAt < EASING.span;
-  const limit =
-    Math.max(doubtful ? DOUBTFUL_LIMIT : LIMIT, TIMES_USUAL_DIP * drift.usualDip) +
-    (easing ? EASING.allowance : 0);
-  return limit * FACTORS[context.sensitivity] * (1 + caution * FACTOR_PER_CAUTION);
-}
-
-/** Rounded, to keep the stored state short. */
-function approach(value: number, goal: number, share: number): number {
-  return Math.round((value + (goal - value) * share) * 1000) / 1000 + 0;
-}
-
-export function followDrift(
-  before: Drift | null,
-  sample: WatchSample,
-  context: WindowContext,
-  room: { caution: number; windowClosed: boolean },
-): Drift | null {
-  const { at, humidity } = sample;
-  if (sample.temp === null) return before;
-  const direction = seasonDirection(context.systemMode);
-  const temp = toHundredths(sample.temp);
-  const target = sample.target === null ? null : toHundredths(sample.target);
-  const moisture = humidity === null ? null : vapourPressure(sample.temp, humidity);
-  const elapsed = Math.max(0, Math.min(TRAIL_STEP, at - (before?.trail.latest.at ?? at)));
-
-  const drift: Drift = {
-    trail: extendTrail(before?.trail, { at, temp, moisture }),
-    usualTemp: approach(before?.usualTemp ?? temp, temp, elapsed / (12 * HOUR)),
-    usualDip: before?.usualDip ?? FIRST_USUAL_DIP,
-    target,
-    easedAt: before?.easedAt ?? null,
-    since: null,
+function startDrift(at: number, temp: number): Drift {
+  const trace = startTrace(at, temp);
+  return {
+    previous: trace,
+    latest: trace,
+    crest: [at, temp],
+    humidity: null,
+    moisture: null,
+    pace: 0,
+    unrest: LIMIT.plain / LIMIT.timesSwing,
+    expected: 0,
   };
-  if (before && before.target !== target) {
-    const eased = target === null || (target - (before.target ?? target)) * direction > 0;
-    drift.easedAt = eased ? at : null;
+}
+
+/** Without the word of its model, a room above its target is taken to be on its way there. */
+function expectedFall(sample: WatchSample, temp: number, direction: number): number {
+  const { expectedRate, target } = sample;
+  if (expectedRate !== undefined) return toHundredths((expectedRate * direction * QUICK) / HOUR);
+  const surplus = target === null ? 0 : (toHundredths(target) - temp) * direction;
+  return Math.round((Math.max(0, surplus) * QUICK) / SLOW);
+}
+
+/** What neither the heating nor the room's course of the last hours explains of a quick fall. */
+function unexplained(fall: number, { previous, expected }: Drift, direction: number): number {
+  return fall - Math.max(0, expected, (previous.slow * direction * QUICK) / SLOW);
+}
+
+function limitOf({ unrest }: Drift): number {
+  const quiet = clamp(LIMIT.timesUnrest * unrest, LIMIT.least, LIMIT.plain);
+  return Math.max(quiet, LIMIT.timesSwing * unrest);
+}
+
+/** Takes back a reading that stands out from both of its neighbours. */
+function withoutSpike({ previous, latest, pace }: Drift, at: number, next: number): Trace {
+  if (pace >= BRISK || at - latest.at >= BRISK) return latest;
+  const value = clamp(latest.value, Math.min(previous.value, next), Math.max(previous.value, next));
+  return value === latest.value ? latest : extendTrace(previous, latest.at, value);
+}
+
+function withTemp(
+  before: Drift,
+  sample: WatchSample,
+  temp: number,
+  direction: number,
+  windowClosed: boolean,
+): Drift {
+  const at = sample.measuredAt ?? sample.at;
+  const silence = clamp(at - before.latest.at, 0, HOUR);
+  const previous = withoutSpike(before, at, temp);
+  const drift = {
+    ...before,
+    previous,
+    latest: extendTrace(previous, at, temp),
+    pace: Math.round(before.pace + (silence - before.pace) / 10),
+    expected: expectedFall(sample, temp, direction),
+  };
+  const fall = unexplained(believedFall(drift, at, direction), drift, direction);
+  const limit = limitOf(drift);
+  if (
+    unexplained(drift.latest.quick * direction, drift, direction) <
+    LIMIT.least * MEASURED_SHARE
+  ) {
+    drift.crest = [at, temp];
   }
-
-  const fall = fallOf(drift.trail, direction);
-  const excess = Math.max(0, (drift.usualTemp - temp) * direction + fall);
-  const dip = fall - EXCESS_SHED * excess + MOISTURE.weight * dryingOf(drift.trail, context);
-  const limit = limitOf(drift, context, room.caution);
-  // Sun and cooking warm a room too, so a rise counts only if it is known to be warmer outside.
-  const outdoorFits =
-    context.outdoor === null
-      ? context.systemMode === 'heating'
-      : (context.outdoor - sample.temp) * direction >= LEAST_OUTDOOR_GAP;
-  if (outdoorFits && fall >= LEAST_FALL && dip >= limit) drift.since = before?.since ?? at;
-
-  if (room.windowClosed && at - (drift.easedAt ?? -Infinity) >= EASING.span) {
-    drift.usualDip =
-      dip > drift.usualDip
-        ? approach(drift.usualDip, Math.min(dip, limit), elapsed / (20 * MINUTE))
-        : approach(drift.usualDip, 0, elapsed / (48 * HOUR));
+  if (windowClosed) {
+    const size = Math.min(Math.abs(fall), limit);
+    drift.unrest = roundTo(before.unrest + ((size - before.unrest) * silence) / DAY, 5);
   }
   return drift;
 }
 
-export function findDrift(drift: Drift | null, context: WindowContext): Evidence | null {
-  if (!drift || drift.since === null) return null;
-  const { temps, enteredAt, latest } = drift.trail;
-  const direction = seasonDirection(context.systemMode);
-  const lasted = latest.at - drift.since;
-  const steep = lasted > 0 && fallOf(drift.trail, direction) >= STEEP_FALL;
-  if (!steep && lasted < SUSTAINED_FOR) return null;
-  const from = median(temps);
-  const entriesAgo = [...temps].reverse().findIndex((temp) => (temp - from) * direction <= 0);
+function believedFall({ previous, latest, pace }: Drift, now: number, direction: number): number {
+  const fall = quickChangeAt(latest, now) * direction;
+  return pace < BRISK ? Math.min(fall, previous.quick * direction) : fall;
+}
+
+/** The same object unless the sample holds a new value: a repeat is no evidence. */
+export function followDrift(
+  before: Drift | null,
+  sample: WatchSample,
+  { systemMode }: WindowContext,
+  windowClosed: boolean,
+): Drift | null {
+  const { at, humidity } = sample;
+  if (sample.temp === null) return before;
+  const temp = toHundredths(sample.temp);
+  let drift = before ?? startDrift(sample.measuredAt ?? at, temp);
+  if (temp !== drift.latest.value) {
+    drift = withTemp(drift, sample, temp, seasonDirection(systemMode), windowClosed);
+  }
+  if (humidity === null || humidity === drift.humidity || systemMode === 'cooling') return drift;
+  const level = moistureOf(sample.temp, humidity);
+  const moisture = drift.moisture ? extendTrace(drift.moisture, at, level) : startTrace(at, level);
+  return { ...drift, humidity, moisture };
+}
+
+export function findDrift(
+  drift: Drift,
+  now: number,
+  { systemMode, sensitivity, outdoor }: WindowContext,
+  caution: number,
+): Evidence | null {
+  const { latest, moisture, crest, expected } = drift;
+  const direction = seasonDirection(systemMode);
+  // Sun and cooking warm a room too, so a rise counts only if it is known to be warmer outside.
+  const outdoorFits =
+    outdoor === null
+      ? systemMode === 'heating'
+      : (outdoor - latest.value / 100) * direction >= LEAST_OUTDOOR_GAP;
+  if (!outdoorFits || (latest.value - crest[1]) * direction <= 0) return null;
+
+  const fall = unexplained(believedFall(drift, now, direction), drift, direction);
+  // Cold outside air is dry.
+  const drying = moisture ? DRYING_WEIGHT * Math.max(0, -quickChangeAt(moisture, now)) : 0;
+  const missingRise = Math.max(0, -expected);
+  const limit = limitOf(drift) * FACTORS[sensitivity] * (1 + caution * FACTOR_PER_CAUTION);
+  if (fall < limit * MEASURED_SHARE || fall + drying + missingRise < limit) return null;
   return {
-    from: Math.round(from),
-    minutes: Math.max(5, Math.round((latest.at - enteredAt + entriesAgo * TRAIL_STEP) / MINUTE)),
-    humidity: dryingOf(drift.trail, context) >= MOISTURE.most / 3,
+    from: crest[1],
+    minutes: minutesBetween(crest[0], latest.at),
+    humidity: drying >= limit * MEASURED_SHARE,
   };
 }

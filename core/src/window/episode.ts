@@ -1,41 +1,10 @@
-import { z } from 'zod';
-import { episodeCauseSchema, episodeEndingSchema, type EpisodeCause } from '../contract';
+import type { Episode, EpisodeCause } from '../contract';
 import { HOUR, MINUTE } from '../time';
 import { toHundredths, type WatchSample } from './sample';
-
-/** One opening of a window, seen or suspected. Temperatures are hundredths of a degree. */
-export const episodeSchema = z.object({
-  /** Names the episode within its room. */
-  startAt: z.number(),
-  cause: episodeCauseSchema,
-  /** −1 where outside air cools the room, 1 where it warms it. */
-  direction: z.literal([-1, 1]),
-  /** What raised it, where temperature did. */
-  seen: z
-    .object({
-      at: z.number(),
-      temp: z.number(),
-      change: z.number(),
-      minutes: z.number(),
-      humidity: z.boolean(),
-    })
-    .nullable(),
-  startTemp: z.number().nullable(),
-  /** The furthest that the room moved in `direction`. */
-  worstTemp: z.number().nullable(),
-  /** Null while the window is only suspected. */
-  pausedAt: z.number().nullable(),
-  /** Someone chose `until`, so temperature does not end it. */
-  timed: z.boolean(),
-  until: z.number(),
-  endAt: z.number().nullable(),
-  ending: episodeEndingSchema.nullable(),
-  recoveredAt: z.number().nullable(),
-});
-export type Episode = z.infer<typeof episodeSchema>;
+import type { Evidence } from './sudden-drop';
 
 export const EPISODE_SPAN = 30 * MINUTE;
-const TURNED_BACK = 20;
+export const TURNED_BACK = 20;
 const RECOVERED_WITHIN = 30;
 const RECOVERY_SPAN = 4 * HOUR;
 
@@ -75,14 +44,19 @@ export function hasTurnedBack(episode: Episode, temp: number): boolean {
   return (worstTemp - temp) * direction >= Math.max(TURNED_BACK, half);
 }
 
+function reaches(temp: number, goal: number, direction: number): boolean {
+  return (temp - goal) * direction <= RECOVERED_WITHIN;
+}
+
 /** Back where it was, or at its target if that now asks for less. */
-export function hasRecovered(episode: Episode, temp: number, sample: WatchSample): boolean {
-  const reached = (goal: number): boolean => (temp - goal) * episode.direction <= RECOVERED_WITHIN;
-  if (reached(episode.startTemp ?? temp)) return true;
+export function hasRecovered(
+  { startTemp, direction }: Pick<Episode, 'startTemp' | 'direction'>,
+  temp: number,
+  { target, reason }: WatchSample,
+): boolean {
+  if (reaches(temp, startTemp ?? temp, direction)) return true;
   // Just after the end, the station still reports the pause's own target.
-  return (
-    sample.reason !== 'window' && sample.target !== null && reached(toHundredths(sample.target))
-  );
+  return reason !== 'window' && target !== null && reaches(temp, toHundredths(target), direction);
 }
 
 /** Nothing more will be learned about it. */
@@ -93,4 +67,19 @@ export function isComplete({ endAt, recoveredAt }: Episode, now: number): boolea
 /** In degrees: negative where the room lost warmth. */
 export function episodeChange({ startTemp, worstTemp }: Episode): number | null {
   return startTemp === null || worstTemp === null ? null : (worstTemp - startTemp) / 100;
+}
+
+export function withEvidence(
+  episode: Episode,
+  evidence: Evidence,
+  at: number,
+  temp: number,
+): Episode {
+  const { from, minutes, humidity } = evidence;
+  return {
+    ...episode,
+    startTemp: episode.startAt === at ? from : episode.startTemp,
+    worstTemp: temp,
+    seen: { at, temp, change: temp - from, minutes, humidity },
+  };
 }

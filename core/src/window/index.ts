@@ -1,9 +1,11 @@
-export { dismissWindow, pauseRoom, resumeRoom } from './actions';
-export { episodeChange, episodeSchema, type Episode } from './episode';
-export { observeWindow, type WindowAlert } from './observe';
+export type { WindowAlert } from './alerts';
+export { EPISODE_SPAN, episodeChange } from './episode';
+export { observeWindow, recallPause, type WindowStep } from './observe';
 export type { WatchSample, WindowContext } from './sample';
 export {
   INITIAL_WINDOW_STATE,
+  inOtherSeason,
+  leftOpen,
   runningEpisode,
   settleWindow,
   windowOpenUntil,
@@ -11,3 +13,5 @@ export {
   type WindowState,
 } from './state';
 export { suddenDropSize } from './sudden-drop';
+export { followSureSigns } from './sure-signs';
+export { applyTap } from './taps';

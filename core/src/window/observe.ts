@@ -1,20 +1,12 @@
-import { HOUR, MINUTE } from '../time';
+import type { Episode } from '../contract';
+import { afterTelling, dueAlert, type WindowAlert } from './alerts';
 import { findDrift, followDrift } from './drift';
-import {
-  EPISODE_SPAN,
-  episodeChange,
-  hasRecovered,
-  hasTurnedBack,
-  isComplete,
-  newEpisode,
-  withWorstTemp,
-  type Episode,
-} from './episode';
-import { seasonDirection, toHundredths, type WatchSample, type WindowContext } from './sample';
-import { endEpisode, latestTemp, runningEpisode, settleWindow, type WindowState } from './state';
-import { addMeasurement, findSuddenDrop, type Evidence } from './sudden-drop';
-
-export type WindowAlert = 'open' | 'stillOpen' | 'suspected';
+import { newEpisode, withEvidence } from './episode';
+import { seasonDirection, type WatchSample, type WindowContext } from './sample';
+import { latestTemp, runningEpisode, settleWindow, type WindowState } from './state';
+import { adoptPause } from './station-pause';
+import { followSureSigns } from './sure-signs';
+import { followUnclosed } from './unclosed';
 
 export interface WindowStep {
   state: WindowState;
@@ -24,112 +16,36 @@ export interface WindowStep {
   episodes: Episode[];
 }
 
-const REMIND_AFTER = HOUR;
-/** A suspicion that a sudden drop confirms within this time makes one notification, not two. */
-const SUSPECT_FOR = 5 * MINUTE;
-const SUSPECT_AGAIN_AFTER = 3 * HOUR;
-
-function measure(state: WindowState, sample: WatchSample, context: WindowContext): WindowState {
-  if (sample.temp === null) return state;
-  const temp = toHundredths(sample.temp);
-  const measuredAt = sample.measuredAt ?? sample.at;
-  // A sleeping sensor's one measurement arrives with every report.
-  const isNew = measuredAt > (state.recent[state.recent.length - 1]?.[0] ?? -Infinity);
-  const windowClosed = !runningEpisode(state) && sample.at >= state.calmUntil;
-  return {
-    ...state,
-    recent: isNew ? addMeasurement(state.recent, [measuredAt, temp]) : state.recent,
-    drift: followDrift(state.drift, sample, context, { caution: state.caution, windowClosed }),
-    episode:
-      state.episode && !isComplete(state.episode, sample.at)
-        ? withWorstTemp(state.episode, temp)
-        : null,
-  };
-}
-
-function followOpenContact(state: WindowState, at: number, context: WindowContext): WindowState {
-  const running = runningEpisode(state);
-  // Renewing only at half time spares the station a new plan every minute.
-  if (running?.cause === 'contact' && running.until - at > EPISODE_SPAN / 2) return state;
-  const episode =
-    running ?? newEpisode(at, 'contact', seasonDirection(context.systemMode), latestTemp(state));
-  return {
-    ...state,
-    episode: {
-      ...episode,
-      cause: 'contact',
-      pausedAt: episode.pausedAt ?? at,
-      timed: false,
-      until: at + EPISODE_SPAN,
-    },
-  };
-}
-
-function withEvidence(episode: Episode, evidence: Evidence, at: number, temp: number): Episode {
-  const { from, minutes, humidity } = evidence;
-  return {
-    ...episode,
-    startTemp: episode.startAt === at ? from : episode.startTemp,
-    worstTemp: temp,
-    seen: { at, temp, change: temp - from, minutes, humidity },
-  };
-}
-
-function followTemperature(state: WindowState, at: number, context: WindowContext): WindowState {
-  const temp = latestTemp(state);
-  const running = runningEpisode(state);
-  if (temp === null || running?.timed) return state;
-
-  const drop = findSuddenDrop(state.recent, context.sensitivity, at);
-  if (drop && (!running || running.cause === 'drift')) {
-    const episode: Episode = {
-      ...withEvidence(running ?? newEpisode(at, 'drop', -1, temp), drop, at, temp),
-      cause: 'drop',
-      direction: -1,
-      pausedAt: running?.pausedAt ?? at,
-      until: at + EPISODE_SPAN,
-    };
-    return { ...state, episode };
-  }
-  if (running) return hasTurnedBack(running, temp) ? endEpisode(state, at, 'turnedBack') : state;
-
-  const drift = at >= state.calmUntil ? findDrift(state.drift, context) : null;
-  if (!drift) return state;
+function suspect(state: WindowState, sample: WatchSample, context: WindowContext): WindowState {
+  const { at, contactOpen } = sample;
+  const windowClosed = !runningEpisode(state) && !state.overruled && at >= state.calmUntil;
+  const drift = followDrift(state.drift, sample, context, windowClosed);
+  if (!drift || drift === state.drift) return state;
+  const evidence =
+    windowClosed && contactOpen === null ? findDrift(drift, at, context, state.caution) : null;
+  if (!evidence) return { ...state, drift };
+  const temp = drift.latest.value;
   const suspected = newEpisode(at, 'drift', seasonDirection(context.systemMode), temp);
   const pausedAt = context.autoPause ? at : null;
-  return { ...state, episode: { ...withEvidence(suspected, drift, at, temp), pausedAt } };
+  const episode = { ...withEvidence(suspected, evidence, at, temp), pausedAt };
+  return { ...state, drift, episode, unclosed: state.unclosed?.told ? state.unclosed : null };
 }
 
-function decide(state: WindowState, sample: WatchSample, context: WindowContext): WindowState {
-  if (sample.contactOpen === true) return followOpenContact(state, sample.at, context);
-  if (sample.contactOpen === null) {
-    return sample.temp === null ? state : followTemperature(state, sample.at, context);
-  }
-  // "Air the room" is tapped before the window is opened.
-  return runningEpisode(state)?.timed ? state : endEpisode(state, sample.at, 'closed');
+function awaitClosing(state: WindowState, sample: WatchSample): WindowState {
+  const temp = latestTemp(state);
+  if (!state.unclosed || temp === null) return state;
+  if (sample.contactOpen !== null) return { ...state, unclosed: null };
+  const inEpisode = runningEpisode(state) !== null;
+  return { ...state, unclosed: followUnclosed(state.unclosed, temp, sample, inEpisode) };
 }
 
-function followRecovery(state: WindowState, sample: WatchSample): WindowState {
-  const { episode } = state;
-  if (!episode || episode.endAt === null || sample.temp === null) return state;
-  if (!hasRecovered(episode, toHundredths(sample.temp), sample)) return state;
-  return { ...state, episode: { ...episode, recoveredAt: Math.max(sample.at, episode.endAt) } };
-}
-
-/** A slight suspicion is more often wrong, and costs little if right: its badge is enough. */
-function isWorthTelling(episode: Episode, now: number): boolean {
-  const { cause, timed, startAt, pausedAt } = episode;
-  if (cause !== 'drift' || timed || now - startAt < SUSPECT_FOR) return false;
-  return pausedAt !== null || Math.abs(episodeChange(episode) ?? 0) >= 1;
-}
-
-function dueAlert(state: WindowState, { at, contactOpen }: WatchSample): WindowAlert | null {
-  const episode = runningEpisode(state);
-  if (!episode || at - (state.toldOpenAt ?? -Infinity) < REMIND_AFTER) return null;
-  if (contactOpen) return at - episode.startAt >= EPISODE_SPAN ? 'stillOpen' : 'open';
-  if (episode.cause === 'drop' && episode.seen?.at === at) return 'open';
-  if (!isWorthTelling(episode, at)) return null;
-  return at - (state.toldSuspectedAt ?? -Infinity) >= SUSPECT_AGAIN_AFTER ? 'suspected' : null;
+/** Each episode that differs from the first state's, as it last stood. */
+function changedEpisodes(before: WindowState, ...after: WindowState[]): Episode[] {
+  return after.flatMap(({ episode }, index) =>
+    episode && episode !== before.episode && episode.startAt !== after[index + 1]?.episode?.startAt
+      ? [episode]
+      : [],
+  );
 }
 
 /** Takes in one live sample. Samples come in the order of their reports. */
@@ -138,16 +54,26 @@ export function observeWindow(
   sample: WatchSample,
   context: WindowContext,
 ): WindowStep {
-  const settled = settleWindow(before, sample.at);
-  let state = followRecovery(decide(measure(settled, sample, context), sample, context), sample);
+  const { at, pause } = sample;
+  const settled = settleWindow(before, at);
+  // A pause that begins with this sample is first left to the server's own rules.
+  const informed = pause && pause.pausedAt !== at ? adoptPause(settled, pause, true) : settled;
+  const sure = followSureSigns(informed, sample, context);
+  const paused = pause?.pausedAt === at ? adoptPause(sure, pause, true) : sure;
+  const state = awaitClosing(suspect(paused, sample, context), sample);
 
   const alert = dueAlert(state, sample);
-  if (alert === 'suspected') state = { ...state, toldSuspectedAt: sample.at };
-  else if (alert) state = { ...state, toldOpenAt: sample.at };
+  return {
+    state: alert ? afterTelling(state, alert, at) : state,
+    alert,
+    episodes:
+      state.episode === before.episode ? [] : changedEpisodes(before, settled, informed, state),
+  };
+}
 
-  const episodes: Episode[] = [];
-  const timedOut = settled === before ? null : settled.episode;
-  if (timedOut && timedOut.startAt !== state.episode?.startAt) episodes.push(timedOut);
-  if (state.episode && state.episode !== before.episode) episodes.push(state.episode);
-  return { state, alert, episodes };
+/** A report that comes late alerts nobody: it only adds the station's finished pause to history. */
+export function recallPause(before: WindowState, pause: Episode): WindowStep {
+  const settled = settleWindow(before, pause.startAt);
+  const state = adoptPause(settled, pause, false);
+  return { state, alert: null, episodes: changedEpisodes(before, settled, state) };
 }

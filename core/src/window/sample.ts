@@ -1,9 +1,19 @@
 import type { RoomSample, SystemMode, WindowSensitivity } from '../contract';
 
-/** What the detectors read of one room in a station's report, made at `at`. */
+/** What the rules read of one room in a station's report, made at `at`. */
 export type WatchSample = { at: number } & Pick<
   RoomSample,
-  'temp' | 'measuredAt' | 'humidity' | 'contactOpen' | 'target' | 'reason' | 'state'
+  | 'temp'
+  | 'measuredAt'
+  | 'heldFor'
+  | 'thermometer'
+  | 'offset'
+  | 'expectedRate'
+  | 'humidity'
+  | 'contactOpen'
+  | 'target'
+  | 'reason'
+  | 'pause'
 >;
 
 export interface WindowContext {

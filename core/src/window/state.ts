@@ -1,26 +1,35 @@
 import { z } from 'zod';
-import type { EpisodeEnding } from '../contract';
+import { episodeSchema, windowTapSchema, type Episode, type EpisodeEnding } from '../contract';
 import { driftSchema } from './drift';
-import { EPISODE_SPAN, episodeSchema, type Episode } from './episode';
-import type { Measurement } from './sudden-drop';
+import { EPISODE_SPAN } from './episode';
+import { overruledSchema } from './overruled';
+import { measurementSchema, type Measurement } from './sudden-drop';
+import { unclosedAfter, unclosedSchema } from './unclosed';
 
 /** All that is remembered about a room's windows: plain JSON of bounded size. */
 export const windowStateSchema = z.object({
-  recent: z.array(z.tuple([z.number(), z.number()])).default([]),
+  /** The thermometer that the temperatures here are from, and its offset. */
+  thermometer: z.string().nullable().default(null),
+  offset: z.number().default(0),
+  recent: z.array(measurementSchema).default([]),
+  /** One in another form is learned again within a day or two. */
   drift: driftSchema.nullable().catch(null),
-  /** The running episode, or the last one while the room recovers from it. */
+  /** The running episode, or the last one. */
   episode: episodeSchema.nullable().default(null),
+  unclosed: unclosedSchema.nullable().default(null),
+  tap: windowTapSchema.nullable().default(null),
+  overruled: overruledSchema.nullable().default(null),
   /** How often "Not a window" was the answer here. */
   caution: z.number().default(0),
   /** The second detector raises nothing before this. */
   calmUntil: z.number().default(0),
-  /** When the household was last told of an open window that has not been seen to close. */
+  /** When the household last heard, or said, that a window is open. */
   toldOpenAt: z.number().nullable().default(null),
   toldSuspectedAt: z.number().nullable().default(null),
 });
 export type WindowState = z.infer<typeof windowStateSchema>;
 
-export const INITIAL_WINDOW_STATE: WindowState = windowStateSchema.parse({});
+export const INITIAL_WINDOW_STATE: WindowState = windowStateSchema.parse({ drift: null });
 
 export function runningEpisode({ episode }: WindowState): Episode | null {
   return episode?.endAt === null ? episode : null;
@@ -44,21 +53,20 @@ function unspentMeasurements(
 ): Measurement[] {
   if (episode.cause === 'drift' && !episode.timed) return state.recent;
   const latest = latestTemp(state) ?? 0;
-  return state.recent.filter(
-    ([measuredAt, temp]) => temp <= latest || (ending === 'timeUp' && measuredAt > episode.startAt),
-  );
+  // Whoever chose a time may well have closed the window at its end.
+  const goesOn = ending === 'timeUp' && !episode.timed;
+  return state.recent.filter(([at, temp]) => temp <= latest || (goesOn && at > episode.startAt));
 }
 
 export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding): WindowState {
   const episode = runningEpisode(state);
   if (!episode) return state;
-  const seenToClose = ending === 'closed' || ending === 'turnedBack';
   return {
     ...state,
     episode: { ...episode, endAt: Math.max(at, episode.pausedAt ?? episode.startAt), ending },
     recent: unspentMeasurements(state, episode, ending),
     calmUntil: at + EPISODE_SPAN,
-    toldOpenAt: seenToClose ? null : state.toldOpenAt,
+    unclosed: ending === 'timeUp' ? unclosedAfter(episode, state.unclosed) : null,
   };
 }
 
@@ -66,4 +74,22 @@ export function endEpisode(state: WindowState, at: number, ending: EpisodeEnding
 export function settleWindow(state: WindowState, now: number): WindowState {
   const episode = runningEpisode(state);
   return episode && episode.until <= now ? endEpisode(state, episode.until, 'timeUp') : state;
+}
+
+/** A slow drift means the opposite in the other season. A window known to be open stays open. */
+export function inOtherSeason(state: WindowState, now: number): WindowState {
+  const episode = runningEpisode(state);
+  const onlySuspected = episode?.cause === 'drift' && !episode.timed;
+  return {
+    ...(onlySuspected ? endEpisode(state, now, 'resumed') : state),
+    drift: null,
+    unclosed: null,
+  };
+}
+
+/** While the window may still be open: when its episode ran out, and the room's change in degrees. */
+export function leftOpen(state: WindowState): { since: number; change: number } | null {
+  if (!state.unclosed?.suspected) return null;
+  const { ranOutAt, startTemp, worstTemp } = state.unclosed;
+  return { since: ranOutAt, change: ((latestTemp(state) ?? worstTemp) - startTemp) / 100 };
 }

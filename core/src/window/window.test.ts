@@ -3,11 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE } from '../time';
 import {
   INITIAL_WINDOW_STATE,
-  dismissWindow,
+  applyTap,
   episodeChange,
+  leftOpen,
   observeWindow,
-  pauseRoom,
-  resumeRoom,
   runningEpisode,
   settleWindow,
   windowOpenUntil,
@@ -37,7 +36,6 @@ function aRoom(settings = {}) {
         contactOpen: null,
         target: 21,
         reason: 'comfort',
-        state: 'idle',
       };
       const sample = { ...usual, at: at(minute), measuredAt: at(minute), temp, ...rest };
       const step = observeWindow(room.state, sample, context);
@@ -51,8 +49,12 @@ function aRoom(settings = {}) {
         room.feed(minute, tempAt(minute - from), rest);
       return room;
     },
-    act(action, minute, ...rest) {
-      room.state = action(room.state, at(minute), ...rest);
+    settle(minute) {
+      room.state = settleWindow(room.state, at(minute));
+      return room;
+    },
+    tap(minute, tap) {
+      room.state = applyTap(room.state, { ...tap, at: at(minute) }, context.systemMode);
       return room;
     },
   };
@@ -114,13 +116,13 @@ describe('a sudden drop', () => {
   });
 
   it('is still measured from before a suspicion that came and went', () => {
-    const room = quietRoom().feed(1, 20.1).feed(2, 20.1).feed(3, 20.7).feed(4, 19.5);
+    const room = quietRoom().feed(1, 20.2).feed(2, 20.1).feed(3, 20.7).feed(4, 19.5);
     expect(room.episodes().map(({ cause }) => cause)).toEqual(['drift', 'drop']);
   });
 
   it('clears after 30 minutes, with or without samples', () => {
-    expect(opened().act(settleWindow, 33.99).isOpen()).toBe(true);
-    expect(opened().act(settleWindow, 90).state.episode).toMatchObject({
+    expect(opened().settle(33.99).isOpen()).toBe(true);
+    expect(opened().settle(90).state.episode).toMatchObject({
       endAt: at(34),
       ending: 'timeUp',
     });
@@ -128,11 +130,14 @@ describe('a sudden drop', () => {
     expect(asleep.episodes()).toMatchObject([{ endAt: at(34) }]);
   });
 
-  it('that goes on for 45 minutes pauses twice and notifies once', () => {
+  it('that goes on for 45 minutes pauses twice and reminds once', () => {
     const room = quietRoom().live(1, 46, (minute) => 21 - 0.35 * minute);
     expect(room.episodes().map(({ ending }) => ending)).toEqual(['timeUp', null]);
     expect(room.isOpen()).toBe(true);
-    expect(room.alerts).toEqual([[6, 'open']]);
+    expect(room.alerts).toEqual([
+      [6, 'open'],
+      [36, 'leftOpen'],
+    ]);
   });
 
   it('notifies again when the window was seen to close in between', () => {
@@ -216,7 +221,7 @@ describe('the second detector', () => {
 
   it('takes a small fall for a window only if the air dries too', () => {
     const after = (humidity) =>
-      quietRoom({}, { humidity: 50 }).live(1, 10, () => 20.88, { humidity });
+      quietRoom({}, { humidity: 50 }).live(1, 10, (minute) => steady(minute) - 0.08, { humidity });
     expect(after(50.5).episodes()).toEqual([]);
     expect(after(44).live(11, 25, () => 20.8).alerts).toEqual([]);
     expect(after(44).episodes()).toMatchObject([{ seen: { humidity: true } }]);
@@ -258,7 +263,7 @@ describe('the second detector', () => {
   });
 
   it('asks for more after "Not a window"', () => {
-    const room = opened().act(dismissWindow, 5);
+    const room = opened().tap(5, { ending: 'dismissed' });
     expect(room.feed(6, 19.4).isOpen()).toBe(false);
     const careful = minutesToSuspect(tilt(room.live(7, 5760, steady), 5761)) - 5760;
     expect(careful).toBeGreaterThan(minutesToSuspect(tilt(quietRoom())));
@@ -267,20 +272,20 @@ describe('the second detector', () => {
 
 describe('a chosen pause', () => {
   it('outlasts a rise and the 30 minutes', () => {
-    const room = opened().act(pauseRoom, 10, 60, 'heating');
+    const room = opened().tap(10, { minutes: 60 });
     expect(room.feed(69, 21).isOpen()).toBe(true);
     expect(room.feed(70, 21).isOpen()).toBe(false);
   });
 
   it('airs a room without a notification, and can be ended early', () => {
-    const room = aRoom().feed(0, 21).act(pauseRoom, 1, 15, 'heating').feed(4, 18);
+    const room = aRoom().feed(0, 21).tap(1, { minutes: 15 }).feed(4, 18);
     expect(windowOpenUntil(room.state)).toBe(at(16));
-    expect(room.act(resumeRoom, 4.5).feed(5, 18).isOpen()).toBe(false);
+    expect(room.tap(4.5, { ending: 'resumed' }).feed(5, 18).isOpen()).toBe(false);
     expect(room.alerts).toEqual([]);
   });
 
   it('waits for a contact to open, and ends when it closes', () => {
-    const room = aRoom().act(pauseRoom, 0, 15, 'heating').feed(1, 21, { contactOpen: false });
+    const room = aRoom().tap(0, { minutes: 15 }).feed(1, 21, { contactOpen: false });
     expect(room.isOpen()).toBe(true);
     room.feed(2, 21, { contactOpen: true }).feed(6, 19, { contactOpen: false });
     expect(room.isOpen()).toBe(false);

@@ -3,3 +3,4 @@ export * from './advice';
 export * from './energy';
 export * from './estimates';
 export * from './numbers';
+export * from './windows';

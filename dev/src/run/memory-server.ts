@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Plan, Report, RoomFacts, RoomPlan, RoomSample } from '@roomtide/core/contract';
+import type {
+  Plan,
+  Report,
+  RoomFacts,
+  RoomPlan,
+  RoomSample,
+  WindowTap,
+} from '@roomtide/core/contract';
 import { roomProgram, timeline } from '@roomtide/core/schedule';
 import { weatherLookups, type Forecast } from '@roomtide/core/thermal';
 import { DAY } from '@roomtide/core/time';
@@ -53,7 +60,14 @@ export class ServedRoom {
   planAt(now: number): RoomPlan {
     if (!this.planned || now >= this.planned.renewAt) {
       const { minTarget, maxTarget } = this.facts;
-      const plan = { ...this.setup.plan, minTarget, maxTarget, ...roomProgram(this.facts, now) };
+      const window = this.setup.windows ? this.windows.plan : undefined;
+      const plan = {
+        ...this.setup.plan,
+        minTarget,
+        maxTarget,
+        window,
+        ...roomProgram(this.facts, now),
+      };
       this.planned = { plan, renewAt: now + DAY };
     }
     return this.planned.plan;
@@ -67,6 +81,11 @@ export class ServedRoom {
     this.facts = { ...facts, earlyStart };
     const [before, after] = [facts, this.facts].map((each) => timeline(each, now, now + DAY));
     if (!isDeepStrictEqual(before, after)) this.planned = null;
+  }
+
+  tapWindow(tap: WindowTap): void {
+    this.windows.tap(tap, this.facts.systemMode);
+    this.change({ windowOpenUntil: windowOpenUntil(this.windows.state) });
   }
 
   see(sample: RoomSample, { at, systemMode }: Report, outdoor: number | null): void {

@@ -45,9 +45,9 @@ async function storeInbox({ db, clock }: World, home: HomeRow, alerts: RoomAlert
   const rows = alerts
     .filter(({ at }) => at > clock.now() - INBOX_SPAN)
     .sort((a, b) => a.at - b.at)
-    .flatMap(({ at, alert, episode, room }) =>
+    .flatMap(({ at, alert, state, room }) =>
       members.map(({ user }) => ({
-        ...windowNotice(alert, roomName(room), episode, home.systemMode),
+        ...windowNotice(alert, state, room, home.systemMode),
         userId: user.id,
         homeId: home.id,
         roomId: room.id,

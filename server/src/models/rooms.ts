@@ -11,7 +11,7 @@ import {
 } from '@roomtide/core/contract';
 import { vitalsSchema } from '@roomtide/core/faults';
 import { trustSchema } from '@roomtide/core/thermometer';
-import { INITIAL_WINDOW_STATE, windowStateSchema } from '@roomtide/core/window';
+import { INITIAL_WINDOW_STATE, leftOpen, windowStateSchema } from '@roomtide/core/window';
 import {
   bigint,
   boolean,
@@ -66,6 +66,7 @@ export const storedWatchSchema = z.object({
   window: windowStateSchema.default(INITIAL_WINDOW_STATE),
   autoPause: z.boolean().default(false),
   contactOpen: z.boolean().default(false),
+  hasContact: z.boolean().default(false),
 });
 export type StoredWatch = z.infer<typeof storedWatchSchema>;
 
@@ -136,14 +137,20 @@ export const ROOM_EFFECTS: ColumnEffects<RoomRow> = {
   live: { parts: [{ of: (live) => SHOWN_LIVE.map((field) => live?.[field]), effects: ['room'] }] },
   vitals: [],
   trust: [],
-  windowSensitivity: ['room', 'installer'],
+  windowSensitivity: ['plan', 'room', 'installer'],
   windowOpenUntil: ['plan', 'room'],
   watch: {
     parts: [
       {
-        of: (watch) => [watch?.window.episode, watch?.contactOpen],
+        of: (watch) => [
+          watch?.window.episode,
+          watch && leftOpen(watch.window),
+          watch?.contactOpen,
+          watch?.hasContact,
+        ],
         effects: ['room'],
       },
+      { of: (watch) => watch?.window.tap ?? null, effects: ['plan'] },
       {
         of: (watch) => [watch?.autoPause ?? false, watch?.window.caution ?? 0],
         effects: ['windows'],

@@ -1,4 +1,4 @@
-import { episodeSchema, type Episode } from '@roomtide/core/window';
+import { episodeSchema, type Episode } from '@roomtide/core/contract';
 import { boolean, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, parsedJson } from './columns';
 import { affects } from './effects';

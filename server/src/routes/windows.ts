@@ -1,25 +1,24 @@
 import type { windowRoutes } from '@roomtide/core/contract';
-import { dismissWindow, pauseRoom, resumeRoom } from '@roomtide/core/window';
 import { changeHome } from '../foundation/run-change';
 import { requireSnapshot, roomIn } from '../foundation/snapshot';
-import { actOnWindow, setWindowSettings, windowSettings } from '../services/windows/actions';
+import { setWindowSettings, tapWindow, windowSettings } from '../services/windows/actions';
 import { loadCurve } from '../services/windows/curve';
 import { loadEpisodePage } from '../services/windows/episodes';
 import { done, type Handlers } from './handler';
 
 export const windowHandlers: Handlers<typeof windowRoutes> = {
   pauseRoom: (context, { homeId, params, body }) =>
+    done(changeHome(context, homeId, (change) => tapWindow(change, params.id, body))),
+  resumeRoom: (context, { homeId, params }) =>
+    done(
+      changeHome(context, homeId, (change) => tapWindow(change, params.id, { ending: 'resumed' })),
+    ),
+  dismissWindow: (context, { homeId, params }) =>
     done(
       changeHome(context, homeId, (change) =>
-        actOnWindow(change, params.id, (window, now) =>
-          pauseRoom(window, now, body.minutes, change.home.systemMode),
-        ),
+        tapWindow(change, params.id, { ending: 'dismissed' }),
       ),
     ),
-  resumeRoom: (context, { homeId, params }) =>
-    done(changeHome(context, homeId, (change) => actOnWindow(change, params.id, resumeRoom))),
-  dismissWindow: (context, { homeId, params }) =>
-    done(changeHome(context, homeId, (change) => actOnWindow(change, params.id, dismissWindow))),
   getWindowSettings: async ({ db }, { homeId, params }) =>
     windowSettings(roomIn(await requireSnapshot(db, homeId), params.id)),
   setWindowSettings: (context, { homeId, params, body }) =>

@@ -65,6 +65,7 @@ export class Device {
       lastSeen: unit.lastSeen,
       temp: thermometer.temp(now),
       measuredAt: thermometer.measuredAt,
+      heldFor: thermometer.heldFor,
       humidity: thermometer.humidity(now),
       asleep: thermometer.isAsleep(now),
       contactOpen: this.contactOpen,

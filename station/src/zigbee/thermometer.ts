@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { HOUR } from '@roomtide/core/time';
 import type { DeviceState } from './payloads';
 import type { Profile } from './profile';
@@ -7,12 +8,26 @@ import type { Unit } from './unit';
 /** Thermometers speak about hourly even in a room that does not change. */
 const LONGEST_SILENCE = 2.5 * HOUR;
 
+const ENVELOPE = ['linkquality', 'last_seen', 'elapsed'];
+
+/** A message that is about something else only repeats the temperature from Zigbee2MQTT's cache. */
+function hasOtherNews(state: DeviceState, before: Partial<DeviceState>): boolean {
+  for (const key in state) {
+    if (state[key] === before[key] || ENVELOPE.includes(key)) continue;
+    if (!isDeepStrictEqual(state[key], before[key])) return true;
+  }
+  return false;
+}
+
 /** What one device has measured. */
 export class Thermometer {
   /** Every message repeats the cached value, so only a different one is known to be new. */
   measuredAt: number | null = null;
+  /** How long after that it last sent the same for no other reason, as it does in a still room. */
+  heldFor: number | undefined;
   /** Whether its valve is being told the room's temperature. */
   isFed = false;
+  private lastState: Partial<DeviceState> = {};
   private lastTemp: number | null = null;
   private lastHumidity: number | null = null;
   private heardAt: number | null = null;
@@ -49,7 +64,13 @@ export class Thermometer {
     );
     if (temp === null) return;
     this.heardAt = at;
-    if (temp === this.lastTemp) return;
+    const { lastState } = this;
+    this.lastState = state;
+    if (temp === this.lastTemp) {
+      if (!hasOtherNews(state, lastState)) this.heldFor = Math.max(0, at - (this.measuredAt ?? at));
+      return;
+    }
+    this.heldFor = undefined;
     this.lastTemp = temp;
     this.measuredAt = at;
     const { isMirrored = false, source } = climate?.roomInput ?? {};

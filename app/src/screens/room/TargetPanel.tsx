@@ -40,8 +40,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
   const asked = askedTarget(pending);
   const value = isOff ? null : (asked ?? room.targetTemp);
   const heading = value === null ? SEASONS[home.systemMode].label : HEADINGS[home.systemMode];
-  // One tap on + while airing means "a little warmer afterwards", not a hold at 7.5°.
-  const usual = isPaused ? (room.hold?.temp ?? room.next?.target) : room.targetTemp;
+  const usual = room.watch.unpausedTarget ?? room.targetTemp;
 
   return (
     <>

@@ -1,9 +1,8 @@
 import { type DeviceRole, LIMITS, unitOf } from '@roomtide/core/contract';
-import { channelTypeOf, isThermometer, likelyEmitter, suitsRole } from '@roomtide/core/layout';
+import { channelTypeOf, likelyEmitter, suitsRole } from '@roomtide/core/layout';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomName } from '../../foundation/room-name';
 import { conflict } from '../../refusal';
-import { stepWindow } from '../windows/stored-watch';
 import { channelOf, dropEmptyChannels } from './channels';
 import { askOfNetwork } from './network-requests';
 import { layoutOf } from './plan-layout';
@@ -33,16 +32,6 @@ function requireFit(device: KnownDevice, { role }: Place): void {
   if (role && !suitsRole(device, role)) {
     const need = role === 'boiler' ? 'The boiler needs a relay' : 'Outdoors needs a thermometer';
     throw conflict('device_unfit', `${need}, and ${device.name} is not one`);
-  }
-}
-
-/** The step from one thermometer to another must not look like an open window. */
-export async function forgetRecentTemps(
-  change: HomeChange,
-  roomIds: (string | null)[],
-): Promise<void> {
-  for (const room of change.rooms.filter(({ id }) => roomIds.includes(id))) {
-    await stepWindow(change, room, (window) => ({ ...window, recent: [], drift: null }));
   }
 }
 
@@ -95,9 +84,4 @@ export async function placeDevices(
       moving.every(({ id }) => unitOf(id) !== unitOf(gone)),
     ),
   });
-  const thermometers = moving.filter(isThermometer);
-  await forgetRecentTemps(
-    change,
-    thermometers.flatMap(({ roomId }) => [roomId, place.roomId]),
-  );
 }

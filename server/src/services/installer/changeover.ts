@@ -1,5 +1,5 @@
 import { PROPOSED_SETBACK, type SystemMode } from '@roomtide/core/contract';
-import { resumeRoom, runningEpisode, type WindowState } from '@roomtide/core/window';
+import { inOtherSeason } from '@roomtide/core/window';
 import { eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { loadOpenModes } from '../../foundation/snapshot';
@@ -8,13 +8,6 @@ import { withdrawCommands } from '../rooms/commands';
 import { endHolds } from '../rooms/holds';
 import { stepWindow } from '../windows/stored-watch';
 import type { LogEntry } from './installer-change';
-
-/** A slow drift means the opposite in the other season. A window known to be open stays open. */
-function forgetDrift(window: WindowState, now: number): WindowState {
-  const episode = runningEpisode(window);
-  const onlySuspected = episode?.cause === 'drift' && !episode.timed;
-  return { ...(onlySuspected ? resumeRoom(window, now) : window), drift: null };
-}
 
 /**
  * So that no empty house is cooled to 16 or heated to 28, a holiday gets what it had when the home
@@ -45,7 +38,7 @@ export async function changeOver(
   await withdrawCommands(change);
   endHolds(change);
   sentences.push(...(await swapSetbacks(change)));
-  for (const room of change.rooms) await stepWindow(change, room, forgetDrift);
+  for (const room of change.rooms) await stepWindow(change, room, inOtherSeason);
 
   change.wake('weather', change.now);
   change.wake('insights', change.now);

@@ -7,14 +7,7 @@ import { conflict } from '../../refusal';
 import { dropEmptyChannels } from '../devices/channels';
 import { isKnownByName } from '../devices/network';
 import { askOfNetwork } from '../devices/network-requests';
-import {
-  forgetRecentTemps,
-  isAt,
-  inferSettings,
-  type Place,
-  placeDevices,
-  placeInWords,
-} from '../devices/place';
+import { isAt, inferSettings, type Place, placeDevices, placeInWords } from '../devices/place';
 import {
   areDevices,
   deviceIn,
@@ -30,10 +23,6 @@ const UNUSED: Place = { roomId: null, role: 'unused' };
 async function forget(change: HomeChange, gone: KnownDevice[]): Promise<void> {
   await change.tx.delete(devices).where(areDevices(change, gone));
   await dropEmptyChannels(change);
-  await forgetRecentTemps(
-    change,
-    gone.map(({ roomId }) => roomId),
-  );
 }
 
 function setAside(change: HomeChange, device: KnownDevice): Promise<void> {
@@ -100,7 +89,6 @@ async function adjust(
       isThermometer(device),
       `its offset from ${device.offset} °C to ${offset} °C`,
     );
-    await forgetRecentTemps(change, [device.roomId]);
   }
   if (normallyOpen === !device.normallyOpen) {
     const applies = device.kind === 'relay' && device.role !== 'boiler';

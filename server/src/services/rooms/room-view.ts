@@ -7,7 +7,7 @@ import { roomName } from '../../foundation/room-name';
 import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
 import { faultsWhere, hasFault } from '../faults/fault-view';
-import { watchView } from '../windows/watch';
+import { watchView } from '../windows/watch-view';
 
 function origin(
   snapshot: HomeSnapshot,
@@ -32,7 +32,7 @@ export function roomView(snapshot: HomeSnapshot, room: RoomRow, now: number): Ro
   const until = holdEnd(facts);
   const hold = room.hold && until > now ? { ...room.hold, until } : null;
   const faults = faultsWhere(snapshot, ({ roomId }) => roomId === room.id);
-  const { windowOpen, ...watch } = watchView(room, now);
+  const { windowOpen, ...watch } = watchView(room, facts, now);
   return {
     id: room.id,
     homeId: room.homeId,

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Plan, type RoomPlan, type WiredChannel } from '@roomtide/core/contract';
+import {
+  DEFAULT_WINDOW_PLAN,
+  LIMITS,
+  type Plan,
+  type RoomPlan,
+  type WiredChannel,
+} from '@roomtide/core/contract';
 import { newRoomFacts, roomProgram } from '@roomtide/core/schedule';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
@@ -72,6 +78,7 @@ export async function issueDefaultPlan(
     ...room,
     // No stored room has this id, so whatever the station reports under it is dropped.
     roomId: randomUUID(),
+    window: DEFAULT_WINDOW_PLAN,
     ...roomProgram(
       {
         ...newRoomFacts(timezone),

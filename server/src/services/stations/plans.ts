@@ -43,6 +43,7 @@ export async function issuePlan(change: HomeChange): Promise<void> {
       emitter: room.emitter,
       childLock: room.childLock ?? undefined,
       humidityLimit: room.humidityLimit,
+      window: { sensitivity: room.windowSensitivity, tap: room.watch?.window.tap ?? null },
       ...programOf(pending?.room ?? room),
       unlessCommitted: pending && { ...programOf(room), at: pending.deadline + COMMIT_TIME },
     };

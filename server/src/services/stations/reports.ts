@@ -2,6 +2,7 @@ import { reasonSchema, type Report, type RoomSample } from '@roomtide/core/contr
 import { foldReports, reportedSpan } from '@roomtide/core/readings';
 import { roundTo } from '@roomtide/core/rounding';
 import { MINUTE } from '@roomtide/core/time';
+import { EPISODE_SPAN } from '@roomtide/core/window';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
@@ -15,7 +16,7 @@ import { storeReadings } from '../readings/store';
 import { takeDialTurn } from '../rooms/dial-turn';
 import { updateLiveState } from '../rooms/live-state';
 import { outdoorLookup } from '../weather/outdoor-lookup';
-import { watchRoom } from '../windows/watch';
+import { recordPause, watchRoom } from '../windows/watch';
 import { heardFromStation } from './heartbeat';
 
 /** Older reports only fill history. */
@@ -37,6 +38,7 @@ function plausible(sample: RoomSample, now: number): RoomSample {
     temp: fromTheFuture ? null : within(sample.temp, -40, 80),
     reason: reasonSchema.options.includes(sample.reason) ? sample.reason : 'manual',
     humidity: within(sample.humidity, 0, 100),
+    pause: (sample.pause?.until ?? 0) <= now + MAX_AHEAD + EPISODE_SPAN ? sample.pause : undefined,
   };
 }
 
@@ -66,7 +68,11 @@ async function applyReports(change: HomeChange, received: Report[]): Promise<voi
     const { at, rooms, channels, boiler = null, outdoor = null } = report;
     // The station keeps a turn until a plan answers it, also one that is not taken.
     if (rooms.some(({ dial }) => dial !== undefined)) change.renewPlan();
-    if (now - at > LIVE_AGE) continue;
+    if (now - at > LIVE_AGE) {
+      for (const { roomId, pause } of rooms)
+        if (pause) await recordPause(change, change.room(roomId), pause);
+      continue;
+    }
     change.updateStation({ channelStatus: channels });
     if (report.devices) await storeStatuses(change.tx, home.stationSerial, report.devices);
     change.updateHome({ boiler, outdoorTemp: outdoor });

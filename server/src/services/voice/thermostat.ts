@@ -1,5 +1,5 @@
 import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
-import { clampTarget, currentAndNext, roundTarget } from '@roomtide/core/schedule';
+import { clampTarget, roundTarget, unpausedTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
 import type { Context } from '../../foundation/context';
 import type { HomeRow } from '../../models/homes';
@@ -30,8 +30,7 @@ const commandSchema = z.discriminatedUnion('command', [
 ]);
 
 function nudgedTarget(facts: RoomFacts, now: number, degrees: number): number {
-  // "Warmer" with a window open starts from the usual target, not from the frost floor.
-  const { target } = currentAndNext({ ...facts, windowOpenUntil: null }, now).current;
+  const target = unpausedTarget(facts, now);
   if (target === null) throw new DeviceError('inOffMode');
   if (degrees === 0) throw new DeviceError('valueOutOfRange');
   const step = Math.sign(degrees) * Math.max(roundTarget(Math.abs(degrees)), LIMITS.targetStep);

@@ -1,23 +1,27 @@
 import type { WindowSettings } from '@roomtide/core/contract';
-import type { WindowState } from '@roomtide/core/window';
+import { applyTap, runningEpisode } from '@roomtide/core/window';
 import type { HomeChange } from '../../foundation/home-change';
 import type { RoomRow } from '../../models/rooms';
 import { conflict } from '../../refusal';
 import { stepWindow, updateWatch, watchOf } from './stored-watch';
-import { watchView } from './watch';
 
-export function actOnWindow(
+export function tapWindow(
   change: HomeChange,
   roomId: string,
-  action: (window: WindowState, now: number) => WindowState,
+  tap: { minutes: number } | { ending: 'resumed' | 'dismissed' },
 ): Promise<void> {
   const room = change.room(roomId);
   // A pause of minutes would be over before a station that is away heard of it.
   if (!change.home.stationOnline) throw conflict('station_offline', 'The base station is offline');
-  if (watchView(room, change.now).episode?.endsBy === 'contact') {
+  const { window, contactOpen } = watchOf(room);
+  if (contactOpen && runningEpisode(window)?.cause === 'contact') {
     throw conflict('contact_open', 'The room stays paused until its window is closed');
   }
-  return stepWindow(change, room, action);
+  // The station's clock may be a little ahead.
+  const at = Math.max(change.now, window.episode?.pausedAt ?? window.episode?.startAt ?? 0);
+  return stepWindow(change, room, (state) =>
+    applyTap(state, { ...tap, at }, change.home.systemMode),
+  );
 }
 
 export function windowSettings(room: RoomRow): WindowSettings {

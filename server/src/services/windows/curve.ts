@@ -1,6 +1,5 @@
-import { READING_SPAN } from '@roomtide/core/contract';
+import { READING_SPAN, type Episode } from '@roomtide/core/contract';
 import { DAY, MINUTE } from '@roomtide/core/time';
-import type { Episode } from '@roomtide/core/window';
 import { and, between, eq } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import { readings } from '../../models/readings';

@@ -1,6 +1,6 @@
-import type { WindowEpisode } from '@roomtide/core/contract';
+import type { Episode, WindowEpisode } from '@roomtide/core/contract';
 import { MINUTE, toIso } from '@roomtide/core/time';
-import { episodeChange, type Episode } from '@roomtide/core/window';
+import { episodeChange } from '@roomtide/core/window';
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import { windowEpisodes } from '../../models/windows';

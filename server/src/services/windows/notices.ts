@@ -1,26 +1,47 @@
-import type { Notification, SystemMode } from '@roomtide/core/contract';
-import type { Episode, WindowAlert } from '@roomtide/core/window';
+import type { Episode, Notification, SystemMode } from '@roomtide/core/contract';
+import {
+  leftOpen,
+  windowOpenUntil,
+  type WindowAlert,
+  type WindowState,
+} from '@roomtide/core/window';
+import { formatTemp, leftOpenWords, pauseLimit, type PausedRoom } from '@roomtide/core/words';
+import { roomName } from '../../foundation/room-name';
+import type { RoomRow } from '../../models/rooms';
 
 type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
 
-function whatWasSeen({ cause, seen }: Episode): string {
-  if (cause === 'contact' || !seen) return 'The window’s sensor noticed it.';
-  const degrees = (Math.abs(seen.change) / 100).toFixed(1);
-  return `The room ${seen.change < 0 ? 'fell' : 'rose'} ${degrees}° in ${seen.minutes} min.`;
+const TITLES: Record<WindowAlert, string> = {
+  open: 'Window open',
+  stillOpen: 'Window still open',
+  suspected: 'Window may be open',
+  leftOpen: 'The window may still be open',
+};
+
+function whatWasSeen(episode: Episode | null): string {
+  if (!episode?.seen || episode.cause === 'contact') return 'The window’s sensor noticed it.';
+  const { change, minutes } = episode.seen;
+  return `The room ${change < 0 ? 'fell' : 'rose'} ${formatTemp(Math.abs(change) / 100)} in ${minutes} min.`;
+}
+
+function body(state: WindowState, room: PausedRoom): string {
+  const doubt = leftOpen(state);
+  if (doubt) return leftOpenWords(doubt.change, room.systemMode);
+  const system = room.systemMode === 'heating' ? 'Heating' : 'Cooling';
+  const paused = windowOpenUntil(state) !== null;
+  const effect = pauseLimit(room, paused) ?? `${system} was ${paused ? 'paused' : 'left on'}.`;
+  return `${whatWasSeen(state.episode)} ${effect}`;
 }
 
 export function windowNotice(
   alert: WindowAlert,
-  room: string,
-  episode: Episode,
+  state: WindowState,
+  room: RoomRow,
   systemMode: SystemMode,
 ): Notice {
-  const state = { open: 'open', stillOpen: 'still open', suspected: 'may be open' }[alert];
-  const system = systemMode === 'heating' ? 'Heating' : 'Cooling';
-  const effect = episode.pausedAt === null ? 'was left on' : 'was paused';
   return {
     type: 'windowOpen',
-    title: `Window ${state} in ${room}`,
-    body: `${whatWasSeen(episode)} ${system} ${effect}.`,
+    title: `${TITLES[alert]} in ${roomName(room)}`,
+    body: body(state, { ...room, ...room.limits[systemMode], systemMode }),
   };
 }

@@ -1,9 +1,5 @@
-import {
-  runningEpisode,
-  windowOpenUntil,
-  type Episode,
-  type WindowState,
-} from '@roomtide/core/window';
+import type { Episode } from '@roomtide/core/contract';
+import { runningEpisode, windowOpenUntil, type WindowState } from '@roomtide/core/window';
 import type { HomeChange } from '../../foundation/home-change';
 import { storedWatchSchema, type RoomRow, type StoredWatch } from '../../models/rooms';
 import { saveEpisode } from './episodes';
