@@ -13,7 +13,10 @@ function mayImport(workspace, allowed, alsoBanned = []) {
     '|',
   );
   const message = `${workspace} may import ${allowed.join(', ') || 'no other workspace'}.`;
-  const patterns = [{ regex: `^(@roomtide/|(\\.\\./)+)(${banned})(/|$)`, message }, ...alsoBanned];
+  const patterns = [
+    { regex: `^(@roomtide/(${banned})(/|$)|(\\.\\./)+(${banned})/.+/)`, message },
+    ...alsoBanned,
+  ];
   return {
     files: [`${workspace}/**`],
     rules: { 'no-restricted-imports': ['error', { patterns }] },

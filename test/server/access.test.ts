@@ -34,6 +34,7 @@ const TABLE = [
     answers: SIGNED_IN,
     routes: [
       'DELETE /auth/session',
+      'POST /auth/socket-ticket',
       'GET /me',
       'PATCH /me',
       'DELETE /me',

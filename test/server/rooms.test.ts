@@ -1,5 +1,5 @@
 import { MIGRATIONS_FOLDER } from '@roomtide/server/paths';
-import { addRoom } from '@roomtide/server/services/rooms/add-room';
+import { addRoom } from '@roomtide/server/services/devices/add-room';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from './support/database';

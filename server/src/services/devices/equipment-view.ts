@@ -12,7 +12,7 @@ import { stationStatus } from '../../foundation/home-view';
 import { roomName } from '../../foundation/room-name';
 import { type HomeSnapshot, requireSnapshot } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
-import { scheduleForNewRoom } from '../rooms/add-room';
+import { scheduleForNewRoom } from './add-room';
 import { type KnownDevice, loadNetwork, loadPlacedDevices, withNewDevices } from './store';
 
 const { compare } = new Intl.Collator('en-GB', { numeric: true });

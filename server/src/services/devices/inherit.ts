@@ -1,7 +1,7 @@
 import type { Plan } from '@roomtide/core/contract';
 import { suitsRole } from '@roomtide/core/layout';
 import type { HomeChange } from '../../foundation/home-change';
-import { addRoom } from '../rooms/add-room';
+import { addRoom } from './add-room';
 import { placeDevices } from './place';
 import { type KnownDevice, loadAllDevices, updateDevices } from './store';
 

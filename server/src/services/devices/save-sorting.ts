@@ -4,7 +4,7 @@ import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName } from '../../foundation/room-name';
 import type { RoomRow } from '../../models/rooms';
 import { conflict, invalid } from '../../refusal';
-import { addRoom } from '../rooms/add-room';
+import { addRoom } from './add-room';
 import { isAt, type Place, placeDevices } from './place';
 import { deviceIn, type KnownDevice, loadAllDevices } from './store';
 

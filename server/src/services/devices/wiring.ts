@@ -4,7 +4,7 @@ import { and, eq, notInArray } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { devices } from '../../models/devices';
 import { channels } from '../../models/rooms';
-import { addRoom } from '../rooms/add-room';
+import { addRoom } from './add-room';
 import { loadChannels } from './channels';
 import { inferSettings } from './place';
 import { blankRow } from './store';

@@ -4,9 +4,9 @@ import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName, roomName } from '../../foundation/room-name';
 import { channels, type RoomRow } from '../../models/rooms';
 import { notFound } from '../../refusal';
+import { addRoom } from '../devices/add-room';
 import { inferSettings } from '../devices/place';
 import { loadPlacedDevices } from '../devices/store';
-import { addRoom } from '../rooms/add-room';
 import { forgetRecentTemps } from '../windows/watch';
 import type { LogEntry } from './installer-change';
 

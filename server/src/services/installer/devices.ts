@@ -4,6 +4,7 @@ import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName } from '../../foundation/room-name';
 import { type DeviceRow, devices } from '../../models/devices';
 import { conflict } from '../../refusal';
+import { addRoom } from '../devices/add-room';
 import { dropEmptyChannels } from '../devices/channels';
 import { isKnownByName } from '../devices/network';
 import { askOfNetwork } from '../devices/network-requests';
@@ -15,7 +16,6 @@ import {
   loadAllDevices,
   updateDevices,
 } from '../devices/store';
-import { addRoom } from '../rooms/add-room';
 import type { LogEntry } from './installer-change';
 
 const UNUSED: Place = { roomId: null, role: 'unused' };
