@@ -97,7 +97,7 @@ describe('Home', () => {
     });
     await press('Elm Street, switch home');
     await press('Cabin', 'radio');
-    await screen.findByText('No rooms reported yet');
+    await screen.findByText('No rooms yet');
     expect(screen.queryByText('Living room')).toBeNull();
   });
 

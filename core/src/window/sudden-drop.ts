@@ -14,7 +14,7 @@ const GLITCH_UNDERSHOOT = 30;
 
 /** In degrees. */
 export function suddenDropSize(sensitivity: WindowSensitivity): number {
-  return THRESHOLDS[sensitivity] / 100;
+  return (THRESHOLDS[sensitivity] ?? THRESHOLDS.medium) / 100;
 }
 
 /** How far the latest measurement jumped up, if that may be a glitch. Otherwise 0. */

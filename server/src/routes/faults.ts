@@ -1,7 +1,7 @@
 import type { faultRoutes } from '@roomtide/core/contract';
 import { requireSnapshot } from '../foundation/snapshot';
 import { listDeviceHealth } from '../services/faults/device-health';
-import { homeFaults } from '../services/faults/fault-view';
+import { homeFaults } from '../foundation/fault-view';
 import type { Handlers } from './handler';
 
 export const faultHandlers: Handlers<typeof faultRoutes> = {

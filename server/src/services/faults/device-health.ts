@@ -7,7 +7,7 @@ import { roomName } from '../../foundation/room-name';
 import { requireSnapshot } from '../../foundation/snapshot';
 import type { HomeRow } from '../../models/homes';
 import { type KnownDevice, loadNetwork, loadPlacedDevices } from '../devices/store';
-import { faultsWhere } from './fault-view';
+import { faultsWhere } from '../../foundation/fault-view';
 
 /** With the stored statuses, unless newer ones are at hand. */
 export async function loadDevicesInUse(

@@ -9,7 +9,7 @@ import {
 import type { HomeChange } from '../../foundation/home-change';
 import { notify } from '../notifications/notify';
 import { reviseFaultMail } from '../notifications/outbox';
-import { faultView } from './fault-view';
+import { faultView } from '../../foundation/fault-view';
 
 /** Takes all that is wrong with a home, and tells its household of each episode once. */
 export async function recordSymptoms(change: HomeChange, symptoms: Symptom[]): Promise<void> {

@@ -10,7 +10,7 @@ import type { ChannelRow } from '../../models/rooms';
 import { stations } from '../../models/stations';
 import { loadChannels } from '../devices/channels';
 import { equippedRoom, loadEquipment } from '../devices/equipment-view';
-import { homeFaults } from '../faults/fault-view';
+import { homeFaults } from '../../foundation/fault-view';
 import { settingsOf } from './room-settings';
 import { requireInstallerMode } from './session';
 

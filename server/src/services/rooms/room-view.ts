@@ -6,7 +6,7 @@ import { roomFacts } from '../../foundation/room-facts';
 import { roomName } from '../../foundation/room-name';
 import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
 import type { RoomRow } from '../../models/rooms';
-import { faultsWhere, hasFault } from '../faults/fault-view';
+import { faultsWhere, hasFault } from '../../foundation/fault-view';
 import { watchView } from '../windows/watch-view';
 
 function origin(

@@ -1,9 +1,9 @@
 import type { Fault, FaultKind } from '@roomtide/core/contract';
 import { FAULT_KINDS, type FaultEpisode, faultKey, ongoingFaults } from '@roomtide/core/faults';
 import { toIso } from '@roomtide/core/time';
-import { roomName } from '../../foundation/room-name';
-import type { HomeRow } from '../../models/homes';
-import type { RoomRow } from '../../models/rooms';
+import { roomName } from './room-name';
+import type { HomeRow } from '../models/homes';
+import type { RoomRow } from '../models/rooms';
 
 interface HomeWithRooms {
   home: HomeRow;
