@@ -6,6 +6,7 @@ const APP_VARIANT = process.env.APP_VARIANT;
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 const APP_ID = process.env.APP_ID ?? 'app.roomtide';
+const BUILD_NUMBER = process.env.BUILD_NUMBER?.trim();
 
 /** Plain http would send session tokens in the clear, so only a development build takes it. */
 function serverAddress(): string {
@@ -18,9 +19,14 @@ function serverAddress(): string {
   return new URL(API_URL).href.replace(/\/+$/, '');
 }
 
-function firebasePlugins(): string[] {
-  if (!GOOGLE_SERVICES_JSON && !GOOGLE_SERVICES_PLIST) return [];
-  return ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+/** Stores want a higher number at each upload. Version 2.1.3 gives 2010300, with room for 99 more. */
+function buildNumber(): number {
+  if (!BUILD_NUMBER)
+    return version.split('.').reduce((sum, part) => (sum + parseInt(part)) * 100, 0);
+  if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+    throw new Error('Set BUILD_NUMBER to a whole number from 1 to 999999999, or leave it unset.');
+  }
+  return Number(BUILD_NUMBER);
 }
 
 const config: ExpoConfig = {
@@ -34,12 +40,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber()),
     supportsTablet: true,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber(),
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The offline cache tells when a home stands empty, and stays out of cloud backups.
     allowBackup: false,
@@ -58,9 +66,19 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    ...firebasePlugins(),
-    // Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    './plugins/firebase.ts',
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks.
+          useFrameworks: 'dynamic',
+          // Built with the iOS 27 SDK, an app without scenes is stopped at launch.
+          enableSceneSupport: true,
+        },
+      },
+    ],
+    './plugins/start-without-scene.ts',
     [
       'expo-location',
       {
@@ -69,7 +87,9 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Roomtide switches your home to Away when everyone has left, and back when someone returns. It only learns whether you are at home, never where you go.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect refuses an upload without this.
+        motionUsagePermission:
+          'Roomtide does not use your motion or fitness activity, and works without it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
