@@ -1,6 +1,7 @@
 import type { Geofence } from '@roomtide/core/contract';
 import { HOUR, toIso } from '@roomtide/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { aHome, aMode, id, NOW, user } from './support/fixtures';
 import { renderApp } from './support/render-app';
 import { press, type } from './support/user';
@@ -51,11 +52,20 @@ describe('geofencing', () => {
 
     geofencing.obstacle.mockResolvedValue('denied');
     await press('Count me in', 'switch');
+    await screen.findByText('Continue');
+    expect(screen.queryAllByText('Not now')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
     await press('Continue');
     await press('Open settings');
     expect(services.location.openSettings).toHaveBeenCalled();
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(api.calls('joinGeofence')).toEqual([]);
+
+    geofencing.obstacle.mockResolvedValue('accuracyOff');
+    await press('Count me in', 'switch');
+    await press('Continue');
+    await press('Turn it on');
+    expect(geofencing.requestPermission).toHaveBeenCalledTimes(3);
+    await waitFor(() => expect(screen.queryByText('Turn it on')).toBeNull());
 
     geofencing.obstacle.mockResolvedValue(null);
     await press('Count me in', 'switch');

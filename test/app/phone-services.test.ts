@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import { http } from '@roomtide/app/src/api/client';
 import { emitAppEvent } from '@roomtide/app/src/app-events';
 import { openSocket } from '@roomtide/app/src/realtime/socket';
 import { createPhoneServices } from '@roomtide/app/src/services/phone-services';
 import { CLOSE_CODES } from '@roomtide/core/contract';
+import axios from 'axios';
 import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
@@ -12,6 +14,7 @@ import * as Keychain from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { createFakeSocket } from './support/fake-socket';
 import { aNotification, NOW } from './support/fixtures';
+import { createStandInApi } from './support/stand-in-api';
 // As on a phone, messages pass through the app's own MessageEvent.
 import '@roomtide/app/src/polyfills';
 
@@ -44,6 +47,7 @@ const API_URL = 'https://roomtide.test';
 const phone = () => createPhoneServices(API_URL);
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe('the phone’s services', () => {
   it('keep secrets where a background task on a locked phone can read them', async () => {
@@ -63,6 +67,23 @@ describe('the phone’s services', () => {
     expect(NetInfo.configure).toHaveBeenCalledWith(
       expect.objectContaining({ reachabilityUrl: `${API_URL}/health` }),
     );
+  });
+
+  it('believe an answer from the server over a stale “no network”', async () => {
+    jest.useFakeTimers();
+    const head = jest.spyOn(axios, 'head').mockRejectedValue(new Error('Network Error'));
+    const listener = jest.fn();
+    phone().connectivity.subscribe(listener);
+    const [report] = jest.mocked(NetInfo.addEventListener).mock.calls[0];
+    report({ isConnected: false } as never);
+    await jest.advanceTimersByTimeAsync(9000);
+    expect(listener.mock.calls).toEqual([[false]]);
+
+    head.mockClear().mockResolvedValue({});
+    await jest.advanceTimersByTimeAsync(9000);
+    report({ isConnected: false } as never);
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+    expect(head.mock.calls.map(([url]) => url)).toEqual([`${API_URL}/health`]);
   });
 
   it('keep e-mail addresses out of crash reports', () => {
@@ -129,6 +150,8 @@ describe('the socket', () => {
   const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
   async function connect() {
+    const requestSocketTicket = { ticket: 'a+b' };
+    http.defaults.adapter = createStandInApi({ requestSocketTicket }).adapter;
     const server = createFakeSocket(() => NOW);
     Object.assign(globalThis, { WebSocket: server.WebSocket });
     const on = {
@@ -137,20 +160,20 @@ describe('the socket', () => {
       onLost: jest.fn(),
       onUnauthorized: jest.fn(),
     };
-    const socket = openSocket(API_URL, 'a+b', on);
+    const socket = openSocket(API_URL, 'token', on);
     await pass(6);
     return { server, socket, ...on };
   }
 
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
-  it('signs in with the token, and passes on the events that it knows', async () => {
+  it('signs in with a ticket, and passes on every event', async () => {
     const { server, onEvent } = await connect();
     server.emit({ type: 'from.the.future' } as never, { type: 'access.changed' });
     expect(server.attempts()).toEqual(['wss://roomtide.test/ws?token=a%2Bb']);
     expect(onEvent.mock.calls).toEqual([
       [{ type: 'server.time', now: NOW }],
+      [{ type: 'from.the.future' }],
       [{ type: 'access.changed' }],
     ]);
   });

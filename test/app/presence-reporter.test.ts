@@ -40,6 +40,7 @@ async function closedApp() {
     crossingTask,
     cross: ({ id: identifier }, state) =>
       tasks[crossingTask]({ data: { region: { identifier, state } }, error: null }),
+    fail: (message) => tasks[crossingTask]({ data: null, error: { message } }),
     check: () => tasks[checkTask]({}),
     sent: () => api.calls('reportPresence').at(-1).body.reports,
   };
@@ -47,7 +48,7 @@ async function closedApp() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  system.hasServicesEnabledAsync.mockResolvedValue(true);
+  system.getProviderStatusAsync.mockResolvedValue({ locationServicesEnabled: true });
   system.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
   system.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   jest.mocked(TaskManager.isTaskRegisteredAsync).mockResolvedValue(true);
@@ -128,14 +129,34 @@ describe('a phone with the app closed', () => {
     expect(sent().map(({ inside }) => inside)).toEqual([null, null]);
     expect(system.startGeofencingAsync).toHaveBeenCalledTimes(1);
   });
+
+  it('says at once that Location Accuracy went off, and watches again when it is back', async () => {
+    const { services, cross, fail, check, sent } = await closedApp();
+    await cross(flat, Outside);
+    system.getProviderStatusAsync.mockResolvedValueOnce({
+      locationServicesEnabled: true,
+      networkAvailable: false,
+    });
+    await fail('Geofencing not available.');
+    expect(sent().map(({ inside }) => inside)).toEqual([null, null]);
+    expect(services.crashReporter.record).not.toHaveBeenCalled();
+
+    await check();
+    expect(system.startGeofencingAsync).toHaveBeenCalledTimes(2);
+    await fail('Too many geofences.');
+    expect(services.crashReporter.record).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('the permission', () => {
-  it('is asked for the background only after the foreground is granted', async () => {
+  it('is asked for the background and accuracy only after the foreground is granted', async () => {
+    system.requestBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
+    system.enableNetworkProviderAsync.mockRejectedValue(new Error('Declined'));
     for (const granted of [false, true]) {
       system.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
       await phoneGeofencing.requestPermission();
       expect(system.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(Number(granted));
+      expect(system.enableNetworkProviderAsync).toHaveBeenCalledTimes(Number(granted));
     }
   });
 

@@ -100,6 +100,19 @@ test('unknown is not outside', async () => {
   expect(await mode()).toBe('none');
 });
 
+test('a phone that would miss its return ends the Away of geofencing, and no other', async () => {
+  const { ben, call, mode, allLeave } = await household();
+  await allLeave();
+  await ben.report(null);
+  expect(await mode()).toBe('none');
+  await ben.exit();
+  expect(await mode()).toBe('away');
+
+  await call('startMode', { type: 'away', durationMinutes: null });
+  await ben.report(null);
+  expect(await mode()).toBe('away');
+});
+
 test('an exit that arrives after a newer enter is ignored', async () => {
   const { anna, ben, mode, sides } = await household();
   await ben.exit();

@@ -79,6 +79,9 @@ export function startPresenceReporter(services: Services): void {
         .then(async () => void (await syncPresence(services, { renew: false })))
         .catch(onFailure),
     onCheck: async () => void (await syncPresence(services).catch(onFailure)),
-    onFailure,
+    async onFailure(error) {
+      const obstacle = await syncPresence(services, { renew: false }).catch(onFailure);
+      if (!obstacle) onFailure(error);
+    },
   });
 }

@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
 /** Why the phone cannot watch a circle. */
-export type Obstacle = 'denied' | 'approximate' | 'switchedOff';
+export type Obstacle = 'denied' | 'approximate' | 'switchedOff' | 'accuracyOff';
 
 interface Crossing {
   regionId: string;
@@ -16,13 +16,14 @@ export interface GeofenceListener {
   onCrossing(crossing: Crossing): Promise<void>;
   /** Now and then, while circles are watched and the phone has a network. */
   onCheck(): Promise<void>;
-  onFailure(error: Error): void;
+  /** The system has stopped watching, or could not start. */
+  onFailure(error: Error): Promise<void>;
 }
 
 export interface Geofencing {
   /** False on a device that can never watch a circle. */
   available: boolean;
-  /** Shows the system's prompts, first for location and then for location in the background. */
+  /** Shows the system's prompts: location, location in the background, Android's Location Accuracy. */
   requestPermission(): Promise<void>;
   obstacle(): Promise<Obstacle | null>;
   /** Replaces the watched circles. Each soon gives a crossing that says which side the phone is on. */
@@ -41,14 +42,19 @@ export const phoneGeofencing: Geofencing = {
 
   async requestPermission() {
     const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (granted) await Location.requestBackgroundPermissionsAsync();
+    if (!granted || !(await Location.requestBackgroundPermissionsAsync()).granted) return;
+    // It rejects when the user declines, which `obstacle` then tells.
+    await Location.enableNetworkProviderAsync().catch(() => {});
   },
 
   async obstacle() {
-    if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
+    const { locationServicesEnabled, networkAvailable } = await Location.getProviderStatusAsync();
+    if (!locationServicesEnabled) return 'switchedOff';
     if (!(await Location.getBackgroundPermissionsAsync()).granted) return 'denied';
     const { android, ios } = await Location.getForegroundPermissionsAsync();
-    return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : null;
+    if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
+    // With satellites alone Android refuses every circle, and the library drops that answer.
+    return networkAvailable === false ? 'accuracyOff' : null;
   },
 
   async watch(regions) {

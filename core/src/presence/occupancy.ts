@@ -18,6 +18,8 @@ interface PresenceFacts {
   phones: Phones;
   /** One of them has just gone from outside to inside. */
   entered: boolean;
+  /** One of them has just said that it can no longer tell. */
+  lostTrack?: boolean;
   paused: boolean;
   /** The latest event was `lastExit`. */
   leftEmpty: boolean;
@@ -32,6 +34,7 @@ export type PresenceEvent = 'lastExit' | 'firstEntry' | 'standDown';
 export function presenceEvent({
   phones,
   entered,
+  lostTrack,
   paused,
   leftEmpty,
   justReturned,
@@ -42,6 +45,6 @@ export function presenceEvent({
     const enteredAlone = entered && phones.filter(Boolean).length === 1;
     return leftEmpty || enteredAlone ? 'firstEntry' : null;
   }
-  if (paused || occupancy === 'unwatched') return leftEmpty ? 'standDown' : null;
+  if (paused || lostTrack || occupancy === 'unwatched') return leftEmpty ? 'standDown' : null;
   return occupancy === 'empty' && !leftEmpty && !justReturned ? 'lastExit' : null;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { makeStyles, radius, size, space, useTheme } from '../../theme';
 import { Text } from '../display/Text';
 import { Field, type FieldProps } from './Field';
@@ -80,7 +80,9 @@ export function CodeField({
           secureTextEntry={secret}
           inputMode="numeric"
           keyboardAppearance={scheme}
-          caretHidden
+          // Android offers Paste only where there is a caret.
+          caretHidden={Platform.OS !== 'android'}
+          cursorColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
           {...focusHandlers}
         />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { Button, Icon, ListGroup, ListRow, Screen, Stack, Text } from '../../components';
 import { makeStyles, radius, space } from '../../theme';
 
@@ -37,7 +37,10 @@ export function PermissionExplainer({
   const footer = (
     <>
       <Button label="Continue" loading={asking} onPress={onContinue} />
-      <Button label="Not now" variant="ghost" size="small" onPress={onClose} />
+      {/* Apple's review allows no way out here: the user declines in the system's own prompt. */}
+      {Platform.OS !== 'ios' && (
+        <Button label="Not now" variant="ghost" size="small" onPress={onClose} />
+      )}
     </>
   );
   return (

@@ -21,7 +21,11 @@ export async function applyReport(change: HomeChange, report: PresenceReport): P
     .set({ sequence: report.sequence, reportedAt: now })
     .where(isPhoneOf(home.id, phone.userId));
   await setInside(change, report.inside, eq(memberships.userId, phone.userId));
-  await reviewPresence(change, { entered: phone.inside === false && report.inside === true });
+  const wasOut = phone.inside === false;
+  await reviewPresence(change, {
+    entered: wasOut && report.inside === true,
+    lostTrack: wasOut && report.inside === null,
+  });
 }
 
 /** Takes what is new among a phone's reports, and returns the circles that it should watch. */

@@ -26,7 +26,7 @@ async function askToEndHoliday(
  */
 export async function reviewPresence(
   change: HomeChange,
-  { entered = false }: { entered?: boolean } = {},
+  { entered = false, lostTrack = false }: { entered?: boolean; lostTrack?: boolean } = {},
 ): Promise<void> {
   const { tx, home, now } = change;
   const geofence = await loadGeofence(tx, home.id);
@@ -35,13 +35,14 @@ export async function reviewPresence(
   const justReturned = geofence.settledAt !== null;
   const active = await activeMode(change);
   const current = active?.type ?? 'home';
-  // With nobody counted, no return could end it.
-  if (phones.length === 0 && active?.type === 'away' && active.source === 'geofence') {
+  const mayMissReturn = phones.length === 0 || lostTrack;
+  if (mayMissReturn && active?.type === 'away' && active.source === 'geofence') {
     await setModeState(change, active, 'cancelled');
   }
   const event = presenceEvent({
     phones: phones.map(({ inside }) => inside),
     entered,
+    lostTrack,
     paused,
     leftEmpty: geofence.leftEmpty,
     justReturned,
