@@ -7,6 +7,7 @@ import { logRequests } from './middleware/request-log';
 import { notFound } from './refusal';
 import { createHealthRouter } from './routes/health';
 import { createLinkingRouter } from './routes/linking';
+import { createPrivacyRouter } from './routes/privacy';
 import { createRouter } from './routes/router';
 import { createWebAppRouter } from './routes/web-app';
 
@@ -21,6 +22,7 @@ export function createHttpApp(context: Context): Express {
     .use(logRequests(log))
     .use(createRouter(context))
     .use(createLinkingRouter(context))
+    .use(createPrivacyRouter(options.privacyPolicyUrl))
     .use(createWebAppRouter(options.webRoot))
     .use((_request, _response, next) => next(notFound('There is no such route')))
     .use(answerErrors(log));

@@ -30,6 +30,7 @@ await runCommand('Roomtide cannot start', async () => {
       assistant,
       trustedProxies: settings.TRUSTED_PROXIES ?? 'loopback',
       publicUrl: settings.PUBLIC_URL ?? null,
+      privacyPolicyUrl: settings.PRIVACY_POLICY_URL ?? null,
       webRoot: WEB_APP_FOLDER,
     },
   });

@@ -37,6 +37,7 @@ const answers = {
     assistant: { name: 'Echo', linkUrl: 'https://assistant.test' },
     mine: null,
     others: [],
+    elsewhere: [],
   },
   getGeofence: {
     enabled: true,

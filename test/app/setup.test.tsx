@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CLOSE_CODES } from '@roomtide/core/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { aSetup } from './support/device-fixtures';
 import { aHome, aRoom, id, TOKEN, user } from './support/fixtures';
 import { renderApp } from './support/render-app';
@@ -16,6 +17,9 @@ describe('signing in', () => {
       answers: { listHomes: [] },
     });
     await press('Skip');
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    await press('Privacy policy');
+    expect(Linking.openURL).toHaveBeenCalledWith('https://roomtide.test/privacy');
     await type('E-mail address', ' Anna@Example.com ');
     await press('Send code');
 
@@ -23,6 +27,8 @@ describe('signing in', () => {
     await type('Sign-in code', '000000');
     await screen.findByText('That code is not right');
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+    // Without a caret, Android offers no Paste.
+    expect(screen.getByLabelText('Sign-in code')).toHaveProp('caretHidden', Platform.OS === 'ios');
     api.refuse('verifyCode', 503, { code: 'unavailable', message: 'Try again' });
     await type('Sign-in code', '000000');
     await screen.findByText('Try again');

@@ -10,7 +10,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 const browser = jest.mocked(openAuthSessionAsync);
 
 const assistant = { name: 'Echo', linkUrl: 'https://assistant.test/link' };
-const unlinked = { assistant, mine: null, others: [] };
+const unlinked = { assistant, mine: null, others: [], elsewhere: [] };
 const linkOf = (userId, displayName) => ({ userId, displayName, linkedAt: toIso(NOW - 2.5 * DAY) });
 const linked = { ...unlinked, mine: linkOf(user.id, user.displayName) };
 
@@ -36,8 +36,13 @@ describe('voice assistant', () => {
     await press('Try again');
     await screen.findByText('Your phone’s browser could not be opened.');
 
-    browser.mockImplementationOnce(async () => api.answer('getVoice', linked));
+    const elsewhere = [{ homeName: 'Cabin', linkedAt: toIso(NOW) }];
+    browser.mockImplementationOnce(async () => api.answer('getVoice', { ...unlinked, elsewhere }));
     await press('Try again');
+    await screen.findByText('Linked to Cabin');
+
+    browser.mockImplementationOnce(async () => api.answer('getVoice', linked));
+    await press('Link');
     expect(await screen.findByText('Linked')).toBeTruthy();
   });
 

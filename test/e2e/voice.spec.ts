@@ -30,7 +30,7 @@ test('a linked assistant sets the kitchen to 22, until it is unlinked', async ({
   await expect(browser.getByRole('heading', { name: 'Check your mail' })).toBeVisible();
   await browser.getByLabel('Code').fill(world.mailbox.codeFor(OWNER.email));
   await button(browser, 'Sign in').click();
-  await button(browser, 'Allow').click();
+  await button(browser, 'Agree and link').click();
   await expect(browser.getByText('Roomtide is linked')).toBeVisible();
   await browser.close();
   await expect(phone.getByText('Linked', { exact: true })).toBeVisible();

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, toIso } from '@roomtide/core/time';
+import { DEFAULT_OPTIONS } from '@roomtide/server/config/options';
 import { expect, test } from 'vitest';
 import { homeWithAssistant } from './support/assistant';
 import { limitedTo } from './support/test-server';
@@ -105,9 +106,11 @@ test('voice changes neither the season nor a room that is off', async () => {
 });
 
 test('"warmer" with a window open waits, and counts from the usual target', async () => {
-  const { server, room, readRoom, setRoom, nudge } = await linkedHome();
+  const { server, voice, room, readRoom, setRoom, nudge } = await linkedHome();
   await setRoom(room.id, { windowOpenUntil: server.clock.now() + 30 * MINUTE });
-  expect((await nudge(1)).status).toBe('PENDING');
+  const states = { thermostatTemperatureSetpoint: 22, exceptionCode: 'deviceOpen' };
+  expect(await nudge(1)).toMatchObject({ status: 'SUCCESS', states });
+  expect(await voice.query(room.id)).toMatchObject(states);
   expect(await readRoom()).toMatchObject({ targetTemp: 7, hold: { temp: 22, waiting: true } });
 });
 
@@ -133,8 +136,10 @@ test('scenes start and end modes, and never replace a running holiday', async ()
 
 test('what the station has not confirmed is never called a success', async () => {
   const { server, voice, room, station, readRoom, setTo, scene } = await linkedHome({
-    commandTimeoutMs: 50,
+    commandTimeoutMs: HOUR,
+    voiceTimeoutMs: 300,
   });
+  expect(DEFAULT_OPTIONS.voiceTimeoutMs).toBeLessThan(5000);
   station.acknowledges = false;
   expect(result(await setTo(23))).toBe('transientError');
   expect((await readRoom()).targetTemp).toBe(21);

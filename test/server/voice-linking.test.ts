@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
 import { readAssistant } from '@roomtide/server/config/settings';
+import request from 'supertest';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient } from './support/api';
-import { CLIENT, homeWithAssistant, REDIRECT_URI, STATE } from './support/assistant';
+import { CLIENT, GOOGLE_URI, homeWithAssistant, REDIRECT_URI, STATE } from './support/assistant';
 import { storedRows } from './support/tables';
 
 const refusal = ({ status, body }) => [status, body.error];
@@ -31,7 +32,7 @@ test('only the token grant links a home, and no secret is stored or logged', asy
 
 test('the linking page refuses a request that is not exactly the assistant’s', async () => {
   const { browse } = await homeWithAssistant();
-  expect((await browse()).text).toContain('Link Echo &amp; Co');
+  expect((await browse()).text).toContain('Link Roomtide to Echo &amp; Co');
   for (const change of [
     { redirect_uri: `${REDIRECT_URI}/more` },
     { redirect_uri: undefined },
@@ -161,6 +162,47 @@ test('linking again and unlinking touch only one’s own link', async () => {
     mine: null,
     others: [{ displayName: 'Ben' }],
   });
+});
+
+test('linking a second home moves the assistant, unless it is another account', async () => {
+  const { server, owner, params, link, signIn } = await homeWithAssistant({ name: '<b>Elm' });
+  const { home: cabin } = await server.addHome({ owner, name: 'Cabin' });
+  const agentOf = async (voice) => (await voice.ask('SYNC')).payload.agentUserId;
+  const first = await link();
+  const agent = await agentOf(first);
+  expect((await signIn(owner.user.email)).page.text).toMatch(
+    /linked <strong>&lt;b&gt;Elm.*name="keepsOtherLinks"/s,
+  );
+
+  const moved = await link(owner, { homeId: cabin.id });
+  expect([await first.status(), await agentOf(moved)]).toEqual([401, agent]);
+  expect(await owner.ok('getVoice', { params })).toMatchObject({
+    mine: null,
+    elsewhere: [{ homeName: 'Cabin' }],
+  });
+
+  const second = await link(owner, { keepsOtherLinks: 'on' });
+  expect(await agentOf(second)).not.toBe(agent);
+  await second.ask('DISCONNECT');
+  expect(await agentOf(moved)).toBe(agent);
+});
+
+test('Google is named as Google, whatever its assistant is called', async () => {
+  const { browse } = await homeWithAssistant();
+  const { text } = await browse(undefined, { redirect_uri: GOOGLE_URI });
+  expect(text).toMatch(/Link Roomtide to Google<.*authorise Google to control your devices/s);
+  expect(text).not.toContain('Echo');
+});
+
+test('the privacy link leads to the operator’s policy, or else says what is kept', async () => {
+  const follow = async (privacyPolicyUrl) => {
+    const { server, browse } = await homeWithAssistant({ privacyPolicyUrl });
+    const [, path] = /href="([^"]+)"[^>]*>Privacy policy/.exec((await browse()).text);
+    return request(server.url()).get(path).redirects(0);
+  };
+  expect((await follow(null)).text).toContain('Name and e-mail address');
+  const policy = 'https://example.com/policy';
+  expect((await follow(policy)).headers.location).toBe(policy);
 });
 
 test('a server with no assistant says so', async () => {

@@ -90,6 +90,11 @@ describe('a database of release 1.0', () => {
     },
   );
 
+  test('keeps the id by which an assistant knows its link', async () => {
+    const [link] = await database.db.select().from(models.voiceLinks);
+    expect(link.agentUserId).toBe(link.userId);
+  });
+
   test('remembers the suggestion that was applied, and can undo it', async () => {
     const { input, answer } = answers.find(({ name }) => name === 'getInsights');
     const applied = answer.applied.map(({ id, advice, appliedAt }) => ({ id, advice, appliedAt }));

@@ -11,7 +11,7 @@ import { updateCached } from './cache';
 import { request } from './client';
 import { homeKey } from './keys';
 
-export type LinkOutcome = 'linked' | 'unfinished' | 'notSetUp';
+export type LinkOutcome = 'linked' | 'linkedElsewhere' | 'unfinished' | 'notSetUp';
 
 const fetchVoice = (id: string): Promise<VoiceStatus> => request('getVoice', { params: { id } });
 
@@ -32,12 +32,15 @@ export function useLinkVoice(homeId: string): UseMutationResult<LinkOutcome, Err
 
   return useMutation({
     async mutationFn() {
-      const { assistant } = await refresh();
+      const { assistant, elsewhere: before } = await refresh();
       if (!assistant) return 'notSetUp';
       await webBrowser.open(assistant.linkUrl).catch((cause: unknown) => {
         throw new Error('Your phone’s browser could not be opened.', { cause });
       });
-      return (await refresh()).mine ? 'linked' : 'unfinished';
+      const { mine, elsewhere } = await refresh();
+      if (mine) return 'linked';
+      const isNew = elsewhere.some(({ linkedAt }) => linkedAt > (before[0]?.linkedAt ?? ''));
+      return isNew ? 'linkedElsewhere' : 'unfinished';
     },
   });
 }

@@ -16,6 +16,8 @@ const voiceStatusSchema = z.object({
   assistant: z.object({ name: z.string(), linkUrl: z.url() }).nullable(),
   mine: voiceLinkSchema.nullable(),
   others: z.array(voiceLinkSchema),
+  /** The caller's links in their other homes, the newest first. */
+  elsewhere: z.array(z.object({ homeName: z.string(), linkedAt: dateTimeSchema })).default([]),
 });
 export type VoiceStatus = z.infer<typeof voiceStatusSchema>;
 

@@ -27,6 +27,7 @@ export const settingsSchema = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://roomtide.example.com')
     .refine((url) => !URL.canParse(url) || new URL(url).pathname === '/', 'must have no path')
     .optional(),
+  PRIVACY_POLICY_URL: address(/^https?$/, 'https://example.com/privacy-policy').optional(),
   WEATHER_FEED_URL: address(/^https?$/, 'https://weather.example.com/forecast').optional(),
   WEATHER_TIMES: querySchema.optional(),
   WEATHER_TEMPERATURES: querySchema.optional(),

@@ -1,5 +1,6 @@
 import {
   type AnyPgColumn,
+  boolean,
   foreignKey,
   type ForeignKeyBuilder,
   index,
@@ -43,6 +44,7 @@ export const voiceCodes = pgTable(
     userId: uuid().notNull(),
     redirectUri: text().notNull(),
     codeChallenge: text(),
+    keepsOtherLinks: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
   (table) => [endsWithMembership('voice_codes_membership_fk', table)],
@@ -55,6 +57,8 @@ export const voiceLinks = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     homeId: uuid().notNull(),
     userId: uuid().notNull(),
+    /** Whom the assistant files the devices under. No two links share it, and it never changes. */
+    agentUserId: uuid().notNull().defaultRandom(),
     refreshHash: text().notNull().unique('voice_links_refresh_hash_unique'),
     linkedAt: instant().notNull(),
   },

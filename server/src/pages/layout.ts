@@ -14,6 +14,7 @@ main, form, fieldset, ul { display: grid; gap: 12px }
 main { max-width: 440px; margin: auto; padding: 40px 20px; gap: 16px }
 .wordmark { color: var(--primary); font-weight: 800; letter-spacing: 3px; text-transform: uppercase }
 h1 { font-size: 26px; line-height: 1.2; font-weight: 800 }
+h2 { font-size: 18px; font-weight: 800; margin-top: 8px }
 p { color: var(--muted) }
 strong { color: var(--text) }
 label, legend { font-size: 14px; font-weight: 700 }
@@ -33,6 +34,9 @@ button, a { border: 0; border-radius: 16px; font-weight: 700; text-align: center
   background: var(--primary); color: var(--on-primary); cursor: pointer }
 button:active, a:active { opacity: .7 }
 .quiet { min-height: 44px; padding: 10px; margin-bottom: -12px; background: none; color: var(--primary) }
+nav { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 8px; border-top: 1px solid var(--border) }
+nav .quiet { width: auto; margin: 0; padding: 12px 8px; color: var(--muted); font-size: 14px; font-weight: 500;
+  text-decoration: underline }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px }
 [role=alert] { color: var(--danger); font-size: 14px }`;
 

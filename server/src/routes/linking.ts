@@ -21,6 +21,7 @@ const formSchema = z.object(
     code: typed,
     ticket: typed,
     homeId: typed,
+    keepsOtherLinks: typed.transform(Boolean),
   },
   'The form could not be read.',
 );
@@ -69,7 +70,11 @@ export function createLinkingRouter(context: Context): Router {
           const proof = validate(routes.verifyCode.body, form);
           response.send(consentPage(asked, await signInToConsent(context, proof, client)));
         } else {
-          response.redirect(303, await grantCode(context, asked, await readTicket(context, form)));
+          const consent = {
+            ...(await readTicket(context, form)),
+            keepsOtherLinks: form.keepsOtherLinks,
+          };
+          response.redirect(303, await grantCode(context, asked, consent));
         }
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

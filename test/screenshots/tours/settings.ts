@@ -1,6 +1,7 @@
 import { OWNER } from '@roomtide/dev/demo/people';
 import { button } from '../../e2e/support/screens';
 import { steerPhone } from '../../e2e/support/browser';
+import { Phone } from '../phone';
 
 export const settings = {
   scene: { historyDays: 16 },
@@ -22,12 +23,20 @@ export const settings = {
       await phone.shot('voice');
       const [linking] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Link')]);
       await linking.getByRole('link', { name: 'Continue' }).click();
+      const browser = new Phone(linking, phone.tour);
+      await browser.see('E-mail address');
+      await browser.shot('voice-sign-in');
       await linking.getByLabel('E-mail address').fill(OWNER.email);
       await button(linking, 'Send code').click();
       await button(linking, 'Sign in').waitFor();
       await linking.getByLabel('Code').fill(world.mailbox.codeFor(OWNER.email));
-      for (const label of ['Sign in', 'Allow']) await button(linking, label).click();
+      await button(linking, 'Sign in').click();
+      await browser.see('Agree and link');
+      await browser.shot('voice-consent');
+      await button(linking, 'Agree and link').click();
       await linking.getByText('Roomtide is linked').waitFor();
+      await linking.goto(`${world.url}/privacy`);
+      await browser.shot('privacy');
       await linking.close();
       await phone.see('Unlink');
       await phone.shot('voice-linked');

@@ -5,12 +5,13 @@ import { apiClient } from './api';
 import { startServer } from './test-server';
 
 export const REDIRECT_URI = 'https://assistant.example.com/r/roomtide';
+export const GOOGLE_URI = 'https://oauth-redirect.googleusercontent.com/r/roomtide';
 const ASSISTANT = {
   name: 'Echo & Co',
   linkUrl: 'https://assistant.example.com/link',
   clientId: 'assistant',
   clientSecret: 'the-secret-of-the-assistant',
-  redirectUris: [REDIRECT_URI, `${REDIRECT_URI}-sandbox`],
+  redirectUris: [REDIRECT_URI, `${REDIRECT_URI}-sandbox`, GOOGLE_URI],
 };
 export const CLIENT = { client_id: ASSISTANT.clientId, client_secret: ASSISTANT.clientSecret };
 export const STATE = 'a b&c="d"';
@@ -49,9 +50,12 @@ export async function homeWithAssistant({ name, at, ...options } = {}) {
     return { page, ticket: /name="ticket" value="(.+?)"/.exec(page.text)?.[1] };
   }
 
-  async function consent({ user } = house.owner, changes = {}) {
+  async function consent({ user } = house.owner, changes = {}, choices = {}) {
     const { ticket } = await signIn(user.email);
-    const { headers } = await browse({ step: 'consent', ticket, homeId: house.home.id }, changes);
+    const { headers } = await browse(
+      { step: 'consent', ticket, homeId: house.home.id, ...choices },
+      changes,
+    );
     const address = new URL(headers.location);
     return { address, code: address.searchParams.get('code') };
   }
@@ -78,8 +82,8 @@ export async function homeWithAssistant({ name, at, ...options } = {}) {
     };
   }
 
-  async function link(who?) {
-    const { body: tokens } = await trade((await consent(who)).code);
+  async function link(who?, choices?) {
+    const { body: tokens } = await trade((await consent(who, {}, choices)).code);
     const refresh = (changes?) =>
       askToken({ grant_type: 'refresh_token', refresh_token: tokens.refresh_token, ...changes });
     return { tokens, refresh, ...speaker(tokens.access_token) };

@@ -9,6 +9,7 @@ import { showRefusal } from '../../api/form-errors';
 import { Button, FieldError, FormTextField, Text } from '../../components';
 import type { SignedOutParams } from '../../navigation/types';
 import { AuthFrame } from './AuthFrame';
+import { PrivacyLink } from './PrivacyLink';
 
 export function SignInScreen({
   navigation,
@@ -48,6 +49,7 @@ export function SignInScreen({
       <Text variant="caption" tone="muted" align="center">
         New to Roomtide? The same code creates your account.
       </Text>
+      <PrivacyLink />
     </AuthFrame>
   );
 }

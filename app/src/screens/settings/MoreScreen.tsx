@@ -21,6 +21,7 @@ import {
   Text,
 } from '../../components';
 import { space } from '../../theme';
+import { PrivacyLink } from '../auth/PrivacyLink';
 import { menuFor } from './more-menu';
 import { SignOutButton } from './SignOutButton';
 
@@ -54,6 +55,7 @@ export function MoreScreen(): ReactNode {
           <Text variant="caption" tone="muted">
             Version {version}
           </Text>
+          <PrivacyLink />
         </Stack>
       </Stack>
     </Screen>

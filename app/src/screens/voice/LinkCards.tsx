@@ -1,4 +1,4 @@
-import type { Home } from '@roomtide/core/contract';
+import type { Home, VoiceStatus } from '@roomtide/core/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
 import Mic from 'lucide-react-native/icons/mic';
@@ -14,6 +14,7 @@ import {
   confirm,
   FieldError,
   IconTile,
+  Notice,
   Row,
   Stack,
   Text,
@@ -53,8 +54,8 @@ function StatusCard({ title, linked, message, children }: StatusCardProps): Reac
   );
 }
 
-/** There is no `name` where the operator has set up no assistant. */
-export function UnlinkedCard({ home, name }: { home: Home; name?: string }): ReactNode {
+export function UnlinkedCard({ home, status }: { home: Home; status: VoiceStatus }): ReactNode {
+  const name = status.assistant?.name;
   const online = useOnline();
   const link = useLinkVoice(home.id);
   const problem = link.error?.message ?? (link.data && PROBLEMS[link.data]);
@@ -70,6 +71,13 @@ export function UnlinkedCard({ home, name }: { home: Home; name?: string }): Rea
           : 'Your Roomtide provider hasn’t set up voice control. Once they have, you can link it here.'
       }
     >
+      {name && status.elsewhere.length > 0 && (
+        <Notice
+          icon={Link}
+          title={`Linked to ${status.elsewhere.map(({ homeName }) => homeName).join(', ')}`}
+          message={`An assistant controls one home. To move it here, link it again and choose ${home.name}.`}
+        />
+      )}
       <FieldError message={problem} />
       <Button {...action} loading={link.isPending} disabled={!online} onPress={link.mutate} />
     </StatusCard>

@@ -26,19 +26,20 @@ export const VoiceScreen = withHome(function Voice({
       header={<BackHeader eyebrow={home.name} title="Voice assistant" />}
       onRefresh={voice.refetch}
     >
-      <QueryView query={voice}>{(status) => <VoiceLinks home={home} {...status} />}</QueryView>
+      <QueryView query={voice}>{(status) => <VoiceLinks home={home} status={status} />}</QueryView>
     </Screen>
   );
 });
 
-function VoiceLinks({ home, assistant, mine, others }: VoiceStatus & { home: Home }): ReactNode {
+function VoiceLinks({ home, status }: { home: Home; status: VoiceStatus }): ReactNode {
+  const { assistant, mine, others } = status;
   const now = useNow();
   return (
     <>
       {mine ? (
         <LinkedCard home={home} name={assistant?.name ?? 'Your assistant'} />
       ) : (
-        <UnlinkedCard home={home} name={assistant?.name} />
+        <UnlinkedCard home={home} status={status} />
       )}
       {others.length > 0 && (
         <Section title="In your household">

@@ -17,6 +17,8 @@ interface RoomCommand {
   roomId: string;
   /** When the person asked, where the caller says so. */
   madeAt?: string | undefined;
+  /** For a caller that cannot wait the usual time. */
+  timeoutMs?: number;
   decide(facts: RoomFacts, now: number): TargetChange;
 }
 
@@ -26,6 +28,7 @@ async function place(
   change: HomeChange,
   id: string,
   { homeId, roomId, decide }: RoomCommand,
+  timeoutMs: number,
   madeAt: number = change.now,
 ): Promise<void> {
   const { tx, home, now } = change;
@@ -37,7 +40,7 @@ async function place(
       'The base station needs an update before it can take changes',
     );
   }
-  const deadline = madeAt + change.context.options.commandTimeoutMs;
+  const deadline = madeAt + timeoutMs;
   // Its sender has stopped waiting, and has told the person that nothing changed.
   if (deadline <= now) throw notConfirmed();
   const facts = roomFacts(await loadHomeFacts(tx, home), room);
@@ -64,11 +67,11 @@ async function confirmedInTime(change: HomeChange, id: string): Promise<boolean>
 
 /** Sends a target change to the station, and answers with the room once the station has confirmed it. */
 export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
-  const { homeId, roomId } = command;
+  const { homeId, roomId, timeoutMs = context.options.commandTimeoutMs } = command;
   const id = randomUUID();
   const now = context.clock.now();
   const madeAt = command.madeAt ? Math.min(Date.parse(command.madeAt), now) : undefined;
-  const timeLeft = (madeAt ?? now) + context.options.commandTimeoutMs - now;
+  const timeLeft = (madeAt ?? now) + timeoutMs - now;
   let report: (confirmed?: boolean) => void;
   const outcome = new Promise<boolean | undefined>((resolve) => (report = resolve));
   const hear = (signal: Signal): void => {
@@ -77,7 +80,7 @@ export async function commandRoom(context: Context, command: RoomCommand): Promi
   const timer = setTimeout(() => report(), Math.max(0, timeLeft));
   context.signals.on('signal', hear);
   try {
-    await changeHome(context, homeId, (change) => place(change, id, command, madeAt));
+    await changeHome(context, homeId, (change) => place(change, id, command, timeoutMs, madeAt));
     const confirmed =
       (await outcome) ??
       (await changeHome(context, homeId, (change) => confirmedInTime(change, id)));

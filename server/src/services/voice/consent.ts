@@ -9,13 +9,14 @@ import { voiceTickets } from '../../models/voice';
 import { Refusal } from '../../refusal';
 import { hashToken, randomToken } from '../auth/secrets';
 import { spendSignInCode } from '../auth/sign-in-codes';
-import type { Speaker } from './links';
+import { linksOf, type OwnLink, type Speaker } from './links';
 
 const TICKET_LIFETIME = 10 * MINUTE;
 
 export interface ConsentOffer {
   ticket: string;
   homes: Home[];
+  links: OwnLink[];
 }
 
 /** Opens no session and no account: the browser gets a ticket that is good only for consenting. */
@@ -38,10 +39,10 @@ export async function signInToConsent(
     userId: user.id,
     expiresAt: clock.now() + TICKET_LIFETIME,
   });
-  return { ticket, homes };
+  return { ticket, homes, links: await linksOf(db, user.id) };
 }
 
-/** A ticket lasts until the link is made, so that pressing Allow twice does no harm. */
+/** A ticket lasts until the link is made, so that agreeing twice does no harm. */
 export async function readTicket(
   { db, clock }: Context,
   { ticket, homeId }: { ticket: string; homeId: string },

@@ -7,8 +7,7 @@ import type {
 } from '@roomtide/core/contract';
 import type { Context } from '../../foundation/context';
 import { requireSnapshot } from '../../foundation/snapshot';
-import { Refusal } from '../../refusal';
-import { roomView } from '../rooms/room-view';
+import { notFound, Refusal } from '../../refusal';
 import {
   type Device,
   DeviceError,
@@ -17,7 +16,7 @@ import {
   failure,
   type Success,
 } from './device';
-import { type Speaker, unlink } from './links';
+import { linksOf, type Speaker, unlink } from './links';
 import { scenes } from './scenes';
 import { thermostat } from './thermostat';
 
@@ -31,9 +30,10 @@ const REFUSAL_CODES: Partial<Record<ErrorCode, DeviceErrorCode>> = {
 };
 
 async function loadDevices(context: Context, speaker: Speaker): Promise<Map<string, Device>> {
+  const answerBy = performance.now() + context.options.voiceTimeoutMs;
   const snapshot = await requireSnapshot(context.db, speaker.homeId);
   const thermostats = snapshot.rooms.map((room) =>
-    thermostat(context, speaker, snapshot.home, roomView(snapshot, room, context.clock.now())),
+    thermostat(context, speaker, snapshot, room.id, answerBy),
   );
   return new Map([...thermostats, ...scenes(context, speaker)].map((each) => [each.id, each]));
 }
@@ -79,7 +79,11 @@ export async function answerIntent(
         ...description,
         willReportState: false,
       }));
-      return { requestId, payload: { agentUserId: speaker.userId, devices: described } };
+      const link = (await linksOf(context.db, speaker.userId)).find(
+        ({ homeId }) => homeId === speaker.homeId,
+      );
+      if (!link) throw notFound();
+      return { requestId, payload: { agentUserId: link.agentUserId, devices: described } };
     }
     case 'action.devices.QUERY': {
       const states = input.payload.devices.map(({ id }) => [

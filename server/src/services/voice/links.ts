@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { VoiceStatus } from '@roomtide/core/contract';
 import { HOUR, toIso } from '@roomtide/core/time';
-import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { only, type Queries, transaction } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
 import { homeIdsOf } from '../../foundation/members';
 import { changeHome } from '../../foundation/run-change';
+import { homes } from '../../models/homes';
 import { users } from '../../models/users';
 import { voiceCodes, voiceLinks, voiceTickets, voiceTokens } from '../../models/voice';
 import { hashToken } from '../auth/secrets';
@@ -28,25 +30,61 @@ async function storeToken(tx: Queries, linkId: string, token: string, now: numbe
     .values({ linkId, tokenHash: hashToken(token), expiresAt: now + ACCESS_LIFETIME });
 }
 
+export interface OwnLink {
+  homeId: string;
+  homeName: string;
+  agentUserId: string;
+  linkedAt: number;
+}
+
+/** The newest first. */
+export function linksOf(db: Queries, userId: string): Promise<OwnLink[]> {
+  const { homeId, agentUserId, linkedAt } = voiceLinks;
+  return db
+    .select({ homeId, homeName: homes.name, agentUserId, linkedAt })
+    .from(voiceLinks)
+    .innerJoin(homes, eq(homes.id, homeId))
+    .where(eq(voiceLinks.userId, userId))
+    .orderBy(desc(linkedAt));
+}
+
 async function dropLink(change: HomeChange, userId: string): Promise<void> {
   await change.tx
     .delete(voiceLinks)
     .where(and(eq(voiceLinks.homeId, change.home.id), eq(voiceLinks.userId, userId)));
 }
 
-/** Replaces the member's earlier link. False if they have just left the household. */
-export function link(
+/**
+ * An account at the assistant holds one link, and may drop the last without a word. So a new link
+ * replaces all of the member's, unless those of other homes are said to be for other accounts.
+ * False if they have just left the household.
+ */
+export async function link(
   context: Context,
   { homeId, userId }: Speaker,
   refreshToken: string,
   accessToken: string,
+  keepsOtherLinks = false,
 ): Promise<boolean> {
+  const earlier = await linksOf(context.db, userId);
+  const replaced = earlier.filter((one) => !keepsOtherLinks || one.homeId === homeId);
+  const isTaken = earlier.some((one) => one.agentUserId === userId);
+  const agentUserId = replaced[0]?.agentUserId ?? (isTaken ? randomUUID() : userId);
+  for (const one of replaced) {
+    if (one.homeId !== homeId) await unlink(context, { homeId: one.homeId, userId });
+  }
   return changeHome(context, homeId, async (change) => {
     const { tx, now } = change;
     if (!(await homeIdsOf(tx, userId)).includes(homeId)) return false;
     await dropLink(change, userId);
     await tx.delete(voiceTickets).where(eq(voiceTickets.userId, userId));
-    const row = { homeId, userId, refreshHash: hashToken(refreshToken), linkedAt: now };
+    const row = {
+      homeId,
+      userId,
+      agentUserId,
+      refreshHash: hashToken(refreshToken),
+      linkedAt: now,
+    };
     const { id } = only(await tx.insert(voiceLinks).values(row).returning());
     await storeToken(tx, id, accessToken, now);
     return true;
@@ -109,10 +147,14 @@ export async function voiceStatus(
     .where(eq(voiceLinks.homeId, speaker.homeId))
     .orderBy(users.displayName);
   const links = rows.map((row) => ({ ...row, linkedAt: toIso(row.linkedAt) }));
+  const own = await linksOf(db, speaker.userId);
   return {
     assistant: assistant && { name: assistant.name, linkUrl: assistant.linkUrl },
     mine: links.find(({ userId }) => userId === speaker.userId) ?? null,
     others: links.filter(({ userId }) => userId !== speaker.userId),
+    elsewhere: own
+      .filter(({ homeId }) => homeId !== speaker.homeId)
+      .map(({ homeName, linkedAt }) => ({ homeName, linkedAt: toIso(linkedAt) })),
   };
 }
 

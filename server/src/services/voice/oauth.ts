@@ -69,18 +69,22 @@ function serverOn(model: Model): OAuth2Server {
   });
 }
 
+interface Consent extends Speaker {
+  keepsOtherLinks: boolean;
+}
+
 /** Records a consent, and returns the assistant's address with the code and its state. */
 export async function grantCode(
   { db, clock }: Context,
   { assistant, query }: LinkRequest,
-  speaker: Speaker,
+  consent: Consent,
 ): Promise<string> {
   const response = new OAuth2Server.Response();
   await serverOn({
     getClient: async () => clientOf(assistant),
     async saveAuthorizationCode(code, client, user) {
       await db.insert(voiceCodes).values({
-        ...speaker,
+        ...consent,
         codeHash: hashToken(code.authorizationCode),
         redirectUri: code.redirectUri,
         codeChallenge: code.codeChallenge,
@@ -89,7 +93,7 @@ export async function grantCode(
       return { ...code, client, user };
     },
   }).authorize(new OAuth2Server.Request({ method: 'GET', headers: {}, query }), response, {
-    authenticateHandler: { handle: () => speaker },
+    authenticateHandler: { handle: () => consent },
   });
   return response.get('location');
 }
@@ -112,9 +116,9 @@ function tokenModel(context: Context, assistant: Assistant, request: TokenReques
         )
         .returning();
       if (!code) return false;
-      const { homeId, userId, redirectUri } = code;
+      const { homeId, userId, keepsOtherLinks, redirectUri } = code;
       const codeChallenge = code.codeChallenge ?? undefined;
-      const user: Speaker = { homeId, userId };
+      const user: Consent = { homeId, userId, keepsOtherLinks };
       return { authorizationCode, redirectUri, codeChallenge, expiresAt: NEVER, client, user };
     },
     // Reading a code has deleted it, and refresh tokens are not rotated.
@@ -126,7 +130,7 @@ function tokenModel(context: Context, assistant: Assistant, request: TokenReques
     },
     async saveToken({ accessToken, accessTokenExpiresAt, refreshToken }, _client, user) {
       const saved = refreshToken
-        ? await link(context, user as Speaker, refreshToken, accessToken)
+        ? await link(context, user as Speaker, refreshToken, accessToken, user.keepsOtherLinks)
         : await addAccessToken(context, request.refresh_token ?? '', accessToken);
       if (!saved) throw new OAuth2Server.InvalidGrantError('Invalid grant: access has ended');
       return { accessToken, accessTokenExpiresAt, refreshToken, client, user };

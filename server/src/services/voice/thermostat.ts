@@ -2,9 +2,12 @@ import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
 import { clampTarget, roundTarget, unpausedTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
 import type { Context } from '../../foundation/context';
-import type { HomeRow } from '../../models/homes';
+import { roomFacts } from '../../foundation/room-facts';
+import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
+import type { TargetChange } from '../../models/rooms';
 import { commandRoom } from '../rooms/command-room';
 import { targetChange } from '../rooms/holds';
+import { roomView } from '../rooms/room-view';
 import { type Device, DeviceError, failure } from './device';
 import type { Speaker } from './links';
 
@@ -40,38 +43,49 @@ function nudgedTarget(facts: RoomFacts, now: number, degrees: number): number {
 }
 
 /** Nothing without a current temperature, which the published states require. */
-function statesOf(room: Room, { systemMode }: HomeRow): object | undefined {
+function statesOf(snapshot: HomeSnapshot, roomId: string, now: number): object | undefined {
+  const row = roomIn(snapshot, roomId);
+  const room = roomView(snapshot, row, now);
   if (!room.online || room.currentTemp === null) return undefined;
-  const off = room.targetTemp === null || room.why.reason === 'off';
+  // Not an open window's frost floor, from which an assistant would count "warmer".
+  const target = unpausedTarget(roomFacts(snapshot, row), now);
+  const off = target === null || room.why.reason === 'off';
   return {
-    thermostatMode: off ? 'off' : MODE_NAMES[systemMode],
+    thermostatMode: off ? 'off' : MODE_NAMES[snapshot.home.systemMode],
     activeThermostatMode: MODE_NAMES[room.activeState],
-    thermostatTemperatureSetpoint: room.targetTemp ?? room.maxTarget,
+    thermostatTemperatureSetpoint: target ?? room.maxTarget,
     thermostatTemperatureAmbient: room.currentTemp,
     thermostatHumidityAmbient: room.humidity ?? undefined,
+    exceptionCode: room.why.reason === 'window' ? 'deviceOpen' : undefined,
   };
 }
 
+/** `answerBy` is on the clock of `performance.now()`. What is unconfirmed by then is withdrawn. */
 export function thermostat(
   context: Context,
   { homeId, userId }: Speaker,
-  home: HomeRow,
-  room: Room,
+  snapshot: HomeSnapshot,
+  roomId: string,
+  answerBy: number,
 ): Device {
-  const place = { homeId, roomId: room.id };
+  const { db, clock } = context;
+  const { home } = snapshot;
+  const room = roomView(snapshot, roomIn(snapshot, roomId), clock.now());
+
+  function send(decide: (facts: RoomFacts, now: number) => TargetChange): Promise<Room> {
+    const timeoutMs = Math.floor(answerBy - performance.now());
+    return commandRoom(context, { homeId, roomId, timeoutMs, decide });
+  }
 
   function setTarget(choose: (facts: RoomFacts, now: number) => number): Promise<Room> {
-    return commandRoom(context, {
-      ...place,
-      decide(facts, now) {
-        const target = { targetTemp: choose(facts, now), holdHours: null };
-        return targetChange(facts, now, target, { source: 'voice', authorId: userId });
-      },
+    return send((facts, now) => {
+      const target = { targetTemp: choose(facts, now), holdHours: null };
+      return targetChange(facts, now, target, { source: 'voice', authorId: userId });
     });
   }
 
   async function setMode(mode: string): Promise<Room> {
-    if (mode === 'auto') return commandRoom(context, { ...place, decide: () => ({ hold: null }) });
+    if (mode === 'auto') return send(() => ({ hold: null }));
     // The season and "off" are the installer's. "Heat the kitchen to 22" names the mode it is in.
     const present = room.why.reason === 'off' ? ['off'] : ['on', MODE_NAMES[home.systemMode]];
     if (!present.includes(mode)) throw new DeviceError('actionNotAvailable');
@@ -118,7 +132,7 @@ export function thermostat(
     },
     query() {
       if (!home.stationOnline || !room.online) return { online: false, ...failure('offline') };
-      const states = statesOf(room, home);
+      const states = statesOf(snapshot, roomId, clock.now());
       if (!states) return { online: true, ...failure('deviceNotReady') };
       return { online: true, status: 'SUCCESS', ...states };
     },
@@ -126,9 +140,8 @@ export function thermostat(
       const command = commandSchema.safeParse(execution).data;
       if (!command) throw new DeviceError('functionNotSupported');
       if (!home.stationOnline) throw new DeviceError('offline');
-      const changed = await obey(command);
-      if (changed.why.reason === 'window') return { status: 'PENDING' };
-      const states = statesOf(changed, home);
+      await obey(command);
+      const states = statesOf(await requireSnapshot(db, homeId), roomId, clock.now());
       return { status: 'SUCCESS', states: states && { online: true, ...states } };
     },
   };
