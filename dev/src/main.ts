@@ -10,7 +10,7 @@ import { WEB_EXPORT, exportWebApp } from './web/export';
 import { startMetro } from './web/metro';
 import { createWorkbench } from './workbench/server';
 import { databaseUrl } from './world/database';
-import { World, type WorldOptions } from './world/world';
+import { RUN_UP, World, type WorldOptions } from './world/world';
 
 const SAVE_INTERVAL = 5 * SECOND;
 
@@ -23,6 +23,7 @@ async function startWorld(options: Partial<WorldOptions>): Promise<World> {
   const world = await World.start({
     ...options,
     log,
+    at: Date.now() - RUN_UP,
     databaseUrl: databaseUrl(),
     onMail: ({ to, subject, code }) =>
       console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`),
@@ -31,6 +32,7 @@ async function startWorld(options: Partial<WorldOptions>): Promise<World> {
     console.log('First start: simulating 13 months in the demo home…');
     await seedDemoHome(world);
     await addUnclaimedHouse(world);
+    await world.advance(RUN_UP);
   }
   await world.save();
   setInterval(() => {

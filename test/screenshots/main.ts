@@ -1,9 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
+import { toIso } from '@roomtide/core/time';
+import { RUN_UP } from '@roomtide/dev/world/world';
 import { WEB_EXPORT, exportWebApp } from '@roomtide/dev/web/export';
 import { launchOptions } from '../e2e/support/browser';
-import { addHome, startScratchWorld } from '../e2e/support/scratch-world';
+import { DEFAULT_START, addHome, startScratchWorld } from '../e2e/support/scratch-world';
 import { ALL_LOOKS, QUICK_LOOKS } from './camera';
 import { writeGallery } from './gallery';
 import { Phone } from './phone';
@@ -40,13 +42,14 @@ async function runTour(browser, name) {
   const folder = `${FOLDER}/${name}`;
   await rm(folder, { recursive: true, force: true });
   const { world, errors, discard } = await startScratchWorld({
-    at: scene.at,
+    at: toIso(Date.parse(scene.at ?? DEFAULT_START) - RUN_UP),
     serverOptions: scene.serverOptions,
     webRoot: WEB_EXPORT,
   });
   const shots = [];
   try {
     const home = await furnish(world, { demo: true, ...scene });
+    await world.advance(RUN_UP);
     for (const [leg, walk] of Object.entries(legs)) {
       const report = (problem) => complain(`${name}, ${leg}: ${problem}`);
       const phone = await Phone.create(browser, { world, device, looks, folder, shots, report });

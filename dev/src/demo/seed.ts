@@ -63,8 +63,9 @@ export async function seedHome(world: World, seed: HomeSeed): Promise<SeededHome
   });
   // The server must not sum up a history that is only half there.
   await world.stopServer();
-  const meter = await fillHistory(world, built, seed.diary);
+  const { meter, handOver } = await fillHistory(world, built, seed.diary);
   await world.startServer();
+  await handOver?.();
   return { id, house: await world.switchOn(built), meter };
 }
 

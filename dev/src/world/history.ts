@@ -8,6 +8,7 @@ import { rooms, type RoomRow } from '@roomtide/server/models/rooms';
 import { stationPlans } from '@roomtide/server/models/stations';
 import { windowEpisodes } from '@roomtide/server/models/windows';
 import { loadMembers } from '@roomtide/server/foundation/members';
+import { changeHome } from '@roomtide/server/foundation/run-change';
 import { loadHomeFacts } from '@roomtide/server/foundation/snapshot';
 import { closeFinishedDays } from '@roomtide/server/services/insights/room-days';
 import { retentionStart } from '@roomtide/server/services/readings/partitions';
@@ -82,21 +83,35 @@ async function serverInMemory(
   });
 }
 
-/**
- * Gives a home the history that its station would have reported since the house stood still.
- * Returns what its meter showed at each midnight of that time, by UTC.
- */
+/** A pause or a warm-up that is under way when the history ends goes on. */
+function handOver({ context }: World, homeId: string, past: MemoryServer): Promise<void> {
+  return changeHome(context, homeId, async (change) => {
+    for (const { id, facts } of past.rooms) {
+      const { windowOpenUntil, earlyStart } = facts;
+      change.updateRoom(change.room(id), { windowOpenUntil, plannedStarts: earlyStart.planned });
+    }
+  });
+}
+
+interface History {
+  /** What the house's meter showed at each midnight, by UTC. */
+  meter: MeterState[];
+  /** To be called once the server runs. */
+  handOver?(): Promise<void>;
+}
+
+/** Gives a home the history that its station would have reported since the house stood still. */
 export async function fillHistory(
   world: World,
   house: SavedHouse,
   diary?: Diary,
-): Promise<MeterState[]> {
+): Promise<History> {
   const { db, clock, sky } = world;
   const { building } = house.installation;
   const to = Math.floor(clock.now() / READING_SPAN) * READING_SPAN;
   const home = await findClaimedHome(db, house);
   building.at = Math.max(building.at, home ? retentionStart(clock.now()) : to);
-  if (!home || building.at >= to) return [];
+  if (!home || building.at >= to) return { meter: [] };
 
   const roomRows = await db.select().from(rooms).where(eq(rooms.homeId, home.id));
   const rowOf = (roomId: string): RoomRow => only(roomRows.filter(({ id }) => id === roomId));
@@ -118,5 +133,5 @@ export async function fillHistory(
       windows.alerts.map((alert) => ({ ...alert, room: rowOf(id) })),
     ),
   );
-  return meter;
+  return { meter, handOver: () => handOver(world, home.id, server) };
 }

@@ -30,6 +30,8 @@ import { loadWorld, saveWorld, type SavedWorld } from './saved-world';
 import { Sky, startWeatherFeed, type SkySettings } from './sky';
 
 const PLAN_TIMEOUT = 20 * SECOND;
+/** By then a station that has just been switched on has opened its valves and fired the boiler. */
+export const RUN_UP = 5 * MINUTE;
 
 export interface WorldOptions {
   databaseUrl: string;
@@ -209,8 +211,10 @@ export class World {
       () => this.stopServer(),
     );
 
-    for (const house of this.saved.houses) await fillHistory(this, house);
+    const histories = [];
+    for (const house of this.saved.houses) histories.push(await fillHistory(this, house));
     await this.startServer();
+    for (const { handOver } of histories) await handOver?.();
     for (const house of this.saved.houses) await this.switchOn(house);
     const ticker = setInterval(() => {
       this.report().catch((err: unknown) => log.error({ err }, 'A station failed'));

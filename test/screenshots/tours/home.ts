@@ -12,6 +12,7 @@ export const home = {
       await phone.tap('Party');
       await phone.shot('party-sheet');
       await phone.tap('Custom');
+      await phone.type('Hours', '3');
       await phone.shot('custom-duration');
       await phone.tap('Start party');
       await phone.see('Party is on');
