@@ -50,6 +50,15 @@ describe('the figure', () => {
     expect(report(doubled).savings.percent).toBeCloseTo(report(STEADY).savings.percent, -0.3);
   });
 
+  it('claims nothing for hours that were too humid to cool', () => {
+    const summer = { systemMode: 'cooling', outdoorOn: () => 23, comfortOn: () => 24, eco: 30 };
+    const muggyNights = live({
+      ...summer,
+      set: (_, hour) => (hour < 6 || hour >= 22 ? { humidity: 80 } : {}),
+    });
+    expect(report(muggyNights).savings.percent).toBe(0);
+  });
+
   it('is nothing for a room that is at comfort all day', () => {
     const { savings } = report(live({ eco: 21 }));
     expect([savings.percent, isTooSmallToTell(savings)]).toEqual([0, true]);

@@ -104,7 +104,7 @@ describe('suggestions', () => {
     const away = studyOf(
       live({ set: (day) => (day > -6 ? { target: 12, reason: 'holiday' } : {}) }),
     );
-    expect(changeResult(away, SCHEDULE.roomIds, addDays(TODAY, -15)).percent).toBe(0);
+    expect(atOnce(changeResult(away, SCHEDULE.roomIds, addDays(TODAY, -15))).percent).toBe(0);
   });
 
   it('estimates a draft in either direction, and nothing for a room that is not learned', () => {

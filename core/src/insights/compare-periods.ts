@@ -5,9 +5,16 @@ import { PERIOD_DAYS } from './history';
 import { meanBy, sumBy } from './numbers';
 import type { DayRange } from './room-hours';
 import { energySign } from './season';
-import { livedWeek } from './settings';
+import { livedWeek, type Settings } from './settings';
 import { stepwise, type Steps } from './steps';
-import { placesIn, rangeOf, type SeasonStudy, type StudiedRoom } from './study';
+import {
+  placesIn,
+  rangeOf,
+  seasonDays,
+  type LearnedRoom,
+  type SeasonStudy,
+  type StudiedRoom,
+} from './study';
 import { extraOver } from './what-if';
 
 function knownDays({ hours: { daily } }: StudiedRoom, range: DayRange): number[] {
@@ -27,6 +34,7 @@ export function* comparePeriods(
 ): Steps<PeriodChange | null> {
   const length = PERIOD_DAYS[period];
   const range = rangeOf(study, period);
+  const weeks = new Map<LearnedRoom, Record<'now' | 'before', Settings>>();
   const byRoom = yield* stepwise(study.rooms, (studied) => {
     const now = knownDays(studied, range);
     const before = knownDays(studied, { from: range.from - length, until: range.from });
@@ -40,13 +48,12 @@ export function* comparePeriods(
     const learned = study.learned.find((one) => one.room === room);
     const asked = (day: number): number =>
       learned ? learned.balance.loss * degreesAsked(learned.balance, hours, day) : 0;
-    const withSettingsOf = (days: number[]): number =>
-      learned ? extraOver(learned, livedWeek(hours, days), range) : 0;
+    if (learned)
+      weeks.set(learned, { now: livedWeek(hours, now), before: livedWeek(hours, before) });
     return {
       before: energy(before, output),
       now: energy(now, output),
       weather: energy(now, asked) - energy(before, asked),
-      settings: withSettingsOf(now) - withSettingsOf(before),
       warmer: energySign(study.season) * (meanBy(now, outdoor) - meanBy(before, outdoor)),
     };
   });
@@ -54,10 +61,17 @@ export function* comparePeriods(
   const [sample] = compared;
   if (!sample || study.learned.length === 0) return null;
 
+  const withSettings = (when: 'now' | 'before'): Steps<number> =>
+    extraOver(
+      study.plant,
+      [...weeks].map(([room, week]) => [room, week[when]]),
+      seasonDays(study, range),
+    );
+  const settings = (yield* withSettings('now')) - (yield* withSettings('before'));
   const hours = (part: keyof typeof sample): number =>
     roundTo(hoursPerUnit * sumBy(compared, (room) => room[part]), 0);
   const totalHours = hours('now') - hours('before');
-  const [weatherHours, settingsHours] = [hours('weather'), hours('settings')];
+  const [weatherHours, settingsHours] = [hours('weather'), roundTo(hoursPerUnit * settings, 0)];
   return {
     hoursBefore: hours('before'),
     totalHours,

@@ -2,24 +2,24 @@ import type { Advice, Estimate, SystemMode } from '../contract';
 import { roundTo } from '../rounding';
 
 /** How far a saving may be off: by these shares of itself, and by some points whatever its size. */
-export interface Doubt {
+interface Doubt {
   less: number;
   more: number;
   points: number;
 }
 
 /** How far off an estimate of each kind of change tends to be, as a share of it. */
-export const CHANGE_ERROR: Record<Advice['kind'] | 'draft' | 'result', number> = {
+const CHANGE_ERROR: Record<Advice['kind'] | 'draft' | 'result', number> = {
   lowerComfort: 0.4,
   deepenEco: 0.7,
-  endEarlier: 0.7,
+  endEarlier: 1.2,
   adoptHold: 0.5,
   shortenAiring: 1,
-  draft: 0.5,
+  draft: 0.65,
   result: 0.4,
 };
 /** Cooling follows the sun on windows that nobody has described, so it is rougher. */
-const SEASON_ERROR = { heating: { points: 0.3, factor: 1 }, cooling: { points: 1.5, factor: 1.3 } };
+const SEASON_ERROR = { heating: { points: 0.3, factor: 1 }, cooling: { points: 1.5, factor: 1.6 } };
 
 export function doubtAbout(kind: keyof typeof CHANGE_ERROR, season: SystemMode): Doubt {
   const { points, factor } = SEASON_ERROR[season];

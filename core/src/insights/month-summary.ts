@@ -3,9 +3,9 @@ import { amountOver, type EnergyValue } from './energy-value';
 import type { DateSpan } from './history';
 import { sumBy } from './numbers';
 import { savedEnergyOf } from './period-report';
-import { savingsByRoom, savingsOf, whatIsMissing } from './savings';
+import { savingsDuring } from './savings';
 import type { Steps } from './steps';
-import { daysIn, hoursIn, placeOf, usedIn, type SeasonStudy } from './study';
+import { daysIn, hoursIn, placeOf, usedOn, type SeasonStudy } from './study';
 
 export interface MonthSummary extends Pick<Insights, 'savings' | 'savedEnergy' | 'recordedDays'> {
   hours: number;
@@ -24,18 +24,16 @@ export function* monthSummary(
     from: Math.max(0, placeOf(study, month.from)),
     until: placeOf(study, month.until),
   };
-  const rooms = yield* savingsByRoom(study, range);
-  const savings = whatIsMissing(study, range) ?? savingsOf(rooms, study.season);
-  const usedOn = (day: number): number =>
-    sumBy(rooms, (room) => usedIn(room, { from: day, until: day + 1 }));
+  const { rooms } = study;
+  const saved = yield* savingsDuring(study, range)(rooms);
   return {
     recordedDays: Math.max(0, ...rooms.map((room) => daysIn(room, range).length)),
     hours: sumBy(rooms, (room) => hoursIn(room, range, study.season)),
     used:
       kwhPerUnit === null
         ? null
-        : amountOver(study, range, tariff, (day) => kwhPerUnit * usedOn(day)),
-    savings,
-    savedEnergy: savedEnergyOf(study, range, { rooms, savings }, { ...value, yearlyKwh: null }),
+        : amountOver(study, range, tariff, (day) => kwhPerUnit * usedOn(rooms, [day])),
+    savings: saved.savings,
+    savedEnergy: savedEnergyOf(study, range, saved, { ...value, yearlyKwh: null }),
   };
 }

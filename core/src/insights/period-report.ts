@@ -7,9 +7,18 @@ import { PERIOD_DAYS, dampPercent } from './history';
 import { sumBy } from './numbers';
 import type { RoomDay } from './room-day';
 import type { DayRange } from './room-hours';
-import { savingsByRoom, savingsOf, whatIsMissing, type RoomSavings } from './savings';
+import { savingsDuring, type Saved } from './savings';
 import type { Steps } from './steps';
-import { dateAt, daysIn, hoursIn, rangeOf, usedIn, type SeasonStudy } from './study';
+import {
+  dateAt,
+  daysIn,
+  hoursIn,
+  rangeOf,
+  usedIn,
+  usedOn,
+  type SeasonStudy,
+  type StudiedRoom,
+} from './study';
 
 const DRIFT_DIFFERENCE = 15;
 /** Every fifth hour comes round to each time of day. */
@@ -18,16 +27,13 @@ const SAMPLED_HOURS = 5;
 type Bars = Insights['bars'];
 type PeriodReport = Omit<Insights, 'seasons' | 'suggestions' | 'applied'>;
 
-function savedOn(rooms: RoomSavings[], day: number): number {
-  return sumBy(rooms, ({ savedByDay }) => savedByDay?.[day] ?? 0);
-}
-
 function barsOf(
   study: SeasonStudy,
   period: InsightPeriod,
-  rooms: RoomSavings[],
+  { byDay }: Saved,
   hoursPerUnit: number,
 ): Bars {
+  const { rooms } = study;
   const bars = new Map<string, Bars[number]>();
   for (let day = study.length - PERIOD_DAYS[period]; day < study.length; day += 1) {
     const date = period === 'year' ? `${dateAt(study, day).slice(0, 7)}-01` : dateAt(study, day);
@@ -35,9 +41,8 @@ function barsOf(
     bars.set(date, bar);
     if (!rooms.some(({ days: { [day]: own } }) => own && own.unknownMinutes < own.recordedMinutes))
       continue;
-    bar.hours =
-      (bar.hours ?? 0) + sumBy(rooms, (room) => usedIn(room, { from: day, until: day + 1 }));
-    bar.savedHours += savedOn(rooms, day);
+    bar.hours = (bar.hours ?? 0) + usedOn(rooms, [day]);
+    bar.savedHours += byDay[day] ?? 0;
   }
   return [...bars.values()].map(({ date, hours, savedHours }) => ({
     date,
@@ -49,7 +54,7 @@ function barsOf(
 export function savedEnergyOf(
   study: SeasonStudy,
   range: DayRange,
-  { rooms, savings }: { rooms: RoomSavings[]; savings: Savings },
+  { savings, byDay }: Saved,
   { kwhPerUnit, yearlyKwh, tariff }: EnergyValue,
 ): Insights['savedEnergy'] {
   if (savings.status !== 'ready' || isTooSmallToTell(savings)) return null;
@@ -63,12 +68,7 @@ export function savedEnergyOf(
     money: tariff && { cost: roundTo(cost, 2), currency: tariff.currency },
   });
   if (kwhPerUnit !== null) {
-    const { kwh, cost } = amountOver(
-      study,
-      range,
-      tariff,
-      (day) => kwhPerUnit * savedOn(rooms, day),
-    );
+    const { kwh, cost } = amountOver(study, range, tariff, (day) => kwhPerUnit * (byDay[day] ?? 0));
     return rounded(kwh, cost ?? 0, 'period');
   }
   if (yearlyKwh === null) return null;
@@ -77,7 +77,7 @@ export function savedEnergyOf(
   return rounded(kwh, kwh * (priceOn(tariff, study.today)?.pricePerKwh ?? 0), 'year');
 }
 
-function commonestComfort({ hours }: RoomSavings, { from, until }: DayRange): number | null {
+function commonestComfort({ hours }: StudiedRoom, { from, until }: DayRange): number | null {
   const counts = new Uint16Array(100);
   for (let hour = 24 * from; hour < 24 * until; hour += SAMPLED_HOURS) {
     const halves = Math.round(2 * Math.abs(hours.comfort[hour] || 0));
@@ -88,24 +88,18 @@ function commonestComfort({ hours }: RoomSavings, { from, until }: DayRange): nu
 }
 
 function roomInsight(
-  { season }: SeasonStudy,
+  study: SeasonStudy,
   range: DayRange,
-  one: RoomSavings,
-  home: { savings: Savings; used: number },
+  one: StudiedRoom,
+  { savings, homeUsed }: { savings: Savings; homeUsed: number },
 ): RoomInsight {
-  const { room, used, learned } = one;
-  const unlearned: Savings =
-    used > 0 ? { status: 'poorFit' } : { status: 'fewDays', usableDays: 0 };
+  const { season } = study;
+  const learned = study.learned.find(({ room }) => room === one.room);
   return {
-    roomId: room.id,
+    roomId: one.room.id,
     hours: roundTo(hoursIn(one, range, season), 1),
-    sharePercent: home.used > 0 ? roundTo((100 * used) / home.used, 1) : 0,
-    savings:
-      home.savings.status !== 'ready'
-        ? home.savings
-        : learned && used > 0
-          ? savingsOf([one], season)
-          : unlearned,
+    sharePercent: homeUsed > 0 ? roundTo((100 * usedIn(one, range)) / homeUsed, 1) : 0,
+    savings,
     baselineTemp: commonestComfort(one, range),
     driftPerHour: learned ? roundTo(DRIFT_DIFFERENCE / learned.response.storeHours, 2) : null,
     dampPercent: dampPercent(daysIn(one, range).filter((day) => day.season === season)),
@@ -117,12 +111,17 @@ export function* periodReport(
   period: InsightPeriod,
   value: EnergyValue,
 ): Steps<PeriodReport> {
-  const { season, today } = study;
+  const { season, today, rooms } = study;
   const { kwhPerUnit, yearlyKwh, tariff } = value;
   const range = rangeOf(study, period);
-  const rooms = yield* savingsByRoom(study, range);
-  const savings = whatIsMissing(study, range) ?? savingsOf(rooms, season);
-  const used = sumBy(rooms, (room) => room.used);
+  const savedBy = savingsDuring(study, range);
+  const saved = yield* savedBy(rooms);
+  const used = sumBy(rooms, (room) => usedIn(room, range));
+  const ranked: RoomInsight[] = [];
+  for (const room of rooms) {
+    const { savings } = yield* savedBy([room]);
+    ranked.push(roomInsight(study, range, room, { savings, homeUsed: used }));
+  }
   const hoursPerUnit = used > 0 ? sumBy(rooms, (room) => hoursIn(room, range, season)) / used : 0;
   const days = rooms.flatMap((room) => daysIn(room, range)).filter((day) => day.season === season);
   const percent = (part: keyof RoomDay & `${string}Minutes`, whole: typeof part): number =>
@@ -134,8 +133,8 @@ export function* periodReport(
     season,
     periodDays: PERIOD_DAYS[period],
     recordedDays: Math.max(0, ...rooms.map((room) => daysIn(room, range).length)),
-    savings,
-    bars: barsOf(study, period, rooms, hoursPerUnit),
+    savings: saved.savings,
+    bars: barsOf(study, period, saved, hoursPerUnit),
     kwhPerHour: kwhPerUnit && hoursPerUnit ? roundTo(kwhPerUnit / hoursPerUnit, 4) : null,
     unknownPercent: percent('unknownMinutes', 'recordedMinutes') || 0,
     estimatedPercent: Math.min(100, percent('estimatedMinutes', `${season}Minutes`) || 0),
@@ -143,12 +142,10 @@ export function* periodReport(
       yearlyKwh && tariff && price
         ? { yearlyKwh, pricePerKwh: price.pricePerKwh, currency: tariff.currency }
         : null,
-    savedEnergy: savedEnergyOf(study, range, { rooms, savings }, value),
+    savedEnergy: savedEnergyOf(study, range, saved, value),
     change: hoursPerUnit > 0 ? yield* comparePeriods(study, period, hoursPerUnit) : null,
     onTargetPercent: Number.isNaN(onTargetPercent) ? null : onTargetPercent,
     windowPauseMinutes: sumBy(days, ({ airings }) => sumBy(airings, ({ minutes }) => minutes)),
-    rooms: rooms
-      .map((room) => roomInsight(study, range, room, { savings, used }))
-      .sort((a, b) => b.sharePercent - a.sharePercent),
+    rooms: ranked.sort((a, b) => b.sharePercent - a.sharePercent),
   };
 }

@@ -1,4 +1,9 @@
-import { DAMP_HUMIDITY, ON_TARGET_DEGREES, READING_SPAN } from '../contract';
+import {
+  DAMP_HUMIDITY,
+  DEFAULT_HUMIDITY_LIMIT,
+  ON_TARGET_DEGREES,
+  READING_SPAN,
+} from '../contract';
 import type { Reason, SystemMode } from '../contract';
 import type { FoldedReading } from '../readings';
 import { roundTo } from '../rounding';
@@ -12,6 +17,9 @@ const READING_MINUTES = READING_SPAN / MINUTE;
 const UNCHOSEN: Reason[] = ['window', 'earlyStart', 'warmOnTime'];
 const STOPPED: Reason[] = ['window', 'off'];
 const COMFORT: Reason[] = ['comfort', 'party', 'manual'];
+
+/** Cooling stays paused until the air is somewhat under the limit. */
+const TOO_HUMID = DEFAULT_HUMIDITY_LIMIT - 2;
 
 export type InsightReading = Omit<FoldedReading, 'roomId' | 'samples'>;
 
@@ -108,8 +116,13 @@ function openShare({ openSeconds, activeSeconds, systemMode }: InsightReading): 
   return seconds === null ? null : (energySign(systemMode) * seconds * SECOND) / READING_SPAN;
 }
 
+function isStopped({ reason, systemMode, humidity, activeSeconds }: InsightReading): boolean {
+  const wouldSweat = systemMode === 'cooling' && (humidity ?? 0) >= TOO_HUMID && !activeSeconds;
+  return wouldSweat || STOPPED.includes(reason);
+}
+
 function summariseHour(readings: InsightReading[]): Record<HourlyMeasure, number> {
-  const wasStopped = readings.some(({ reason }) => STOPPED.includes(reason));
+  const wasStopped = readings.some(isStopped);
   return {
     indoor: meanOf(readings, ({ temp }) => temp),
     outdoor: meanOf(readings, ({ outdoor }) => outdoor),

@@ -1,13 +1,14 @@
 import { MIN_USABLE_DAYS, type Savings, type SystemMode } from '../contract';
 import { estimateOf } from './estimate';
-import { sumBy, sumOfKnown } from './numbers';
+import { meanBy, sumBy, sumOfKnown } from './numbers';
 import type { DayRange } from './room-hours';
 import { comfortAllDay } from './settings';
-import { stepwise, type Steps } from './steps';
+import type { Steps } from './steps';
 import {
   learnedDuring,
+  rangeOf,
+  seasonDays,
   usedIn,
-  type LearnedRoom,
   type SeasonStudy,
   type StudiedRoom,
 } from './study';
@@ -18,9 +19,9 @@ const RUN_IN_DAYS = 10;
 /** Nine times in ten. */
 const STANDARD_ERRORS = 1.65;
 /** What the method misses however many days it has. */
-export const METHOD_ERROR = {
+const METHOD_ERROR = {
   heating: { share: 0.15, points: 1.5 },
-  cooling: { share: 0.3, points: 4 },
+  cooling: { share: 0.6, points: 4.5 },
 };
 /**
  * The weather shows only what a room loses outdoors. It also loses to the ground and the
@@ -28,12 +29,10 @@ export const METHOD_ERROR = {
  */
 const UNSEEN_STORE_HOURS = 100;
 
-export interface RoomSavings extends StudiedRoom {
-  used: number;
-  saved: number;
-  /** By the day's place. Null for a room that is not learned, which counts as saving nothing. */
-  savedByDay: Float32Array | null;
-  learned: LearnedRoom | undefined;
+export interface Saved {
+  savings: Savings;
+  /** By the day's place. */
+  byDay: Float32Array;
 }
 
 type NoFigure = Exclude<Savings, { status: 'ready' }>;
@@ -51,32 +50,44 @@ export function whatIsMissing(study: SeasonStudy, { from, until }: DayRange): No
     : { status: 'noOutdoor' };
 }
 
-export function* savingsByRoom(study: SeasonStudy, range: DayRange): Steps<RoomSavings[]> {
-  const withRunIn = { ...range, from: Math.max(0, range.from - RUN_IN_DAYS) };
-  return yield* stepwise(study.rooms, (studied) => {
-    const learned = study.learned.find(({ room }) => room === studied.room);
-    const savedByDay = learned
-      ? extraByDay(learnedDuring(study, learned, range), comfortAllDay(learned.hours), withRunIn)
-      : null;
-    const saved = savedByDay ? sumOfKnown(savedByDay, range.from) : 0;
-    return { ...studied, learned, used: usedIn(studied, range), saved, savedByDay };
+/**
+ * Gives what the home saved by not keeping some rooms at comfort all day, set against what those
+ * rooms used. A room that is not learned counts as saving nothing.
+ */
+export function savingsDuring(
+  study: SeasonStudy,
+  range: DayRange,
+): (rooms: StudiedRoom[]) => Steps<Saved> {
+  const missing = whatIsMissing(study, range);
+  const learned = learnedDuring(study, range);
+  const days = seasonDays(study, {
+    ...range,
+    from: Math.max(rangeOf(study, 'year').from, range.from - RUN_IN_DAYS),
   });
-}
+  const { share, points } = METHOD_ERROR[study.season];
 
-/** Rooms share their weather and the method's faults, so their errors add instead of cancelling. */
-export function savingsOf(rooms: RoomSavings[], season: SystemMode): Savings {
-  const { share, points } = METHOD_ERROR[season];
-  const size = sumBy(rooms, ({ saved }) => Math.abs(saved)) || 1;
-  const typical = (of: (learned: LearnedRoom) => number): number =>
-    sumBy(rooms, ({ saved, learned }) => (learned ? Math.abs(saved) * of(learned) : 0)) / size;
-  const less = Math.hypot(share, STANDARD_ERRORS * typical(({ balance }) => balance.lossError));
-  const unseen = typical(({ response }) => response.storeHours / UNSEEN_STORE_HOURS);
-  return {
-    status: 'ready',
-    ...estimateOf(
-      sumBy(rooms, ({ saved }) => saved),
-      sumBy(rooms, ({ used }) => used),
-      { less, more: (1 + less) * (1 + unseen ** 2) - 1, points },
-    ),
+  return function* (rooms) {
+    const changed = learned.filter(({ room }) => rooms.some((one) => one.room === room));
+    const used = sumBy(rooms, (room) => usedIn(room, range));
+    const without = (savings: NoFigure): Saved => ({ savings, byDay: new Float32Array() });
+    if (missing || used === 0) return without(missing ?? { status: 'fewDays', usableDays: 0 });
+    if (changed.length === 0) return without({ status: 'poorFit' });
+
+    const byDay = yield* extraByDay(
+      study.plant,
+      changed.map((room) => [room, comfortAllDay(room.hours)]),
+      days,
+    );
+    // Rooms share their weather and the method's faults, so their errors add instead of cancelling.
+    const less = Math.hypot(
+      share,
+      STANDARD_ERRORS * meanBy(changed, ({ balance }) => balance.lossError),
+    );
+    const unseen = meanBy(changed, ({ response }) => response.storeHours) / UNSEEN_STORE_HOURS;
+    const doubt = { less, more: (1 + less) * (1 + unseen ** 2) - 1, points };
+    return {
+      byDay,
+      savings: { status: 'ready', ...estimateOf(sumOfKnown(byDay, range.from), used, doubt) },
+    };
   };
 }

@@ -3,6 +3,7 @@ import { dateOfDayNumber, dayNumber, weekdayOfDayNumber } from '../time';
 import { degreesAsked, fitBalance, type HeatBalance } from './heat-balance';
 import { PERIOD_DAYS, type RecordedRoom } from './history';
 import { sumBy, sumOfKnown } from './numbers';
+import { plantOf, type Plant } from './plant';
 import type { RoomDay } from './room-day';
 import { placeDays, roomHours, type DayRange, type RoomHours } from './room-hours';
 import { emitted, fitResponse, type RoomResponse } from './room-response';
@@ -43,6 +44,7 @@ export interface SeasonStudy {
   activeDays: number[];
   rooms: StudiedRoom[];
   learned: LearnedRoom[];
+  plant: Plant;
 }
 
 type Calendar = Pick<SeasonStudy, 'today' | 'length'>;
@@ -78,6 +80,10 @@ export function usedIn({ power, hours }: StudiedRoom, { from, until }: DayRange)
   return power * sumOfKnown(hours.output, 24 * from, 24 * until);
 }
 
+export function usedOn(rooms: StudiedRoom[], days: number[]): number {
+  return sumBy(rooms, (room) => sumBy(days, (day) => usedIn(room, { from: day, until: day + 1 })));
+}
+
 /** The energy that a day's weather asks of the home at its usual temperatures. */
 export function energyAsked({ learned }: SeasonStudy, day: number): number {
   const knowing = learned.find(({ hours }) => !Number.isNaN(hours.daily.outdoor[day] ?? NaN));
@@ -103,22 +109,25 @@ function* learn(rooms: StudiedRoom[], days: number[], season: SystemMode): Steps
     const balance = fitBalance(hours, days, season, known.length > 1 ? homeLoss : undefined);
     if (!balance) return null;
     const response = fitResponse(hours, balance, days);
-    const given = emitted(hours.output, response.emitterHours);
+    const given = emitted(hours.output, response.emitterHours, rangeOf(studied.days, 'year').from);
     return { ...studied, balance, response, given, power: (room.areaM2 * homeLoss) / balance.loss };
   });
   return learned.filter((room) => room !== null);
 }
 
 /** A new valve or flow temperature changes what an hour gives, so a period's own days have the last word. */
-export function learnedDuring(
-  study: SeasonStudy,
-  room: LearnedRoom,
-  { from, until }: DayRange,
-): LearnedRoom {
+export function learnedDuring(study: SeasonStudy, { from, until }: DayRange): LearnedRoom[] {
   const days = study.activeDays.filter((day) => from <= day && day < until);
-  if (days.length === study.activeDays.length) return room;
-  const { loss } = fitBalance(room.hours, days, study.season, room.balance.loss) ?? room.balance;
-  return { ...room, balance: { ...room.balance, loss } };
+  if (days.length === study.activeDays.length) return study.learned;
+  return study.learned.map((room) => {
+    const { loss } = fitBalance(room.hours, days, study.season, room.balance.loss) ?? room.balance;
+    return { ...room, balance: { ...room.balance, loss } };
+  });
+}
+
+/** The days of a range on which the home was set to the study's season. */
+export function seasonDays({ rooms, season }: SeasonStudy, range: DayRange): number[] {
+  return placesIn(range).filter((day) => rooms.some(({ days }) => days[day]?.season === season));
 }
 
 export function* studySeason(
@@ -143,5 +152,5 @@ export function* studySeason(
   const learned =
     activeDays.length < MIN_USABLE_DAYS ? [] : yield* learn(rooms, activeDays, season);
   const all = rooms.map((studied) => learned.find(({ room }) => room === studied.room) ?? studied);
-  return { season, today, length, activeDays, rooms: all, learned };
+  return { season, today, length, activeDays, rooms: all, learned, plant: plantOf(learned) };
 }

@@ -14,12 +14,11 @@ import { shortenAiring } from './advice/shorten-airing';
 import { deepenEco, lowerComfort } from './advice/temperatures';
 import { doubtAbout, estimateOf } from './estimate';
 import { dampPercent } from './history';
-import { sumBy } from './numbers';
 import { daysOfSeason } from './season';
-import { scheduledWeek, type WeekSchedule } from './settings';
+import type { WeekSchedule } from './settings';
 import { stepwise, type Steps } from './steps';
-import { daysIn, rangeOf, usedIn, type LearnedRoom, type SeasonStudy } from './study';
-import { extraOver } from './what-if';
+import { daysIn, rangeOf, usedOn, type LearnedRoom, type SeasonStudy } from './study';
+import { ordinarySeason, weeksOn } from './ordinary-season';
 
 const MIN_SAVING_PERCENT = 0.5;
 /** A weekly hold is worth adopting for the trouble it spares, unless that costs more than this. */
@@ -38,17 +37,6 @@ function isWorthTrying({ advice, estimate }: OpenSuggestion): boolean {
   return advice.kind === 'adoptHold'
     ? estimate.percent >= -MAX_CONVENIENCE_COST_PERCENT
     : estimate.percent >= MIN_SAVING_PERCENT && !isTooSmallToTell(estimate);
-}
-
-/** What the last 12 months would have taken more, had every week been this schedule's. */
-function extraOn(study: SeasonStudy, learned: LearnedRoom, schedule?: WeekSchedule): number {
-  const week = scheduledWeek(learned.room, schedule, study.season);
-  return extraOver(learned, week, rangeOf(study, 'year'));
-}
-
-function extraAsSet(study: SeasonStudy, learned: LearnedRoom, schedules: Schedule[]): number {
-  const followed = schedules.find(({ roomIds }) => roomIds.includes(learned.room.id));
-  return extraOn(study, learned, followed);
 }
 
 /** What a suggestion is about, whatever its figures are today. */
@@ -83,57 +71,56 @@ function* ideasFor(inUse: ScheduleInUse): Steps<Idea[]> {
 /** Everything worth trying, largest saving first. */
 export function* suggest(study: SeasonStudy, schedules: Schedule[]): Steps<OpenSuggestion[]> {
   const { learned, season } = study;
-  const current = new Map(
-    yield* stepwise(learned, (room) => [room, extraAsSet(study, room, schedules)] as const),
-  );
-  const total =
-    sumBy(study.rooms, (room) => usedIn(room, rangeOf(study, 'year'))) +
-    sumBy([...current.values()], Number);
-  if (!(total > 0)) return [];
+  const ordinary = yield* ordinarySeason(study, schedules);
+  if (!ordinary) return [];
 
-  const found: (Pick<Suggestion, 'advice' | 'roomIds' | 'schedule'> & { saved: number })[] =
+  const used = usedOn(study.rooms, study.activeDays);
+  const found: (Pick<Suggestion, 'advice' | 'roomIds' | 'schedule'> & { share: number })[] =
     learned.flatMap((known) => {
       const idea = shortenAiring(known, study);
-      return idea ? { ...idea, roomIds: [known.room.id], schedule: null } : [];
+      return idea
+        ? {
+            advice: idea.advice,
+            share: idea.saved / used,
+            roomIds: [known.room.id],
+            schedule: null,
+          }
+        : [];
     });
   for (const schedule of schedules) {
     const { roomIds } = schedule;
     const rooms = learned.filter(({ room }) => roomIds.includes(room.id));
-    for (const { advice, after, replaced = 0 } of yield* ideasFor({ schedule, rooms, study })) {
-      const less = yield* stepwise(
-        rooms,
-        (room) => (current.get(room) ?? 0) - extraOn(study, room, after),
-      );
-      const saved = replaced + sumBy(less, Number);
-      found.push({ advice, roomIds, schedule: { before: schedule, after }, saved });
+    for (const { advice, after, replaced } of yield* ideasFor({ schedule, rooms, study })) {
+      let share = yield* ordinary.shareSavedBy(weeksOn(after, rooms, season));
+      if (replaced)
+        share -=
+          replaced.share *
+          (yield* ordinary.shareSavedBy(new Map([[replaced.room, replaced.week]])));
+      found.push({ advice, roomIds, schedule: { before: schedule, after }, share });
     }
   }
 
   return found
-    .map(({ saved, ...one }) => ({
+    .map(({ share, ...one }) => ({
       ...one,
       season,
       key: keyOf(one.advice, season, one.schedule),
-      estimate: estimateOf(saved, total - saved, doubtAbout(one.advice.kind, season)),
+      estimate: estimateOf(share, 1 - share, doubtAbout(one.advice.kind, season)),
     }))
     .filter(isWorthTrying)
     .sort((a, b) => b.estimate.percent - a.estimate.percent);
 }
 
-/** What a draft would save, as a share of what its rooms take on whatever each follows now. */
+/** What a draft would save the home, as a share of what its rooms take. */
 export function* estimateDraft(
   study: SeasonStudy,
   schedules: Schedule[],
   draft: WeekSchedule & { roomIds: string[] },
 ): Steps<Estimate | null> {
   const rooms = study.learned.filter(({ room }) => draft.roomIds.includes(room.id));
-  const takes = yield* stepwise(rooms, (room) => {
-    const used = usedIn(room, rangeOf(study, 'year'));
-    return {
-      before: used + extraAsSet(study, room, schedules),
-      after: Math.max(0, used + extraOn(study, room, draft)),
-    };
-  });
-  const [before, after] = [sumBy(takes, (one) => one.before), sumBy(takes, (one) => one.after)];
-  return before > 0 ? estimateOf(before - after, after, doubtAbout('draft', study.season)) : null;
+  const ordinary = rooms.length > 0 ? yield* ordinarySeason(study, schedules) : null;
+  if (!ordinary) return null;
+  const theirs = usedOn(rooms, study.activeDays) / usedOn(study.rooms, study.activeDays);
+  const saved = yield* ordinary.shareSavedBy(weeksOn(draft, rooms, study.season));
+  return estimateOf(saved, Math.max(0, theirs - saved), doubtAbout('draft', study.season));
 }

@@ -14,8 +14,7 @@ import { sumBy } from '../numbers';
 import type { HeldSpan, RoomDay } from '../room-day';
 import { energySign } from '../season';
 import { scheduledWeek, slotOf } from '../settings';
-import { rangeOf, type LearnedRoom } from '../study';
-import { extraOver } from '../what-if';
+import type { LearnedRoom } from '../study';
 import type { Idea, ScheduleInUse } from './idea';
 
 const WEEKS = { watched: 4, needed: 3 };
@@ -104,11 +103,10 @@ export function adoptHold({ schedule, study }: ScheduleInUse, learned: LearnedRo
   for (const { weekday, start, end, temp } of holds) {
     held.targets.fill(sign * temp, slotOf(weekday, start), slotOf(weekday, end));
   }
-  const howOften = sumBy(holds, ({ weeks }) => weeks) / holds.length / WEEKS.watched;
-  const year = rangeOf(study, 'year');
+  const share = sumBy(holds, ({ weeks }) => weeks) / holds.length / WEEKS.watched;
   return {
     advice: { kind: 'adoptHold', roomId: room.id, holds },
     after: { ...schedule, blocks },
-    replaced: howOften * (extraOver(learned, held, year) - extraOver(learned, week, year)),
+    replaced: { room: learned, week: held, share },
   };
 }

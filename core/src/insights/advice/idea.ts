@@ -1,4 +1,5 @@
 import type { Advice, Schedule } from '../../contract';
+import type { Settings } from '../settings';
 import type { LearnedRoom, SeasonStudy } from '../study';
 
 /** A schedule with those of its rooms that are learned. */
@@ -12,6 +13,6 @@ export interface ScheduleInUse {
 export interface Idea {
   advice: Advice;
   after: Schedule;
-  /** A season's energy that goes on something outside the schedule, and would stop. */
-  replaced?: number;
+  /** What a room is set to by hand in this share of the weeks, which would stop. */
+  replaced?: { room: LearnedRoom; week: Settings; share: number };
 }

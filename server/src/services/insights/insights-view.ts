@@ -17,11 +17,11 @@ import { inSlices } from './in-slices';
 
 const MAX_CHANGES_SHOWN = 10;
 
-function appliedView(
+async function appliedView(
   { id, at, suggestion }: SuggestionAnswerRow,
   study: SeasonStudy,
   { home, schedules }: HomeHistory,
-): AppliedSuggestion {
+): Promise<AppliedSuggestion> {
   const { season, advice, estimate, roomIds } = suggestion;
   return {
     id,
@@ -31,7 +31,7 @@ function appliedView(
     roomIds,
     appliedAt: toIso(at),
     canUndo: undoneSchedule(suggestion, schedules) !== null,
-    result: changeResult(study, roomIds, localDate(at, home.timezone)),
+    result: await inSlices(changeResult(study, roomIds, localDate(at, home.timezone))),
   };
 }
 
@@ -59,6 +59,8 @@ export async function insightsView(
     ...(await inSlices(periodReport(study, period, metering))),
     seasons,
     suggestions,
-    applied: applied.slice(0, MAX_CHANGES_SHOWN).map((row) => appliedView(row, study, history)),
+    applied: await Promise.all(
+      applied.slice(0, MAX_CHANGES_SHOWN).map((row) => appliedView(row, study, history)),
+    ),
   };
 }
