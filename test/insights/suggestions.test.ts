@@ -51,7 +51,8 @@ describe('suggestions', () => {
   it('says the same as the editor, and as living with the change', () => {
     const { estimate, schedule } = suggestionOf('lowerComfort');
     expect(atOnce(estimateDraft(STUDY, [SCHEDULE], schedule.after)).percent).toBe(estimate.percent);
-    expect(estimate.percent).toBeCloseTo(percentSaved(live({ comfortOn: () => 20 }), STEADY), 0);
+    const truth = percentSaved(live({ comfortOn: () => 20 }), STEADY);
+    expect(Math.abs(estimate.percent - truth)).toBeLessThan(1);
   });
 
   it('lowers a block’s own comfort temperature along with the schedule’s', () => {

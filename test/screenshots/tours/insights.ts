@@ -1,3 +1,13 @@
+/** The same weeks a year before, a little dearer, and one cooled day: far quicker than living them. */
+const ADD_LAST_YEAR = `
+  insert into room_days select copy.* from room_days as day,
+    json_populate_record(day, json_build_object('date', day.date - 371)) as copy;
+  insert into room_days select distinct on (day.room_id) copy.* from room_days as day,
+    json_populate_record(day, '{"date": "2026-07-01", "season": "cooling", "cooling_minutes": 60}') as copy;
+  insert into meter_readings (home_id, meter, at, value, new_meter)
+    select home_id, meter, at - interval '365 days', 1.1 * value, false from meter_readings;
+  update meter_readings set value = value + 2000 where at > '2026-06-01'`;
+
 export const insights = {
   scene: { historyDays: 65 },
   legs: {
@@ -31,6 +41,17 @@ export const insights = {
       await phone.shot('slipped-digit');
       await phone.tap('Today');
       await phone.shot('reading-day');
+    },
+
+    async 'a second winter'(phone, { world }) {
+      await world.db.$client.query(ADD_LAST_YEAR);
+      await phone.signIn();
+      await phone.screen('Notifications', 'summary');
+      await phone.openTab('Insights', 'Heating, last 30', 'Cooling, last 30');
+      await phone.shot('no-cooling');
+      await phone.tap('Costs');
+      await phone.see('Against last year');
+      await phone.shot('last-year');
     },
 
     async 'no meter'(phone, { home }) {
