@@ -241,7 +241,7 @@ test('each forecast reaches the station, and an offline one is not waited for', 
     .poll(() => station.plan.outlook?.[0])
     .toEqual({ at: Date.parse(MIDNIGHT), tempC: -12 });
   await expect.poll(async () => (await owner.ok('listHomes'))[0].waitingForStation).toBe(false);
-  await station.close();
+  await station.disconnect();
   feed.tempAt = () => 5;
   await server.advance(HOUR);
   await server.advance(HOUR);
