@@ -191,7 +191,7 @@ describe('Room Detail', () => {
       targetTemp: 7,
       windowOpen: true,
       why: { ...aRoom().why, reason: 'window' },
-      next: { at: toIso(NOW + HOUR / 2), target: 21, reason: 'comfort' },
+      watch: { ...aRoom().watch, unpausedTarget: 21 },
     });
     await press('Warmer');
     await sends({ targetTemp: 21.5, holdHours: null });

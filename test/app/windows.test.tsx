@@ -26,11 +26,15 @@ const PAST = {
   recoveryMinutes: 25,
 };
 
-async function openRoom({ windowOpen = false, ...watch } = {}, home = {}, name = 'RoomDetail') {
+async function openRoom(
+  { windowOpen = false, room = {}, ...watch } = {},
+  home = {},
+  name = 'RoomDetail',
+) {
   const app = await renderApp({
     answers: {
       listHomes: [aHome(home)],
-      listRooms: [aRoom({ windowOpen, watch: { ...aRoom().watch, ...watch } })],
+      listRooms: [aRoom({ ...room, windowOpen, watch: { ...aRoom().watch, ...watch } })],
       pauseRoom: DONE,
       resumeRoom: DONE,
       dismissWindow: DONE,
@@ -88,6 +92,37 @@ describe('a room', () => {
     await press('Air the room');
     await press('Pause for 15 min');
     await screen.findByText('Heating paused until 18:00');
+  });
+
+  test('with a contact says that closing the window ends the airing', async () => {
+    await openRoom({ hasContact: true });
+    await press('Air the room');
+    await screen.findByText('Heating resumes when the window closes');
+    await press('Pause for 15 min');
+    await screen.findByText('Heating paused until the window closes');
+  });
+
+  test('whose window may still be open can be kept paused, or be told that it is closed', async () => {
+    const leftOpen = { since: minutesAgo(12), change: -5.2 };
+    const { api } = await openRoom({ windowSuspected: true, leftOpen });
+    await screen.findByText('The window may still be open');
+    await screen.findByText('The room is still 5.2° colder than before, and the heating is on.');
+    await press('Keep paused');
+    await press('Pause for 1 h');
+    await screen.findByText('Heating paused until 18:45');
+    await press('It’s closed');
+    await waitFor(() => expect(api.calls('resumeRoom')).toHaveLength(1));
+  });
+
+  test.each([
+    [{ minTarget: 19 }, /Heating only keeps this room’s minimum of 19°\. The usual target resumes/],
+    [
+      { allowHeating: false, why: { ...aRoom().why, reason: 'off' } },
+      /This room’s heating is switched off anyway\.$/,
+    ],
+  ])('names the setting that limits its pause: %j', async (room, words) => {
+    await openRoom({ windowOpen: true, episode: DROP, room });
+    await screen.findByText(words);
   });
 
   test('lists its airings, and lets the owner make the pause automatic', async () => {

@@ -40,7 +40,7 @@ const FACTOR_PER_CAUTION = 0.25;
 const LEAST_OUTDOOR_GAP = 3;
 
 /** A quiet room's rare dips are many times its usual ones, whereas a swinging room's are all alike. */
-const LIMIT = { least: 10, timesUnrest: 7, plain: 35, timesSwing: 3 };
+const LIMIT = { least: 10, timesUnrest: 6, plain: 35, timesSwing: 3 };
 /** Losing 1% of the air's moisture weighs as much as this fall. */
 const DRYING_WEIGHT = 2;
 /** At least this share of the limit must be a fall that was really measured. */

@@ -53,7 +53,8 @@ export function followUnclosed(
   const lost = (worstTemp - startTemp) * direction;
   const isBack = (worstTemp - temp) * direction >= lost * WON_BACK;
   if (isBack || lost < NOTABLE_CHANGE / 2 || sample.at - judgedAt > FOLLOWED_FOR) return null;
-  const matters = lost >= NOTABLE_CHANGE && !hasRecovered(before, temp, sample);
+  const runs = sample.reason !== 'window' && sample.reason !== 'off';
+  const matters = runs && lost >= NOTABLE_CHANGE && !hasRecovered(before, temp, sample);
   return {
     ...before,
     worstTemp,

@@ -14,3 +14,4 @@ export { setup } from './setup';
 export { station } from './station';
 export { trouble } from './trouble';
 export { warmUps } from './warm-ups';
+export { windows } from './windows';

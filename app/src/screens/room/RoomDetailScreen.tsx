@@ -22,7 +22,7 @@ function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
     <>
       <StationNotice home={home} />
       <RoomFaults home={home} room={room} />
-      {room.watch.episode && <WindowCard home={home} room={room} episode={room.watch.episode} />}
+      <WindowCard home={home} room={room} />
       <TargetPanel home={home} room={room}>
         <AirRoomButton home={home} room={room} />
       </TargetPanel>

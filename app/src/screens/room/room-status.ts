@@ -27,7 +27,7 @@ function withOrigin(what: string, { source, author }: Room['why']): string {
 export function targetReason({ why, hold }: Room, season: SystemMode): string {
   const reasons = {
     off: `${SEASONS[season].label} is switched off for this room`,
-    window: 'Paused while the window is open',
+    window: `${why.limitedFrom === null ? 'Paused' : 'Turned down'} while the window is open`,
     hold: withOrigin(hold?.kind === 'boost' ? 'Boost' : 'Hold', why),
     holiday: withOrigin('Holiday', why),
     away: withOrigin('Away', why),

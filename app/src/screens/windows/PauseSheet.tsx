@@ -2,9 +2,10 @@ import { MINUTE } from '@roomtide/core/time';
 import Clock from 'lucide-react-native/icons/clock';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Chips, Icon, Row, Section, Sheet, Text } from '../../components';
-import { formatDuration, formatTime, SEASONS } from '../../format';
+import { Button, Card, Chips, Icon, Row, Section, Sheet, Stack, Text } from '../../components';
+import { formatDuration, formatTime } from '../../format';
 import { useNow } from '../../store/useNow';
+import { pauseWords } from './pause-words';
 import { useWindowControl, type RoomInHome } from './useWindowControl';
 
 const PURPOSES = {
@@ -22,18 +23,19 @@ export function PauseSheet({ home, room, purpose, onClose }: PauseSheetProps): R
   const [minutes, setMinutes] = useState(usual);
   const { disabled, pending, run } = useWindowControl({ home, room });
   const resumesAt = formatTime(useNow() + minutes * MINUTE, home.timezone);
-  const system = SEASONS[home.systemMode].label;
+  const { system, limit, paused } = pauseWords({ home, room });
+  const resumes = `${limit ? 'The usual target' : system} resumes`;
   const safeguard = home.systemMode === 'heating' ? ' Frost protection stays on.' : '';
 
   async function pause(): Promise<void> {
-    if (await run({ route: 'pauseRoom', minutes }, `${system} paused until ${resumesAt}`))
-      onClose();
+    const end = room.watch.hasContact ? 'the window closes' : resumesAt;
+    if (await run({ route: 'pauseRoom', minutes }, `${paused} until ${end}`)) onClose();
   }
 
   return (
     <Sheet
       title={title}
-      subtitle={`${system} pauses in this room.${safeguard}`}
+      subtitle={limit ?? `${system} pauses in this room.${safeguard}`}
       icon={Wind}
       tone="window"
       onClose={onClose}
@@ -49,8 +51,19 @@ export function PauseSheet({ home, room, purpose, onClose }: PauseSheetProps): R
       <Card>
         <Row gap="md">
           <Icon icon={Clock} tone="muted" size={18} />
-          <Text grow>{system} resumes at</Text>
-          <Text variant="value">{resumesAt}</Text>
+          {room.watch.hasContact ? (
+            <Stack grow gap="xs">
+              <Text>{resumes} when the window closes</Text>
+              <Text variant="caption" tone="muted">
+                Or at {resumesAt}, if it is not opened
+              </Text>
+            </Stack>
+          ) : (
+            <>
+              <Text grow>{resumes} at</Text>
+              <Text variant="value">{resumesAt}</Text>
+            </>
+          )}
         </Row>
       </Card>
       <Button

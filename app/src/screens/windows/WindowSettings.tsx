@@ -14,12 +14,24 @@ import {
   toast,
 } from '../../components';
 import { formatTempShort } from '../../format';
+import { pauseWords } from './pause-words';
 import type { RoomInHome } from './useWindowControl';
 
 const AUTO_PAUSE = {
   title: 'Pause automatically',
   subtitle: 'Even if a window is only suspected, such as a tilted one',
 };
+
+function howItDecides({ home, room }: RoomInHome): string {
+  const drop = `drop of ${formatTempShort(suddenDropSize(room.windowSensitivity))} within 5 minutes`;
+  const { limit } = pauseWords({ home, room });
+  if (home.systemMode === 'cooling') {
+    return `While it is warmer outside, a room that warms unexpectedly may have a window open. At other times a ${drop} counts as one.`;
+  }
+  return limit
+    ? `A ${drop} counts as an open window. ${limit}`
+    : `A ${drop} always pauses heating.`;
+}
 
 export function WindowSettings({ home, room }: RoomInHome): ReactNode {
   const settings = useWindowSettings(room);
@@ -60,8 +72,7 @@ export function WindowSettings({ home, room }: RoomInHome): ReactNode {
         )}
       </QueryView>
       <Text variant="caption" tone="muted">
-        A drop of {formatTempShort(suddenDropSize(room.windowSensitivity))} within 5 minutes always
-        pauses {home.systemMode}. Where a window has a contact, the contact decides.
+        {howItDecides({ home, room })} Where a window has a contact, the contact decides.
       </Text>
     </Section>
   );

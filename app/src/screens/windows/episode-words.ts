@@ -1,6 +1,8 @@
-import type { EpisodeCause, Home, RunningEpisode, WindowEpisode } from '@roomtide/core/contract';
+import type { EpisodeCause, RunningEpisode, WindowEpisode } from '@roomtide/core/contract';
 import { MINUTE } from '@roomtide/core/time';
-import { formatDuration, formatTemp, formatTime, formatWhen, SEASONS } from '../../format';
+import { formatDuration, formatTemp, formatTime, formatWhen, orGeneric } from '../../format';
+import { pauseWords } from './pause-words';
+import type { RoomInHome } from './useWindowControl';
 
 function whatWasSeen({ cause, seen, startAt }: RunningEpisode, zone: string, now: number): string {
   if (cause === 'contact') return `Open since ${formatWhen(startAt, zone, now)}.`;
@@ -10,30 +12,38 @@ function whatWasSeen({ cause, seen, startAt }: RunningEpisode, zone: string, now
   return `${moved} in ${seen.minutes} min at ${formatTime(seen.at, zone)}${drier}.`;
 }
 
-/** What was seen, and when the room resumes. */
-export function explainEpisode(
-  episode: RunningEpisode,
-  paused: boolean,
-  home: Home,
-  now: number,
-): string {
-  const until = formatTime(episode.until, home.timezone);
-  const resumes = {
-    contact: 'when it closes',
-    warming: `when the room warms, or at ${until}`,
-    cooling: `when the room cools, or at ${until}`,
-    time: `at ${until}`,
-  }[episode.endsBy];
-  const outlook = paused ? `resumes ${resumes}` : 'is still on';
-  return `${whatWasSeen(episode, home.timezone, now)} ${SEASONS[home.systemMode].label} ${outlook}.`;
+function resumes({ endsBy, until }: RunningEpisode, { home, room }: RoomInHome): string {
+  const at = `at ${formatTime(until, home.timezone)}`;
+  const ends = {
+    contact: 'when the window closes',
+    warming: `when the room warms, or ${at}`,
+    cooling: `when the room cools, or ${at}`,
+    time: room.watch.hasContact ? `when the window closes, or ${at} if it is not opened` : at,
+  };
+  return orGeneric(ends, at)[endsBy];
 }
 
-const CAUSES: Record<EpisodeCause, string> = {
-  drop: 'Sudden drop',
-  drift: 'Gradual change',
-  contact: 'Window contact',
-  airing: 'Aired from the app',
-};
+function outlook(episode: RunningEpisode, { home, room }: RoomInHome): string {
+  const { system, isOff, limit } = pauseWords({ home, room }, room.windowOpen);
+  if (isOff || !room.windowOpen) return limit ?? `${system} is still on.`;
+  const end = `resumes ${resumes(episode, { home, room })}.`;
+  return limit ? `${limit} The usual target ${end}` : `${system} ${end}`;
+}
+
+/** What was seen, and when the room resumes. */
+export function explainEpisode(episode: RunningEpisode, place: RoomInHome, now: number): string {
+  return `${whatWasSeen(episode, place.home.timezone, now)} ${outlook(episode, place)}`;
+}
+
+const CAUSES = orGeneric<EpisodeCause, string>(
+  {
+    drop: 'Sudden drop',
+    drift: 'Gradual change',
+    contact: 'Window contact',
+    airing: 'Aired from the app',
+  },
+  'Window open',
+);
 
 export function episodeKind({ cause, ending, paused }: WindowEpisode): string {
   if (ending === 'dismissed') return 'Not a window';
