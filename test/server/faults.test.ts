@@ -74,7 +74,7 @@ test('a jammed room keeps its fault when its target drops, and phones hear of it
 });
 
 test.each([
-  ['heating', { temp: 30, target: 17 }, 'Room 1 is far too warm'],
+  ['heating', { temp: 30, target: 17 }, 'Room 1 gets far too warm'],
   ['cooling', { temp: 28.1, target: 23, state: 'cooling' }, 'Room 1 is not cooling down'],
 ])('8 hours in %s of %o are told', async (systemMode, sample, subject) => {
   const { server, home, station, feed, smtp } = await watchedHome({ at: '2027-01-13T21:00:00Z' });

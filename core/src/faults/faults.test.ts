@@ -110,12 +110,12 @@ describe('a room that does not answer its valve', () => {
 describe('a room far above its target', () => {
   const HOT = { temp: 30, target: 17 };
 
-  it('has a valve stuck open after a night of it, until it calls for heat again', () => {
-    const { told, shownAt } = watch(D, (minute) => ({
+  it('has a valve stuck open after a night of it, and not only until the next morning', () => {
+    const { told, shownAt } = watch(26 * H, (minute) => ({
       a: minute < 8 * H ? HOT : { temp: 22, wanted: minute >= 20 * H },
     }));
     expect(told).toEqual([[6 * H, 'stuckOpen a']]);
-    expect([shownAt(19 * H), shownAt(20 * H)]).toEqual([['stuckOpen a'], []]);
+    expect([shownAt(25 * H), shownAt(26 * H)]).toEqual([['stuckOpen a'], []]);
   });
 
   it.each([

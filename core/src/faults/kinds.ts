@@ -151,8 +151,8 @@ export const FAULT_KINDS: Record<FaultKind, FaultKindEntry> = {
     notification: 'tooWarm',
     tellAfter: 0,
     overAfter: 3 * DAY,
-    label: 'Too warm',
-    title: ({ room }) => `${room} is far too warm`,
+    label: 'Overheats',
+    title: ({ room }) => `${room} gets far too warm`,
     advice: () =>
       'It has stayed well above its target for hours. Unless a stove or heater is on, its valve may be stuck open: check that it is fitted tightly and that the pin under it moves.',
   },

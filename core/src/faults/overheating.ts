@@ -30,10 +30,8 @@ const WARM_OUTSIDE = 15;
 const PATIENCE = 6 * HOUR;
 /** Between these hours it may be the sun, so they count for little. */
 const SUN = { from: 9, until: 19, weight: 0.25 };
-/** The boiler may rest all night, which cools the room but mends nothing. */
-const MENDED_AFTER = 24 * HOUR;
-/** A room that calls for heat sooner than this after being hot has only been aired. */
-const COOLS_DOWN_IN = 4 * HOUR;
+/** The boiler may rest all night, so that the room calls for heat each morning with nothing mended. */
+const MENDED_AFTER = { calling: 18 * HOUR, idle: 36 * HOUR };
 
 function isUnexplained(temp: number, around: Surroundings): boolean {
   const { isHeatingWeather, outdoor, coolest } = around;
@@ -52,7 +50,7 @@ export function followOverheating(
   const isHot = temp >= Math.max(HOT, askedFor + EXCESS);
 
   if (before.failingAt !== null) {
-    const mended = !isHot && at - before.failingAt >= (wanted ? COOLS_DOWN_IN : MENDED_AFTER);
+    const mended = !isHot && at - before.failingAt >= MENDED_AFTER[wanted ? 'calling' : 'idle'];
     return { askedFor, lasted: 0, failingAt: mended ? null : isHot ? at : before.failingAt };
   }
   if (!isHot || !isUnexplained(temp, around)) return { ...NOT_OVERHEATING, askedFor };
