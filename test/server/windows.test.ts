@@ -166,6 +166,42 @@ test('"Not a window" resumes at once; only the owner may undo the caution that f
   expect((await owner.ok('setWindowSettings', reset)).careful).toBe(false);
 });
 
+test('a window that is forgotten after airing is asked about, and can be kept paused', async () => {
+  const { owner, params, report, readRoom, planned } = await furnished();
+  await report(0, { temp: 21 });
+  await owner.ok('pauseRoom', { params, body: { minutes: 15 } });
+  expect((await readRoom()).watch).toMatchObject({ unpausedTarget: 21, hasContact: false });
+  for (const temp of [16, 14]) await report(8, { temp });
+  await planned().toBe(21);
+  const phone = await owner.listen();
+  for (const temp of [14.2, 14.2]) await report(8, { temp });
+
+  const { room } = await phone.next('room.update', (event) => event.room.watch.leftOpen);
+  expect(room).toMatchObject({ windowOpen: false, watch: { windowSuspected: true } });
+  expect((await phone.next('notification.new')).notification).toMatchObject({
+    title: 'The window may still be open in Room 1',
+    body: 'The room is still 6.8° colder than before, and the heating is on.',
+  });
+  await owner.ok('pauseRoom', { params, body: { minutes: 60 } });
+  await planned().toBe(7);
+  expect((await readRoom()).watch.leftOpen).toBeUndefined();
+});
+
+const from19 = { minTarget: 19, maxTarget: 30 };
+test.each([
+  [
+    { limits: { heating: from19, cooling: from19 } },
+    'Heating only keeps this room’s minimum of 19°.',
+  ],
+  [{ allowHeating: false }, 'This room’s heating is switched off anyway.'],
+])('the notice names the setting that limits a pause: %j', async (settings, words) => {
+  const { server, home, owner, room, openWindow } = await furnished();
+  await server.change(home.id, (change) => change.updateRoom(change.room(room.id), settings));
+  await openWindow();
+  const [notice] = (await owner.ok('listNotifications')).items;
+  expect(notice.body).toBe(`The room fell 1.6° in 4 min. ${words}`);
+});
+
 test('airing lasts the chosen time, needs the station, and is listed page by page', async () => {
   const { server, owner, params, report, readRoom, titles } = await furnished();
   const air = (minutes) => owner.call('pauseRoom', { params, body: { minutes } });

@@ -40,6 +40,16 @@ test('a value repeated from the cache keeps a sensor alive, and is no new measur
   expect(driver.read('sensor').measuredAt).toBe(START + DAY);
 });
 
+test('the same value was measured again if its message has no other news', () => {
+  const { driver, say, pass } = scriptedBridge(HOUSE);
+  say('sensor', { temperature: 21, humidity: 40, linkquality: 80 });
+  pass(10 * MINUTE, MINUTE);
+  say('sensor', { temperature: 21, linkquality: 76 });
+  pass(10 * MINUTE, MINUTE);
+  say('sensor', { humidity: 44 });
+  expect(driver.read('sensor')).toMatchObject({ measuredAt: START, heldFor: 10 * MINUTE });
+});
+
 test('the cache that a starting bridge replays revives no dead sensor', () => {
   const { driver, say, publish, pass } = scriptedBridge(HOUSE);
   say('sensor', { temperature: 19, linkquality: 80 });

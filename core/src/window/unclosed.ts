@@ -20,10 +20,12 @@ type Unclosed = z.infer<typeof unclosedSchema>;
 
 /** A change that a household would want to hear of. */
 export const NOTABLE_CHANGE = 100;
+/** After a chosen time it must be more than the one step that a coarse sensor is slow to take back. */
+const NOTABLE_AFTER_AIRING = 150;
 /** For someone to close the window at the time they chose, and for the room to answer. */
-const TIME_TO_CLOSE = 12 * MINUTE;
+const TIME_TO_CLOSE = 15 * MINUTE;
 /** Behind a closed window the walls soon give this much back. Heating against an open one gains less. */
-const WON_BACK = 1 / 3;
+const WON_BACK = 1 / 5;
 const FOLLOWED_FOR = 2 * HOUR;
 
 export function unclosedAfter(episode: Episode, earlier: Unclosed | null): Unclosed | null {
@@ -54,7 +56,8 @@ export function followUnclosed(
   const isBack = (worstTemp - temp) * direction >= lost * WON_BACK;
   if (isBack || lost < NOTABLE_CHANGE / 2 || sample.at - judgedAt > FOLLOWED_FOR) return null;
   const runs = sample.reason !== 'window' && sample.reason !== 'off';
-  const matters = runs && lost >= NOTABLE_CHANGE && !hasRecovered(before, temp, sample);
+  const least = judgedAt > before.ranOutAt ? NOTABLE_AFTER_AIRING : NOTABLE_CHANGE;
+  const matters = runs && lost >= least && !hasRecovered(before, temp, sample);
   return {
     ...before,
     worstTemp,

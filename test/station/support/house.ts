@@ -48,7 +48,7 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
         batteryLow: false,
         signalPct: 80,
         lastSeen: now(),
-        temp: measures ? 18 : null,
+        temp: measures ? house.temp : null,
         measuredAt: measures ? now() : null,
         humidity: measures ? 45 : null,
         contactOpen: kind === 'contact' ? house.windowOpen : null,
@@ -76,6 +76,7 @@ export async function buildHouse({ clock, clockError = 0, ...identity }) {
 
   const house = {
     clockError,
+    temp: 18,
     lost: [],
     asleep: false,
     windowOpen: false,
