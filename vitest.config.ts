@@ -5,7 +5,7 @@ export default defineConfig({
   test: {
     include: [
       '{core,station,server,dev}/src/**/*.test.ts',
-      'test/{insights,server,station,system,upgrade}/**/*.test.ts',
+      'test/{insights,server,station,system,upgrade,windows}/**/*.test.ts',
     ],
     globalSetup: 'test/prepare.ts',
     // Uses both of two cores, and stays within PostgreSQL's default of 100 connections on many.

@@ -284,6 +284,18 @@ describe('a room without a temperature', () => {
 });
 
 describe('what a room reports', () => {
+  it('is no pause when its sensor wakes after its warmer valve, but is for a real drop', () => {
+    const house = build({ sensor: 1, valve: 1 }, { window: { sensitivity: 'medium' } });
+    house.says = { sensor: { temp: null, asleep: true }, valve: { temp: 23 } };
+    house.aim([25]);
+    const after = (temp) => {
+      house.says.sensor = { temp };
+      house.pass(MINUTE);
+      return house.room.pause?.seen.change;
+    };
+    expect([after(18.4), after(16.8)]).toEqual([undefined, -160]);
+  });
+
   it.each([
     ['open by its own word', { active: true, opening: 0.4 }, ['heating', 60, false, 0.4]],
     ['shut although heat is wanted', { active: false }, ['idle', 0, false, undefined]],

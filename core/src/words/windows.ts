@@ -10,9 +10,11 @@ export type PausedRoom = Pick<
 /** What an open window means for a room whose settings leave little or nothing to pause. Otherwise null. */
 export function pauseLimit(room: PausedRoom, paused: boolean): string | null {
   const { systemMode, minTarget } = room;
-  if (!mayRun(room, systemMode)) return `This room’s ${systemMode} is switched off anyway.`;
-  if (!paused || systemMode === 'cooling' || minTarget <= FROST_FLOOR) return null;
-  return `Heating only keeps this room’s minimum of ${formatTempShort(minTarget)}.`;
+  const isOff = !mayRun(room, systemMode);
+  if ((paused || isOff) && systemMode === 'heating' && minTarget > FROST_FLOOR) {
+    return `Heating only keeps this room’s minimum of ${formatTempShort(minTarget)}.`;
+  }
+  return isOff ? `This room’s ${systemMode} is switched off anyway.` : null;
 }
 
 /** Why the window may still be open. */

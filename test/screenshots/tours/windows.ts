@@ -30,7 +30,7 @@ export const windows = {
       await home.configureRoom('Living room', { allowHeating: false });
       await home.house.setRoom('Living room', { window: 'wide' });
       await world.advance(2 * MINUTE);
-      await phone.see('switched off anyway');
+      await phone.see('Open since');
       await phone.shot('open-while-off');
     },
   },

@@ -13,7 +13,9 @@ function details(room: Room, zone: string, now: number): string[] {
     [formatWhen(at, zone, now), zoneLabel(zone, at)].filter(Boolean).join(' ');
   const target = targetTemp !== null && formatTempShort(targetTemp);
   return [
-    why.reason === 'off' && target && `Frost protection keeps ${target}`,
+    why.reason === 'off' &&
+      target &&
+      `${why.limitedFrom === null ? 'Frost protection keeps' : 'It still keeps its minimum of'} ${target}`,
     why.reason !== 'off' && why.limitedFrom !== null && target && `Limited to ${target}`,
     // The window's own card says what ends the pause.
     why.reason !== 'window' && next && `Until ${when(next.at)}`,

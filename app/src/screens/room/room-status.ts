@@ -7,7 +7,7 @@ import { ON_TIME, isWarmUp } from '../../format/reasons';
 export function targetSummary(room: Room, zone: string, now: number): string {
   const { why, next } = room;
   const target = formatTarget(room.targetTemp);
-  if (why.reason === 'off') return 'Off';
+  if (why.reason === 'off') return why.limitedFrom === null ? 'Off' : `Off, minimum ${target}`;
   if (why.reason === 'window') return `${target} while airing`;
   // Its end changes no temperature, so "until" would mislead.
   if (isWarmUp(why.reason)) return `Early start to ${target}`;
