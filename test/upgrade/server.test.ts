@@ -95,6 +95,17 @@ describe('a database of release 1.0', () => {
     expect(link.agentUserId).toBe(link.userId);
   });
 
+  test('gives savings from the same days, valued by the same bill', async () => {
+    const { input, answer } = answers.find(({ name }) => name === 'getInsights');
+    const { recordedDays, energyUse } = answer;
+    expect(await anna.ok('getInsights', input)).toMatchObject({
+      recordedDays,
+      energyUse,
+      savings: { status: 'ready' },
+      savedEnergy: { money: { currency: energyUse.currency } },
+    });
+  });
+
   test('remembers the suggestion that was applied, and can undo it', async () => {
     const { input, answer } = answers.find(({ name }) => name === 'getInsights');
     const applied = answer.applied.map(({ id, advice, appliedAt }) => ({ id, advice, appliedAt }));

@@ -7,7 +7,7 @@ export interface Belief {
   spread: number;
 }
 
-export interface Regression<Priors extends Belief[]> {
+interface Regression<Priors extends Belief[]> {
   factors: { [Index in keyof Priors]: Belief };
   /** The typical miss of one row. */
   scatter: number;

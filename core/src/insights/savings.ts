@@ -1,4 +1,4 @@
-import { MIN_USABLE_DAYS, type Savings, type SystemMode } from '../contract';
+import { MIN_USABLE_DAYS, type Savings } from '../contract';
 import { estimateOf } from './estimate';
 import { meanBy, sumBy, sumOfKnown } from './numbers';
 import type { DayRange } from './room-hours';

@@ -16,7 +16,7 @@ import {
   Section,
   Skeleton,
 } from '../../components';
-import { formatHours, formatNumber, formatPercent } from '../../format';
+import { formatHours, formatPercent } from '../../format';
 import { MethodSheet } from './MethodSheet';
 import { PeriodChangeSection } from './savings/PeriodChangeSection';
 import { RoomsSection } from './savings/RoomsSection';
