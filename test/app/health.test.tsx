@@ -3,7 +3,7 @@ import { phoneZone } from '@roomtide/app/src/format/phone-zone';
 import { NOT_CONFIRMED_MESSAGE } from '@roomtide/core/contract';
 import { HOUR, localTime, MINUTE, toIso } from '@roomtide/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
-import { aHome, aRoom, everyday, id, NOW } from './support/fixtures';
+import { aHome, aNotification, aRoom, everyday, id, NOW } from './support/fixtures';
 import { installation } from './support/installer-fixtures';
 import { renderApp } from './support/render-app';
 import { press } from './support/user';
@@ -147,4 +147,17 @@ it('sends a create again under the same key only while its answer is missing', a
 
   const [lost, retry, another] = api.calls('createSchedule').map((call) => call.idempotencyKey);
   expect([typeof lost, retry === lost, another === lost]).toEqual(['string', true, false]);
+});
+
+it('lets someone who has lost their only home read why', async () => {
+  const notice = aNotification({ homeId: null, type: 'household', title: 'Cabin was deleted' });
+  await renderApp({
+    answers: {
+      listHomes: [],
+      countUnread: { count: 1 },
+      listNotifications: { items: [notice], nextCursor: null },
+    },
+  });
+  await press(/^Notifications/);
+  await screen.findByText('Cabin was deleted');
 });

@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { showRefusal } from '../../api/form-errors';
 import { useClaimHome } from '../../api/homes';
+import { useUnreadCount } from '../../api/notifications';
 import {
   BackHeader,
   Button,
@@ -21,6 +22,7 @@ import { phoneZone } from '../../format/phone-zone';
 import type { ScreenProps } from '../../navigation/types';
 import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
 import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { StationLabelFields } from '../station/StationLabelFields';
 
 /** By the refusal's words, since a station that is already one's own has the same status and code. */
@@ -49,11 +51,13 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
 
   const isFirstScreen = navigation.getState().routes[0]?.name === 'AddHome';
   const Header = isFirstScreen ? TabHeader : BackHeader;
+  // Someone who has lost their only home lands here, and the inbox says why.
+  const bell = useUnreadCount() > 0 && isFirstScreen && <NotificationBell />;
   const refusal = form.formState.errors.root?.message;
   const advice = refusal && ADVICE[refusal];
 
   return (
-    <Screen header={<Header eyebrow="Step 1 of 3" title="Add home" />}>
+    <Screen header={<Header eyebrow="Step 1 of 3" title="Add home" right={bell} />}>
       {isFirstScreen && (
         <ReceivedInvitations>
           <Section title="Or add your own home" />
