@@ -120,12 +120,17 @@ function decideFor(
 ): Decision {
   const { now, target, coming, othersCalling } = situation;
   if (target === null) return REST;
+  // What was begun blind, while a thermometer was still waking, need not be seen through.
+  const firstReading = state.thermometer === null && situation.thermometer !== null;
   const phase = {
     running: state.demand === situation.systemMode,
     // A clock that was set back must not prolong a run or a rest.
     elapsed: now < state.since ? Infinity : now - state.since,
     delay: state.delay,
-    newTarget: target !== state.target || state.model?.course.systemMode !== course.systemMode,
+    newTarget:
+      firstReading ||
+      target !== state.target ||
+      state.model?.course.systemMode !== course.systemMode,
   };
   if (situation.temp === null) return decideWithoutSensor(course, target, outdoor, phase);
   const weather = weatherAhead(situation.outlook, now, outdoor);

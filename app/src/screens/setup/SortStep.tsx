@@ -27,6 +27,10 @@ export function introduction({ rooms, devices, proposal, networkListed }: Setup)
   if (!networkListed) {
     return 'Your base station has not listed its devices. Check that its program is up to date, and that Zigbee2MQTT is running.';
   }
+  const missing = devices.filter(({ membership }) => membership === 'missing').length;
+  if (missing > 0) {
+    return `Your base station is missing ${plural(missing, 'device')}, marked “Not paired”. Pair each again, and it returns to its place.`;
+  }
   if (found === 0)
     return 'Every device has its place. Pair another to add to a room, or to start a new one.';
   const finding = `Your base station found ${plural(found, rooms.length > 0 ? 'new device' : 'device')}.`;
