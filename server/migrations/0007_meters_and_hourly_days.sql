@@ -23,7 +23,12 @@ CREATE TABLE "month_summaries" (
 	"month" date NOT NULL
 );
 --> statement-breakpoint
--- Days are summaries of the readings, which are kept as long. The server makes them again, with hours.
+-- The server makes days again from their readings, with hours. Those whose readings are gone are converted.
+CREATE TABLE "days_without_readings" AS
+SELECT "room_days".* FROM "rooms"
+CROSS JOIN LATERAL (SELECT min("at") AS "at" FROM "readings" WHERE "room_id" = "rooms"."id") AS "first"
+JOIN "room_days" ON "room_id" = "rooms"."id"
+	AND "date" < coalesce(("first"."at" AT TIME ZONE 'UTC' + interval '12 hours')::date, 'infinity');--> statement-breakpoint
 TRUNCATE "room_days";--> statement-breakpoint
 ALTER TABLE "room_days" ADD COLUMN "season" text NOT NULL;--> statement-breakpoint
 ALTER TABLE "room_days" ADD COLUMN "hours" "bytea" NOT NULL;--> statement-breakpoint
