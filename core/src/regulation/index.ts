@@ -1,2 +1,2 @@
-export { AT_REST, regulate, regulationSchema, type Regulation } from './regulator';
+export { AT_REST, regulate, regulationSchema } from './regulator';
 export { simulate } from './simulate';

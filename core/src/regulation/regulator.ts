@@ -42,7 +42,7 @@ export const regulationSchema = z.object({
   model: roomModelSchema.nullable(),
   otherSeason: roomModelSchema.nullable(),
 });
-export type Regulation = z.infer<typeof regulationSchema>;
+type Regulation = z.infer<typeof regulationSchema>;
 
 export const AT_REST: Regulation = {
   demand: 'idle',

@@ -10,7 +10,7 @@ export const sensorSchema = z.object({
   /** The change that it takes for it to speak. */
   step: z.number(),
 });
-export type Sensor = z.infer<typeof sensorSchema>;
+type Sensor = z.infer<typeof sensorSchema>;
 
 export const UNKNOWN_SENSOR: Sensor = { reading: null, changedAt: 0, believedAt: 0, step: 1 };
 

@@ -16,7 +16,7 @@ export interface Forecast {
 }
 
 /** A forecast as it stands at one moment. */
-export interface Outlook {
+interface Outlook {
   /** Up to 24 hours, from the running one. */
   hours: OutdoorPoint[];
   /** The coldest of the hours that count towards the cold-weather lead. */

@@ -74,7 +74,7 @@ export async function noteFeedFailure(change: HomeChange, place: ForecastPlace):
 
 /** Drops the old place's forecast, and puts the home first in line for a new one. */
 export async function locationChanged(change: HomeChange): Promise<void> {
-  const { tx, home, now } = change;
+  const { tx, home } = change;
   // About a kilometre: enough for weather, too little to find the house.
   const [lat, lon] = [home.lat, home.lon].map((degrees) =>
     degrees === null ? undefined : roundTo(degrees, 2),
