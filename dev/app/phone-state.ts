@@ -8,6 +8,8 @@ const phoneSchema = z.object({
   position: locationSchema,
   /** What the user answers when the system asks. */
   locationPermission: z.enum(['granted', 'foregroundOnly', 'denied']),
+  /** Android's switch of that name. */
+  locationAccuracy: z.boolean(),
   online: z.boolean(),
 });
 
@@ -21,6 +23,7 @@ const steeringSchema = phoneSchema.partial().extend({
 export const phoneState = createStore<z.infer<typeof phoneSchema>>(() => ({
   position: { lat: 52.52, lon: 13.405 },
   locationPermission: 'granted',
+  locationAccuracy: true,
   // Not `navigator.onLine`, which is false on a computer that has only loopback.
   online: true,
 }));

@@ -22,7 +22,10 @@ export function createPretendGeofencing(): Geofencing {
   return {
     available: true,
     async requestPermission() {},
-    obstacle: async () => (isAllowed() ? null : 'denied'),
+    async obstacle() {
+      if (!isAllowed()) return 'denied';
+      return phoneState.getState().locationAccuracy ? null : 'accuracyOff';
+    },
     async watch(regions) {
       watched = regions.map((region) => ({ ...region }));
       look();

@@ -25,7 +25,9 @@ function sizeFindings(page) {
       return [...document.body.querySelectorAll('*')].flatMap((element) => {
         const { width, height, right } = element.getBoundingClientRect();
         if (width === 0) return [];
-        if (element.matches(controls) && Math.min(width, height) < leastSide - 0.5) {
+        // The label around an input takes its taps.
+        const target = (element.closest('label') ?? element).getBoundingClientRect();
+        if (element.matches(controls) && Math.min(target.width, target.height) < leastSide - 0.5) {
           const name = element.ariaLabel ?? element.textContent;
           return `"${name}" is only ${Math.round(width)} by ${Math.round(height)}`;
         }

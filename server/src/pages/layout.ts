@@ -22,6 +22,7 @@ legend { padding: 0 0 8px }
 fieldset { min-width: 0; padding: 0; border: 0; gap: 8px }
 ul, .choice, .field { border: 1.5px solid var(--border); border-radius: 16px; background: var(--card) }
 ul { padding: 14px 16px 14px 34px; gap: 6px; border-radius: 12px }
+li p { margin-bottom: 8px; font-size: 14px }
 ::marker { color: var(--primary) }
 .choice, .field, button, a { width: 100%; min-height: 52px; padding: 12px 16px; font: inherit }
 .field { color: inherit }

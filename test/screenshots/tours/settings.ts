@@ -1,7 +1,30 @@
 import { OWNER } from '@roomtide/dev/demo/people';
 import { button } from '../../e2e/support/screens';
 import { steerPhone } from '../../e2e/support/browser';
+import { addHome } from '../../e2e/support/scratch-world';
 import { Phone } from '../phone';
+
+async function openLinking(phone) {
+  const [page] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Link')]);
+  await page.getByRole('link', { name: 'Continue' }).click();
+  await button(page, 'Send code').waitFor();
+  return new Phone(page, phone.tour);
+}
+
+async function signInToLink({ page }, world) {
+  await page.getByLabel('E-mail address').fill(OWNER.email);
+  await button(page, 'Send code').click();
+  await button(page, 'Sign in').waitFor();
+  await page.getByLabel('Code').fill(world.mailbox.codeFor(OWNER.email));
+  await button(page, 'Sign in').click();
+  await button(page, 'Agree and link').waitFor();
+}
+
+async function agree({ page }) {
+  await button(page, 'Agree and link').click();
+  await page.getByText('Roomtide is linked').waitFor();
+  await page.close();
+}
 
 export const settings = {
   scene: { historyDays: 16 },
@@ -21,23 +44,11 @@ export const settings = {
       await phone.signIn();
       await phone.openTab('More', 'Voice assistant');
       await phone.shot('voice');
-      const [linking] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Link')]);
-      await linking.getByRole('link', { name: 'Continue' }).click();
-      const browser = new Phone(linking, phone.tour);
-      await browser.see('E-mail address');
+      const browser = await openLinking(phone);
       await browser.shot('voice-sign-in');
-      await linking.getByLabel('E-mail address').fill(OWNER.email);
-      await button(linking, 'Send code').click();
-      await button(linking, 'Sign in').waitFor();
-      await linking.getByLabel('Code').fill(world.mailbox.codeFor(OWNER.email));
-      await button(linking, 'Sign in').click();
-      await browser.see('Agree and link');
+      await signInToLink(browser, world);
       await browser.shot('voice-consent');
-      await button(linking, 'Agree and link').click();
-      await linking.getByText('Roomtide is linked').waitFor();
-      await linking.goto(`${world.url}/privacy`);
-      await browser.shot('privacy');
-      await linking.close();
+      await agree(browser);
       await phone.see('Unlink');
       await phone.shot('voice-linked');
     },
@@ -54,6 +65,30 @@ export const settings = {
       await phone.tap('Continue');
       await phone.see('Background location is off');
       await phone.shot('permission-denied');
+      await steerPhone(phone.page, { locationPermission: 'granted', locationAccuracy: false });
+      await phone.tap('Count me in', 'Continue');
+      await phone.see('Location Accuracy is off');
+      await phone.shot('accuracy-off');
+    },
+
+    async privacy(phone, { world }) {
+      await phone.page.goto(`${world.url}/privacy`);
+      await phone.shot('privacy');
+    },
+
+    async secondHome(phone, { world }) {
+      const { owner, params } = await addHome(world);
+      await owner.ok('updateHome', { params, body: { name: 'Cabin' } });
+      await phone.signIn();
+      await phone.tap('Elm Street', 'Cabin');
+      await phone.openTab('More', 'Voice assistant');
+      await phone.shot('voice-elsewhere');
+      const browser = await openLinking(phone);
+      await signInToLink(browser, world);
+      await browser.tap('Cabin');
+      await browser.shot('voice-two-homes');
+      await agree(browser);
+      await phone.see('Unlink');
     },
   },
 };
