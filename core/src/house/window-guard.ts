@@ -11,7 +11,7 @@ import {
 import type { RoomMemory } from './memory';
 import type { Aim } from './program';
 
-/** A pause that begins further ahead than this is from before the clock was set back. */
+/** A pause that lies further ahead than this is from before the clock was set back. */
 const CLOCK_SLACK = 5 * MINUTE;
 
 /**
@@ -46,7 +46,8 @@ export class WindowGuard {
       return;
     }
     const { sensitivity, tap } = settings;
-    if ((memory.window.episode?.startAt ?? 0) > sample.at + CLOCK_SLACK) {
+    const { episode } = memory.window;
+    if ((episode?.endAt ?? episode?.startAt ?? 0) > sample.at + CLOCK_SLACK) {
       memory.window = { ...INITIAL_WINDOW_STATE, tap: memory.window.tap };
     }
     if (tap && tap !== this.knownTap && JSON.stringify(tap) !== JSON.stringify(memory.window.tap)) {

@@ -72,7 +72,11 @@ function followOpenContact(state: WindowState, at: number, context: WindowContex
   };
 }
 
-function followTemperature(state: WindowState, at: number, context: WindowContext): WindowState {
+function followTemperature(
+  state: WindowState,
+  { at, pause }: WatchSample,
+  context: WindowContext,
+): WindowState {
   const temp = latestTemp(state);
   const running = runningEpisode(state);
   if (temp === null || running?.timed) return state;
@@ -90,13 +94,17 @@ function followTemperature(state: WindowState, at: number, context: WindowContex
     const goesOn = !running && at < state.calmUntil && state.episode?.pausedAt !== null;
     return { ...state, episode, unclosed: goesOn ? state.unclosed : null };
   }
+  // The server never shows a room as resumed that its station still pauses.
+  if (pause?.endAt === null) return state;
   return running && hasTurnedBack(running, temp) ? endEpisode(state, at, 'turnedBack') : state;
 }
 
 function decide(state: WindowState, sample: WatchSample, context: WindowContext): WindowState {
+  // A report that was slow to arrive may be from before a deadline or a tap.
+  if (sample.at < (state.episode?.endAt ?? -Infinity)) return state;
   if (sample.contactOpen === true) return followOpenContact(state, sample.at, context);
   if (sample.contactOpen === null) {
-    return sample.temp === null ? state : followTemperature(state, sample.at, context);
+    return sample.temp === null ? state : followTemperature(state, sample, context);
   }
   // "Air the room" is tapped before the window is opened.
   return runningEpisode(state)?.timed ? state : endEpisode(state, sample.at, 'closed');
