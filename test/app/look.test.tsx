@@ -98,7 +98,7 @@ it('keeps a number with its unit, and with no other word', () => {
 
 it('ends a value axis just above the highest value', () => {
   const [plot] = renderHook(() => usePlot(144, [0, 61], String)).result.current;
-  expect(plot.y.domain()).toEqual([0, 65]);
+  expect([plot.y(0), plot.y(65)]).toEqual([plot.bottom, plot.top]);
   expect(plot.yTicks.map(({ label }) => label)).toEqual(['0', '20', '40', '60']);
 });
 

@@ -1,6 +1,6 @@
 import { DAY } from '@roomtide/core/time';
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
+import { interpolate } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { formatDate, formatTemp, formatTempShort, formatTime } from '../../format';
 import { useTheme } from '../../theme';
@@ -55,7 +55,7 @@ export function TimeChart({
   const [low, high] = axisExtent(series);
   const padding = Math.max(0, minSpan - (high - low)) / 2;
   const [plot, onLayout] = usePlot(height, [low - padding, high + padding], formatAxis);
-  const x = scaleLinear([from, to], [plot.left, plot.right]).clamp(true);
+  const x = (at: number): number => interpolate(at, [from, to], [plot.left, plot.right], 'clamp');
 
   const visibleBands = bands.filter((band) => band.to > from && band.from < to);
   const bandKinds = [...new Map(visibleBands.map((band) => [band.label, band])).values()];
@@ -73,7 +73,7 @@ export function TimeChart({
   });
 
   function readoutAt(fingerX: number): Readout | null {
-    const touched = x.invert(fingerX);
+    const touched = interpolate(fingerX, [plot.left, plot.right], [from, to], 'clamp');
     const at = series.every(({ step }) => step) ? touched : nearestInstant(series, touched);
     if (at === null) return null;
     const values = series.map((one) => {

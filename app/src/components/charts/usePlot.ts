@@ -1,6 +1,7 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 import { size } from '../../theme';
 
 /** The drawing area inside a chart's axes. */
@@ -11,7 +12,7 @@ export interface Plot {
   right: number;
   top: number;
   bottom: number;
-  y: ScaleLinear<number, number>;
+  y: (value: number) => number;
   yTicks: { y: number; label: string }[];
 }
 
@@ -36,8 +37,12 @@ export function usePlot(
   const bottom = height - MARGIN.bottom;
   const tickCount = Math.max(3, Math.round((bottom - top) / TICK_SPACING));
   // Rounded more finely than it is labelled, so that a value of 61 does not take it up to 100.
-  const y = scaleLinear(extent, [bottom, top]).nice();
-  const yTicks = y.ticks(tickCount).map((value) => ({ y: y(value), label: formatAxis(value) }));
+  const axis = nice(...extent, 10);
+  const y = (value: number): number => interpolate(value, axis, [bottom, top]);
+  const yTicks = ticks(...axis, tickCount).map((value) => ({
+    y: y(value),
+    label: formatAxis(value),
+  }));
   const left = Math.max(...yTicks.map(({ label }) => labelWidth(label))) + MARGIN.left;
   const plot = { width, height, left, right: width - MARGIN.right, top, bottom, y, yTicks };
 

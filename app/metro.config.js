@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// By its `main` field this package is CommonJS, and brings in a second copy of react-hook-form.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === '@hookform/resolvers/zod' ? { ...context, mainFields: ['module'] } : context,
+    name,
+    platform,
+  );
+
+module.exports = config;
