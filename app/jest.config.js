@@ -10,7 +10,6 @@ const UNBUILT_PACKAGES = [
   '@gorhom',
   '@marceloterreiro',
   'lucide-react-native',
-
   'd3-',
   'internmap',
 ];
@@ -24,6 +23,7 @@ const project = (platform) => ({
   modulePaths: ['<rootDir>/app/node_modules'],
   testMatch: ['**/*.test.ts?(x)'],
   resolver: '<rootDir>/test/app/support/resolver.cjs',
+  moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/app/support/blank-icon.ts' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   transform: Object.fromEntries(
@@ -33,7 +33,7 @@ const project = (platform) => ({
         '<rootDir>/test/app/support/transformer.cjs',
         {
           configFile: `${__dirname}/babel.config.js`,
-          caller: { name: 'metro', bundler: 'jest', platform },
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
         },
       ],
     ]),

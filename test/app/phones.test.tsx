@@ -8,8 +8,18 @@ import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-li
 import { AccessibilityInfo, AppState, RefreshControl, ScrollView, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { defaultAnswers } from './support/default-answers';
+import { aDevice, aSetup } from './support/device-fixtures';
 import { createFakeServices } from './support/fake-services';
-import { aHome, aNotification, everyday, id, user, aMode, someFacts } from './support/fixtures';
+import {
+  aHome,
+  aNotification,
+  aRoom,
+  everyday,
+  id,
+  user,
+  aMode,
+  someFacts,
+} from './support/fixtures';
 import { someCosts, someInsights } from './support/insights-fixtures';
 import { grant, installation } from './support/installer-fixtures';
 import { fromNewerServer, NOVEL } from './support/newer-server';
@@ -26,6 +36,10 @@ const answers = {
   getInsights: someInsights(),
   getReadings: ({ params }) => aHistory({ roomId: params.id }),
   getPrediction: aPrediction(),
+  getSetup: aSetup({
+    devices: [aDevice('valve', 'Window valve', { channel: 1, ...room })],
+    rooms: [aRoom()],
+  }),
   getInstallation: installation,
   listGrants: [grant],
   listNotifications: { items: [aNotification()], nextCursor: null },
@@ -75,6 +89,7 @@ const STACK = {
   InstallerMode: ['No signal', { homeId: aHome().id }],
   InstallerPin: ['Installer PIN'],
   Meter: ['Hot water and cooking', { season: 'heating' }],
+  NewStation: ['Move this home'],
   NotificationSettings: ['Low battery'],
   Notifications: ['Party ended'],
   Prices: ['Add a price', { season: 'heating' }],

@@ -229,8 +229,9 @@ describe('notifications', () => {
     ]);
 
     api.refuse('setNotificationSetting', 500, FAULT);
-    await press('Low battery', 'switch');
+    const lowBattery = screen.getByLabelText('Low battery');
+    await act(async () => fireEvent.press(lowBattery));
     await screen.findByText(FAULT.message);
-    await screen.findByRole('switch', { name: 'Low battery', checked: true });
+    await waitFor(() => expect(lowBattery).toBeChecked());
   });
 });

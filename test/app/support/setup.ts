@@ -27,6 +27,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// React records a stack for each element that it creates, and Jest would make each 100 frames long.
+Error.stackTraceLimit = 10;
+// The preset's mock would record the scheduler's every look at the clock.
+performance.now = Date.now;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

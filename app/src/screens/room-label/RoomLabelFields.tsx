@@ -15,7 +15,9 @@ interface RoomLabelFieldsProps {
 
 /** The name and the icon each suggest the other, until a person has chosen that one too. */
 export function RoomLabelFields({ value, onChange, ...field }: RoomLabelFieldsProps): ReactNode {
-  const [nameChosen, setNameChosen] = useState(value.name !== '');
+  const [nameChosen, setNameChosen] = useState(
+    !['', ROOM_ICONS[value.icon].label].includes(value.name),
+  );
   const [iconChosen, setIconChosen] = useState(value.name !== '');
 
   function type(name: string): void {
