@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -17,14 +18,21 @@ const Tab = createBottomTabNavigator<TabParams>();
 const ICONS = { Home: House, Schedules: CalendarDays, Insights: Leaf, More: LayoutGrid };
 const BAR_HEIGHT = 62;
 
+const isChosen = ({ key }: { key: string }, { routes, index }: NavigationState): boolean =>
+  routes[index]?.key === key;
+
 export function Tabs(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => ({
+      screenOptions={({ route, navigation }) => ({
         headerShown: false,
-        tabBarIcon: ({ color }) => <Icon icon={ICONS[route.name]} color={color} size={22} />,
+        // The bar asks for each icon as both focused and not, and shows one of the two.
+        tabBarIcon: ({ color, focused }) =>
+          focused === isChosen(route, navigation.getState()) && (
+            <Icon icon={ICONS[route.name]} color={color} size={22} />
+          ),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.badge,

@@ -40,7 +40,7 @@ function layout(gap: Space | 'none', { align, justify, grow }: StackProps): Styl
   ];
 }
 
-const gaps = StyleSheet.create(
+export const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
 );
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { makeStyles, radius, size, space, useTheme, type Space, type Tone } from '../../theme';
+import { makeStyles, radius, size, useTheme, type Space, type Tone } from '../../theme';
+import { gaps } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 
 interface CardProps extends Pick<
@@ -33,7 +34,7 @@ export function Card({
     styles.card,
     padded && styles.padded,
     grow && styles.grow,
-    gap !== 'none' && { gap: space[gap] },
+    gap !== 'none' && gaps[gap],
     tone && { borderColor: colors[tone] },
     style,
   ];

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName, type Tone } from '../../theme';
+import { FirstFrameContext } from '../base/first-frame';
 
-// Both are memoised, because each stroke of an icon is a component of its own.
+// Each stroke of an icon is a component of its own, and together they are half of a page's views.
+// So icons are memoised, and only keep their place in the first frame, where nobody sees them yet.
 
 interface IconProps {
   icon: LucideIcon;
@@ -21,6 +23,7 @@ export const Icon = memo(function Icon({
   color,
 }: IconProps) {
   const { colors } = useTheme();
+  if (useContext(FirstFrameContext)) return <View style={{ width: size, height: size }} />;
   return (
     <View aria-hidden>
       <Glyph size={size} color={color ?? colors[tone]} />

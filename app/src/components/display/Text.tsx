@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { makeStyles, typography, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,7 +30,7 @@ export function Text({
   children,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const tones = useTones();
   const alreadyLarge = (typography[variant].fontSize ?? 0) > 20;
   return (
     <NativeText
@@ -38,7 +38,7 @@ export function Text({
       style={[
         styles.base,
         variants[variant],
-        { color: color ?? colors[tone] },
+        color ? { color } : tones[tone],
         align && styles[align],
         grow && styles.grow,
         style,
@@ -50,6 +50,9 @@ export function Text({
   );
 }
 
+const useTones = makeStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   // Without these, text in a row or a centred column runs off a phone's screen instead of wrapping.

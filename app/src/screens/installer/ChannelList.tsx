@@ -2,7 +2,7 @@ import type { Channel, HomeDevice } from '@roomtide/core/contract';
 import { isInUse, isNew } from '@roomtide/core/layout';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, EmptyState, ListGroup, ListRow, Section, Stack, Text } from '../../components';
 import { signalBadge } from '../../format/devices';
@@ -20,11 +20,14 @@ import { HOUSE_ROLES, RoleSheet, type HouseRole } from './sheets/RoleSheet';
 
 const LOW_BATTERY = { icon: BatteryLow, tone: 'warning', label: 'Low' } as const;
 const NO_BREAK = '\u00a0';
+/** A phone shows no more channels than this until it is scrolled. The rest follow the first frame. */
+const CHANNELS_AT_FIRST = 2;
 
 export function ChannelList({ installation, onActivity }: PartProps): ReactNode {
   const { channels, devices, rooms, networkListed } = installation;
   /** A channel's id, a device's, or a role. */
   const [openId, setOpenId] = useState<string>();
+  const drawn = useDeferredValue(Infinity, CHANNELS_AT_FIRST);
   const roles = Object.keys(HOUSE_ROLES) as HouseRole[];
   const [channel, device, role] = [
     channels.find(({ id }) => id === openId),
@@ -69,7 +72,7 @@ export function ChannelList({ installation, onActivity }: PartProps): ReactNode 
       {group('New devices', idle.filter(isNew))}
       {channels.length > 0 && (
         <Section title="In rooms">
-          {channels.map((one) => (
+          {channels.slice(0, drawn).map((one) => (
             <ListGroup key={one.id}>
               <ChannelRow
                 channel={one}

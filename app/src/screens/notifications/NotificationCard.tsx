@@ -29,7 +29,7 @@ export const NotificationCard = memo(function NotificationCard({
 
   return (
     <SwipeToDelete id={id} enabled={canDelete} swipedRef={swiped} onDelete={onDelete}>
-      <Card padded={false} gap="none" style={styles.card}>
+      <Card padded={false} gap="none" style={[styles.card, !read && styles.clipped]}>
         <View style={[styles.edge, !read && styles.unread]} />
         <Touchable
           feedback="dim"
@@ -63,7 +63,9 @@ export const NotificationCard = memo(function NotificationCard({
 });
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  // Rounds the unread edge. Clipping to a curve is costly, so the other cards go without.
+  clipped: { overflow: 'hidden' },
   edge: { width: 4, alignSelf: 'stretch' },
   unread: { backgroundColor: colors.primary },
   content: {

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings-2';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useHomes } from '../../api/homes';
 import {
   useDeleteNotification,
@@ -27,12 +27,15 @@ import { loadMore, PageFooter } from '../../components/states/PageFooter';
 import { formatAge, formatNumber } from '../../format';
 import type { ScreenProps } from '../../navigation/types';
 import { useNow } from '../../store/useNow';
-import { space } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import { NotificationCard } from './NotificationCard';
 import { useOpenNotification } from './useOpenNotification';
 
 /** Otherwise the list holds on to the cached first card, and newer ones land out of sight above it. */
 const FOLLOW_THE_TOP = { disabled: true };
+
+/** A phone's default. A browser's is twice this, and every card drawn costs in each frame. */
+const DRAW_DISTANCE = 250;
 
 function UnreadLine(): ReactNode {
   const unread = useUnreadCount();
@@ -48,6 +51,7 @@ function UnreadLine(): ReactNode {
 }
 
 function Inbox(): ReactNode {
+  const styles = useStyles();
   const inbox = useInbox();
   const deletingIds = useDeletingIds();
   const { data: homes = [] } = useHomes();
@@ -101,6 +105,8 @@ function Inbox(): ReactNode {
                 />
               )}
               maintainVisibleContentPosition={FOLLOW_THE_TOP}
+              drawDistance={DRAW_DISTANCE}
+              contentContainerStyle={styles.cards}
               showsVerticalScrollIndicator={false}
               onEndReached={() => loadMore(inbox)}
               onEndReachedThreshold={3}
@@ -114,6 +120,7 @@ function Inbox(): ReactNode {
 }
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
+  const styles = useStyles();
   const settings = (
     <IconButton
       icon={Settings}
@@ -134,6 +141,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  // A browser scrolls text on an opaque ground without painting it again.
+  cards: { backgroundColor: colors.page },
   page: { flex: 1, gap: space.md, paddingTop: space.md, paddingHorizontal: space.lg },
-});
+}));

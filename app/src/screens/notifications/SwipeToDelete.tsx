@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { createContext, useContext, useLayoutEffect, useMemo, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,9 +17,14 @@ interface SwipeToDeleteProps {
 
 const SWIPE_TO_DELETE = 110;
 
+const RevealedContext = createContext(false);
+
+/** Only holds its place until its row is first swiped. */
 function Underlay(): ReactNode {
+  const styles = useStyles();
+  if (!useContext(RevealedContext)) return <View style={styles.filling} />;
   return (
-    <View aria-hidden style={useStyles().underlay}>
+    <View aria-hidden style={[styles.filling, styles.underlay]}>
       <Icon icon={Trash} tone="danger" size={18} />
       <Text variant="label" tone="danger">
         Delete
@@ -45,6 +50,7 @@ export function SwipeToDelete({
   const { spaced } = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const shownId = useRef(id);
+  const [revealed, setRevealed] = useState(false);
 
   useLayoutEffect(() => {
     shownId.current = id;
@@ -59,7 +65,10 @@ export function SwipeToDelete({
         enabled={enabled}
         rightThreshold={SWIPE_TO_DELETE}
         renderRightActions={renderUnderlay}
-        onSwipeableOpenStartDrag={() => (swipedRef.current = true)}
+        onSwipeableOpenStartDrag={() => {
+          swipedRef.current = true;
+          setRevealed(true);
+        }}
         onSwipeableClose={() => (swipedRef.current = false)}
         onSwipeableOpen={() => swipedRef.current && onDelete(shownId.current)}
         containerStyle={spaced}
@@ -69,13 +78,17 @@ export function SwipeToDelete({
     ),
     [enabled, onDelete, spaced, swipedRef],
   );
-  return <ContentContext value={children}>{frame}</ContentContext>;
+  return (
+    <RevealedContext value={revealed}>
+      <ContentContext value={children}>{frame}</ContentContext>
+    </RevealedContext>
+  );
 }
 
 const useStyles = makeStyles(({ tint }) => ({
   spaced: { marginBottom: space.sm },
+  filling: { flex: 1 },
   underlay: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
