@@ -65,7 +65,7 @@ describe('geofencing', () => {
     await press('Continue');
     await press('Turn it on');
     expect(geofencing.requestPermission).toHaveBeenCalledTimes(3);
-    await waitFor(() => expect(screen.queryByText('Turn it on')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Turn it on')).not.toBeOnTheScreen());
 
     geofencing.obstacle.mockResolvedValue(null);
     await press('Count me in', 'switch');
@@ -86,7 +86,9 @@ describe('geofencing', () => {
     api.answer('joinGeofence', counted);
     api.answer('getGeofence', counted);
     await press('Continue');
-    await waitFor(() => expect(screen.queryByText('Should geofencing count you?')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Should geofencing count you?')).not.toBeOnTheScreen(),
+    );
 
     await navigate('Tabs', { screen: 'More' });
     await press('Sign out');

@@ -45,7 +45,7 @@ describe('household', () => {
 
     await press('Withdraw invitation');
     await screen.findByText('Invitation withdrawn');
-    await waitFor(() => expect(screen.queryByText('Invited')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Invited')).not.toBeOnTheScreen());
   });
 
   it('removes a member only after asking', async () => {

@@ -166,7 +166,7 @@ it('shows one failure for all of Home, and one retry brings everything back', as
         refuse(name, 429, { code: 'rate_limited', message: 'Wait a little' }),
       ),
   });
-  await waitFor(() => expect(screen.getAllByText('Wait a little')).toHaveLength(1));
+  await waitFor(() => expect(screen.getAllByText('Wait a little').length).toBe(1));
   parts.forEach(api.restore);
   await press('Try again');
   await screen.findByText('Living room');

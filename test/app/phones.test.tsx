@@ -156,7 +156,8 @@ it('shows every screen in general words when a newer server has new values for e
   await emit({ type: NOVEL });
   for (const [name, [, params]] of Object.entries({ ...TABS, ...STACK })) {
     await (name in TABS ? navigate('Tabs', { screen: name }) : navigate(name, params));
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    // The count, because each failed try would print the elements with their whole tree.
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
     const leaks = screen.queryAllByText(new RegExp(`${NOVEL}|undefined|NaN`, 'i'));
     expect([name, leaks.map(({ props }) => props.children), logged.mock.calls[0]]).toEqual([
       name,

@@ -182,7 +182,7 @@ describe('notifications', () => {
       props.onSwipeableOpenStartDrag();
       props.onSwipeableOpen();
     });
-    await waitFor(() => expect(screen.queryByText(battery.title)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(battery.title)).not.toBeOnTheScreen());
     expect(api.calls('deleteNotification')).toMatchObject([{ params: { id: battery.id } }]);
     await press('Undo');
     await screen.findByText(battery.title);

@@ -28,7 +28,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 // React records a stack for each element that it creates, and Jest would make each 100 frames long.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
 // The preset's mock would record the scheduler's every look at the clock.
 performance.now = Date.now;
 
