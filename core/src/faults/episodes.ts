@@ -22,7 +22,8 @@ export type Symptom = Pick<FaultEpisode, 'kind'> &
   Partial<Pick<FaultEpisode, 'roomId' | 'device' | 'since' | 'cause'>>;
 
 export function faultKey({ kind, roomId, device }: Symptom): string {
-  return `${kind}/${roomId ?? 'house'}/${device?.id ?? ''}`;
+  const deviceId = FAULT_KINDS[kind].oncePerRoom ? undefined : device?.id;
+  return `${kind}/${roomId ?? 'house'}/${deviceId ?? ''}`;
 }
 
 /** The faults that last, most urgent first. */

@@ -154,6 +154,16 @@ describe('an episode', () => {
     expect([told, shownAt(59), shownAt(60)]).toEqual([[[1, fault]], [fault], []]);
   });
 
+  it.each([
+    ['lowBattery', { batteryLow: true }, { batteryLow: true }],
+    ['sensorLost', LOST, OFFLINE],
+  ])(
+    'of %s is one, although the room’s sample shows it before the device does',
+    (_, a, aSensor) => {
+      expect(watch(H, (minute) => ({ a, aSensor: minute > 0 && aSensor })).told).toHaveLength(1);
+    },
+  );
+
   it('is told anew when frost returns the next night', () => {
     const { told } = watch(D + H, (minute) => ({ a: { temp: minute % D < 6 * H ? 4 : 8 } }));
     expect(told.map(([minute]) => minute)).toEqual([0, D]);

@@ -17,6 +17,8 @@ interface FaultKindEntry {
   overAfter: number;
   /** How long the faults that follow from this one may outlast it before they are told. */
   recovery?: number;
+  /** It is one episode, whichever of the room's devices it is put down to. */
+  oncePerRoom?: true;
   needsInstaller?: true;
   label: string;
   title(subject: FaultSubject): string;
@@ -111,6 +113,7 @@ export const FAULT_KINDS: Record<FaultKind, FaultKindEntry> = {
     notification: 'roomOffline',
     tellAfter: 0,
     overAfter: DAY,
+    oncePerRoom: true,
     label: 'Offline',
     title: ({ room }) => `${room} is offline`,
     advice: (subject) =>

@@ -76,7 +76,8 @@ export function roomSymptoms(
     symptoms.push(...thermometerSymptoms(vitals, thermometers));
     symptoms.push(...climateFaults(vitals, cutOff).map((kind) => ({ kind })));
   }
-  if (vitals?.batteryLow && !symptoms.some(({ kind }) => kind === 'lowBattery')) {
+  // A station of protocol 1 names no devices.
+  if (vitals?.batteryLow && devices.length === 0) {
     symptoms.push({ kind: 'lowBattery' });
   }
   return symptoms.map((symptom) => ({ ...symptom, roomId: room.id }));

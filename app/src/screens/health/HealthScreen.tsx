@@ -41,8 +41,19 @@ function Faults({ home, faults }: { home: Home; faults: Fault[] }): ReactNode {
     );
   }
 
-  function nextStep({ needsInstaller, roomId, deviceId, title }: Fault): ReactNode {
+  function nextStep({ needsInstaller, kind, roomId, deviceId, title }: Fault): ReactNode {
     if (needsInstaller) return <WayToInstaller home={home} />;
+    if (deviceId !== null && kind !== 'lowBattery' && home.role === 'owner') {
+      return (
+        <Button
+          label="Replace the device"
+          aria-label={`Replace the device: ${title}`}
+          variant="ghost"
+          size="small"
+          onPress={() => navigation.navigate('InstallerPin')}
+        />
+      );
+    }
     if (roomId === null || deviceId !== null) return null;
     return (
       <Button

@@ -29,5 +29,7 @@ export async function watchFaults(
       change.updateRoom(change.room(roomId), { vitals });
     }
   }
-  await recordSymptoms(change, findSymptoms(watched(), now));
+  // Otherwise a newer report is on its way, and the stored statuses are older than these samples.
+  if (reports.at(-1)?.devices || devices.length === 0)
+    await recordSymptoms(change, findSymptoms(watched(), now));
 }
