@@ -48,7 +48,7 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
   await type('Room name', 'Study');
   await press('Add room');
   await press(/^Output 2,/);
-  await press('Switch on for 10 min');
+  await press('Not the boiler: 10 min');
   await press('Kitchen', 'radio');
   await press('Underfloor', 'radio');
   await press('Next');
@@ -57,7 +57,9 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
   await press('Output 1', 'radio');
   await press('Finish');
   await screen.findByText('Rooms saved');
-  expect(api.calls('testRelay')).toMatchObject([{ body: { deviceId: 'Output-2' } }]);
+  expect(api.calls('testRelay')).toMatchObject([
+    { body: { deviceId: 'Output-2', notBoiler: true } },
+  ]);
   expect(api.calls('saveSetup')[0].body).toEqual({
     rooms: [
       {

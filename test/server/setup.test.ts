@@ -143,14 +143,19 @@ describe('set-up', () => {
     );
   });
 
-  test("a relay's test ends when it turns out to be the boiler's", async () => {
+  test("a relay's test is brief while it may be the boiler's, and ends once it is", async () => {
     const { server, owner, params, station, save } = await claimedWith(NETWORK);
-    const tryOut = ({ id }) => owner.call('testRelay', { params, body: { deviceId: id } });
+    const tryOut = ({ id }, more?) =>
+      owner.call('testRelay', { params, body: { deviceId: id, ...more } });
     await tryOut(valve).expect(409);
+    await tryOut(floor, { notBoiler: true }).expect(200);
+    await expect
+      .poll(() => station.plan.test)
+      .toEqual({ deviceId: floor.id, until: server.clock.now() + 10 * MINUTE });
     await tryOut(boiler).expect(200);
     await expect
       .poll(() => station.plan.test)
-      .toEqual({ deviceId: boiler.id, until: server.clock.now() + 10 * MINUTE });
+      .toEqual({ deviceId: boiler.id, until: server.clock.now() + MINUTE / 2 });
 
     await save({ boilerId: boiler.id }).expect(200);
     await expect.poll(() => station.plan.test).toBeNull();

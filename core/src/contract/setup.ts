@@ -16,6 +16,8 @@ import { emitterSchema } from './station-plan';
 export const PAIRING_MINUTES = 4;
 /** Long enough for a thermal actuator to open, and for someone to walk to it. */
 export const RELAY_TEST_MINUTES = 10;
+/** A relay without a place may be the boiler's. This is enough to hear that, and harms no pump. */
+export const BRIEF_TEST_SECONDS = 30;
 
 /** What a device is for, if not for a room. */
 export const deviceRoleSchema = z.enum(['boiler', 'outdoor', 'unused']);
@@ -127,8 +129,9 @@ export const setupRoutes = defineRoutes({
     method: 'put',
     path: '/homes/:id/relay-test',
     access: 'ownerOrInstaller',
-    summary: 'Open one relay for ten minutes, to tell which it is. Null ends the test',
-    body: z.object({ deviceId: deviceIdSchema.nullable() }),
+    summary:
+      'Switch a relay on to tell which it is: for 30 seconds, or ten minutes if it is on a channel or `notBoiler`. Null ends the test',
+    body: z.object({ deviceId: deviceIdSchema.nullable(), notBoiler: z.boolean().default(false) }),
     response: doneSchema,
   },
   moveHome: {

@@ -37,12 +37,12 @@ export const setupHandlers: Handlers<typeof setupRoutes> = {
           : null;
       }),
     ),
-  testRelay: (context, { body: { deviceId }, ...caller }) =>
+  testRelay: (context, { body: { deviceId, notBoiler }, ...caller }) =>
     done(
       changeAsEither(context, caller, async (change) => {
         askOfNetwork(change, { test: null });
         if (!deviceId) return null;
-        const { name } = await startRelayTest(change, deviceId);
+        const { name } = await startRelayTest(change, deviceId, notBoiler);
         return { title: `${name} tested`, did: `switched ${name} on for a test.` };
       }),
     ),

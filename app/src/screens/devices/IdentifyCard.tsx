@@ -5,9 +5,10 @@ import { formatPercent, formatTempShort } from '../../format';
 import { mainReading, silence } from './device-words';
 import { RelayTest } from './RelayTest';
 
-function howToTell({ kind, status }: HomeDevice): string {
+function howToTell({ kind, channel, status }: HomeDevice): string {
   if (kind === 'relay') {
-    return 'Switch it on and see what moves. On a manifold, the pin of one actuator rises within 3 minutes.';
+    const first = channel === null ? 'listen for the boiler' : 'see what moves';
+    return `Switch it on and ${first}. On a manifold, the pin of one actuator takes 3 minutes to rise.`;
   }
   if (kind === 'contact') return 'Open its window, and watch the reading change.';
   return typeof status?.setpoint === 'number'

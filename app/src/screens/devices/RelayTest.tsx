@@ -1,4 +1,9 @@
-import { RELAY_TEST_MINUTES, type Equipment, type HomeDevice } from '@roomtide/core/contract';
+import {
+  BRIEF_TEST_SECONDS,
+  RELAY_TEST_MINUTES,
+  type Equipment,
+  type HomeDevice,
+} from '@roomtide/core/contract';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { request } from '../../api/client';
@@ -16,12 +21,15 @@ export function RelayTest({
 }): ReactNode {
   const { homeId: id, relayTest, stationConnected } = equipment;
   const online = useOnline();
-  const test = useInstallerAction(id, (deviceId: string | null) =>
-    request('testRelay', { params: { id }, body: { deviceId } }),
+  const test = useInstallerAction(id, (body: { deviceId: string | null; notBoiler?: true }) =>
+    request('testRelay', { params: { id }, body }),
   );
   const running = relayTest?.deviceId === device.id ? relayTest : null;
   const isOn = !running && device.status?.active === true;
-  const offer = isOn ? 'It is on already' : `Switch on for ${RELAY_TEST_MINUTES} min`;
+  const mayBeBoiler = device.channel === null;
+  const length = mayBeBoiler ? `${BRIEF_TEST_SECONDS} seconds` : `${RELAY_TEST_MINUTES} min`;
+  const offer = isOn ? 'It is on already' : `Switch on for ${length}`;
+  const disabled = !online || !stationConnected || isOn;
   return (
     <>
       <FieldError message={test.error?.message} />
@@ -33,11 +41,20 @@ export function RelayTest({
           icon={Power}
           variant="outline"
           size="small"
-          disabled={!online || !stationConnected || isOn}
+          disabled={disabled}
           loading={test.isPending}
-          onPress={() => test.mutate(running ? null : device.id)}
+          onPress={() => test.mutate({ deviceId: running ? null : device.id })}
         />
       </Row>
+      {mayBeBoiler && !running && !isOn && (
+        <Button
+          label={`Not the boiler: ${RELAY_TEST_MINUTES} min`}
+          variant="ghost"
+          size="small"
+          disabled={disabled || test.isPending}
+          onPress={() => test.mutate({ deviceId: device.id, notBoiler: true })}
+        />
+      )}
     </>
   );
 }

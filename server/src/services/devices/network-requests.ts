@@ -1,5 +1,5 @@
-import { PAIRING_MINUTES, RELAY_TEST_MINUTES } from '@roomtide/core/contract';
-import { MINUTE } from '@roomtide/core/time';
+import { BRIEF_TEST_SECONDS, PAIRING_MINUTES, RELAY_TEST_MINUTES } from '@roomtide/core/contract';
+import { MINUTE, SECOND } from '@roomtide/core/time';
 import type { HomeChange } from '../../foundation/home-change';
 import type { HomeRow } from '../../models/homes';
 import { conflict } from '../../refusal';
@@ -25,7 +25,11 @@ export async function setPairing(change: HomeChange, open: boolean): Promise<voi
   askOfNetwork(change, { pairingUntil: change.now + PAIRING_MINUTES * MINUTE });
 }
 
-export async function startRelayTest(change: HomeChange, deviceId: string): Promise<KnownDevice> {
+export async function startRelayTest(
+  change: HomeChange,
+  deviceId: string,
+  notBoiler: boolean,
+): Promise<KnownDevice> {
   const device = deviceIn(await loadAllDevices(change), deviceId);
   if (device.kind !== 'relay') throw conflict('device_unfit', 'Only a relay can be tested');
   if (device.role === 'boiler') {
@@ -33,6 +37,8 @@ export async function startRelayTest(change: HomeChange, deviceId: string): Prom
     throw conflict('device_unfit', message);
   }
   requireStation(change);
-  askOfNetwork(change, { test: { deviceId, until: change.now + RELAY_TEST_MINUTES * MINUTE } });
+  const mayBeBoiler = device.channel === null && !notBoiler;
+  const length = mayBeBoiler ? BRIEF_TEST_SECONDS * SECOND : RELAY_TEST_MINUTES * MINUTE;
+  askOfNetwork(change, { test: { deviceId, until: change.now + length } });
   return device;
 }
