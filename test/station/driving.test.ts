@@ -113,6 +113,60 @@ test('a shifted setpoint changes at most 48 times a day, however the head and th
   expect(changes).toBeLessThanOrEqual(48);
 });
 
+test('a room that eases off shuts its valves, and gets them back', () => {
+  const { drive, say, pass } = scriptedBridge({ fed: 'BTH-RA', shifted: 'TV02-Zigbee' });
+  say('shifted', { local_temperature: 24.8 });
+  const sentFor = (demand) =>
+    merged([...drive('fed', demand), ...drive('shifted', demand), ...pass(10 * MINUTE)]);
+  const usual = { remote_temperature: 20.8, current_heating_setpoint: 25.5 };
+  expect(sentFor(heat(21, { roomTemp: 20.8 }))).toMatchObject(usual);
+  expect(sentFor(idle(21, { roomTemp: 20.8, easing: true }))).toEqual({
+    remote_temperature: 23,
+    current_heating_setpoint: 20,
+  });
+  expect(sentFor(heat(21, { roomTemp: 20.8 }))).toEqual(usual);
+});
+
+test.each([
+  ['reads 2° over the room’s sensor', { roomTemp: 19 }, 23],
+  ['has an offset of −1.5°', { roomTemp: 19.5, thermometer: 'wall' }, 22.5],
+  ['nearly agrees with the sensor', { roomTemp: 20.7 }, 21],
+  ['switches nothing', { roomTemp: 19, dialOnly: true }, 21],
+])('a wall thermostat that %s', (_name, more, shown) => {
+  const { drive, say, pass, turns } = scriptedBridge({ wall: 'BTH-RM230Z' });
+  say('wall', { local_temperature: 21 });
+  expect(drive('wall', heat(21, more)).at(-1)).toEqual({ occupied_heating_setpoint: shown });
+  expect(pass(HOUR)).toEqual([]);
+  say('wall', { occupied_heating_setpoint: shown + 1 });
+  expect(turns()).toEqual([22]);
+});
+
+test('a valve that says “shut” in a cold room is asked, or else is taken for open', () => {
+  const { driver, sent, drive, say, pass } = scriptedBridge({
+    sonoff: 'TRVZB',
+    moes: 'BRT-100-TRV',
+  });
+  for (const id of ['sonoff', 'moes']) {
+    say(id, { running_state: 'idle', local_temperature: 17 });
+    drive(id, heat(21));
+  }
+  pass(6 * MINUTE);
+  expect(sent).toContainEqual(['sonoff/get', { running_state: '' }]);
+  expect(driver.read('moes').active).toBe(false);
+  expect(pass(25 * MINUTE)).toEqual([{ current_heating_setpoint: 21 }]);
+  expect(driver.read('sonoff').active).toBe(false);
+  expect(driver.read('moes')).toMatchObject({ active: null, likelyActive: true });
+  say('moes', { running_state: 'heat' });
+  pass(MINUTE);
+  expect(driver.read('moes').active).toBe(true);
+});
+
+test('a Danfoss is woken from its summer rest', () => {
+  const { drive, say } = scriptedBridge({ valve: '014G2461' });
+  say('valve', { heat_available: false });
+  expect(drive('valve', heat(21))).toContainEqual({ heat_available: true });
+});
+
 test('a child lock set on the valve itself stays, and one set by the station is lifted', () => {
   const { drive, say } = scriptedBridge({ valve: 'TRVZB' });
   say('valve', { child_lock: 'LOCK' });

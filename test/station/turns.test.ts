@@ -6,6 +6,8 @@ import { heat, scriptedBridge } from './support/scripted-bridge';
 /** One that cannot be asked for its setpoint, and one that can. */
 const TUYA = { model: 'TV02-Zigbee', setpoint: 'current_heating_setpoint' };
 const SONOFF = { model: 'TRVZB', setpoint: 'occupied_heating_setpoint' };
+/** Its converter echoes nothing, so what the scripted bridge answers is the valve's own word. */
+const MOES = { ...TUYA, model: 'BRT-100-TRV' };
 
 /**
  * Plays `>n` (the target becomes n), `n` (the valve says n), `+s` (seconds pass) and named events on
@@ -18,6 +20,9 @@ function play(script, { model, setpoint } = TUYA) {
     online: () => bridge.publish('valve/availability', { state: 'online' }),
     announce: () =>
       bridge.publish('bridge/event', { type: 'device_announce', data: { ieee_address: 'valve' } }),
+    battery: () => bridge.say('valve', { battery_low: false }),
+    crash: () =>
+      ['offline', 'online'].forEach((state) => bridge.publish('bridge/state', { state })),
     deaf: () => bridge.unreachable.add('valve'),
     hears: () => bridge.unreachable.delete('valve'),
     schedule: () => bridge.say('valve', { preset: 'auto', [setpoint]: 16 }),
@@ -39,6 +44,10 @@ test.each([
   ['a leap to the factory value out of silence', '>12 +900 20', 12],
   ['a missed command', '>17 +60 21', 17],
   ['a missed command that shows an hour later', '>17 +3700 21', 17],
+  ['a missed command whose echo the cache repeats', '>17 +1 battery +600 21', 17],
+  ['a command that it answers and then takes back', '>17 +1 17 +60 21', 17],
+  ['a slow answer that looks like that to a later command', '>17 +60 >19 +60 >17 17 +600 19', 17],
+  ['the old cache of a bridge that has crashed', '>17 +1 17 +240 crash 21', 17],
   ['two missed commands', '>17 +60 >19 +600 21', 19],
   ['a rounded answer', '>22.5 +2 23', 23],
   ['a rounded answer that comes late', '>22.5 +1800 23', 23],
@@ -71,6 +80,12 @@ test.each([
 test('once a valve has confirmed its setpoint, the first turn is believed', () => {
   expect(play('>17 +900 21', SONOFF).turns).toEqual([21]);
   expect(play('>22.5 +900 23', SONOFF).turns).toEqual([23]);
+});
+
+test('so it is once a valve that cannot be asked has said the setpoint itself', () => {
+  expect(play('>17 +1 17 +180 21').turns).toEqual([21]);
+  expect(play('>22 +600 >21 +180 22', MOES).turns).toEqual([22]);
+  expect(play('deaf >17 +600 21 hears', MOES).turns).toEqual([]);
 });
 
 test('a valve that undoes every command makes no turn, and counts as not answering', () => {

@@ -137,6 +137,10 @@ export interface DeviceDemand {
   target: number | null;
   /** Whether heat or cold is wanted now. A relay lets it through unless this is `idle`. */
   state: ActiveState;
+  /** The room rests although its target alone would have it run, so a valve is to shut. */
+  easing?: boolean;
+  /** For a thermostat that switches nothing, and so shows the plain target. */
+  dialOnly?: boolean;
   /** What the room is regulated by, with its offset. Null leaves a valve to its own thermometer. */
   roomTemp: number | null;
   /** The device that `roomTemp` comes from, so that no valve is fed a valve's reading. */

@@ -3,6 +3,7 @@ import { MINUTE } from '../time';
 
 const MIN_RUN = 5 * MINUTE;
 const MIN_REST = 5 * MINUTE;
+const AGAINST_FROST = { run: 10 * MINUTE, rest: 20 * MINUTE };
 
 /** What is asked of the boiler or pump. */
 export const firingSchema = z.object({
@@ -17,6 +18,12 @@ export const COLD: Firing = { on: false, settledAt: 0 };
 export function isSettled({ settledAt }: Firing, now: number): boolean {
   // No wait is as long as the second, so there the clock has been set back.
   return now >= settledAt || settledAt - now > MIN_RUN + MIN_REST;
+}
+
+/** A room whose valve may be shut after all gets short runs, and only of an idle boiler. */
+export function isFrostRunDue({ on, settledAt }: Firing, now: number): boolean {
+  const lasted = Math.abs(now - settledAt + (on ? MIN_RUN : MIN_REST));
+  return on ? lasted < AGAINST_FROST.run : lasted >= AGAINST_FROST.rest;
 }
 
 /**

@@ -1,7 +1,11 @@
 import type { DeviceReading, RoomSample } from '../contract';
 import { roundTo } from '../rounding';
-import { checkThermometer, UNTRIED, type Trust } from '../thermometer';
+import { checkThermometer, UNTRIED, type Trust, type Verdict } from '../thermometer';
+import { HOUR } from '../time';
 import type { Fitting, RoomFittings } from './layout';
+
+/** A sensor may sleep for an hour after a restart, and what it last said is saved hourly. */
+const REMEMBERED_FOR = 2 * HOUR;
 
 export type ReadDevice = (deviceId: string) => DeviceReading;
 
@@ -34,6 +38,12 @@ export function unknownClimate(sensorLost: boolean): Climate {
   };
 }
 
+/** What a thermometer said before a restart is nearer the truth than a warm valve, or nothing. */
+function remembered(trust: Trust, now: number): Verdict {
+  const isRecent = Math.abs(now - trust.heldAt) < REMEMBERED_FOR;
+  return { trust, believed: isRecent ? trust.believed : null, faulty: false };
+}
+
 /** What the devices of one room say together. A lost room is back only once it has a temperature. */
 export function climateOf(
   { all, thermometers }: RoomFittings,
@@ -49,8 +59,12 @@ export function climateOf(
     if (!online) continue;
     mayYetSpeak ||= asleep || kind === null;
     climate.humidity ??= humidity;
-    if (temp === null || measuredAt === null) continue;
-    const verdict = checkThermometer(trusts[id] ?? UNTRIED, { temp, measuredAt }, now);
+    const trust = trusts[id];
+    const verdict =
+      temp !== null && measuredAt !== null
+        ? checkThermometer(trust ?? UNTRIED, { temp, measuredAt }, now)
+        : asleep && kind !== null && !wasLost && trust && remembered(trust, now);
+    if (!verdict) continue;
     trusts[id] = verdict.trust;
     if (verdict.faulty) (climate.distrusted ??= []).push(id);
     if (climate.temp !== null || !verdict.believed) continue;

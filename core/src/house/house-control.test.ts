@@ -143,6 +143,24 @@ describe('the boiler', () => {
     },
   );
 
+  it.each([
+    ['a valve, at 5°', 'valve', { temp: 5 }, 40],
+    ['a valve and its thermometer, in a frost', 'valve', { online: false }, 40],
+    ['a valve, at 12°', 'valve', { temp: 12 }, 0],
+    ['a relay, whose ON has expired', 'relay', { temp: 5 }, 0],
+  ])('guards a room that has lost %s', (_name, lost, sensor, minutes) => {
+    const house = build({
+      sensor: 1,
+      [lost]: 1,
+      'sensor-out': 'outdoor',
+      'relay-boiler': 'boiler',
+    });
+    house.says = { sensor, [lost]: { online: false }, 'sensor-out': { temp: -8 } };
+    house.aim([25]);
+    house.pass(119 * MINUTE);
+    expect(house.reports.filter(({ boiler }) => boiler === 'running')).toHaveLength(minutes);
+  });
+
   it('keeps its rest through a restart', () => {
     const before = build(WITH_BOILER);
     before.aim([25, 10]);
@@ -312,6 +330,19 @@ describe('what a room reports', () => {
     house.pass(MINUTE);
     const { state, activeSeconds, estimated, opening } = house.room;
     expect([state, activeSeconds, estimated, opening]).toEqual(expected);
+  });
+
+  it.each([
+    [HOUR, { temp: 18, thermometer: 'sensor', measuredAt: START }],
+    [3 * HOUR, { temp: 23, thermometer: 'valve' }],
+  ])('is what its sleeping sensor said before a restart, unless that is old', (later, sample) => {
+    const before = build({ sensor: 1 });
+    before.aim([21]);
+    const house = build({ sensor: 1, valve: 1 }, { memory: before.control.memory });
+    house.says = { sensor: { temp: null, asleep: true }, valve: { temp: 23 } };
+    house.now += later;
+    house.aim([21]);
+    expect(house.room).toMatchObject(sample);
   });
 
   it('counts two valves once, and one that works beside one that is lost', () => {

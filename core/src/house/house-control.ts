@@ -1,6 +1,6 @@
 import type { BoilerState, DeviceDemand, FoundDevice, Plan, Report, RoomPlan } from '../contract';
 import { MINUTE, SECOND } from '../time';
-import { fire, isSettled } from './boiler';
+import { fire, isFrostRunDue, isSettled } from './boiler';
 import { outdoorTemp, type ReadDevice } from './climate';
 import { Exercise } from './exercise';
 import { isOpen } from './flow';
@@ -143,7 +143,8 @@ export class HouseControl {
   ): boolean | null {
     const { boiler, memory, rooms } = this;
     const before = memory.firing;
-    const called = rooms.some((room) => room.calls);
+    const againstFrost = isFrostRunDue(before, now);
+    const called = rooms.some((room) => room.calls || (againstFrost && room.freezesUnheard));
     const runOn = boiler !== undefined && before.on && !called && !isSettled(before, now);
     for (const room of rooms) room.ask(runOn);
     if (!boiler) {

@@ -9,6 +9,7 @@ import {
 import { regulate } from '../regulation';
 import { expectedRate, outsideAt } from '../room-model';
 import { roundTo } from '../rounding';
+import { FROST_FLOOR } from '../schedule';
 import { climateOf, unknownClimate, type Climate, type ReadDevice } from './climate';
 import { flowOf, NO_FLOW, type Flow } from './flow';
 import type { Fitting, RoomFittings } from './layout';
@@ -80,6 +81,18 @@ export class RoomControl {
     return !this.isPaused && this.setup.fittings.actuators.every(({ kind }) => kind !== 'relay');
   }
 
+  /** It may freeze, and a valve that cannot be heard will have opened by itself in that cold. */
+  get freezesUnheard(): boolean {
+    const { plan, fittings } = this.setup;
+    if (this.flow.open !== null || plan.systemMode !== 'heating') return false;
+    const { temp } = this.climate;
+    const outdoor = this.memory.regulation.model?.course.outdoor ?? Infinity;
+    return (
+      (temp === null ? this.climate.sensorLost && outdoor < 0 : temp < FROST_FLOOR) &&
+      fittings.actuators.some(({ kind, normallyOpen }) => kind !== 'relay' || normallyOpen)
+    );
+  }
+
   get isHumid(): boolean {
     return this.memory.humid;
   }
@@ -132,17 +145,19 @@ export class RoomControl {
     this.supplied = supplied;
   }
 
-  demandOn({ normallyOpen }: Fitting, exercise: boolean): DeviceDemand {
-    const { plan, room } = this.setup;
+  demandOn(fitting: Fitting, exercise: boolean): DeviceDemand {
+    const { plan, room, fittings } = this.setup;
     return {
       systemMode: plan.systemMode,
       target: this.isHumid ? null : this.aim.target,
       state: this.asked ? plan.systemMode : 'idle',
+      easing: !this.asked && this.memory.regulation.easing !== null,
+      dialOnly: !fittings.actuators.includes(fitting),
       roomTemp: this.climate.temp,
       thermometer: this.climate.thermometer,
       childLock: room.childLock,
       exercise,
-      normallyOpen,
+      normallyOpen: fitting.normallyOpen,
     };
   }
 

@@ -4,7 +4,7 @@ import type { Devices } from '@roomtide/station';
 
 /** The station's part in heating a house, without its disk and its link. */
 export class MemoryStation {
-  /** Nobody touches a dial here, so each of these is the driver's mistake. */
+  /** What the driver took for turns of a dial. They make no hold here. */
   readonly turns: { deviceId: string; target: number }[] = [];
   private readonly control: HouseControl;
   private found: readonly FoundDevice[];

@@ -15,6 +15,7 @@ import type { Quirk } from './quirks';
 const HEATING_SETPOINTS = ['occupied_heating_setpoint', 'current_heating_setpoint'];
 /** One that can neither go this low nor be switched off would heat an empty house. */
 const HIGHEST_SETBACK = 16;
+const ACTIVITIES = ['running_state', 'valve_state', 'valve_status', 'heating_demand'];
 const DANFOSS_INPUT = 'external_measured_room_sensor';
 const ROOM_INPUTS = [
   DANFOSS_INPUT,
@@ -94,14 +95,18 @@ export function climateProfile(
   const neverRests = !off && (seasons.heating?.setpoint.min ?? 0) > HIGHEST_SETBACK;
   if (!anySetpoint || neverRests) return null;
 
+  const gettable = quirk.gettable ?? isGettable(anySetpoint);
+  const activity = findFeature(features, ACTIVITIES);
   return {
     seasons,
-    gettable: quirk.gettable ?? isGettable(anySetpoint),
+    gettable,
+    echoed: quirk.echoed ?? true,
     off,
     lowerLimit: published('min_heat_setpoint_limit', 'min_temperature'),
     upperLimit: published('max_heat_setpoint_limit', 'max_temperature'),
     roomInput: isValve ? roomInputOf(features) : undefined,
-    activity: published('running_state', 'valve_state', 'valve_status', 'heating_demand'),
+    activity: activity?.property,
+    askableActivity: gettable && activity && isGettable(activity) ? activity.property : undefined,
     // In cooling, a heating demand of 0 says nothing.
     opening: seasons.cooling ? undefined : published('position', 'pi_heating_demand'),
     alarm: published('valve_alarm', 'alarm_switch', 'valve_adapt_status', 'error_code'),

@@ -4,12 +4,13 @@ import { HOUR, MINUTE } from '@roomtide/core/time';
 import { activityIn, type Activity } from './activity';
 import type { Actuator, Doing, TempSource } from './actuator';
 import { Dial } from './dial';
+import type { Head } from './head';
 import { Modes } from './modes';
 import type { DeviceState } from './payloads';
 import type { Assignment, ClimateProfile, Range } from './profile';
 import { fit, numberWithin } from './range';
+import { ShutCheck } from './shut-check';
 import type { Unit } from './unit';
-import type { ValveHead } from './valve-head';
 
 const USUAL_SILENCE = 30 * MINUTE;
 /** One that cannot be asked is sent its setpoint again, which it may write to flash. */
@@ -31,6 +32,7 @@ function isBeyond({ min, max }: Range, season: SystemMode, target: number | null
 export class Climate implements Actuator {
   private dial = new Dial(null);
   private modes: Modes;
+  private readonly shutCheck: ShutCheck;
   private demand: DeviceDemand | null = null;
   /** The setpoint's property and the modes that go with it. */
   private using: { property: string; modes: readonly Assignment[] } | null = null;
@@ -44,16 +46,18 @@ export class Climate implements Actuator {
   constructor(
     private readonly profile: ClimateProfile,
     private readonly unit: Unit,
-    /** A valve's. A wall thermostat is not corrected, since people read the target off it. */
-    private readonly head: ValveHead | null,
+    private readonly head: Head,
   ) {
     this.modes = new Modes(unit);
+    this.shutCheck = new ShutCheck(unit, profile.askableActivity, () => this.dial.setting.resend());
   }
 
   drive(demand: DeviceDemand, source: TempSource, now: number): void {
     this.demand = demand;
     this.apply(demand, source, now);
     this.watch(now);
+    const shortfall = demand.state === 'idle' ? 0 : (this.shortfall(now) ?? 0);
+    this.shutCheck.step(this.activity.active, shortfall, now);
   }
 
   release(now: number): void {
@@ -76,61 +80,84 @@ export class Climate implements Actuator {
     const { profile, using, modes, turnOffset } = this;
     const range = using ?? (profile.seasons.heating ?? profile.seasons.cooling)?.setpoint;
     const value = setpointIn(range && state[range.property]);
+    const isOwnWord = this.isOwnWord(value, now);
     this.setpoint = value ?? this.setpoint;
     this.activity = activityIn(state, profile);
     modes.hear(state, now);
     if (!using || value === null) return null;
     const counts = turnOffset !== null && !modes.areChanging(using.modes, now);
-    if (!this.dial.hear(value, counts, now) || turnOffset === null) return null;
-    this.head?.turnedTo(value - turnOffset, now);
+    const isTurn = this.dial.hear(value, counts, now);
+    if (isOwnWord) this.dial.vouchFor(value, now);
+    if (!isTurn || turnOffset === null) return null;
+    this.head.turnedTo?.(value - turnOffset, now);
     return value - turnOffset;
   }
 
   reconnected(blamelessFrom: number): void {
-    this.dial.setting.resend(blamelessFrom);
-    this.head?.resend();
+    this.dial.reconnected(blamelessFrom);
+    this.head.resend?.();
   }
 
   restarted(now: number): void {
     this.dial.restarted(now);
     this.modes.resend();
-    this.head?.resend();
+    this.head.resend?.();
   }
 
   doing(now: number): Doing {
-    const { active, opening, alarm } = this.activity;
-    const { setpoint } = this;
-    const felt = active === null ? (this.head?.felt(now) ?? null) : null;
+    const { activity, setpoint } = this;
+    const { active = null, opening = null } = this.shutCheck.isDisbelieved ? {} : activity;
+    const shortfall = active === null ? this.shortfall(now) : null;
     return {
       active,
-      likelyActive: felt === null || setpoint === null ? null : felt < setpoint,
+      likelyActive: shortfall === null ? null : shortfall > 0,
       opening,
       setpoint,
-      alarm,
+      alarm: activity.alarm,
       unansweredSince: this.dial.setting.unansweredSince(now),
     };
   }
 
+  /** How far it takes itself to be short of its setpoint. */
+  private shortfall(now: number): number | null {
+    const { setpoint } = this;
+    const felt = this.head.felt(now);
+    if (setpoint === null || felt === null) return null;
+    const cools = this.demand?.systemMode === 'cooling' && 'cooling' in this.profile.seasons;
+    return cools ? felt - setpoint : setpoint - felt;
+  }
+
+  /** Whether the setpoint in the newest message is from the device, and no echo or repeat of one. */
+  private isOwnWord(value: number | null, now: number): boolean {
+    if (!this.profile.echoed) return value !== this.setpoint;
+    const { setting } = this.dial;
+    return setting.isJustMet(now) && this.unit.hasAnsweredAgain(setting.sentAt);
+  }
+
   private apply(demand: DeviceDemand, source: TempSource, now: number): void {
     const { seasons, off } = this.profile;
-    const { systemMode, state, roomTemp } = demand;
+    const { systemMode, state, exercise: exercised = false } = demand;
     // One that cannot serve this season is parked in the other.
     const serves = systemMode in seasons;
     const season = serves ? systemMode : systemMode === 'heating' ? 'cooling' : 'heating';
     const settings = seasons[season];
     if (!settings) return;
     const range = this.narrowed(settings.setpoint, season);
-    const exercised = demand.exercise === true && this.head !== null;
     const target = serves && !exercised ? demand.target : null;
 
     const rests = !exercised && (state === 'idle' || !serves) && isBeyond(range, season, target);
     this.use(range.property, off && rests ? [off] : settings.manual, now);
     this.lock(demand.childLock === true, now);
-    this.head?.follow(roomTemp, serves ? source : 'none', this.modes, now);
+    const circumstances = {
+      demand,
+      source: serves ? source : 'none',
+      activity: this.activity,
+      now,
+    };
+    this.head.follow(circumstances, this.modes);
 
     const aim = target ?? (season === 'heating' && !exercised ? LIMITS.minTarget : range.max);
-    const offset =
-      target === null ? 0 : (this.head?.offsetFor(aim, range.step, this.activity, now) ?? 0);
+    const offset = target === null ? 0 : this.head.offsetFor(aim, range.step, circumstances);
     const value = fit(aim + offset, range);
     this.turnOffset = !serves || exercised ? null : offset && value - aim;
     if (!this.dial.want(value, now)) return;

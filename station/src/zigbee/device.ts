@@ -6,6 +6,7 @@ import type { Profile } from './profile';
 import { Relay } from './relay';
 import { RoomInput } from './room-input';
 import { Thermometer } from './thermometer';
+import { ThermostatHead } from './thermostat-head';
 import { PATIENCE, type Unit } from './unit';
 import { ValveHead } from './valve-head';
 
@@ -26,7 +27,10 @@ export class Device {
     if (relay) this.actuator = new Relay(relay, unit, wired?.normallyOpen ?? false);
     if (climate) {
       const input = climate.roomInput ? new RoomInput(climate.roomInput, unit) : null;
-      const head = kind === 'valve' ? new ValveHead(this.thermometer, input) : null;
+      const head =
+        kind === 'valve'
+          ? new ValveHead(this.thermometer, input)
+          : new ThermostatHead(this.thermometer);
       this.actuator = new Climate(climate, unit, head);
     }
     this.hear(now);
@@ -42,7 +46,8 @@ export class Device {
 
     const closed = contact && state[contact];
     const contactOpen = typeof closed === 'boolean' ? !closed : this.contactOpen;
-    const active = this.actuator?.doing(now).active ?? null;
+    const doing = this.actuator?.doing(now);
+    const active = doing?.active ?? doing?.likelyActive ?? null;
     const changed = contactOpen !== this.contactOpen || active !== this.active;
     this.contactOpen = contactOpen;
     this.active = active;

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@roomtide/core/time';
 import { Setting } from './setting';
+import { PATIENCE } from './unit';
 
 /** How long a command may wait for a sleeping valve and still be carried out. */
 const LATEST_DELIVERY = HOUR;
@@ -33,6 +34,7 @@ export class Dial {
   private doubted: number | null = null;
   private waryUntil = -Infinity;
   private keepsHalves = false;
+  private isCacheInDoubt = false;
   /** Where it stopped short of a command, and on which side that lay. */
   private endStop: { value: number; side: number } | null = null;
 
@@ -53,10 +55,28 @@ export class Dial {
     this.setting.resend();
   }
 
+  /** A bridge that has crashed repeats an older setpoint, until the command has reached it again. */
+  reconnected(blamelessFrom: number): void {
+    this.isCacheInDoubt = this.command !== null;
+    this.setting.resend(blamelessFrom);
+  }
+
   /** The valve was asked for its setpoint, and has not contradicted the command. */
   confirm(): void {
     this.leftovers = [];
     this.keepsHalves ||= !Number.isInteger(this.shown);
+  }
+
+  /**
+   * The valve itself has said this value. Commands arrive in order, so neither the first one for
+   * it nor any before that is still to come, once the valve has had time to take it back.
+   */
+  vouchFor(value: number, now: number): void {
+    const { command, leftovers } = this;
+    if (value !== command) return;
+    const first = leftovers.findIndex((it) => now < it.until && this.answers(value, it.value));
+    for (const done of leftovers.slice(0, first + 1))
+      done.until = Math.min(done.until, now + PATIENCE);
   }
 
   /** Takes the value in a message, and tells whether a person has turned the dial to it. */
@@ -65,6 +85,7 @@ export class Dial {
     if (command !== null && before === null) this.keepLeftover(value);
     const isTurn =
       inManualMode &&
+      !this.isCacheInDoubt &&
       command !== null &&
       before !== null &&
       value !== before &&
@@ -74,6 +95,7 @@ export class Dial {
     this.heardAt = now;
     if (isTurn) this.believe(value, now);
     else if (command !== null) this.setting.hear(this.meets(value, command), now);
+    this.isCacheInDoubt &&= this.setting.metSince === null;
     return isTurn;
   }
 
@@ -95,7 +117,7 @@ export class Dial {
   private explain(value: number, before: number, command: number, now: number): boolean {
     const { setting, leftovers } = this;
     const leftover = leftovers.findIndex((it) => now < it.until && this.answers(value, it.value));
-    const followsEcho = setting.metSince !== null && !setting.isSettled(now);
+    const followsEcho = setting.isJustMet(now);
     // It rejects the command, or its reports trail behind.
     if (followsEcho && (leftover >= 0 || value === this.doubted)) return true;
 

@@ -47,6 +47,8 @@ function rulesFor(season: SystemMode, frost: Feature | undefined): Rule[] {
   const word = season === 'heating' ? 'heat' : 'cool';
   return [
     ['state', ['on']],
+    // A Danfoss that was left in its summer rest does not move its motor.
+    ['heat_available', ['true']],
     ...[...OVERRULING, ...frostMode].map((key): Rule => [key, ['off', 'false']]),
     ['heating_cooling_mode', [word]],
     ['run_mode', [`${word}_mode`]],

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { exposesSchema } from './exposes';
 
@@ -18,6 +19,17 @@ export const stateSchema = z.looseObject({
   ),
 });
 export type DeviceState = z.infer<typeof stateSchema>;
+
+const ENVELOPE = ['linkquality', 'last_seen', 'elapsed'];
+
+/** Whether a message says anything that the one before did not. */
+export function hasNews(state: DeviceState, before: Partial<DeviceState>): boolean {
+  for (const key in state) {
+    if (state[key] === before[key] || ENVELOPE.includes(key)) continue;
+    if (!isDeepStrictEqual(state[key], before[key])) return true;
+  }
+  return false;
+}
 
 /** `<base>/<friendly name>/availability` and `<base>/bridge/state`. */
 export const availabilitySchema = z

@@ -44,6 +44,8 @@ export interface RoomInputProfile extends Range {
 export interface ClimateProfile {
   seasons: Partial<Record<SystemMode, SeasonProfile>>;
   gettable: boolean;
+  /** Zigbee2MQTT publishes a new setpoint on delivery, before the device has said it. */
+  echoed: boolean;
   /** Switches it off, for a target beyond its range. */
   off?: Assignment;
   /** Properties with which someone may have narrowed its range. */
@@ -51,6 +53,8 @@ export interface ClimateProfile {
   upperLimit?: string;
   roomInput?: RoomInputProfile;
   activity?: string;
+  /** The same, if it can be asked for. */
+  askableActivity?: string;
   /** In percent. */
   opening?: string;
   alarm?: string;

@@ -8,6 +8,8 @@ export interface Quirk {
   manual?: Record<string, Value | null>;
   /** Its setpoint cannot be asked for after all. */
   gettable?: false;
+  /** Its converter echoes no setpoint, so a new one is always the device's own word. */
+  echoed?: false;
   /** Its definition names no endpoints, so Zigbee2MQTT finds them only in the topic. */
   endpointTopics?: true;
   /** An endpoint that is no room's. */
@@ -42,6 +44,10 @@ const QUIRKS: [models: string[], quirk: Quirk][] = [
   [['POK020', 'HP6000ZB'], { gettable: false }],
   // `system_mode` is their power, so `state` is left to their own regulator.
   [['BTH-RM230Z', 'POK020'], { manual: { state: null } }],
+  [['BRT-100-TRV', 'Powerswitch-ZK(W)', 'BHT-002', 'BHT-002/BHT-006'], { echoed: false }],
+  [['TS0601_thermostat', '07732L', 'P5630S', 'HY368', 'HT-08', 'HT-10'], { echoed: false }],
+  [['SEA801-Zigbee/SEA802-Zigbee', 'GS361A-H04', 'HT CZ 01', '368308_2010'], { echoed: false }],
+  [['SMART-HEAT10', 'EZ200', '07703L', 'R7067'], { echoed: false }],
   [['Icon2'], { endpointTopics: true }],
   [['SLR2', 'SLR2b', 'SLR2c', 'SLR2d'], { ignore: 'water' }],
 ];

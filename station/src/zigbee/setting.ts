@@ -65,6 +65,11 @@ export class Setting {
     return this.metSince !== null && now - this.metSince >= ANSWER_TIME;
   }
 
+  /** Whether it has only just been shown, perhaps by an echo. */
+  isJustMet(now: number): boolean {
+    return this.metSince !== null && !this.isSettled(now);
+  }
+
   unansweredSince(now: number): number | null {
     return this.isSettled(now) ? null : this.firstSentAt;
   }

@@ -11,9 +11,11 @@ const PUSH = { gain: 2, most: 2 };
 const DROOP = { learningTime: 8 * HOUR, within: 1, least: -1, most: 3 };
 /** A day earns 36 changes. With those saved and those borrowed for new targets, that makes 48. */
 const CHANGES = { every: 40 * MINUTE, saved: 4, borrowed: 8 };
+/** This far under the target a valve shuts, and stays shut as its head cools. */
+const EASED = -1;
 const SHORTEST_PAUSE = 5 * MINUTE;
 /** In steps. It is over a half, so that the setpoint does not flutter between two. */
-const WORTH_A_CHANGE = 0.75;
+export const WORTH_A_CHANGE = 0.75;
 
 interface Conditions {
   target: number;
@@ -23,6 +25,7 @@ interface Conditions {
   step: number;
   isShut: boolean;
   isWideOpen: boolean;
+  easing: boolean;
 }
 
 /** How far a valve's setpoint stands from the target, since its head is warmer than the room. */
@@ -37,14 +40,15 @@ export class Shift {
   private updatedAt = Infinity;
 
   update(conditions: Conditions, now: number): void {
-    const { target, step } = conditions;
+    const { target, step, easing } = conditions;
     // Nothing is learned of a time without a sensor or a target.
     const elapsed = clamp(now - this.updatedAt, 0, 2 * SHORTEST_PAUSE);
     this.updatedAt = now;
     this.allowance = Math.min(this.allowance + elapsed / CHANGES.every, CHANGES.saved);
     const ideal = clamp(this.ideal(conditions, elapsed, now), -LARGEST_SHIFT, LARGEST_SHIFT);
 
-    const mayChange = this.allowance >= 1 && now - this.changedAt >= SHORTEST_PAUSE;
+    // Easing off keeps a change in hand for coming back.
+    const mayChange = this.allowance >= (easing ? 2 : 1) && now - this.changedAt >= SHORTEST_PAUSE;
     const isWorthIt = Math.abs(ideal - this.degrees) >= WORTH_A_CHANGE * step;
     if (target === this.target && !(mayChange && isWorthIt)) return;
     this.allowance = Math.max(this.allowance - 1, -CHANGES.borrowed);
@@ -59,11 +63,12 @@ export class Shift {
   }
 
   private ideal(conditions: Conditions, elapsed: number, now: number): number {
-    const { target, room, head, isShut, isWideOpen } = conditions;
+    const { target, room, head, isShut, isWideOpen, easing } = conditions;
     const shortfall = target - room;
     const present = head - room;
     this.excess ??= present;
     this.excess += ((present - this.excess) * elapsed) / AVERAGING;
+    if (easing) return isShut ? this.degrees : Math.min(0, present) + EASED;
 
     if (!isShut) this.openAt = now;
     const isItsDoing = shortfall > 0 ? !isWideOpen : now - this.openAt <= AVERAGING;

@@ -1,23 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
 import { HOUR } from '@roomtide/core/time';
-import type { DeviceState } from './payloads';
+import { hasNews, type DeviceState } from './payloads';
 import type { Profile } from './profile';
 import { numberWithin } from './range';
 import type { Unit } from './unit';
 
 /** Thermometers speak about hourly even in a room that does not change. */
 const LONGEST_SILENCE = 2.5 * HOUR;
-
-const ENVELOPE = ['linkquality', 'last_seen', 'elapsed'];
-
-/** A message that is about something else only repeats the temperature from Zigbee2MQTT's cache. */
-function hasOtherNews(state: DeviceState, before: Partial<DeviceState>): boolean {
-  for (const key in state) {
-    if (state[key] === before[key] || ENVELOPE.includes(key)) continue;
-    if (!isDeepStrictEqual(state[key], before[key])) return true;
-  }
-  return false;
-}
 
 /** What one device has measured. */
 export class Thermometer {
@@ -67,7 +55,8 @@ export class Thermometer {
     const { lastState } = this;
     this.lastState = state;
     if (temp === this.lastTemp) {
-      if (!hasOtherNews(state, lastState)) this.heldFor = Math.max(0, at - (this.measuredAt ?? at));
+      // A message that is about something else only repeats the temperature from the cache.
+      if (!hasNews(state, lastState)) this.heldFor = Math.max(0, at - (this.measuredAt ?? at));
       return;
     }
     this.heldFor = undefined;

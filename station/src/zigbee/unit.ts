@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HOUR, MINUTE } from '@roomtide/core/time';
+import { HOUR, MINUTE, SECOND } from '@roomtide/core/time';
 import type { MessageBus } from './bus';
 import type { Value } from './exposes';
-import type { DeviceState } from './payloads';
+import { hasNews, type DeviceState } from './payloads';
 import type { Assignment } from './profile';
 import { Retries } from './retries';
 
@@ -12,6 +12,8 @@ const LONGEST_SILENCE = 25 * HOUR;
 export const PATIENCE = 2 * MINUTE;
 /** By then a command has been sent four times. */
 const GIVEN_UP = 10 * MINUTE;
+/** The echoes of messages that were sent closer together cannot be told apart. */
+const ECHO_TIME = 30 * SECOND;
 const LOW_BATTERY_PCT = 15;
 /** A weak battery recovers a little in a warm room, and must not be announced at every dip. */
 const NEW_BATTERY_PCT = 40;
@@ -38,6 +40,8 @@ export class Unit {
   awaitedSince: number | null = null;
   hasEndpointTopics = false;
   private hasBattery = false;
+  private stateBefore: DeviceState | null = null;
+  private lastSent = { at: -Infinity, alone: false };
   private readonly probes = new Retries();
 
   constructor(
@@ -68,6 +72,13 @@ export class Unit {
     return now - (this.lastSeen ?? this.knownSince);
   }
 
+  /** Whether its newest message repeats the one before, with only the command of `sentAt` to cause it. */
+  hasAnsweredAgain(sentAt: number): boolean {
+    const { state, stateBefore, lastSent } = this;
+    if (!state || !stateBefore || lastSent.at !== sentAt || !lastSent.alone) return false;
+    return !hasNews(state, stateBefore);
+  }
+
   /** Makes it speak if it has been silent. On default options nothing else shows that it has died. */
   probe([property, value]: Assignment, gettable: boolean, usualSilence: number, now: number): void {
     const isRetry = this.awaitedSince !== null;
@@ -85,6 +96,7 @@ export class Unit {
   hear(state: DeviceState, delivery: Delivery): boolean {
     const at = this.timeOf(state, delivery);
     if (at === null) return false;
+    this.stateBefore = this.state;
     this.state = state;
     this.lastSeen = at;
     if (!delivery.retained) this.awaitedSince = null;
@@ -123,6 +135,7 @@ export class Unit {
   }
 
   private send(verb: 'set' | 'get', payload: object, now: number): void {
+    this.lastSent = { at: now, alone: now - this.lastSent.at >= ECHO_TIME };
     if (this.awaitedSince === null) {
       this.awaitedSince = now;
       this.probes.reset();

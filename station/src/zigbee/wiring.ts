@@ -19,6 +19,7 @@ function climateByHand({ kind, property, step }: DialChannel): ClimateProfile {
       ...(cools && { cooling: season(property) }),
     },
     gettable: false,
+    echoed: true,
   };
 }
 
