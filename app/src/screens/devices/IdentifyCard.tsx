@@ -20,6 +20,9 @@ function advice(device: HomeDevice): string {
   if (device.membership === 'missing') {
     return 'It is not in the base station’s network. Pair it again, and it returns to its place.';
   }
+  if (device.status?.online === false) {
+    return 'It is not answering. Check its battery or power, and that it is within range.';
+  }
   return device.role === 'boiler'
     ? 'It switches on once a room needs heat and its valve is open. Turn a room up to try it.'
     : `Not sure which one this is? ${howToTell(device)}`;
