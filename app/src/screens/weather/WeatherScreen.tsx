@@ -29,13 +29,15 @@ export const WeatherScreen = withHome(function Weather({
         {(prediction) => (
           <>
             <ListGroup>
-              <PredictionSwitch
-                home={home}
-                icon={CloudSun}
-                title="Prediction"
-                subtitle="Start heating early in a frost"
-                value={prediction.enabled}
-              />
+              {prediction.status !== 'noFeed' && (
+                <PredictionSwitch
+                  home={home}
+                  icon={CloudSun}
+                  title="Prediction"
+                  subtitle="Start heating early in a frost"
+                  value={prediction.enabled}
+                />
+              )}
               <HomeLocationRow home={home} />
             </ListGroup>
             <Section title="Next 24 hours">

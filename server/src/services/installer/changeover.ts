@@ -37,6 +37,7 @@ export async function changeOver(
   change.updateHome({ systemMode });
   await withdrawCommands(change);
   endHolds(change);
+  for (const room of change.rooms) change.updateRoom(room, { plannedStarts: [] });
   sentences.push(...(await swapSetbacks(change)));
   for (const room of change.rooms) await stepWindow(change, room, inOtherSeason);
 
