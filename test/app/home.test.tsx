@@ -143,6 +143,18 @@ describe('Home', () => {
 });
 
 describe('Room Detail', () => {
+  it('offers no cooling in a room whose valves can only heat', async () => {
+    await openRoom({ noValve: true, targetTemp: 24 }, aHome({ systemMode: 'cooling' }));
+    expect(screen.getByText('Nothing in this room can cool')).toBeOnTheScreen();
+    expect(dial()).toBeDisabled();
+    expect(screen.queryByText(/Cools above|Boost/)).toBeNull();
+  });
+
+  it('says what a room goes by before its first reading', async () => {
+    await openRoom({ currentTemp: null });
+    expect(screen.getByText(/^Until its sensor reports/)).toBeOnTheScreen();
+  });
+
   it('dates each command by the server’s clock', async () => {
     const { api, emit } = await openRoom({ hold });
     await emit({ type: 'server.time', now: NOW + HOUR });

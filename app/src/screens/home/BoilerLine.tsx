@@ -9,6 +9,9 @@ import { orGeneric, SEASONS } from '../../format';
 
 type Sign = { icon: LucideIcon; label: string };
 
+/** Rooms that idle far below their targets would look broken without it. */
+const COOLING_SEASON: Sign = { icon: SEASONS.cooling.icon, label: 'Cooling season' };
+
 function signOf(state: BoilerState, { systemMode }: Home, rooms: Room[]): Sign {
   const name = systemMode === 'heating' ? 'Boiler' : 'Pump';
   const served = rooms.filter(({ activeState }) => activeState !== 'idle').length;
@@ -17,7 +20,10 @@ function signOf(state: BoilerState, { systemMode }: Home, rooms: Room[]): Sign {
   const signs: Record<BoilerState, Sign> = {
     running: { icon: SEASONS[systemMode].icon, label: `${name} running${purpose}` },
     waiting: { icon: Timer, label: `${name} starts in a few minutes` },
-    off: { icon: Power, label: `${name} off` },
+    off:
+      systemMode === 'heating'
+        ? { icon: Power, label: 'Boiler off' }
+        : { ...COOLING_SEASON, label: `${COOLING_SEASON.label} · Pump off` },
     unknown,
   };
   return orGeneric(signs, unknown)[state];
@@ -25,8 +31,8 @@ function signOf(state: BoilerState, { systemMode }: Home, rooms: Room[]): Sign {
 
 /** What the boiler or pump is doing. An offline station has a notice of its own. */
 export function BoilerLine({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
-  if (!home.boiler || !home.stationOnline) return null;
-  const { icon, label } = signOf(home.boiler, home, rooms);
+  if (!home.stationOnline || (!home.boiler && home.systemMode === 'heating')) return null;
+  const { icon, label } = home.boiler ? signOf(home.boiler, home, rooms) : COOLING_SEASON;
   const tone = home.boiler === 'running' ? home.systemMode : 'muted';
   return (
     <Row gap="xs">

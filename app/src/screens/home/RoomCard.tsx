@@ -9,7 +9,10 @@ import { useNow } from '../../store/useNow';
 import { roomBadges } from '../room/room-badges';
 import { targetSummary } from '../room/room-status';
 
-interface RoomCardProps extends Pick<Home, 'timezone' | 'stationOnline' | 'stationConnected'> {
+interface RoomCardProps extends Pick<
+  Home,
+  'timezone' | 'systemMode' | 'stationOnline' | 'stationConnected'
+> {
   room: Room;
   /** Has a row of the grid to itself. */
   wide: boolean;
@@ -20,13 +23,14 @@ export const RoomCard = memo(function RoomCard({
   room,
   wide,
   timezone,
+  systemMode,
   stationOnline,
   stationConnected,
 }: RoomCardProps) {
   const navigation = useNavigation();
   const now = useNow();
   const badges = roomBadges(room, { stationOnline, stationConnected });
-  const target = targetSummary(room, timezone, now);
+  const target = targetSummary(room, systemMode, timezone, now);
   const lastSeen = room.online && stationOnline && stationConnected ? null : room.lastSeen;
   const spoken = [
     room.name,

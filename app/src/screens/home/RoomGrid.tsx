@@ -64,6 +64,7 @@ function Cards({ home, rooms }: { home: Home; rooms: Room[] }): ReactNode {
               room={room}
               wide={columns === 1}
               timezone={home.timezone}
+              systemMode={home.systemMode}
               stationOnline={home.stationOnline}
               stationConnected={home.stationConnected}
             />

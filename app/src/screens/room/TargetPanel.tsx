@@ -10,6 +10,7 @@ import { Dial } from '../../components/dial/Dial';
 import { formatPercent, formatTemp, SEASONS } from '../../format';
 import { useIsLive } from '../station/useIsLive';
 import { HoldChoice } from './HoldChoice';
+import { isResting } from './room-status';
 import { TargetReason } from './TargetReason';
 import { askedTarget, useTargetControl } from './useTargetControl';
 
@@ -34,7 +35,7 @@ export function TargetPanel({ home, room, children }: TargetPanelProps): ReactNo
   const reachable = useOnline() && home.stationOnline && !home.stationOutdated;
   const isLive = useIsLive(home);
   const mode = useModes(home.id).data?.active?.type ?? 'home';
-  const isOff = room.why.reason === 'off';
+  const isOff = room.why.reason === 'off' || isResting(room, home.systemMode);
   const isPaused = room.why.reason === 'window';
   const disabled = !reachable || isOff;
   const asked = askedTarget(pending);

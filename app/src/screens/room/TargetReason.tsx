@@ -5,7 +5,7 @@ import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format
 import { holdSign } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { activityBadge, activityNote } from './activity';
-import { targetReason } from './room-status';
+import { isResting, targetReason } from './room-status';
 
 function details(room: Room, zone: string, now: number): string[] {
   const { why, next, hold, targetTemp } = room;
@@ -27,7 +27,10 @@ function details(room: Room, zone: string, now: number): string[] {
 /** What the room is doing, why its target is what it is, and until when. */
 export function TargetReason({ home, room }: { home: Home; room: Room }): ReactNode {
   const now = useNow();
-  const lines = [details(room, home.timezone, now).join(' · '), activityNote(room, home)];
+  const lines = [
+    isResting(room, home.systemMode) ? null : details(room, home.timezone, now).join(' · '),
+    activityNote(room, home, home.systemMode),
+  ];
   return (
     <Stack gap="xs" aria-live="polite">
       <Row justify="center" wrap>

@@ -1,4 +1,10 @@
-import type { ActiveState, Restraint, Room, StationStatus } from '@roomtide/core/contract';
+import type {
+  ActiveState,
+  Restraint,
+  Room,
+  StationStatus,
+  SystemMode,
+} from '@roomtide/core/contract';
 import Check from 'lucide-react-native/icons/check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -42,6 +48,11 @@ const RESTRAINTS = orGeneric<Restraint, { badge: RoomBadge; note: string | null 
   { badge: IDLE, note: null },
 );
 
+const UNMEASURED = {
+  heating: 'Until its sensor reports, it gets the heat that this target usually takes',
+  cooling: 'Cooling waits until its sensor reports',
+};
+
 /** Lacking a valve is no fault in a room whose radiator rests through the cooling season. */
 function heatsOnly({ why, faults }: Room): boolean {
   return why.reason !== 'off' && !faults.some(({ kind }) => kind === 'noValve');
@@ -62,11 +73,17 @@ export function activityBadge(room: Room, station: StationLink): RoomBadge {
 }
 
 /** What the badge leaves unsaid. */
-export function activityNote(room: Room, station: StationStatus): string | null {
+export function activityNote(
+  room: Room,
+  station: StationStatus,
+  season: SystemMode,
+): string | null {
   if (station.waitingForStation) return 'The base station may not have this yet';
   if (!station.stationOnline || !room.online) return null;
   if (!station.stationConnected) return 'The base station has lost its connection';
-  if (room.noValve) return heatsOnly(room) ? 'Its valves cannot cool' : null;
+  if (room.noValve) return null;
+  // A sensor that is lost or lacking is a fault, which has a notice of its own.
+  if (room.currentTemp === null && room.faults.length === 0) return UNMEASURED[season];
   if (room.restraint) return RESTRAINTS[room.restraint].note;
   return room.activity === 'estimated' ? 'An estimate: the valve does not say if it is open' : null;
 }

@@ -3,8 +3,14 @@ import { DAY } from '@roomtide/core/time';
 import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
 import { ON_TIME, isWarmUp } from '../../format/reasons';
 
+/** Nothing in it can cool, so a cooling target would be an empty promise. */
+export function isResting({ noValve, why }: Room, season: SystemMode): boolean {
+  return season === 'cooling' && noValve && why.reason !== 'off';
+}
+
 /** A card's line about the target: "21.0° until 22:00". */
-export function targetSummary(room: Room, zone: string, now: number): string {
+export function targetSummary(room: Room, season: SystemMode, zone: string, now: number): string {
+  if (isResting(room, season)) return 'Not cooled';
   const { why, next } = room;
   const target = formatTarget(room.targetTemp);
   if (why.reason === 'off') return why.limitedFrom === null ? 'Off' : `Off, minimum ${target}`;
@@ -24,7 +30,9 @@ function withOrigin(what: string, { source, author }: Room['why']): string {
 }
 
 /** Why the target is what it is. */
-export function targetReason({ why, hold }: Room, season: SystemMode): string {
+export function targetReason(room: Room, season: SystemMode): string {
+  if (isResting(room, season)) return 'Nothing in this room can cool';
+  const { why, hold } = room;
   const reasons = {
     off: `${SEASONS[season].label} is switched off for this room`,
     window: `${why.limitedFrom === null ? 'Paused' : 'Turned down'} while the window is open`,

@@ -1,5 +1,6 @@
 import { PROPOSED_SETBACK, type Installation, type SystemMode } from '@roomtide/core/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactNode } from 'react';
 import { request } from '../../../api/client';
 import { useInstallerAction } from '../../../api/installer';
@@ -8,6 +9,17 @@ import { formatList, formatTempShort, plural, SEASONS } from '../../../format';
 import { REASONS } from '../../../format/reasons';
 import { closeWith } from './close-with';
 import { SaveButton } from './SaveButton';
+
+const WATER = {
+  heating: {
+    title: 'The water must be warm',
+    subtitle: 'If you have a heat pump, change it over too. Roomtide cannot.',
+  },
+  cooling: {
+    title: 'The water must be cold',
+    subtitle: 'Change your heat pump over too. A boiler would only make warm rooms warmer.',
+  },
+};
 
 interface ChangeoverSheetProps {
   installation: Installation;
@@ -33,6 +45,7 @@ export function ChangeoverSheet({ installation, to, onClose }: ChangeoverSheetPr
       onClose={onClose}
     >
       <ListGroup>
+        <ListRow icon={Droplet} tone="warning" {...WATER[to]} />
         <ListRow
           icon={CalendarDays}
           tone={to}
