@@ -106,5 +106,11 @@ const useStyles = makeStyles(({ colors, tint }) => ({
   current: { borderColor: colors.primary, backgroundColor: tint('primary') },
   refused: { borderColor: colors.danger },
   // iOS sends no touches to a view that is fully transparent.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

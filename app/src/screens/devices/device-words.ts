@@ -61,10 +61,15 @@ export function mainReading(device: HomeDevice): string | null {
   return either(status.active, 'Open', 'Shut');
 }
 
+export const NOT_SEEN_YET = 'Not seen yet';
+
 /** Why it has no reading. */
-export function silence({ membership, status }: HomeDevice): string {
+export function silence({ kind, membership, status }: HomeDevice): string {
   if (membership !== 'joined') return membership === 'missing' ? 'Not paired' : 'Leaving';
-  return status?.online === false ? 'No signal' : 'No reading';
+  if (status?.online === false) return 'No signal';
+  if (!status?.lastSeen) return NOT_SEEN_YET;
+  // Some valves that follow the room's sensor have nothing of their own to tell.
+  return kind === 'valve' ? 'Connected' : 'No reading';
 }
 
 export function scheduleNote({ newRoomSchedule }: Equipment): string {

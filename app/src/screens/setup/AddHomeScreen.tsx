@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { showRefusal } from '../../api/form-errors';
 import { useClaimHome } from '../../api/homes';
+import { useReceivedInvitations } from '../../api/household';
 import { useUnreadCount } from '../../api/notifications';
 import {
   BackHeader,
@@ -53,11 +54,16 @@ export function AddHomeScreen({ navigation }: ScreenProps<'AddHome'>): ReactNode
   const Header = isFirstScreen ? TabHeader : BackHeader;
   // Someone who has lost their only home lands here, and the inbox says why.
   const bell = useUnreadCount() > 0 && isFirstScreen && <NotificationBell />;
+  const isInvited = useReceivedInvitations().length > 0 && isFirstScreen;
   const refusal = form.formState.errors.root?.message;
   const advice = refusal && ADVICE[refusal];
 
   return (
-    <Screen header={<Header eyebrow="Step 1 of 3" title="Add home" right={bell} />}>
+    <Screen
+      header={
+        <Header eyebrow={isInvited ? 'Welcome' : 'Step 1 of 3'} title="Add home" right={bell} />
+      }
+    >
       {isFirstScreen && (
         <ReceivedInvitations>
           <Section title="Or add your own home" />

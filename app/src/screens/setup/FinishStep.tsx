@@ -3,9 +3,12 @@ import { isInUse, suitsRole } from '@roomtide/core/layout';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
+import { useSchedules } from '../../api/schedules';
+import { useCurrentHome } from '../../api/useCurrentHome';
 import { CheckRow, ListGroup, ListRow, Notice, Section, SwitchRow, Text } from '../../components';
 import { formatNames, plural, ROOM_ICONS } from '../../format';
 import { ROLES, scheduleNote, whatItIs } from '../devices/device-words';
+import { describeEveryDay } from '../schedules/wording';
 import { withPlace, type Draft } from './draft';
 import type { StepProps } from './SortStep';
 
@@ -114,6 +117,11 @@ function LooseEnds({ draft }: { draft: Draft }): ReactNode {
 
 export function FinishStep(props: FinishStepProps): ReactNode {
   const { setup, draft, choices, choose } = props;
+  const home = useCurrentHome();
+  const schedule = useSchedules(setup.homeId).data?.find(
+    ({ name }) => name === setup.newRoomSchedule,
+  );
+  const everyDay = home && schedule && describeEveryDay(schedule, home.systemMode);
   return (
     <>
       {setup.networkListed && !draft.boiler.some(isInUse) && <BoilerQuestion {...props} />}
@@ -122,7 +130,7 @@ export function FinishStep(props: FinishStepProps): ReactNode {
           <ListRow
             icon={CalendarDays}
             title="Schedule"
-            subtitle={`${scheduleNote(setup)} Change it under Schedules.`}
+            subtitle={`${everyDay ? `${everyDay}.` : scheduleNote(setup)} Change it under Schedules.`}
           />
           {choices.warmOnTime !== undefined && (
             <SwitchRow

@@ -3,7 +3,7 @@ import { isNew } from '@roomtide/core/layout';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { ListGroup, Section, Text } from '../../components';
 import { plural } from '../../format';
-import { ROLES } from '../devices/device-words';
+import { NOT_SEEN_YET, ROLES, silence } from '../devices/device-words';
 import { DeviceRow } from '../devices/DeviceRow';
 import { withPlace, withRoom, type Draft, type Edits } from './draft';
 import { DraftRoomCard } from './DraftRoomCard';
@@ -20,7 +20,7 @@ export interface StepProps {
 }
 
 export function introduction({ rooms, devices, proposal, networkListed }: Setup): string {
-  const found = devices.filter(isNew).length;
+  const found = devices.filter(isNew);
   if (rooms.some(({ named }) => !named)) {
     return `Your base station reports ${plural(rooms.length, 'room')}. Not sure which is which? Warm a sensor in your hand and watch its reading rise.`;
   }
@@ -31,12 +31,17 @@ export function introduction({ rooms, devices, proposal, networkListed }: Setup)
   if (missing > 0) {
     return `Your base station is missing ${plural(missing, 'device')}, marked “Not paired”. Pair each again, and it returns to its place.`;
   }
-  if (found === 0)
+  if (found.length === 0)
     return 'Every device has its place. Pair another to add to a room, or to start a new one.';
-  const finding = `Your base station found ${plural(found, rooms.length > 0 ? 'new device' : 'device')}.`;
-  return proposal.rooms.length > 0
-    ? `${finding} Those with a room in their name are sorted already. Tap any that is wrong.`
-    : finding;
+  return [
+    `Your base station found ${plural(found.length, rooms.length > 0 ? 'new device' : 'device')}.`,
+    proposal.rooms.length > 0 &&
+      'Those with a room in their name are sorted already. Tap any that is wrong.',
+    found.map(silence).includes(NOT_SEEN_YET) &&
+      `“${NOT_SEEN_YET}” is normal at first, and you need not wait.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function SortStep({
