@@ -158,7 +158,9 @@ export async function createStation(options: StationOptions): Promise<Station> {
 
   function describeNetwork(): void {
     const message = network.describe();
-    if (message && typeof connection !== 'string') link.send(message);
+    if (!message || typeof connection === 'string') return;
+    link.send(message);
+    log.info({ devices: message.devices.length }, 'Listed the Zigbee network');
   }
 
   function heard(event: DeviceEvent): void {
