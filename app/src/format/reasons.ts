@@ -1,4 +1,4 @@
-import type { Hold, Reason, RoomFacts, Stretch } from '@roomtide/core/contract';
+import type { Hold, Reason, Room, RoomFacts, Stretch, SystemMode } from '@roomtide/core/contract';
 import { modeRuns } from '@roomtide/core/schedule';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
@@ -72,4 +72,9 @@ export function stretchSign(
 
 export function isWarmUp(reason: Reason): boolean {
   return reason === 'earlyStart' || reason === 'warmOnTime';
+}
+
+/** Nothing in it can cool, so a cooling target would be an empty promise. */
+export function isResting({ noValve, why }: Room, season: SystemMode): boolean {
+  return season === 'cooling' && noValve && why.reason !== 'off';
 }

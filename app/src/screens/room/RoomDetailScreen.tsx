@@ -15,7 +15,6 @@ import { ThisAiring } from '../windows/ThisAiring';
 import { WindowCard } from '../windows/WindowCard';
 import { WindowHistoryLink } from '../windows/WindowHistoryLink';
 import { RenameRoom } from './RenameRoom';
-import { isResting } from './room-status';
 import { TargetPanel } from './TargetPanel';
 
 function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
@@ -30,7 +29,7 @@ function RoomDetail({ home, room }: { home: Home; room: Room }): ReactNode {
       <ThisAiring home={home} room={room} />
       <RoomSchedule home={home} room={room} />
       <RoomDayChart home={home} room={room} />
-      {!isResting(room, home.systemMode) && <WarmOnTimeRow home={home} room={room} />}
+      <WarmOnTimeRow home={home} room={room} />
       <WindowHistoryLink roomId={room.id} />
     </>
   );

@@ -8,9 +8,9 @@ import { useOnline } from '../../api/useOnline';
 import { Button, Row } from '../../components';
 import { Dial } from '../../components/dial/Dial';
 import { formatPercent, formatTemp, SEASONS } from '../../format';
+import { isResting } from '../../format/reasons';
 import { useIsLive } from '../station/useIsLive';
 import { HoldChoice } from './HoldChoice';
-import { isResting } from './room-status';
 import { TargetReason } from './TargetReason';
 import { askedTarget, useTargetControl } from './useTargetControl';
 

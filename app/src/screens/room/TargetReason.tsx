@@ -2,10 +2,10 @@ import type { Home, Room } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { Badge, Row, Stack, Text } from '../../components';
 import { formatTemp, formatTempShort, formatWhen, zoneLabel } from '../../format';
-import { holdSign } from '../../format/reasons';
+import { holdSign, isResting } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { activityBadge, activityNote } from './activity';
-import { isResting, targetReason } from './room-status';
+import { targetReason } from './room-status';
 
 function details(room: Room, zone: string, now: number): string[] {
   const { why, next, hold, targetTemp } = room;

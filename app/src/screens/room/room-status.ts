@@ -1,12 +1,7 @@
 import type { Room, SystemMode } from '@roomtide/core/contract';
 import { DAY } from '@roomtide/core/time';
 import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
-import { ON_TIME, isWarmUp } from '../../format/reasons';
-
-/** Nothing in it can cool, so a cooling target would be an empty promise. */
-export function isResting({ noValve, why }: Room, season: SystemMode): boolean {
-  return season === 'cooling' && noValve && why.reason !== 'off';
-}
+import { ON_TIME, isResting, isWarmUp } from '../../format/reasons';
 
 /** A card's line about the target: "21.0° until 22:00". */
 export function targetSummary(room: Room, season: SystemMode, zone: string, now: number): string {

@@ -1,9 +1,9 @@
-import type { Home, Prediction } from '@roomtide/core/contract';
+import type { Home, Prediction, Room } from '@roomtide/core/contract';
 import type { ReactNode } from 'react';
 import { useRooms } from '../../api/rooms';
 import { ListGroup, QueryView, Section, Text } from '../../components';
 import { ROOM_ICONS } from '../../format';
-import { ON_TIME } from '../../format/reasons';
+import { isResting, ON_TIME } from '../../format/reasons';
 import { PredictionSwitch } from './PredictionSwitch';
 import { roomLead } from './weather-words';
 
@@ -22,7 +22,8 @@ export function WarmOnTimeList({
   prediction: Prediction;
 }): ReactNode {
   const query = useRooms(home.id);
-  if (prediction.rooms.length === 0) return null;
+  const canStart = (room: Room): boolean => !isResting(room, home.systemMode);
+  if (prediction.rooms.length === 0 || query.data?.some(canStart) === false) return null;
   const { title } = ON_TIME[home.systemMode];
   return (
     <Section title={title}>
@@ -32,7 +33,7 @@ export function WarmOnTimeList({
       <QueryView query={query}>
         {(rooms) => (
           <ListGroup>
-            {rooms.map(({ id, name, icon }) => {
+            {rooms.filter(canStart).map(({ id, name, icon }) => {
               const state = prediction.rooms.find(({ roomId }) => roomId === id);
               return (
                 state && (

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useRoomFacts } from '../../api/rooms';
 import { usePrediction } from '../../api/weather';
 import { ListGroup } from '../../components';
-import { ON_TIME, REASONS } from '../../format/reasons';
+import { isResting, ON_TIME, REASONS } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { PredictionSwitch } from './PredictionSwitch';
 import { roomLead } from './weather-words';
@@ -16,7 +16,8 @@ export function WarmOnTimeRow({ home, room }: { home: Home; room: Room }): React
   // These follow a hold set on the same screen at once.
   const { data: facts } = useRoomFacts(home.id, room.id);
   const state = prediction?.rooms.find(({ roomId }) => roomId === room.id);
-  if (!state || !mayRun(room, home.systemMode) || room.scheduleId === null) return null;
+  const runs = mayRun(room, home.systemMode) && !isResting(room, home.systemMode);
+  if (!state || !runs || room.scheduleId === null) return null;
 
   const next = facts ? describeWarmUp(facts, now) : state.next;
   return (
