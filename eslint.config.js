@@ -68,6 +68,7 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  { files: ['app/metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   mayImport('core', [], [{ regex: '^node:', message: 'core does no I/O.' }]),
   mayImport(
     'app',

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { aHome, everyday, id } from './support/fixtures';
 import { someInsights, suggestion } from './support/insights-fixtures';
 import { renderApp } from './support/render-app';
-import { press, type } from './support/user';
+import { press } from './support/user';
 
 const applied: AppliedSuggestion = {
   ...suggestion,

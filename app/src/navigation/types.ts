@@ -6,7 +6,7 @@ import type { ComponentType } from 'react';
 
 export type SignedOutParams = { SignIn: undefined; Code: { email: string } };
 
-export type InsightsPanel = 'savings' | 'costs' | 'statistics';
+type InsightsPanel = 'savings' | 'costs' | 'statistics';
 
 export type TabParams = {
   Home: undefined;

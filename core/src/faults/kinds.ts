@@ -1,7 +1,7 @@
 import type { FaultKind, NotificationType, SystemMode } from '../contract';
 import { DAY, HOUR, MINUTE } from '../time';
 
-export interface FaultSubject {
+interface FaultSubject {
   home: string;
   /** Null for the boiler's relay, the outdoor sensor and the house itself. */
   room: string | null;

@@ -2,7 +2,7 @@ import type { Geofence, MemberPresence } from '@roomtide/core/contract';
 import { occupancyOf } from '@roomtide/core/presence';
 import { formatAge, formatNames } from '../../format';
 
-export function countedSides(members: MemberPresence[]): (boolean | null)[] {
+function countedSides(members: MemberPresence[]): (boolean | null)[] {
   return members.filter(({ phone }) => phone !== 'none').map(({ inside }) => inside);
 }
 

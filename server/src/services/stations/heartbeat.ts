@@ -31,7 +31,7 @@ export const heartbeatDuty: Duty = {
   // A station must not be called offline by the very message that shows it is back.
   background: true,
   async settle(change) {
-    const { home, station, now } = change;
+    const { station, now } = change;
     const offlineAt = Math.max(
       (station.lastSeen ?? 0) + OFFLINE_AFTER,
       (change.context.signals.connectedSince ?? now) + OWN_UPTIME_NEEDED,
