@@ -24,10 +24,11 @@ const METHOD_ERROR = {
   cooling: { share: 0.6, points: 4.5 },
 };
 /**
- * The weather shows only what a room loses outdoors. It also loses to the ground and the
- * neighbours, and saves on that too. Those would take about this long to cool it.
+ * The weather shows only what a room loses outdoors. One that cools very slowly has mostly other
+ * walls, to neighbours and the ground, and saves on those too: up to this share more, and as much
+ * again at the top of the range.
  */
-const UNSEEN_STORE_HOURS = 100;
+const UNSEEN = { share: 0.5, fromStoreHours: 100 };
 
 export interface Saved {
   savings: Savings;
@@ -73,7 +74,7 @@ export function savingsDuring(
     if (missing || used === 0) return without(missing ?? { status: 'fewDays', usableDays: 0 });
     if (changed.length === 0) return without({ status: 'poorFit' });
 
-    const byDay = yield* extraByDay(
+    const seen = yield* extraByDay(
       study.plant,
       changed.map((room) => [room, comfortAllDay(room.hours)]),
       days,
@@ -83,8 +84,10 @@ export function savingsDuring(
       share,
       STANDARD_ERRORS * meanBy(changed, ({ balance }) => balance.lossError),
     );
-    const unseen = meanBy(changed, ({ response }) => response.storeHours) / UNSEEN_STORE_HOURS;
-    const doubt = { less, more: (1 + less) * (1 + unseen ** 2) - 1, points };
+    const slowness = meanBy(changed, ({ response }) => response.storeHours) / UNSEEN.fromStoreHours;
+    const withUnseen = 1 + UNSEEN.share * Math.min(1, slowness) ** 3;
+    const byDay = seen.map((energy) => withUnseen * energy);
+    const doubt = { less, more: (1 + less) * withUnseen - 1, points };
     return {
       byDay,
       savings: { status: 'ready', ...estimateOf(sumOfKnown(byDay, range.from), used, doubt) },
