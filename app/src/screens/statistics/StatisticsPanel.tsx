@@ -94,7 +94,8 @@ function Statistics({ home, roomId, rooms }: StatisticsPanelProps & { rooms: Roo
       if (recorded && !measured && 'absent' in metric) {
         return <EmptyState icon={metric.icon} {...metric.absent} />;
       }
-      return <NotEnoughData past={!running} />;
+      if (hasReadings && range !== 'day') return <NotEnoughData why="coarse" />;
+      return <NotEnoughData why={running ? 'filling' : 'past'} />;
     }
     return (
       <ComparisonChart
