@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+import { getDefaultConfig } from 'expo/metro-config.js';
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(import.meta.dirname);
 
 // By its `main` field this package is CommonJS, and brings in a second copy of react-hook-form.
 config.resolver.resolveRequest = (context, name, platform) =>
@@ -10,4 +10,4 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-module.exports = config;
+export default config;
