@@ -20,7 +20,7 @@ function verdict({
   forecast,
 }: ColdLeadCardProps): [title: string, detail: string] {
   if (home.systemMode === 'cooling') {
-    return ['No early start while cooling', 'Prediction acts only in the heating season.'];
+    return ['Prediction rests while cooling', 'Its early start is for frost.'];
   }
   if (prediction.rooms.every(({ next }) => !next)) {
     return ['Nothing to start early', 'No room goes from eco to comfort in the next 24 hours.'];
