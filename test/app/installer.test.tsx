@@ -69,7 +69,8 @@ describe('installer mode', () => {
     const { api, services, navigate } = await renderApp({
       answers: { ...answers, getInstallation: { ...installation, grant: null, isOwner: true } },
     });
-    await navigate('InstallerPin');
+    await navigate('Tabs', { screen: 'More' });
+    await press('Installer mode');
     api.refuse('enterInstallerMode', 400, { code: 'wrong_pin', message: '4 tries left.' });
     await type('Installer PIN', '111111');
     await screen.findByText('4 tries left.');

@@ -45,13 +45,23 @@ export function useUnlockedInstallation(): Installation | undefined {
 type Key = { homeId: string; pin: string } | AcceptGrant;
 
 export function useEnterInstallerMode(): UseMutationResult<Installation, Error, Key> {
+  const client = useQueryClient();
   const keep = useKeepInstallerSecrets();
   return useMutation({
     mutationFn: (key) =>
       'pin' in key
         ? request('enterInstallerMode', { params: { id: key.homeId }, body: { pin: key.pin } })
         : request('acceptGrant', { body: key }),
-    onSuccess: ({ homeId }) => keep(() => ({ unlockedHomeId: homeId })),
+    async onSuccess(installation) {
+      await keep(() => ({ unlockedHomeId: installation.homeId }));
+      // Kept just long enough for the screen to open on it.
+      await client.prefetchQuery({
+        ...FORGETFUL,
+        gcTime: SECOND,
+        queryKey: homeKey(installation.homeId, 'installer'),
+        queryFn: () => installation,
+      });
+    },
   });
 }
 

@@ -11,9 +11,14 @@ export function formatKwh(kwh: number): string {
   return `${formatNumber(kwh, Math.abs(kwh) < 10 ? 1 : 0).replace(/\.0$/, '')} kWh`;
 }
 
+/** A formatter is slow to make, and a list of rooms words a dozen amounts. */
+const formatters: Record<string, Intl.NumberFormat> = {};
+
 function inCurrency(value: number, currency: string, least: number, most: number): string {
   const digits = { minimumFractionDigits: least, maximumFractionDigits: most };
-  return new Intl.NumberFormat('en-GB', { style: 'currency', currency, ...digits }).format(value);
+  const key = `${currency} ${least} ${most}`;
+  formatters[key] ??= new Intl.NumberFormat('en-GB', { style: 'currency', currency, ...digits });
+  return formatters[key].format(value);
 }
 
 /** "€32" or "€4.50". */

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space } from '../../theme';
@@ -64,25 +64,29 @@ export function Screen({
       {children}
     </FadeIn>
   );
+  const scroller = {
+    keyboardShouldPersistTaps: 'handled',
+    style: styles.filling,
+    contentContainerStyle: styles.growing,
+    refreshControl,
+    children: content,
+  } as const;
+  // A tab's fields are all in sheets, which make way for the keyboard themselves.
+  const scrolling = aboveTabBar ? (
+    <ScrollView {...scroller} />
+  ) : (
+    <KeyboardAwareScrollView
+      {...scroller}
+      bottomOffset={size.keyboardClearance + (footer ? footerHeight : 0)}
+    />
+  );
 
   return (
     <View style={[styles.page, safeArea]}>
       {backdrop}
       {header}
       {banner}
-      {scroll ? (
-        <KeyboardAwareScrollView
-          bottomOffset={size.keyboardClearance + (footer ? footerHeight : 0)}
-          keyboardShouldPersistTaps="handled"
-          style={styles.filling}
-          contentContainerStyle={styles.growing}
-          refreshControl={refreshControl}
-        >
-          {content}
-        </KeyboardAwareScrollView>
-      ) : (
-        content
-      )}
+      {scroll ? scrolling : content}
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottom }}
