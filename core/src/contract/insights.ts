@@ -24,7 +24,7 @@ const readySchema = estimateSchema.extend({ status: z.literal('ready') });
 const savingsSchema = z.discriminatedUnion('status', [
   readySchema,
   z.object({ status: z.literal('fewDays'), usableDays: z.int() }),
-  /** Nothing can be fitted to a room whose temperature is not known. */
+  /** `poorFit` is a room whose temperature is not known, or one cooled room among several. */
   z.object({ status: z.enum(['noOutdoor', 'poorFit']) }),
 ]);
 export type Savings = z.infer<typeof savingsSchema>;

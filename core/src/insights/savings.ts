@@ -72,7 +72,9 @@ export function savingsDuring(
     const used = sumBy(rooms, (room) => usedIn(room, range));
     const without = (savings: NoFigure): Saved => ({ savings, byDay: new Float32Array() });
     if (missing || used === 0) return without(missing ?? { status: 'fewDays', usableDays: 0 });
-    if (changed.length === 0) return without({ status: 'poorFit' });
+    // Much of a room's cooling comes through its walls from the others, so its own part cannot be told.
+    const isEntangled = study.season === 'cooling' && changed.length < learned.length;
+    if (changed.length === 0 || isEntangled) return without({ status: 'poorFit' });
 
     const seen = yield* extraByDay(
       study.plant,

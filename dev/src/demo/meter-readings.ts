@@ -2,9 +2,13 @@ import { USUAL_KWH_PER_M3, type MeterKind } from '@roomtide/core/contract';
 import { roundTo } from '@roomtide/core/rounding';
 import { periodAround } from '@roomtide/core/statistics';
 import { DAY, localDate } from '@roomtide/core/time';
+import type { HomeChange } from '@roomtide/server/foundation/home-change';
 import { changeHome } from '@roomtide/server/foundation/run-change';
-import { meterReadings } from '@roomtide/server/models/insights';
+import { meterReadings, monthSummaries } from '@roomtide/server/models/insights';
+import { notifications } from '@roomtide/server/models/notifications';
 import { changeCostSettings } from '@roomtide/server/services/insights/cost-settings';
+import { sendMonthSummary } from '@roomtide/server/services/insights/month-summary';
+import { and, eq } from 'drizzle-orm';
 import { HOUSE_TIMEZONE, gasUsed } from '../house';
 import type { MeterState } from '../world/past';
 import type { World } from '../world/world';
@@ -61,4 +65,14 @@ export async function recordMeters(
       tariff: { currency: 'EUR', prices: [{ from, pricePerKwh: 0.34 }] },
     });
   });
+}
+
+/** The server may have summed last month up before it knew of the meter. */
+export async function summariseAgain(change: HomeChange): Promise<void> {
+  const { tx, home } = change;
+  await tx.delete(monthSummaries).where(eq(monthSummaries.homeId, home.id));
+  await tx
+    .delete(notifications)
+    .where(and(eq(notifications.homeId, home.id), eq(notifications.type, 'monthlySummary')));
+  await sendMonthSummary(change);
 }

@@ -5,7 +5,6 @@ import { memberships } from '@roomtide/server/models/homes';
 import { schedules } from '@roomtide/server/models/schedules';
 import { changeHome } from '@roomtide/server/foundation/run-change';
 import type { HomeChange } from '@roomtide/server/foundation/home-change';
-import { sendMonthSummary } from '@roomtide/server/services/insights/month-summary';
 import { eq } from 'drizzle-orm';
 import { newInstallation } from '../devices';
 import type { SimulatedHouse } from '../house';
@@ -17,7 +16,7 @@ import { elmStreetDiary, seasonAt } from './diary';
 import { furnishHome } from './furnish';
 import { ELM_STREET_HOUSE, SPARE_HOUSE } from './houses';
 import { moveMember } from './member-phone';
-import { recordMeters } from './meter-readings';
+import { recordMeters, summariseAgain } from './meter-readings';
 import { recordPastChange, withWarmerPast } from './past-change';
 import { DEMO_SCHEDULES } from './schedules';
 import { SPARE_FITTINGS } from './spare-fittings';
@@ -98,7 +97,7 @@ export async function seedDemoHome(
   await moveMember(world, true);
   await recordMeters(world, home.id, home.meter);
   await recordPastChange(world, home.id);
-  await changeHome(world.context, home.id, sendMonthSummary);
+  await changeHome(world.context, home.id, summariseAgain);
   return home;
 }
 

@@ -49,9 +49,11 @@ export function RoomsSection({
   insights: Insights;
 }): ReactNode {
   const nameOf = useRoomNames(homeId);
-  const [ranking, setRanking] = useState<'share' | 'drift' | 'savings'>('share');
+  const [chosen, setRanking] = useState<'share' | 'drift' | 'savings'>('share');
   const { rooms, season } = insights;
   const words = WORDS[season];
+  const hasSavings = rooms.some(({ savings }) => savings.status === 'ready');
+  const ranking = chosen === 'savings' && !hasSavings ? 'share' : chosen;
   const dampRooms = rooms.filter(({ dampPercent }) => dampPercent !== null);
   if (rooms.every(({ hours }) => hours === 0)) return null;
 
@@ -76,7 +78,7 @@ export function RoomsSection({
         options={[
           { value: 'share', label: 'Share' },
           { value: 'drift', label: words.drift },
-          { value: 'savings', label: 'Saved' },
+          ...(hasSavings ? [{ value: 'savings', label: 'Saved' } as const] : []),
         ]}
         value={ranking}
         onChange={setRanking}
