@@ -48,7 +48,7 @@ it('leads from an empty network to sorted rooms, and does not let the boiler be 
   await type('Room name', 'Study');
   await press('Add room');
   await press(/^Output 2,/);
-  await press('Not the boiler: 10 min');
+  await press('Not the boiler? Try 10 min');
   await press('Kitchen', 'radio');
   await press('Underfloor', 'radio');
   await press('Next');

@@ -39,7 +39,7 @@ test('a new account adds a home, names its rooms and sees their cards', async ({
   await expect(sheet).toHaveCount(0);
 
   await phone.getByRole('button', { name: /^Manifold.*2, Relay/ }).click();
-  await button(phone, 'Not the boiler: 10 min').click();
+  await button(phone, 'Not the boiler? Try 10 min').click();
   await expect(sheet.getByRole('timer')).toBeVisible();
   await world.advance(5 * MINUTE);
   expect(unclaimedHouse.room('Kitchen').valve).toBe('heating');

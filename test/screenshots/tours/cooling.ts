@@ -7,6 +7,7 @@ export const cooling = {
       await phone.see('Living room');
       await phone.shot('home');
       await phone.screen('Kitchen', 'room');
+      await phone.screen('Office', 'heats-only');
       await phone.screen('Living room', 'window-open');
       await phone.openTab('Insights');
       await phone.shot('savings');

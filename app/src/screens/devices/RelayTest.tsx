@@ -48,7 +48,7 @@ export function RelayTest({
       </Row>
       {mayBeBoiler && !running && !isOn && (
         <Button
-          label={`Not the boiler: ${RELAY_TEST_MINUTES} min`}
+          label={`Not the boiler? Try ${RELAY_TEST_MINUTES} min`}
           variant="ghost"
           size="small"
           disabled={disabled || test.isPending}
