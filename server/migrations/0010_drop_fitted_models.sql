@@ -1,2 +1,0 @@
-DROP TABLE "thermal_models" CASCADE;--> statement-breakpoint
-ALTER TABLE "weather_cache" DROP COLUMN "refit_at";
