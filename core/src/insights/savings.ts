@@ -20,7 +20,7 @@ const RUN_IN_DAYS = 10;
 const STANDARD_ERRORS = 1.65;
 /** What the method misses however many days it has. */
 const METHOD_ERROR = {
-  heating: { share: 0.15, points: 1.5 },
+  heating: { share: 0.2, points: 1.5 },
   cooling: { share: 0.6, points: 4.5 },
 };
 /**
