@@ -146,7 +146,7 @@ describe('membership', () => {
     await phone.next('notification.new', ({ notification }) => notification.homeId === own.home.id);
 
     expect(JSON.stringify(phone.heard.slice(heardBefore))).not.toContain(params.id);
-    expect(await titlesOf(ben)).toEqual(['In the cabin']);
+    expect(await titlesOf(ben)).toEqual(['In the cabin', 'You were removed from Elm Street']);
     expect(await statusOf(ben.call('listRooms', { params }))).toBe(404);
   });
 

@@ -240,7 +240,7 @@ describe('devices in installer mode', () => {
       await sortedWith(NETWORK);
     const id = roomIds.Bedroom;
     await change(sensor, { offset: 2 });
-    await station.report({ [id]: { temp: 22 } });
+    await station.report({ [id]: { temp: 22, thermometer: sensor.id } });
     await station.list(NETWORK.filter((device) => device !== sensor));
     const history = () => owner.ok('getReadings', { params: { id }, query: { range: 'last24h' } });
     const before = await history();
@@ -255,7 +255,7 @@ describe('devices in installer mode', () => {
       .poll(() => station.plan.layout)
       .toContainEqual({ id: nameless.id, place: 1, offset: 0, normallyOpen: false });
     await server.advance(MINUTE);
-    await station.report({ [id]: { temp: 18 } });
+    await station.report({ [id]: { temp: 18, thermometer: nameless.id } });
     expect((await owner.ok('listRooms', { params }))[0]).toMatchObject({
       currentTemp: 18,
       windowOpen: false,
