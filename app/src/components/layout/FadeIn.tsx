@@ -1,4 +1,4 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { FirstFrameContext } from '../base/first-frame';
@@ -10,14 +10,15 @@ const RISE = {
 } as const;
 
 /** Fades and lifts its children in when they first appear. `Screen` does so for a whole page. */
-export function FadeIn({ style, ...rest }: ViewProps): ReactNode {
+export function FadeIn({ style, ...rest }: Omit<ViewProps, 'onLayout'>): ReactNode {
+  const [isFirstFrame, setFirstFrame] = useState(true);
   return (
-    <FirstFrame>
-      <Animated.View style={[style, !useReducedMotion() && RISE]} {...rest} />
-    </FirstFrame>
+    <FirstFrameContext value={isFirstFrame}>
+      <Animated.View
+        style={[style, !useReducedMotion() && RISE]}
+        onLayout={() => setFirstFrame(false)}
+        {...rest}
+      />
+    </FirstFrameContext>
   );
-}
-
-function FirstFrame({ children }: PropsWithChildren): ReactNode {
-  return <FirstFrameContext value={useDeferredValue(false, true)}>{children}</FirstFrameContext>;
 }
