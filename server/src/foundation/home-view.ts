@@ -7,15 +7,21 @@ import { stations } from '../models/stations';
 import { voiceLinks } from '../models/voice';
 import { homeGone } from '../refusal';
 
+/** Whether a plan that is sent now would arrive. */
+export function isStationReachable({ stationOnline, stationConnected }: HomeRow): boolean {
+  return stationOnline && stationConnected;
+}
+
 export function stationStatus(home: HomeRow, lastSeen: number | null): StationStatus {
-  const { stationOnline, stationConnected, waitingForStation, stationOutdated } = home;
+  const { stationOnline, waitingForStation, stationOutdated } = home;
+  const stationConnected = isStationReachable(home);
   return {
     stationOnline,
-    stationConnected: stationOnline && stationConnected,
+    stationConnected,
     waitingForStation,
     stationOutdated,
     stationLastSeen: toIso(lastSeen),
-    boiler: home.boiler && (stationOnline && stationConnected ? home.boiler : 'unknown'),
+    boiler: home.boiler && (stationConnected ? home.boiler : 'unknown'),
     outdoorTemp: stationOnline ? home.outdoorTemp : null,
   };
 }

@@ -1,10 +1,14 @@
 import { LIMITS, type Role } from '@roomtide/core/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/connection';
 import { memberships } from '../models/homes';
 import { type UserRow, users } from '../models/users';
 import { conflict, notFound } from '../refusal';
 import type { HomeChange } from './home-change';
+
+export function isMembership(homeId: string, userId: string): SQL | undefined {
+  return and(eq(memberships.homeId, homeId), eq(memberships.userId, userId));
+}
 
 export function loadMembers(
   queries: Queries,

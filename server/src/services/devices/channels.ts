@@ -1,18 +1,23 @@
 import { type ChannelType, LIMITS } from '@roomtide/core/contract';
-import { and, eq, notExists } from 'drizzle-orm';
-import { only, type Queries } from '../../database/connection';
+import { and, eq, notExists, sql } from 'drizzle-orm';
+import { only, prepared, type Queries } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
 import { devices } from '../../models/devices';
 import { type ChannelRow, channels } from '../../models/rooms';
 
 const NUMBERS = Array.from({ length: LIMITS.channelsPerHome }, (_, index) => index + 1);
 
-export function loadChannels(queries: Queries, homeId: string): Promise<ChannelRow[]> {
-  return queries
+const channelsOfHome = prepared((queries) =>
+  queries
     .select()
     .from(channels)
-    .where(eq(channels.homeId, homeId))
-    .orderBy(channels.number);
+    .where(eq(channels.homeId, sql.placeholder('homeId')))
+    .orderBy(channels.number)
+    .prepare('channels_of_home'),
+);
+
+export function loadChannels(queries: Queries, homeId: string): Promise<ChannelRow[]> {
+  return channelsOfHome(queries).execute({ homeId });
 }
 
 /** A number is tied to a room only while devices are on it, so the next device inherits nothing. */

@@ -18,29 +18,17 @@ import { type KnownDevice, loadNetwork, loadPlacedDevices, withNewDevices } from
 const { compare } = new Intl.Collator('en-GB', { numeric: true });
 
 function statusView(status: DeviceStatus): HomeDevice['status'] {
-  const {
-    online,
-    batteryPct,
-    batteryLow,
-    signalPct,
-    temp,
-    humidity,
-    setpoint,
-    contactOpen,
-    active,
-  } = status;
-  const lastSeen = toIso(status.lastSeen);
   return {
-    online,
-    batteryPct,
-    batteryLow,
-    signalPct,
-    temp,
-    humidity,
-    setpoint,
-    contactOpen,
-    active,
-    lastSeen,
+    online: status.online,
+    batteryPct: status.batteryPct,
+    batteryLow: status.batteryLow,
+    signalPct: status.signalPct,
+    temp: status.temp,
+    humidity: status.humidity,
+    setpoint: status.setpoint,
+    contactOpen: status.contactOpen,
+    active: status.active,
+    lastSeen: toIso(status.lastSeen),
   };
 }
 

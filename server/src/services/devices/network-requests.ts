@@ -1,6 +1,7 @@
 import { BRIEF_TEST_SECONDS, PAIRING_MINUTES, RELAY_TEST_MINUTES } from '@roomtide/core/contract';
 import { MINUTE, SECOND } from '@roomtide/core/time';
 import type { HomeChange } from '../../foundation/home-change';
+import { isStationReachable } from '../../foundation/home-view';
 import type { HomeRow } from '../../models/homes';
 import { conflict } from '../../refusal';
 import { deviceIn, type KnownDevice, loadAllDevices, loadNetwork } from './store';
@@ -12,8 +13,7 @@ export function askOfNetwork(change: HomeChange, requests: HomeRow['networkReque
 
 /** Someone is standing by for the result, so it cannot wait for the station's return. */
 function requireStation({ home }: HomeChange): void {
-  if (!home.stationOnline || !home.stationConnected)
-    throw conflict('station_offline', 'The base station is offline');
+  if (!isStationReachable(home)) throw conflict('station_offline', 'The base station is offline');
 }
 
 export async function setPairing(change: HomeChange, open: boolean): Promise<void> {

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
+import { isMembership } from '../../foundation/members';
 import { changeHome } from '../../foundation/run-change';
 import { geofencePhones } from '../../models/geofence';
 import { memberships } from '../../models/homes';
@@ -23,7 +24,7 @@ async function noteChoice(
   await change.tx
     .update(memberships)
     .set({ declinedGeofence })
-    .where(and(eq(memberships.homeId, change.home.id), eq(memberships.userId, userId)));
+    .where(isMembership(change.home.id, userId));
 }
 
 export async function optIn(change: HomeChange, userId: string, sessionId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Role } from '@roomtide/core/contract';
 import { and, eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
-import { loadMembers } from '../../foundation/members';
+import { isMembership, loadMembers } from '../../foundation/members';
 import { memberships } from '../../models/homes';
 import { installerPins, supportGrants } from '../../models/installer';
 import { notifications } from '../../models/notifications';
@@ -29,9 +29,7 @@ export async function dropMember(change: HomeChange, userId: string): Promise<vo
   if (role === 'owner') {
     throw conflict('owns_home', 'Make someone else the owner first, or delete the home');
   }
-  await tx
-    .delete(memberships)
-    .where(and(eq(memberships.homeId, home.id), eq(memberships.userId, userId)));
+  await tx.delete(memberships).where(isMembership(home.id, userId));
   await tx
     .delete(notifications)
     .where(and(eq(notifications.homeId, home.id), eq(notifications.userId, userId)));
@@ -72,10 +70,7 @@ async function resetInstallerAccess(change: HomeChange): Promise<void> {
 }
 
 async function setRole(change: HomeChange, userId: string, role: Role): Promise<void> {
-  await change.tx
-    .update(memberships)
-    .set({ role })
-    .where(and(eq(memberships.homeId, change.home.id), eq(memberships.userId, userId)));
+  await change.tx.update(memberships).set({ role }).where(isMembership(change.home.id, userId));
   change.signal({ kind: 'access', userId });
 }
 

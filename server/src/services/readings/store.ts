@@ -1,5 +1,6 @@
+import { READING_SPAN } from '@roomtide/core/contract';
 import type { FoldedReading } from '@roomtide/core/readings';
-import { HOUR, localHourStart, toIso } from '@roomtide/core/time';
+import { HOUR, localHourStart, SECOND, toIso } from '@roomtide/core/time';
 import { type Database, type Queries, runNamed } from '../../database/connection';
 import { withPartitions } from './partitions';
 
@@ -18,7 +19,7 @@ function mergedSeconds(column: string): string {
     (row) => `coalesce(${row}.${column}, ${row}.active_seconds, 0)`,
   );
   return `${column} = case when coalesce(readings.${column}, excluded.${column}) is not null
-    then least(${stored} + ${added}, 300) end`;
+    then least(${stored} + ${added}, ${READING_SPAN / SECOND}) end`;
 }
 
 const INSERT_READINGS = `

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import type { Duty } from '../../foundation/duty';
 import type { HomeChange } from '../../foundation/home-change';
+import { isStationReachable } from '../../foundation/home-view';
 import { poll } from '../../foundation/poll';
 import { homes } from '../../models/homes';
 
@@ -11,9 +12,7 @@ function grace({ options }: Context): number {
 }
 
 export function awaitDelivery(change: HomeChange): void {
-  const { stationOnline, stationConnected } = change.home;
-  if (stationOnline && stationConnected)
-    change.wake('delivery', change.now + grace(change.context));
+  if (isStationReachable(change.home)) change.wake('delivery', change.now + grace(change.context));
   else change.updateHome({ waitingForStation: true });
 }
 

@@ -1,12 +1,11 @@
 import type { RoomPlan, RoomProgram } from '@roomtide/core/contract';
 import { roomProgram } from '@roomtide/core/schedule';
 import { SECOND } from '@roomtide/core/time';
-import { eq, sql } from 'drizzle-orm';
-import { prepared } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomFacts } from '../../foundation/room-facts';
 import { loadHomeFacts } from '../../foundation/snapshot';
-import { channels, type RoomRow } from '../../models/rooms';
+import type { RoomRow } from '../../models/rooms';
+import { loadChannels } from '../devices/channels';
 import { planLayout } from '../devices/plan-layout';
 import { roomsWithCommands } from '../rooms/commands';
 import { reviseEarlyStarts } from '../weather/early-starts';
@@ -16,22 +15,11 @@ import { storePlan } from './plan-store';
 /** For the plan that commits a command to arrive, where that was confirmed at its last moment. */
 const COMMIT_TIME = 10 * SECOND;
 
-const { placeholder } = sql;
-
-const channelsOfHome = prepared((tx) =>
-  tx
-    .select({ number: channels.number, roomId: channels.roomId })
-    .from(channels)
-    .where(eq(channels.homeId, placeholder('homeId')))
-    .orderBy(channels.number)
-    .prepare('channels_of_home'),
-);
-
 export async function issuePlan(change: HomeChange): Promise<void> {
   const { tx, home, station, now, planIsAwaited } = change;
   const facts = await loadHomeFacts(tx, home);
   const outlook = await reviseEarlyStarts(change, facts);
-  const assigned = await channelsOfHome(tx).execute({ homeId: home.id });
+  const assigned = await loadChannels(tx, home.id);
   const commanded = await roomsWithCommands(change);
   const programOf = (room: RoomRow): RoomProgram => roomProgram(roomFacts(facts, room), now);
   const rooms = change.rooms.map((room): RoomPlan => {

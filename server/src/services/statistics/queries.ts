@@ -1,6 +1,6 @@
-import type { ReadingStep, SystemMode } from '@roomtide/core/contract';
+import { READING_SPAN, type ReadingStep, type SystemMode } from '@roomtide/core/contract';
 import type { Span } from '@roomtide/core/statistics';
-import { instantOnDay, localDayNumber, localHourStart, toIso } from '@roomtide/core/time';
+import { instantOnDay, localDayNumber, localHourStart, SECOND, toIso } from '@roomtide/core/time';
 import { type Queries, runNamed } from '../../database/connection';
 
 export interface RoomSpan extends Span {
@@ -92,7 +92,7 @@ const SUM_ACTIVITY = `
   union all
   select ${secondsOf('heating')} * share, ${secondsOf('cooling')} * share,
     ${KNOWN_READING} * share, ${ESTIMATED_READING} * share
-  from readings, least(1, date_part('epoch', $4::timestamptz - at) / 300) as share
+  from readings, least(1, date_part('epoch', $4::timestamptz - at) / ${READING_SPAN / SECOND}) as share
   where room_id = $1 and at >= $3 and at < $4`;
 
 /** The parts of a span that may end at any instant: its whole hours, then the readings after them. */

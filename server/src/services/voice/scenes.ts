@@ -2,6 +2,7 @@ import { type StartMode, VOICE_PARTY_HOURS } from '@roomtide/core/contract';
 import { z } from 'zod';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
+import { isStationReachable } from '../../foundation/home-view';
 import { changeHome } from '../../foundation/run-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { cancelMode } from '../modes/end-mode';
@@ -43,8 +44,7 @@ export function scenes(context: Context, { homeId, userId }: Speaker): Device[] 
       return changeHome(context, homeId, async (change) => {
         if (command.params?.deactivate) await endMode(change, mode, userId);
         else await startMode(change, mode, { source: 'voice', createdBy: userId });
-        const { stationOnline, stationConnected } = change.home;
-        return { status: stationOnline && stationConnected ? 'SUCCESS' : 'PENDING' };
+        return { status: isStationReachable(change.home) ? 'SUCCESS' : 'PENDING' };
       });
     },
   }));
