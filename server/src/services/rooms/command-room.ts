@@ -65,9 +65,9 @@ async function confirmedInTime(change: HomeChange, id: string): Promise<boolean>
   return (await change.tx.$count(commands, eq(commands.id, id))) > 0;
 }
 
-/** Sends a target change to the station, and answers with the room once the station has confirmed it. */
-export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
-  const { homeId, roomId, timeoutMs = context.options.commandTimeoutMs } = command;
+/** Sends a target change to the station, and resolves once the station has confirmed it. */
+export async function sendCommand(context: Context, command: RoomCommand): Promise<void> {
+  const { homeId, timeoutMs = context.options.commandTimeoutMs } = command;
   const id = randomUUID();
   const now = context.clock.now();
   const madeAt = command.madeAt ? Math.min(Date.parse(command.madeAt), now) : undefined;
@@ -89,5 +89,9 @@ export async function commandRoom(context: Context, command: RoomCommand): Promi
     clearTimeout(timer);
     context.signals.off('signal', hear);
   }
-  return loadRoomView(context, homeId, roomId);
+}
+
+export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
+  await sendCommand(context, command);
+  return loadRoomView(context, command.homeId, command.roomId);
 }

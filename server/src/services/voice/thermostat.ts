@@ -1,11 +1,11 @@
-import { LIMITS, type Room, type RoomFacts } from '@roomtide/core/contract';
+import { LIMITS, type RoomFacts } from '@roomtide/core/contract';
 import { clampTarget, roundTarget, unpausedTarget } from '@roomtide/core/schedule';
 import { z } from 'zod';
 import type { Context } from '../../foundation/context';
 import { roomFacts } from '../../foundation/room-facts';
 import { type HomeSnapshot, requireSnapshot, roomIn } from '../../foundation/snapshot';
 import type { TargetChange } from '../../models/rooms';
-import { commandRoom } from '../rooms/command-room';
+import { sendCommand } from '../rooms/command-room';
 import { targetChange } from '../rooms/holds';
 import { roomView } from '../rooms/room-view';
 import { type Device, DeviceError, failure } from './device';
@@ -72,27 +72,26 @@ export function thermostat(
   const { home } = snapshot;
   const room = roomView(snapshot, roomIn(snapshot, roomId), clock.now());
 
-  function send(decide: (facts: RoomFacts, now: number) => TargetChange): Promise<Room> {
+  function send(decide: (facts: RoomFacts, now: number) => TargetChange): Promise<void> {
     const timeoutMs = Math.floor(answerBy - performance.now());
-    return commandRoom(context, { homeId, roomId, timeoutMs, decide });
+    return sendCommand(context, { homeId, roomId, timeoutMs, decide });
   }
 
-  function setTarget(choose: (facts: RoomFacts, now: number) => number): Promise<Room> {
+  function setTarget(choose: (facts: RoomFacts, now: number) => number): Promise<void> {
     return send((facts, now) => {
       const target = { targetTemp: choose(facts, now), holdHours: null };
       return targetChange(facts, now, target, { source: 'voice', authorId: userId });
     });
   }
 
-  async function setMode(mode: string): Promise<Room> {
+  async function setMode(mode: string): Promise<void> {
     if (mode === 'auto') return send(() => ({ hold: null }));
     // The season and "off" are the installer's. "Heat the kitchen to 22" names the mode it is in.
     const present = room.why.reason === 'off' ? ['off'] : ['on', MODE_NAMES[home.systemMode]];
     if (!present.includes(mode)) throw new DeviceError('actionNotAvailable');
-    return room;
   }
 
-  async function obey({ command, params }: z.infer<typeof commandSchema>): Promise<Room> {
+  async function obey({ command, params }: z.infer<typeof commandSchema>): Promise<void> {
     switch (command) {
       case 'action.devices.commands.ThermostatTemperatureSetpoint': {
         const temp = params.thermostatTemperatureSetpoint;
