@@ -1,6 +1,7 @@
 import { isTooSmallToTell } from '@roomtide/core/contract';
-import { UNVALUED, atOnce, chooseView, periodReport } from '@roomtide/core/insights';
+import { chooseView, periodReport } from '@roomtide/core/insights';
 import { describeEstimate } from '@roomtide/core/words';
+import { atOnce, UNVALUED } from '@roomtide/dev/run/insights';
 import { describe, expect, it } from 'vitest';
 import { live, percentSaved } from './support/lived-room';
 import { roomsOf, studyOf } from './support/study';

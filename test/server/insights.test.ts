@@ -1,6 +1,6 @@
 import { isTooSmallToTell } from '@roomtide/core/contract';
 import { DAY, HOUR } from '@roomtide/core/time';
-import { importReadings } from '@roomtide/server/services/readings/store';
+import { importReadings } from '@roomtide/dev/world/import-readings';
 import { expect, it } from 'vitest';
 import { LAST_MIDNIGHT, ZONE, live, percentSaved } from '../insights/support/lived-room';
 import { livedHome } from './support/lived-home';

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@roomtide/core/time';
-import { importReadings } from '@roomtide/server/services/readings/store';
+import { importReadings } from '@roomtide/dev/world/import-readings';
 import { expect, test } from 'vitest';
 import { startServer } from './support/test-server';
 

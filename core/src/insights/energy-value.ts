@@ -9,8 +9,6 @@ export interface EnergyValue {
   tariff: Tariff | null;
 }
 
-export const UNVALUED: EnergyValue = { kwhPerUnit: null, yearlyKwh: null, tariff: null };
-
 /** Each day is paid at its own price. */
 export function amountOver(
   study: SeasonStudy,

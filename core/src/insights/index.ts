@@ -1,13 +1,13 @@
 export { changeResult } from './change-result';
 export { chooseView, seasonsOf } from './choose-view';
-export { UNVALUED, type EnergyValue } from './energy-value';
+export type { EnergyValue } from './energy-value';
 export { PERIOD_DAYS, daysBefore, type DateSpan, type RecordedRoom } from './history';
 export { monthSummary, type MonthSummary } from './month-summary';
 export { periodReport } from './period-report';
 export { USUAL_AREA_M2 } from './room-area';
 export { summariseDays, type InsightReading, type RoomDay } from './room-day';
 export { otherSeason } from './season';
-export { atOnce, type Steps } from './steps';
+export type { Steps } from './steps';
 export { studySeason, type SeasonStudy } from './study';
 export { estimateDraft, suggest, topicOf, type OpenSuggestion } from './suggestions';
 export { undoneSchedule, wasSetBack } from './undo';

@@ -12,7 +12,3 @@ export function* stepwise<Item, Result>(
   }
   return results;
 }
-
-export function atOnce<Result>(steps: Steps<Result>): Result {
-  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
-}

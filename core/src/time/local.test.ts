@@ -8,7 +8,6 @@ import {
   instantOf,
   localDate,
   localTime,
-  localWeekday,
   timeOf,
   weekdayOf,
 } from '.';
@@ -58,7 +57,9 @@ it.each(ZONES)('reads the clock of %s as Intl does', (timeZone) => {
       const [date, time] = [addDays('2025-01-01', days), timeOf(minutes)];
       const at = instantOf(date, time, timeZone);
       expect(`${localDate(at, timeZone)} ${localTime(at, timeZone)}`).toBe(intl.format(at));
-      expect(localWeekday(at, timeZone)).toBe(new Date(localDate(at, timeZone)).getUTCDay());
+      expect(weekdayOf(localDate(at, timeZone))).toBe(
+        new Date(localDate(at, timeZone)).getUTCDay(),
+      );
       expect(intl.format(at) >= `${date} ${time}`).toBe(true);
       expect(intl.format(at - MINUTE) < `${date} ${time}`).toBe(true);
     }),

@@ -1,4 +1,4 @@
-import { dateOfDayNumber, dayNumber, minutesOf, timeOf, weekdayOfDayNumber } from './calendar';
+import { dateOfDayNumber, dayNumber, minutesOf, timeOf } from './calendar';
 import { DAY, HOUR, MINUTE } from './units';
 import { instantOfWallTime, zoneOffset } from './zone';
 
@@ -10,11 +10,6 @@ export function localDayNumber(instant: number, zone: string): number {
 /** "YYYY-MM-DD". */
 export function localDate(instant: number, zone: string): string {
   return dateOfDayNumber(localDayNumber(instant, zone));
-}
-
-/** 0 is Sunday. */
-export function localWeekday(instant: number, zone: string): number {
-  return weekdayOfDayNumber(localDayNumber(instant, zone));
 }
 
 /** Whole minutes after midnight, as the zone's clocks show them. */

@@ -1,5 +1,5 @@
 import { PROPOSED_SETBACK, type RoomFacts, type SystemMode } from '@roomtide/core/contract';
-import { DAY, HOUR, localDate, localTime, localWeekday } from '@roomtide/core/time';
+import { DAY, HOUR, localDate, localTime, weekdayOf } from '@roomtide/core/time';
 import { HOUSE_TIMEZONE } from '../house';
 import type { Diary } from '../world/past';
 
@@ -32,7 +32,7 @@ export const elmStreetDiary: Diary = (room, at, { schedule }) => {
     return { systemMode, modes: [{ type, startAt: at, endAt: at + lasts, setbackTemp }] };
   }
 
-  const worksLate = time === '19:00' && localWeekday(at, HOUSE_TIMEZONE) === THURSDAY;
+  const worksLate = time === '19:00' && weekdayOf(localDate(at, HOUSE_TIMEZONE)) === THURSDAY;
   if (room.name === 'Office' && worksLate && schedule) {
     const temp = systemMode === 'heating' ? schedule.comfortHeat : schedule.comfortCool;
     return { systemMode, hold: { temp, until: at + 3 * HOUR } };

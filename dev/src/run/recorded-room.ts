@@ -1,8 +1,6 @@
 import { LIMITS, type Estimate, type RoomIcon } from '@roomtide/core/contract';
 import {
-  UNVALUED,
   USUAL_AREA_M2,
-  atOnce,
   periodReport,
   studySeason,
   summariseDays,
@@ -11,6 +9,7 @@ import {
 } from '@roomtide/core/insights';
 import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { localDate } from '@roomtide/core/time';
+import { atOnce, UNVALUED } from './insights';
 
 /** What insights know of a room that has these readings, and whose settings nobody has touched. */
 export function recordedRoom(

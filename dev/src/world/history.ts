@@ -12,7 +12,6 @@ import { changeHome } from '@roomtide/server/foundation/run-change';
 import { loadHomeFacts } from '@roomtide/server/foundation/snapshot';
 import { closeFinishedDays } from '@roomtide/server/services/insights/room-days';
 import { retentionStart } from '@roomtide/server/services/readings/partitions';
-import { importReadings } from '@roomtide/server/services/readings/store';
 import { roomFacts } from '@roomtide/server/foundation/room-facts';
 import { roomName } from '@roomtide/server/foundation/room-name';
 import { windowNotice } from '@roomtide/server/services/windows/notices';
@@ -22,6 +21,7 @@ import { MemoryServer, type RoomSetup } from '../run';
 import type { WindowWatch } from '../run/window-watch';
 import { findClaimedHome } from './claimed-home';
 import type { SavedHouse } from './house';
+import { importReadings } from './import-readings';
 import { relive, type Diary, type MeterState } from './past';
 import type { World } from './world';
 

@@ -1,4 +1,5 @@
-import { atOnce, studySeason } from '@roomtide/core/insights';
+import { studySeason } from '@roomtide/core/insights';
+import { atOnce } from '@roomtide/dev/run/insights';
 import { recordedRoom } from '@roomtide/dev/run/recorded-room';
 import { TODAY, ZONE } from './lived-room';
 

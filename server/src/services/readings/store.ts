@@ -1,10 +1,7 @@
 import { READING_SPAN } from '@roomtide/core/contract';
 import type { FoldedReading } from '@roomtide/core/readings';
 import { HOUR, localHourStart, SECOND, toIso } from '@roomtide/core/time';
-import { type Database, type Queries, runNamed } from '../../database/connection';
-import { withPartitions } from './partitions';
-
-const IMPORT_BATCH = 20_000;
+import { type Queries, runNamed } from '../../database/connection';
 
 function mergedMean(column: string): string {
   return `${column} = coalesce(
@@ -22,7 +19,7 @@ function mergedSeconds(column: string): string {
     then least(${stored} + ${added}, ${READING_SPAN / SECOND}) end`;
 }
 
-const INSERT_READINGS = `
+export const INSERT_READINGS = `
   insert into readings (room_id, at, temp, humidity, target, outdoor, sun, samples,
     active_seconds, open_seconds, estimated, system_mode, reason)
   select "roomId", to_timestamp(at / 1000), temp, humidity, target, outdoor, sun, samples,
@@ -94,23 +91,4 @@ export async function storeReadings(
     values: [JSON.stringify(added)],
   });
   await rollUpHours(queries, timezone, added);
-}
-
-/** Stores a long history of one home, leaving readings that exist as they are. */
-export async function importReadings(
-  db: Database,
-  timezone: string,
-  history: Omit<FoldedReading, 'samples' | 'sun' | 'openSeconds' | 'estimated'>[],
-): Promise<void> {
-  for (let start = 0; start < history.length; start += IMPORT_BATCH) {
-    const batch = history
-      .slice(start, start + IMPORT_BATCH)
-      .map((reading) => ({ estimated: false, ...reading, samples: reading.temp === null ? 0 : 1 }));
-    await withPartitions(
-      db,
-      batch.map(({ at }) => at),
-      () => db.$client.query(`${INSERT_READINGS} on conflict do nothing`, [JSON.stringify(batch)]),
-    );
-    await rollUpHours(db, timezone, batch);
-  }
 }
