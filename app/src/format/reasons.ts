@@ -70,10 +70,6 @@ export function stretchSign(
   return { ...REASONS.warmOnTime, label: isAway ? onReturn : label, tone: systemMode };
 }
 
-export function isWarmUp(reason: Reason): boolean {
-  return reason === 'earlyStart' || reason === 'warmOnTime';
-}
-
 /** Nothing in it can cool, so a cooling target would be an empty promise. */
 export function isResting({ noValve, why }: Room, season: SystemMode): boolean {
   return season === 'cooling' && noValve && why.reason !== 'off';

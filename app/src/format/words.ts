@@ -1,11 +1,8 @@
+import { formatList } from '@roomtide/core/words';
+
 /** "1 room", "3 rooms". */
 export function plural(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
-}
-
-/** "Kitchen, Hall and Office". Hermes has no `Intl.ListFormat`. */
-export function formatList(items: readonly string[]): string {
-  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 }
 
 const LONGEST_LIST = 130;
@@ -14,10 +11,6 @@ const LONGEST_LIST = 130;
 export function formatNames(names: readonly string[]): string {
   const all = formatList(names);
   return all.length > LONGEST_LIST ? `${names[0]} and ${names.length - 1} more` : all;
-}
-
-export function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "123 456", which is easier to read out than "123456". */

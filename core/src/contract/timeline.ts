@@ -117,5 +117,6 @@ export const roomFactsSchema = z.object({
   }),
 });
 export type RoomFacts = z.infer<typeof roomFactsSchema>;
+export type EarlyStart = RoomFacts['earlyStart'];
 export type ScheduleFacts = NonNullable<RoomFacts['schedule']>;
 export type ScheduleBlock = ScheduleFacts['blocks'][number];

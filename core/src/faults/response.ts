@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { SystemMode } from '../contract';
+import { clamp } from '../rounding';
+import { energySign } from '../schedule';
 import { DAY, HOUR } from '../time';
 import type { Moment } from './moment';
 
@@ -53,8 +55,7 @@ function followFailure(failure: Failure, level: number, { at, wanted }: Moment):
 /** `excused`: something else is known to keep heat or cold from the room. */
 export function followResponse(before: Response, moment: Moment, excused: boolean): Response {
   const { at, elapsed, temp, target, wanted, systemMode } = moment;
-  const toLevel = (degrees: number): number =>
-    Math.round(degrees * (systemMode === 'heating' ? 100 : -100));
+  const toLevel = (degrees: number): number => Math.round(degrees * 100 * energySign(systemMode));
   const level = toLevel(temp);
   const limits = LIMITS[systemMode];
   const failure = before.failure && followFailure(before.failure, level, moment);
@@ -69,7 +70,7 @@ export function followResponse(before: Response, moment: Moment, excused: boolea
   if (failure) return { ...before, stall, failure: { ...failure, strainedAt: at } };
   if (gained) return { stall, failure, slowest: Math.max(lasted, before.slowest * FORGETTING) };
 
-  const patience = Math.min(MOST_PATIENCE, Math.max(limits.patience, 2 * before.slowest));
+  const patience = clamp(2 * before.slowest, limits.patience, MOST_PATIENCE);
   if (lasted < patience) return { ...before, stall, failure };
   return { ...before, stall, failure: { missed: toLevel(target), strainedAt: at, climb: null } };
 }

@@ -6,7 +6,7 @@ import {
   type Segment,
   type SystemMode,
 } from '../contract';
-import { asksMore, clampTarget, hidesSchedule } from '../schedule';
+import { asksMore, clampTarget, hidesSchedule, isWarmUp } from '../schedule';
 import { DAY, HOUR, WEEK } from '../time';
 
 /** A person's turn of a wall dial, which stands over the plan. */
@@ -89,9 +89,7 @@ export function turnEnd(
     ? coming.filter(([, , reason]) => !hidesSchedule(reason)).slice(1)
     : coming;
   const shown = changes.find(
-    ([, next, reason]) =>
-      (reason !== 'earlyStart' && reason !== 'warmOnTime') ||
-      asksMore(systemMode, next ?? target, target),
+    ([, next, reason]) => !isWarmUp(reason) || asksMore(systemMode, next ?? target, target),
   )?.[0];
   const end = Math.min(told ?? Infinity, shown ?? Infinity);
   return end <= now + WEEK ? end : now + LIMITS.maxHoldHours * HOUR;

@@ -1,10 +1,10 @@
 import { LEAST_COVERAGE, type InsightPeriod, type PeriodChange } from '../contract';
 import { roundTo } from '../rounding';
+import { energySign } from '../schedule';
 import { degreesAsked } from './heat-balance';
 import { PERIOD_DAYS } from './history';
 import { meanBy, sumBy } from './numbers';
 import type { DayRange } from './room-hours';
-import { energySign } from './season';
 import { livedWeek, type Settings } from './settings';
 import { stepwise, type Steps } from './steps';
 import {

@@ -1,9 +1,9 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel series of one length */
 import type { SystemMode } from '../contract';
+import { energySign } from '../schedule';
 import { meanBy, meanOfKnown } from './numbers';
 import { regress } from './regression';
 import type { RoomHours } from './room-hours';
-import { energySign } from './season';
 
 /** What rooms are usually like. A room's own days outweigh this within a few weeks. */
 export const USUAL = {

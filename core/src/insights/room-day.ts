@@ -7,10 +7,10 @@ import {
 import type { Reason, SystemMode } from '../contract';
 import type { FoldedReading } from '../readings';
 import { roundTo } from '../rounding';
+import { energySign } from '../schedule';
 import { MINUTE, SECOND, dateOfDayNumber, localDayNumber, localMinutes } from '../time';
 import { meanBy, sumBy } from './numbers';
 import { packHours, type HourlyMeasure } from './packed-hours';
-import { energySign } from './season';
 
 const READING_MINUTES = READING_SPAN / MINUTE;
 /** These follow the weather or a window, so they say nothing about what the household chose. */

@@ -1,10 +1,10 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- parallel series of one length */
 import type { SystemMode } from '../contract';
+import { energySign } from '../schedule';
 import { dayNumber } from '../time';
 import { meanOfKnown } from './numbers';
 import { unpackHours, type HourlyMeasure } from './packed-hours';
 import type { RoomDay } from './room-day';
-import { energySign } from './season';
 
 /** Output goes with the gap between water and room. These lie between floors' and radiators'. */
 const RATING = { heating: { water: 45, room: 21 }, cooling: { water: 16, room: 25 } };

@@ -3,11 +3,6 @@ import type { RoomDay } from './room-day';
 
 const MIN_RUNTIME_MINUTES = 30;
 
-/** +1 where a warmer room takes more energy, −1 where a cooler one does. */
-export function energySign(season: SystemMode): 1 | -1 {
-  return season === 'heating' ? 1 : -1;
-}
-
 export function otherSeason(season: SystemMode): SystemMode {
   return season === 'heating' ? 'cooling' : 'heating';
 }

@@ -1,10 +1,9 @@
 import { SCHEDULE_STEP_MINUTES, type ScheduleFacts, type SystemMode } from '../contract';
-import { newRoomFacts, timeline } from '../schedule';
+import { energySign, newRoomFacts, timeline } from '../schedule';
 import { DAY, HOUR, MINUTE, MINUTES_PER_DAY, WEEK, minutesOf } from '../time';
 import type { RecordedRoom } from './history';
 import { unknowns } from './numbers';
 import type { RoomHours } from './room-hours';
-import { energySign } from './season';
 
 const A_SUNDAY = 3 * DAY;
 const SLOT = SCHEDULE_STEP_MINUTES * MINUTE;

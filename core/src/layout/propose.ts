@@ -7,6 +7,7 @@ import {
   type RoomIcon,
   type Sorting,
 } from '../contract';
+import { capitalise } from '../words';
 import { hasDial, isActuator, isInUse, isNew, suitsRole } from './fitness';
 import {
   APPLIANCE_WORDS,
@@ -76,8 +77,7 @@ function placeIn({ id, name, vendor, model }: HomeDevice): string {
     afterPlace = /^\d{1,2}$/.test(key) ? afterPlace : isStorey || !(isOwn || FILLER_WORD.test(key));
     if (afterPlace) kept.push(word);
   }
-  const place = kept.join(' ');
-  return place.charAt(0).toUpperCase() + place.slice(1);
+  return capitalise(kept.join(' '));
 }
 
 function isOnAnAppliance(device: HomeDevice): boolean {

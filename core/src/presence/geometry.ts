@@ -1,4 +1,5 @@
 import type { Coordinates } from '../contract';
+import { clamp } from '../rounding';
 
 /** Metres on a flat map, which is exact enough across a town. */
 export interface Offset {
@@ -22,7 +23,7 @@ export function offsetBetween(from: Coordinates, to: Coordinates): Offset {
 
 export function movedBy(from: Coordinates, { east, north }: Offset): Coordinates {
   return {
-    lat: Math.max(-90, Math.min(90, from.lat + north / METRES_PER_DEGREE)),
+    lat: clamp(from.lat + north / METRES_PER_DEGREE, -90, 90),
     lon: wrapLongitude(from.lon + east / metresPerDegreeEast(from.lat)),
   };
 }

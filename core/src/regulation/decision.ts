@@ -1,4 +1,5 @@
-import { directionOf, type Course } from '../room-model';
+import { type Course } from '../room-model';
+import { energySign } from '../schedule';
 import { MINUTE } from '../time';
 import { SHORTEST_PHASE, SWING, cycleOf, shortestPhase, type Phase } from './cycle';
 import { prospectOf, shortfall, type Checkpoint, type Task } from './prospect';
@@ -54,7 +55,7 @@ class Look {
 
   easing(): Decision['easing'] {
     const { room, task, cycle, prospect } = this;
-    if (directionOf(room.systemMode) * (room.temp - task.target) > SWING || this.wouldRun(prospect))
+    if (energySign(room.systemMode) * (room.temp - task.target) > SWING || this.wouldRun(prospect))
       return null;
     if (this.wouldRun(prospect.map(({ after, surplus }) => ({ after, surplus, relief: 0 }))))
       return 'coasting';
@@ -71,7 +72,7 @@ class Look {
 }
 
 export function decide(room: Course, task: Task, phase: Phase): Decision {
-  const surplus = directionOf(room.systemMode) * (room.temp - task.target);
+  const surplus = energySign(room.systemMode) * (room.temp - task.target);
   if (
     Math.abs(surplus) > FAR &&
     (phase.newTarget || phase.elapsed >= SHORTEST_PHASE + phase.delay)

@@ -1,12 +1,5 @@
-import {
-  copyOf,
-  directionOf,
-  effectAfter,
-  glide,
-  spanOf,
-  type Course,
-  type Outside,
-} from '../room-model';
+import { copyOf, effectAfter, glide, spanOf, type Course, type Outside } from '../room-model';
+import { energySign } from '../schedule';
 import { MINUTE } from '../time';
 import { SWING } from './cycle';
 import type { Situation } from './situation';
@@ -52,7 +45,7 @@ export function prospectOf(
   { target, coming, weather }: Task,
   cycle: number,
 ): Checkpoint[] {
-  const direction = directionOf(room.systemMode);
+  const direction = energySign(room.systemMode);
   const course = copyOf(room);
   const step = Math.ceil(cycle / STEPS.perCycle / MINUTE) * MINUTE;
   const span = spanOf(step);

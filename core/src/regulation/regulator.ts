@@ -11,6 +11,7 @@ import {
   weatherAhead,
   type RoomModel,
 } from '../room-model';
+import { clamp } from '../rounding';
 import { MINUTE } from '../time';
 import { REST, decide, type Decision } from './decision';
 import type { Situation } from './situation';
@@ -72,7 +73,7 @@ function tallied(
   next.flowed += (delivered ?? Number(previous.demand !== 'idle')) * (now - previous.steppedAt);
   next.disturbed ||= windowOpen || delivered === null;
   if (next.awaitingFlow && delivered) {
-    const waited = Math.min(LONGEST_DELAY, Math.max(0, previous.steppedAt - previous.since));
+    const waited = clamp(previous.steppedAt - previous.since, 0, LONGEST_DELAY);
     next.delay += DELAY_LEARNING_RATE * (waited - next.delay);
     next.awaitingFlow = false;
   }

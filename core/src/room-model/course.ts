@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- vectors of fixed lengths */
 import { z } from 'zod';
-import { systemModeSchema, type SystemMode } from '../contract';
+import { systemModeSchema } from '../contract';
+import { energySign } from '../schedule';
 import { DAY, HOUR, MINUTE } from '../time';
 import type { Outside } from './outside';
 import { HEAT_LAGS, HEAT_TERMS, HOURS, POWER_LAG, TERM, TERM_COUNT, inSeries } from './terms';
@@ -26,10 +27,6 @@ export interface Span extends Record<keyof typeof HOURS, number> {
   length: number;
   hours: number;
   heat: number[];
-}
-
-export function directionOf(systemMode: SystemMode): 1 | -1 {
-  return systemMode === 'heating' ? 1 : -1;
 }
 
 function newSpan(length: number): Span {
@@ -101,7 +98,7 @@ export function putAt(course: Course, term: number, temp: number): void {
 export function glide(course: Course, span: Span, flow: number, outside: Outside): void {
   const { weights, heat } = course;
   const { hours } = span;
-  const drive = flow * directionOf(course.systemMode);
+  const drive = flow * energySign(course.systemMode);
   const sun = outside.sunWm2 / 1000;
   const behind = (heat[POWER_LAG]! - drive) * span.heat[POWER_LAG]! * HEAT_LAGS[POWER_LAG]!;
   factors[TERM.drift] = span.drift * HOURS.drift;

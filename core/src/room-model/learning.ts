@@ -1,3 +1,4 @@
+import { clamp } from '../rounding';
 import { DAY, HOUR, MINUTE } from '../time';
 import { addDoubt, correct, doubtOf, keepAtLeast, passDoubtToLevel, scaleDoubt } from './belief';
 import { factors, glide, putAt, spanOf, tempOf, type Span } from './course';
@@ -59,7 +60,7 @@ function takeLesson(model: RoomModel, { temp, variance }: Evidence): void {
   for (const { term, least } of TRAITS) keepAtLeast(course.weights, doubt, term, least);
   course.temp = tempOf(course);
   const unrest = model.unrest * (1 + UNREST.learningRate * (surprise - 1));
-  model.unrest = Math.min(UNREST.most, Math.max(UNREST.least, unrest));
+  model.unrest = clamp(unrest, UNREST.least, UNREST.most);
 }
 
 /** Starts from a reading that has no known bearing on the one before. */

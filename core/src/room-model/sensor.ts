@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clamp } from '../rounding';
 import { MINUTE } from '../time';
 
 export const sensorSchema = z.object({
@@ -60,7 +61,7 @@ export function listen(
   if (sensor.step < FINE_STEP || at - sensor.believedAt >= HEARTBEAT) {
     return { sensor: { ...sensor, believedAt: at }, evidence: { temp: reading, variance } };
   }
-  const temp = Math.min(reading + sensor.step, Math.max(reading - sensor.step, expected));
+  const temp = clamp(expected, reading - sensor.step, reading + sensor.step);
   return { sensor, evidence: temp === expected ? null : { temp, variance } };
 }
 

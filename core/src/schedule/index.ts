@@ -12,3 +12,4 @@ export * from './temperatures';
 export * from './templates';
 export { currentAndNext, timeline } from './timeline';
 export * from './usage';
+export { isWarmUp } from './warm-ups';

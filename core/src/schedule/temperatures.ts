@@ -6,6 +6,7 @@ import {
   type ScheduleTemps,
   type SystemMode,
 } from '../contract';
+import { clamp } from '../rounding';
 import { DEFAULT_SCHEDULE } from './defaults';
 
 export const FROST_FLOOR = 7;
@@ -41,7 +42,7 @@ export function clampTarget(
   temp: number,
   { minTarget, maxTarget }: Pick<RoomFacts, 'minTarget' | 'maxTarget'>,
 ): number {
-  return Math.min(maxTarget, Math.max(minTarget, temp));
+  return clamp(temp, minTarget, maxTarget);
 }
 
 export function roundTarget(temp: number): number {
@@ -53,6 +54,11 @@ export function mayRun(
   systemMode: SystemMode,
 ): boolean {
   return systemMode === 'heating' ? room.allowHeating : room.allowCooling;
+}
+
+/** +1 where a warmer room takes more energy, −1 where a cooler one does. */
+export function energySign(season: SystemMode): 1 | -1 {
+  return season === 'heating' ? 1 : -1;
 }
 
 /** Whether the first temperature takes more energy than the second. */

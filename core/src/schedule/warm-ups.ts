@@ -1,9 +1,7 @@
-import type { PlannedStart, RoomFacts } from '../contract';
+import type { EarlyStart, PlannedStart, Reason, RoomFacts } from '../contract';
 import { DAY, HOUR, MINUTE } from '../time';
 import { comfortPeriods, scheduledTemp } from './comfort-periods';
 import { NO_EARLY_START } from './defaults';
-
-type EarlyStart = RoomFacts['earlyStart'];
 
 /** So that a station that has lost its server still has its rooms warm on time. */
 const REPEAT_DAYS = 6;
@@ -14,6 +12,10 @@ interface WarmUp {
   start: number;
   target: number;
   reason: PlannedStart['reason'];
+}
+
+export function isWarmUp(reason: Reason): reason is PlannedStart['reason'] {
+  return reason === 'earlyStart' || reason === 'warmOnTime';
 }
 
 /** The lead for cold weather is for heating alone. */

@@ -1,12 +1,10 @@
-import type { PlannedStart, RoomFacts } from '../contract';
+import type { EarlyStart, PlannedStart, RoomFacts } from '../contract';
 import { outsideAt, weatherAhead, type RoomModel } from '../room-model';
 import { NO_EARLY_START, comfortStarts, homecomings, timeline } from '../schedule';
 import { DAY, HOUR, MINUTE } from '../time';
 import { warmUpLead } from './lead';
 import { isStepUp, nextWarmUp } from './next-warm-up';
 import { coldLeadMinutes, nextColdLeadChange, outlookAt, type Forecast } from './outdoor';
-
-type EarlyStart = RoomFacts['earlyStart'];
 
 /** Warm-ups are planned this far ahead, so none is longer. */
 const HORIZON = DAY;

@@ -1,14 +1,7 @@
 import { READING_SPAN, type Stretch } from '../contract';
 import { simulate } from '../regulation';
-import {
-  copyOf,
-  directionOf,
-  glide,
-  spanOf,
-  type Course,
-  type Outside,
-  type RoomModel,
-} from '../room-model';
+import { copyOf, glide, spanOf, type Course, type Outside, type RoomModel } from '../room-model';
+import { energySign } from '../schedule';
 import { MINUTE } from '../time';
 
 /** The room is to be this near its target, and to be able to stay there for this long. */
@@ -48,7 +41,7 @@ function runFlatOut(course: Course, until: number, weather: WarmUp['weather']): 
 /** The lead that has the room warm in time, or else the longest, which is then `late`. */
 export function warmUpLead(model: RoomModel, warmUp: WarmUp): { lead: number; late: boolean } {
   const { earliest, comfortAt, comfortTemp } = warmUp;
-  const direction = directionOf(model.course.systemMode);
+  const direction = energySign(model.course.systemMode);
   const targets = warmUp.timeline.map(({ at, target }) => [at, target] as const);
   const weather = (at: number): Outside => {
     const { tempC, sunWm2 } = warmUp.weather(at);

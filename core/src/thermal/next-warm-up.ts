@@ -1,5 +1,5 @@
 import type { PlannedStart, Reason, RoomFacts, RoomPrediction, Stretch } from '../contract';
-import { asksMore, timeline } from '../schedule';
+import { asksMore, isWarmUp, timeline } from '../schedule';
 import { DAY, toIso } from '../time';
 
 /** A coming step up in a room's target. Without an early start, `startAt` is `comfortAt`. */
@@ -25,7 +25,7 @@ export function nextWarmUp(facts: RoomFacts, now: number): WarmUpTime | null {
     const { at, reason } = stretch;
     const before = stretches[index - 1];
     if (at <= now || !before || !WARMED_FOR.includes(reason)) continue;
-    if (before.reason === 'earlyStart' || before.reason === 'warmOnTime') {
+    if (isWarmUp(before.reason)) {
       return { startAt: before.at, comfortAt: at, reason: before.reason };
     }
     const fromLess =

@@ -4,4 +4,5 @@ export * from './data-kept';
 export * from './energy';
 export * from './estimates';
 export * from './numbers';
+export * from './text';
 export * from './windows';

@@ -1,3 +1,4 @@
+import { formatList } from '@roomtide/core/words';
 import escapeHtml from 'escape-html';
 import type { ConsentOffer } from '../services/voice/consent';
 import { cancelAddress, type LinkRequest } from '../services/voice/oauth';
@@ -63,7 +64,7 @@ export function codePage(request: LinkRequest, email: string, problem?: string):
 
 function otherLinksChoice(partner: string, { homes, links }: ConsentOffer): string {
   if (homes.length === 1 || links.length === 0) return '';
-  const linked = new Intl.ListFormat('en-GB').format(links.map(({ homeName }) => homeName));
+  const linked = formatList(links.map(({ homeName }) => homeName));
   return `<p>You have already linked <strong>${escapeHtml(linked)}</strong>. One account controls
       one home, so this link takes over.</p>
     <label class="choice"><input type="checkbox" name="keepsOtherLinks">Keep other homes linked:

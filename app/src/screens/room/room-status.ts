@@ -1,7 +1,8 @@
 import type { Room, SystemMode } from '@roomtide/core/contract';
+import { isWarmUp } from '@roomtide/core/schedule';
 import { DAY } from '@roomtide/core/time';
 import { formatDate, formatTarget, formatTime, SEASONS } from '../../format';
-import { ON_TIME, isResting, isWarmUp } from '../../format/reasons';
+import { ON_TIME, isResting } from '../../format/reasons';
 
 /** A card's line about the target: "21.0° until 22:00". */
 export function targetSummary(room: Room, season: SystemMode, zone: string, now: number): string {

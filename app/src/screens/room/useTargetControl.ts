@@ -1,4 +1,5 @@
 import { LIMITS, NOT_CONFIRMED_MESSAGE, type Room } from '@roomtide/core/contract';
+import { clamp } from '@roomtide/core/rounding';
 import { HOUR } from '@roomtide/core/time';
 import { notifyManager } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -26,7 +27,7 @@ export interface TargetControl {
 function hoursLeft({ hold }: Room, now: number): number | null {
   if (!hold || hold.kind === 'nextSchedule') return null;
   const hours = Math.round((Date.parse(hold.until) - now) / HOUR);
-  return Math.min(LIMITS.maxHoldHours, Math.max(1, hours));
+  return clamp(hours, 1, LIMITS.maxHoldHours);
 }
 
 export function askedTarget(pending: RoomCommand | null): number | undefined {

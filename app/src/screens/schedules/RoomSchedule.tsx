@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home, Reason, Room } from '@roomtide/core/contract';
+import { isWarmUp } from '@roomtide/core/schedule';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { useSchedules } from '../../api/schedules';
 import { useOnline } from '../../api/useOnline';
 import { ListGroup, ListRow, Section } from '../../components';
 import { formatDayAt, formatTemp } from '../../format';
-import { holdSign, isWarmUp, ON_TIME, REASONS } from '../../format/reasons';
+import { holdSign, ON_TIME, REASONS } from '../../format/reasons';
 import { useNow } from '../../store/useNow';
 import { ChooseScheduleSheet } from './ChooseScheduleSheet';
 

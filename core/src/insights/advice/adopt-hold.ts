@@ -7,12 +7,11 @@ import {
   type ScheduleBlock,
   type WeeklyHold,
 } from '../../contract';
-import { WEEKDAYS, clampTarget, levelTemp } from '../../schedule';
+import { energySign, WEEKDAYS, clampTarget, levelTemp } from '../../schedule';
 import { timeOf, weekdayOf } from '../../time';
 import { daysBefore, within } from '../history';
 import { sumBy } from '../numbers';
 import type { HeldSpan, RoomDay } from '../room-day';
-import { energySign } from '../season';
 import { scheduledWeek, slotOf } from '../settings';
 import type { LearnedRoom } from '../study';
 import type { Idea, ScheduleInUse } from './idea';

@@ -1,8 +1,8 @@
 import { median } from 'simple-statistics';
 import { ADVISED_AIRING_MINUTES, type Advice } from '../../contract';
+import { energySign } from '../../schedule';
 import { sumBy } from '../numbers';
 import type { Airing } from '../room-day';
-import { energySign } from '../season';
 import type { LearnedRoom, SeasonStudy } from '../study';
 
 const LONG_AIRING_MINUTES = 25;

@@ -1,8 +1,7 @@
 import type { Schedule } from '../../contract';
-import { blocksPastEco, withLevelTemp } from '../../schedule';
+import { blocksPastEco, energySign, withLevelTemp } from '../../schedule';
 import { minutesOf } from '../../time';
 import { sumBy } from '../numbers';
-import { energySign } from '../season';
 import type { Idea, ScheduleInUse } from './idea';
 
 const HOURS_PER_WEEK = 7 * 24;

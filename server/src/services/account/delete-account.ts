@@ -1,3 +1,4 @@
+import { formatList } from '@roomtide/core/words';
 import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { type Queries, transaction } from '../../database/connection';
@@ -44,7 +45,7 @@ export function deleteAccount(context: Context, user: UserRow): Promise<void> {
     const joined = await listHomes(tx, user.id);
     const owned = joined.filter(({ role }) => role === 'owner').map(({ name }) => name);
     if (owned.length > 0) {
-      const names = new Intl.ListFormat('en-GB').format(owned);
+      const names = formatList(owned);
       throw conflict('owns_home', `First transfer or delete ${names}`);
     }
     if (joined.some(({ id }) => !lockedIds.includes(id))) {

@@ -1,5 +1,6 @@
 import { LIMITS, type User } from '@roomtide/core/contract';
 import { DAY, toIso } from '@roomtide/core/time';
+import { capitalise } from '@roomtide/core/words';
 import { eq, sql } from 'drizzle-orm';
 import { only, prepared, type Queries } from '../../database/connection';
 import type { Session } from '../../foundation/caller';
@@ -21,7 +22,7 @@ function nameFromAddress(email: string): string {
     .replace(/[+@].*/, '')
     .split(/[._-]+/)
     .filter(Boolean);
-  const name = words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ');
+  const name = words.map(capitalise).join(' ');
   return name.slice(0, LIMITS.nameLength) || 'Someone';
 }
 

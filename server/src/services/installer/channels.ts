@@ -1,4 +1,5 @@
 import type { RoomIcon } from '@roomtide/core/contract';
+import { formatList } from '@roomtide/core/words';
 import { and, eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName, roomName } from '../../foundation/room-name';
@@ -33,8 +34,7 @@ export async function assignChannel(
   const onIt = (await loadPlacedDevices(tx, home.id)).filter(
     (device) => device.channelId === channelId,
   );
-  const moved =
-    new Intl.ListFormat('en-GB').format(onIt.map(({ name }) => name)) || `the ${channel.type}`;
+  const moved = formatList(onIt.map(({ name }) => name)) || `the ${channel.type}`;
   return {
     title: `Channel ${channel.number} moved`,
     did: `moved ${moved} on channel ${channel.number} from ${place(from)} to ${place(to)}.`,

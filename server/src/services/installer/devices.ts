@@ -1,5 +1,6 @@
 import { type DeviceEdit, unitOf } from '@roomtide/core/contract';
 import { canReplace, isInUse, isThermometer } from '@roomtide/core/layout';
+import { formatList } from '@roomtide/core/words';
 import type { HomeChange } from '../../foundation/home-change';
 import { requireOwnName } from '../../foundation/room-name';
 import { type DeviceRow, devices } from '../../models/devices';
@@ -123,7 +124,7 @@ export async function changeDevice(
   if (differences.length === 0) return null;
   return {
     title: `${device.name} ${isAt(device, to) ? 'changed' : 'moved'}`,
-    did: `changed ${device.name}: ${new Intl.ListFormat('en-GB').format(differences)}.`,
+    did: `changed ${device.name}: ${formatList(differences)}.`,
     roomId: to.roomId ?? device.roomId ?? undefined,
   };
 }

@@ -1,5 +1,6 @@
 import type { RoomSettings, SystemMode } from '@roomtide/core/contract';
 import { mayRun } from '@roomtide/core/schedule';
+import { formatList } from '@roomtide/core/words';
 import { eq } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
 import { roomName } from '../../foundation/room-name';
@@ -70,7 +71,7 @@ export async function setRoomSettings(
   }
   return {
     title: `Settings of ${roomName(room)} changed`,
-    did: `changed ${new Intl.ListFormat('en-GB').format(differences)}.`,
+    did: `changed ${formatList(differences)}.`,
     roomId,
   };
 }
