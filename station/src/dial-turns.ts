@@ -21,20 +21,20 @@ const turnSchema = z.object({
   /** The report that tells the server. */
   seq: z.int(),
 });
-type Turn = z.infer<typeof turnSchema>;
+type StoredTurn = z.infer<typeof turnSchema>;
 
 /** Turns of wall dials, which stand over the plan until they end or it takes them into account. */
 export class DialTurns {
   private constructor(
     private readonly disk: Disk,
-    private turns: Turn[],
+    private turns: StoredTurn[],
   ) {}
 
   static async open(disk: Disk): Promise<DialTurns> {
     return new DialTurns(disk, (await disk.load(FILE, z.array(turnSchema))) ?? []);
   }
 
-  get standing(): readonly Turn[] {
+  get standing(): readonly StoredTurn[] {
     return this.turns;
   }
 
@@ -69,7 +69,7 @@ export class DialTurns {
     this.replace(this.turns.map((turn) => ({ ...turn, at: turn.at && Math.max(0, turn.at + by) })));
   }
 
-  private replace(turns: Turn[]): void {
+  private replace(turns: StoredTurn[]): void {
     if (turns.length > 0 || this.turns.length > 0) void this.disk.save(FILE, turns);
     this.turns = turns;
   }

@@ -2,7 +2,7 @@ import {
   MAX_FOUND_DEVICES,
   type DeviceReading,
   type DeviceStatus,
-  type Network,
+  type NetworkMessage,
   type Plan,
 } from '@roomtide/core/contract';
 import { SECOND } from '@roomtide/core/time';
@@ -31,7 +31,7 @@ export class NetworkKeeper {
   };
 
   /** Nothing until the network has listed its devices, since a short list would mean that some left. */
-  describe(): Network | undefined {
+  describe(): NetworkMessage | undefined {
     const { devices, time } = this;
     if (!devices.isListComplete()) return undefined;
     const pairingUntil = shiftInstant(devices.networkOpenUntil(), time.offset);

@@ -18,7 +18,7 @@ export * from './notifications';
 export * from './readings';
 export * from './rooms';
 export * from './route';
-export * from './routes';
+export * from './route-table';
 export * from './schedules';
 export * from './setup';
 export * from './station';

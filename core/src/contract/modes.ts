@@ -34,7 +34,7 @@ const homeTimeSchema = z.object({
   date: localDateSchema,
   time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 08:30'),
 });
-export type HomeTime = z.infer<typeof homeTimeSchema>;
+
 const holidayEdgeSchema = z.union([homeTimeSchema, dateTimeSchema], 'Enter a date and time');
 export type HolidayEdge = z.infer<typeof holidayEdgeSchema>;
 

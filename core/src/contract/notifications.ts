@@ -30,7 +30,6 @@ const notificationSettingsSchema = z.record(mutableTypeSchema, z.boolean().defau
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 const mailSettingsSchema = z.record(mailedTypeSchema, z.boolean());
-export type MailSettings = z.infer<typeof mailSettingsSchema>;
 
 export const notificationRoutes = defineRoutes({
   listNotifications: {

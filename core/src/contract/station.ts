@@ -48,17 +48,17 @@ const helloSchema = z.object({
 export type Hello = z.infer<typeof helloSchema>;
 
 /** The whole network, on signing in and at each change. Never sent before the network has listed it. */
-const networkSchema = z.object({
+const networkMessageSchema = z.object({
   type: z.literal('devices'),
   devices: z.array(foundDeviceSchema).max(MAX_FOUND_DEVICES),
   /** Until when the network is really open to new devices. */
   pairingUntil: instantSchema.nullable(),
 });
-export type Network = z.infer<typeof networkSchema>;
+export type NetworkMessage = z.infer<typeof networkMessageSchema>;
 
 export const stationMessageSchema = z.discriminatedUnion('type', [
   helloSchema,
-  networkSchema,
+  networkMessageSchema,
   /** Oldest first, and one message at a time: the next follows `reports.ack`. */
   z.object({
     type: z.literal('reports'),

@@ -14,7 +14,7 @@ type Overheating = z.infer<typeof overheatingSchema>;
 
 export const NOT_OVERHEATING: Overheating = { askedFor: 0, lasted: 0, failingAt: null };
 
-export interface Surroundings {
+export interface HeatSources {
   timezone: string;
   outdoor: number | null;
   /** Some room has lately called for heat, so there is hot water to leak through a valve. */
@@ -33,7 +33,7 @@ const SUN = { from: 9, until: 19, weight: 0.25 };
 /** The boiler may rest all night, so that the room calls for heat each morning with nothing mended. */
 const MENDED_AFTER = { calling: 18 * HOUR, idle: 36 * HOUR };
 
-function isUnexplained(temp: number, around: Surroundings): boolean {
+function isUnexplained(temp: number, around: HeatSources): boolean {
   const { isHeatingWeather, outdoor, coolest } = around;
   const standsOut = coolest === null || temp - coolest >= EXCESS;
   return isHeatingWeather && standsOut && (outdoor === null || outdoor < WARM_OUTSIDE);
@@ -42,7 +42,7 @@ function isUnexplained(temp: number, around: Surroundings): boolean {
 export function followOverheating(
   before: Overheating,
   { at, elapsed, temp, target, wanted, systemMode }: Moment,
-  around: Surroundings,
+  around: HeatSources,
 ): Overheating {
   if (systemMode !== 'heating') return NOT_OVERHEATING;
   const sunk = before.askedFor - (COOLING_PER_HOUR * (elapsed ?? 0)) / HOUR;

@@ -6,9 +6,9 @@ import {
   followOverheating,
   NOT_OVERHEATING,
   overheatingSchema,
-  type Surroundings,
+  type HeatSources,
 } from './overheating';
-import { followResponse, responseSchema, UNKNOWN_RESPONSE } from './response';
+import { followResponse, responseSchema, UNKNOWN_RESPONSE } from './valve-response';
 import { followStillness, NEVER_HEARD, stillnessSchema } from './stillness';
 
 /** All that is remembered of a room's samples to find its faults: plain JSON of a fixed size. */
@@ -35,7 +35,7 @@ const FROST_BELOW = 5;
 const THAWED_AT = 6;
 const LONGEST_GAP = HOUR / 2;
 
-interface Circumstances extends Surroundings {
+interface Circumstances extends HeatSources {
   at: number;
   systemMode: SystemMode;
   /** A known fault keeps heat and cold from the room. */

@@ -9,7 +9,7 @@ const REMEMBERED_FOR = 2 * HOUR;
 
 export type ReadDevice = (deviceId: string) => DeviceReading;
 
-export type Climate = Pick<
+export type RoomClimate = Pick<
   RoomSample,
   | 'temp'
   | 'measuredAt'
@@ -23,7 +23,7 @@ export type Climate = Pick<
   | 'batteryLow'
 >;
 
-export function unknownClimate(sensorLost: boolean): Climate {
+export function unknownClimate(sensorLost: boolean): RoomClimate {
   return {
     temp: null,
     measuredAt: null,
@@ -51,7 +51,7 @@ export function climateOf(
   trusts: Record<string, Trust>,
   wasLost: boolean,
   now: number,
-): Climate {
+): RoomClimate {
   const climate = unknownClimate(false);
   let mayYetSpeak = false;
   for (const { id, kind, offset = 0 } of thermometers) {

@@ -10,7 +10,7 @@ import { regulate } from '../regulation';
 import { expectedRate, outsideAt } from '../room-model';
 import { roundTo } from '../rounding';
 import { FROST_FLOOR } from '../schedule';
-import { climateOf, unknownClimate, type Climate, type ReadDevice } from './climate';
+import { climateOf, unknownClimate, type RoomClimate, type ReadDevice } from './climate';
 import { flowOf, NO_FLOW, type Flow } from './flow';
 import type { Fitting, RoomFittings } from './layout';
 import { roomMemoryIn, type HouseMemory, type RoomMemory } from './memory';
@@ -43,7 +43,7 @@ export interface Surroundings {
 
 /** One room: what it measures, what it wants, and what it really gets. */
 export class RoomControl {
-  climate: Climate;
+  climate: RoomClimate;
   flow: Flow = NO_FLOW;
   /** The regulator calls for heat or cold. */
   wanted = false;
@@ -256,7 +256,7 @@ export class RoomControl {
     return this.planned;
   }
 
-  private guarded(aim: Aim, climate: Climate, at: number, outdoor: number | null): Aim {
+  private guarded(aim: Aim, climate: RoomClimate, at: number, outdoor: number | null): Aim {
     const { plan, room } = this.setup;
     const { systemMode, outlook = [] } = plan;
     const { temp, measuredAt, heldFor, thermometer, offset, humidity, contactOpen } = climate;

@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, addDays } from '../time';
 import { doubtAbout, estimateOf } from './estimate';
 import { sumBy } from './numbers';
 import type { DayRange } from './room-hours';
-import { livedWeek } from './settings';
+import { livedWeek } from './target-series';
 import type { Steps } from './steps';
 import { learnedDuring, placeOf, placesIn, usedOn, type SeasonStudy } from './study';
 import { extraByDay } from './what-if';

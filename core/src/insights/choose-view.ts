@@ -5,7 +5,7 @@ import { otherSeason, runtimeOf } from './season';
 import type { Steps } from './steps';
 import { rangeOf, studySeason, type SeasonStudy } from './study';
 
-interface Moment {
+interface HomeToday {
   systemMode: SystemMode;
   today: string;
 }
@@ -17,7 +17,7 @@ interface ChosenView {
 }
 
 /** The current season, and the other one if it ran in the last 12 months. */
-export function seasonsOf(rooms: RecordedRoom[], { systemMode, today }: Moment): SystemMode[] {
+export function seasonsOf(rooms: RecordedRoom[], { systemMode, today }: HomeToday): SystemMode[] {
   const [year, other] = [daysBefore(today, PERIOD_DAYS.year), otherSeason(systemMode)];
   const otherRan = rooms.some(({ days }) =>
     within(days, year).some((day) => runtimeOf(day, other) > 0),
@@ -31,7 +31,7 @@ export function seasonsOf(rooms: RecordedRoom[], { systemMode, today }: Moment):
  */
 export function* chooseView(
   rooms: RecordedRoom[],
-  moment: Moment,
+  moment: HomeToday,
   asked: InsightsView,
 ): Steps<ChosenView> {
   const { systemMode, today } = moment;

@@ -5,7 +5,7 @@ import { degreesAsked } from './heat-balance';
 import { PERIOD_DAYS } from './history';
 import { meanBy, sumBy } from './numbers';
 import type { DayRange } from './room-hours';
-import { livedWeek, type Settings } from './settings';
+import { livedWeek, type TargetSeries } from './target-series';
 import { stepwise, type Steps } from './steps';
 import {
   placesIn,
@@ -34,7 +34,7 @@ export function* comparePeriods(
 ): Steps<PeriodChange | null> {
   const length = PERIOD_DAYS[period];
   const range = rangeOf(study, period);
-  const weeks = new Map<LearnedRoom, Record<'now' | 'before', Settings>>();
+  const weeks = new Map<LearnedRoom, Record<'now' | 'before', TargetSeries>>();
   const byRoom = yield* stepwise(study.rooms, (studied) => {
     const now = knownDays(studied, range);
     const before = knownDays(studied, { from: range.from - length, until: range.from });

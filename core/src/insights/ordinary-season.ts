@@ -1,5 +1,5 @@
 import type { Schedule, SystemMode } from '../contract';
-import { scheduledWeek, type Settings, type WeekSchedule } from './settings';
+import { scheduledWeek, type TargetSeries, type WeekSchedule } from './target-series';
 import type { Steps } from './steps';
 import { usedOn, type LearnedRoom, type SeasonStudy } from './study';
 import { extraOver } from './what-if';
@@ -7,7 +7,7 @@ import { extraOver } from './what-if';
 /** Spread over the season, this many weeks stand for all of it. */
 const SAMPLED_WEEKS = 8;
 
-type Weeks = Map<LearnedRoom, Settings>;
+type Weeks = Map<LearnedRoom, TargetSeries>;
 
 /** The last 12 months as they would have been had every week followed today's schedules. */
 interface OrdinarySeason {

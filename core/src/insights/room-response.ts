@@ -13,7 +13,7 @@ const HALF_TRUSTED_SUN = 50;
 /** This close to its target, and soon after running, a room is being regulated. */
 const REGULATED_DEGREES = 1;
 const USUAL_QUICK = { value: 0.06, spread: 0.05 };
-const LIMITS = { quick: [0.01, 0.3], storeHours: [8, 300] } as const;
+const PLAUSIBLE = { quick: [0.01, 0.3], storeHours: [8, 300] } as const;
 
 /** How a room's temperature follows its output, counted in the degrees that this output holds. */
 export interface RoomResponse {
@@ -119,8 +119,8 @@ export function fitResponse(hours: RoomHours, balance: HeatBalance, days: number
   const [quick, rate] = factors;
   return {
     emitterHours,
-    quick: clamp(quick.value, ...LIMITS.quick),
-    storeHours: clamp(1 / Math.max(0, rate.value), ...LIMITS.storeHours),
+    quick: clamp(quick.value, ...PLAUSIBLE.quick),
+    storeHours: clamp(1 / Math.max(0, rate.value), ...PLAUSIBLE.storeHours),
     excess: excessOf(hours, busiest),
   };
 }

@@ -2,7 +2,7 @@ import { MIN_USABLE_DAYS, type Savings } from '../contract';
 import { estimateOf } from './estimate';
 import { meanBy, sumBy, sumOfKnown } from './numbers';
 import type { DayRange } from './room-hours';
-import { comfortAllDay } from './settings';
+import { comfortAllDay } from './target-series';
 import type { Steps } from './steps';
 import {
   learnedDuring,

@@ -15,7 +15,7 @@ import { deepenEco, lowerComfort } from './advice/temperatures';
 import { doubtAbout, estimateOf } from './estimate';
 import { dampPercent } from './history';
 import { daysOfSeason } from './season';
-import type { WeekSchedule } from './settings';
+import type { WeekSchedule } from './target-series';
 import { stepwise, type Steps } from './steps';
 import { daysIn, rangeOf, usedOn, type LearnedRoom, type SeasonStudy } from './study';
 import { ordinarySeason, weeksOn } from './ordinary-season';

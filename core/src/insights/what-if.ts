@@ -4,14 +4,14 @@
 import { clamp } from '../rounding';
 import { sumOfKnown } from './numbers';
 import { readiness, type Plant } from './plant';
-import type { Settings } from './settings';
+import type { TargetSeries } from './target-series';
 import type { Steps } from './steps';
 import type { LearnedRoom } from './study';
 
 /** Heat that ran this far above the target was a warm-up for what came next. */
 const WARM_UP_DEGREES = 1;
 
-export type RoomSettings = Iterable<readonly [LearnedRoom, Settings]>;
+export type TargetsByRoom = Iterable<readonly [LearnedRoom, TargetSeries]>;
 
 interface Difference {
   /** By day. */
@@ -31,7 +31,7 @@ function isSteady(targets: Float32Array, first: number, count: number): boolean 
 function addRoom(
   { energy, flow }: Difference,
   { power, hours, given, balance, response }: LearnedRoom,
-  { targets, perHour }: Settings,
+  { targets, perHour }: TargetSeries,
   days: number[],
 ): void {
   const { indoor, target } = hours;
@@ -88,7 +88,7 @@ function addPlant({ energy, flow }: Difference, plant: Plant, days: number[]): v
 /** The energy that the home would have taken more, by the day's place. */
 export function* extraByDay(
   plant: Plant,
-  rooms: RoomSettings,
+  rooms: TargetsByRoom,
   days: number[],
 ): Steps<Float32Array> {
   const hours = plant.flow.length;
@@ -99,6 +99,6 @@ export function* extraByDay(
   return difference.energy;
 }
 
-export function* extraOver(plant: Plant, rooms: RoomSettings, days: number[]): Steps<number> {
+export function* extraOver(plant: Plant, rooms: TargetsByRoom, days: number[]): Steps<number> {
   return sumOfKnown(yield* extraByDay(plant, rooms, days));
 }

@@ -1,4 +1,4 @@
-import { copyOf, effectAfter, glide, spanOf, type Course, type Outside } from '../room-model';
+import { copyOf, effectAfter, glide, timeStepOf, type Course, type Outside } from '../room-model';
 import { energySign } from '../schedule';
 import { MINUTE } from '../time';
 import { SWING } from './cycle';
@@ -48,7 +48,7 @@ export function prospectOf(
   const direction = energySign(room.systemMode);
   const course = copyOf(room);
   const step = Math.ceil(cycle / STEPS.perCycle / MINUTE) * MINUTE;
-  const span = spanOf(step);
+  const span = timeStepOf(step);
   const checkpoints: Checkpoint[] = [];
   let relief = 0;
   let next = 0;

@@ -1,4 +1,4 @@
-import { copyOf, glide, spanOf, type Course } from '../room-model';
+import { copyOf, glide, timeStepOf, type Course } from '../room-model';
 import { REST, decide } from './decision';
 import type { Task } from './prospect';
 
@@ -22,7 +22,7 @@ export function simulate(
           : decide(course, { target, coming: targets, weather, othersCalling: false }, phase);
       if (run !== running) [running, since] = [run, course.at];
       const length = Math.min(standsFor, end - course.at);
-      glide(course, spanOf(length), Number(run), weather(course.at + length / 2));
+      glide(course, timeStepOf(length), Number(run), weather(course.at + length / 2));
     }
   });
   return course;

@@ -23,13 +23,13 @@ export const courseSchema = z.object({
 export type Course = z.infer<typeof courseSchema>;
 
 /** A length of time, with the share of the way that each lag covers in it. */
-export interface Span extends Record<keyof typeof HOURS, number> {
+export interface TimeStep extends Record<keyof typeof HOURS, number> {
   length: number;
   hours: number;
   heat: number[];
 }
 
-function newSpan(length: number): Span {
+function newTimeStep(length: number): TimeStep {
   const hours = length / HOUR;
   const share = (lag: number): number => 1 - Math.exp(-hours / lag);
   return {
@@ -44,10 +44,10 @@ function newSpan(length: number): Span {
   };
 }
 
-const WHOLE_MINUTES = Array.from({ length: 31 }, (_, minutes) => newSpan(minutes * MINUTE));
+const WHOLE_MINUTES = Array.from({ length: 31 }, (_, minutes) => newTimeStep(minutes * MINUTE));
 
-export function spanOf(length: number): Span {
-  return (length % MINUTE === 0 && WHOLE_MINUTES[length / MINUTE]) || newSpan(length);
+export function timeStepOf(length: number): TimeStep {
+  return (length % MINUTE === 0 && WHOLE_MINUTES[length / MINUTE]) || newTimeStep(length);
 }
 
 export function copyOf(course: Course): Course {
@@ -95,7 +95,7 @@ export function putAt(course: Course, term: number, temp: number): void {
 }
 
 /** Moves a course on in place, under a share of full flow and the weather of that span's middle. */
-export function glide(course: Course, span: Span, flow: number, outside: Outside): void {
+export function glide(course: Course, span: TimeStep, flow: number, outside: Outside): void {
   const { weights, heat } = course;
   const { hours } = span;
   const drive = flow * energySign(course.systemMode);
@@ -125,7 +125,7 @@ export function expectedRate(course: Course): number {
   const plain = copyOf(course);
   plain.weights[TERM.passing] = plain.weights[TERM.drift] = 0;
   const from = tempOf(plain);
-  const span = spanOf(MINUTE);
+  const span = timeStepOf(MINUTE);
   glide(plain, span, Math.abs(plain.heat[0]!), { tempC: plain.outdoor, sunWm2: plain.sun * 1000 });
   return (plain.temp - from) / span.hours;
 }

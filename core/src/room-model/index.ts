@@ -1,4 +1,4 @@
-export { copyOf, expectedRate, glide, spanOf, type Course } from './course';
+export { copyOf, expectedRate, glide, timeStepOf, type Course } from './course';
 export { learn } from './learning';
 export { copyOfModel, newRoomModel, roomModelSchema, type RoomModel } from './model';
 export * from './outside';

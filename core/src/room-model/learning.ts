@@ -1,11 +1,11 @@
 import { clamp } from '../rounding';
 import { DAY, HOUR, MINUTE } from '../time';
 import { addDoubt, correct, doubtOf, keepAtLeast, passDoubtToLevel, scaleDoubt } from './belief';
-import { factors, glide, putAt, spanOf, tempOf, type Span } from './course';
+import { factors, glide, putAt, timeStepOf, tempOf, type TimeStep } from './course';
 import { firstGuess } from './first-guess';
 import type { RoomModel } from './model';
 import type { Outside } from './outside';
-import { listen, type Evidence } from './sensor';
+import { listen, type Observation } from './sensor';
 import { TERM } from './terms';
 
 /** What a room went through, from its model's time until `at`. */
@@ -38,7 +38,7 @@ const TRAITS = firstGuess('heating', null)
 
 function pass(
   { course, doubt, unrest }: RoomModel,
-  span: Span,
+  span: TimeStep,
   { flow, outside }: Experience,
 ): void {
   glide(course, span, flow, outside);
@@ -54,7 +54,7 @@ function pass(
   }
 }
 
-function takeLesson(model: RoomModel, { temp, variance }: Evidence): void {
+function takeLesson(model: RoomModel, { temp, variance }: Observation): void {
   const { course, doubt } = model;
   const surprise = correct(course.weights, doubt, factors, temp - course.temp, variance);
   for (const { term, least } of TRAITS) keepAtLeast(course.weights, doubt, term, least);
@@ -78,7 +78,7 @@ export function learn(model: RoomModel, experience: Experience): void {
   const { at, reading } = experience;
   const from = course.at;
   const isGap = at < from || at - from > LONGEST_SPAN;
-  const span = spanOf(isGap ? LONGEST_SPAN : at - from);
+  const span = timeStepOf(isGap ? LONGEST_SPAN : at - from);
   course.at = at - span.length;
   pass(model, span, experience);
   if (experience.disturbed || isGap) model.disturbedUntil = at + RECOVERY;

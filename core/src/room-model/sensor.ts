@@ -15,7 +15,7 @@ type Sensor = z.infer<typeof sensorSchema>;
 
 export const UNKNOWN_SENSOR: Sensor = { reading: null, changedAt: 0, believedAt: 0, step: 1 };
 
-export interface Evidence {
+export interface Observation {
   temp: number;
   variance: number;
 }
@@ -48,7 +48,7 @@ export function listen(
   reading: number,
   expected: number,
   [lastAskedAt, at]: [number, number],
-): { sensor: Sensor; evidence: Evidence | null } {
+): { sensor: Sensor; evidence: Observation | null } {
   if (reading !== sensor.reading) {
     const change = Math.abs(reading - (sensor.reading ?? reading));
     const step = nextStep(sensor, change, at, sensor.changedAt < lastAskedAt);

@@ -27,9 +27,9 @@ interface ComfortCalendar {
   nextDayToLookAt(day: number): number;
 }
 
-type Span = ComfortPeriod & Pick<DayBlock, 'level'>;
+type BlockPeriod = ComfortPeriod & Pick<DayBlock, 'level'>;
 
-function around(span: Span, hole: Period): Span[] {
+function around(span: BlockPeriod, hole: Period): BlockPeriod[] {
   return [
     { ...span, end: Math.min(span.end, hole.start) },
     { ...span, start: Math.max(span.start, hole.end) },
@@ -37,7 +37,7 @@ function around(span: Span, hole: Period): Span[] {
 }
 
 /** Only at an exception's edge can last night's block meet the day's own, which then come first. */
-function comfortOf(today: Span[], yesterday: Span[]): ComfortPeriod[] {
+function comfortOf(today: BlockPeriod[], yesterday: BlockPeriod[]): ComfortPeriod[] {
   const lastNight = yesterday
     .filter(({ end }) => end > MINUTES_PER_DAY)
     .map((span) => ({ ...span, start: 0, end: span.end - MINUTES_PER_DAY }));
@@ -63,7 +63,7 @@ function evenAt(day: ComfortPeriod[]): number | 'eco' | undefined {
 }
 
 export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): ComfortCalendar {
-  const spansOn = (blocks: (DayBlock & { weekday?: number })[], weekday: number): Span[] =>
+  const spansOn = (blocks: (DayBlock & { weekday?: number })[], weekday: number): BlockPeriod[] =>
     blocks
       .filter((block) => (block.weekday ?? weekday) === weekday)
       .map((block) => {
@@ -89,7 +89,7 @@ export function comfortCalendar(schedule: ScheduleFacts, season: SystemMode): Co
   const isUsual = (day: number): boolean => !exceptionOn(day) && !exceptionOn(day - 1);
   let whole: ScheduleBlock[] | undefined;
   // An overnight block belongs to the day on which it starts.
-  const startingOn = (day: number): Span[] =>
+  const startingOn = (day: number): BlockPeriod[] =>
     spansOn(
       exceptionOn(day)?.blocks ?? (whole ??= wholeBlocks(schedule.blocks)),
       weekdayOfDayNumber(day),

@@ -4,10 +4,10 @@ import { comfortPeriods } from './comfort-periods';
 import { asksMore, levelTemp } from './temperatures';
 import { earliestStart, earlyStartOf, longestLead } from './warm-ups';
 
-type Phase = Omit<Stretch, 'at'> & { until: number };
+type ScheduledPhase = Omit<Stretch, 'at'> & { until: number };
 
 /** The schedule's phases in order. One that ends no later than the one before it does not happen. */
-function* phases(facts: RoomFacts, from: number, to: number): Generator<Phase> {
+function* phases(facts: RoomFacts, from: number, to: number): Generator<ScheduledPhase> {
   const { schedule, systemMode } = facts;
   const eco = levelTemp(schedule, systemMode, 'eco');
   const earlyStart = earlyStartOf(facts);

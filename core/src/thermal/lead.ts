@@ -1,6 +1,13 @@
 import { READING_SPAN, type Stretch } from '../contract';
 import { simulate } from '../regulation';
-import { copyOf, glide, spanOf, type Course, type Outside, type RoomModel } from '../room-model';
+import {
+  copyOf,
+  glide,
+  timeStepOf,
+  type Course,
+  type Outside,
+  type RoomModel,
+} from '../room-model';
 import { energySign } from '../schedule';
 import { MINUTE } from '../time';
 
@@ -21,7 +28,7 @@ export function isLearned(model: RoomModel | null | undefined): boolean {
   return (model?.flowHours ?? 0) >= LEARNED_AFTER;
 }
 
-interface WarmUp {
+interface WarmUpGoal {
   /** The targets until the room is to be warm, without this early start. */
   timeline: readonly Stretch[];
   weather(at: number): Outside;
@@ -30,16 +37,16 @@ interface WarmUp {
   comfortTemp: number;
 }
 
-function runFlatOut(course: Course, until: number, weather: WarmUp['weather']): number {
+function runFlatOut(course: Course, until: number, weather: WarmUpGoal['weather']): number {
   while (course.at < until) {
     const length = Math.min(STRIDE, until - course.at);
-    glide(course, spanOf(length), 1, weather(course.at + length / 2));
+    glide(course, timeStepOf(length), 1, weather(course.at + length / 2));
   }
   return course.temp;
 }
 
 /** The lead that has the room warm in time, or else the longest, which is then `late`. */
-export function warmUpLead(model: RoomModel, warmUp: WarmUp): { lead: number; late: boolean } {
+export function warmUpLead(model: RoomModel, warmUp: WarmUpGoal): { lead: number; late: boolean } {
   const { earliest, comfortAt, comfortTemp } = warmUp;
   const direction = energySign(model.course.systemMode);
   const targets = warmUp.timeline.map(({ at, target }) => [at, target] as const);

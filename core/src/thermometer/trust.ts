@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { DAY, HOUR, MINUTE } from '../time';
 
-const measurementSchema = z.object({ temp: z.number(), measuredAt: z.number() });
-type Measurement = z.infer<typeof measurementSchema>;
+const measuredTempSchema = z.object({ temp: z.number(), measuredAt: z.number() });
+type MeasuredTemp = z.infer<typeof measuredTempSchema>;
 
 /** What is remembered of one thermometer. */
 export const trustSchema = z.object({
-  believed: measurementSchema.nullable(),
+  believed: measuredTempSchema.nullable(),
   /** When it last stood by that. In a still room this is hours after it was measured. */
   heldAt: z.number(),
   /** What it has leapt to, until it either comes back or bears that out. */
-  doubted: measurementSchema.nullable(),
+  doubted: measuredTempSchema.nullable(),
   /** When its latest leaps began that were not borne out, oldest first. */
   leaps: z.array(z.number()),
 });
@@ -21,7 +21,7 @@ export const UNTRIED: Trust = { believed: null, heldAt: 0, doubted: null, leaps:
 export interface Verdict {
   trust: Trust;
   /** The measurement to go by: this one, or for a while the last good one, and then none. */
-  believed: Measurement | null;
+  believed: MeasuredTemp | null;
   /** Its nonsense has lasted or keeps returning, so the household should hear of it. */
   faulty: boolean;
 }
@@ -43,7 +43,7 @@ function largestStep(elapsed: number): number {
 }
 
 /** `unseenFor`: how long the room has gone without a temperature that could be believed. */
-function couldFollow(earlier: Measurement | null, next: Measurement, unseenFor = 0): boolean {
+function couldFollow(earlier: MeasuredTemp | null, next: MeasuredTemp, unseenFor = 0): boolean {
   const { temp, measuredAt } = next;
   if (temp < COLDEST_ROOM || temp > HOTTEST_ROOM) return false;
   if (!earlier) return temp !== 0;
@@ -59,13 +59,13 @@ function isErratic(leaps: number[], now: number): boolean {
 }
 
 /** A thermometer that is really in a draught goes on measuring from where it landed. */
-function bearsOut({ doubted, leaps }: Trust, next: Measurement, now: number): boolean {
+function bearsOut({ doubted, leaps }: Trust, next: MeasuredTemp, now: number): boolean {
   if (!doubted || !couldFollow(null, doubted) || !couldFollow(doubted, next)) return false;
   const movesOn = next.temp !== doubted.temp && !isErratic(leaps, now);
   return movesOn || next.measuredAt - doubted.measuredAt >= BORNE_OUT_AFTER;
 }
 
-function follow(before: Trust, next: Measurement, now: number): Trust {
+function follow(before: Trust, next: MeasuredTemp, now: number): Trust {
   const { believed, heldAt, doubted, leaps } = before;
   const taken = { believed: next, heldAt: now, doubted: null, leaps };
   if (couldFollow(believed, next, now - heldAt)) return taken;
@@ -77,7 +77,7 @@ function follow(before: Trust, next: Measurement, now: number): Trust {
 /** Judges what a thermometer says, before any offset. The same measurement may come many times. */
 export function checkThermometer(
   before: Trust,
-  { temp, measuredAt }: Measurement,
+  { temp, measuredAt }: MeasuredTemp,
   now: number,
 ): Verdict {
   const trust = follow(before, { temp, measuredAt }, now);

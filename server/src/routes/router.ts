@@ -12,7 +12,7 @@ import { admit } from '../middleware/access';
 import { createHeavyReadQueue } from '../middleware/heavy-reads';
 import { pathIds, validate } from '../middleware/validate';
 import { once } from '../services/repeats/once';
-import { handlers } from './handlers';
+import { handlers } from './handler-table';
 
 type AnyHandler = (context: Context, call: object) => unknown;
 

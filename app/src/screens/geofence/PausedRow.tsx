@@ -5,7 +5,7 @@ import { usePauseGeofence } from '../../api/geofence';
 import { useOnline } from '../../api/useOnline';
 import { Button, ListRow, toast } from '../../components';
 import { useNow } from '../../store/useNow';
-import { someonesHomeUntil } from '../modes/pause-words';
+import { someonesHomeUntil } from '../modes/someones-home';
 
 export function PausedRow({ home, until }: { home: Home; until: string }): ReactNode {
   const now = useNow();

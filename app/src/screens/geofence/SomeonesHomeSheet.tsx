@@ -9,7 +9,7 @@ import { Button, FieldError, ListGroup, ListRow, Sheet } from '../../components'
 import { zoneLabel } from '../../format';
 import { useNow } from '../../store/useNow';
 import { DurationPicker } from '../modes/DurationPicker';
-import { someonesHomeUntil } from '../modes/pause-words';
+import { someonesHomeUntil } from '../modes/someones-home';
 
 export function SomeonesHomeSheet({
   home,

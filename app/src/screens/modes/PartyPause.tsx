@@ -3,7 +3,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
 import { ListGroup, SwitchRow } from '../../components';
 import { useNow } from '../../store/useNow';
-import { someonesHomeUntil } from './pause-words';
+import { someonesHomeUntil } from './someones-home';
 
 interface PartyPauseProps {
   home: Home;

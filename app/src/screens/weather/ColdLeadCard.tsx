@@ -4,14 +4,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Card, IconTile, Row, Stack, Text } from '../../components';
 import { SEASONS } from '../../format';
-import { leadSentence, type Forecast } from './weather-words';
+import { leadSentence, type ShownForecast } from './weather-words';
 
 const RULE = 'The low of the next 12 hours decides: 30 min below 0°, 60 min below −10°.';
 
 interface ColdLeadCardProps {
   home: Home;
   prediction: Prediction;
-  forecast: Forecast;
+  forecast: ShownForecast;
 }
 
 function verdict({

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { Card, IconTile, Row, Stack, Text, ZoneNote } from '../../components';
 import { TimeChart } from '../../components/charts';
 import { formatTemp, formatTime } from '../../format';
-import { headline, outsideNow, type Forecast } from './weather-words';
+import { headline, outsideNow, type ShownForecast } from './weather-words';
 
 interface ForecastCardProps {
   home: Home;
-  forecast: Forecast;
+  forecast: ShownForecast;
   now: number;
 }
 

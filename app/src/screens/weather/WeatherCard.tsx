@@ -16,7 +16,7 @@ import { Card, Icon, Row, Skeleton, Stack, Text } from '../../components';
 import { formatNames, formatTemp } from '../../format';
 import { useNow } from '../../store/useNow';
 import { makeStyles } from '../../theme';
-import { advice, freshForecast, headline, outsideAt, outsideNow } from './weather-words';
+import { advice, freshForecast, headline, outsideSign, outsideNow } from './weather-words';
 
 function withoutForecast(home: Home, prediction: Prediction | undefined): string {
   if (prediction?.status === 'fetching') return 'Getting the forecast…';
@@ -48,7 +48,9 @@ export function WeatherCard({ home }: { home: Home }): ReactNode {
 
   const forecast = prediction && freshForecast(prediction, now);
   const outside =
-    home.outdoorTemp === null ? forecast && outsideNow(forecast, now) : outsideAt(home.outdoorTemp);
+    home.outdoorTemp === null
+      ? forecast && outsideNow(forecast, now)
+      : outsideSign(home.outdoorTemp);
   const message = forecast
     ? `${headline(home, forecast, now)}. ${advice(home, prediction, forecast, mode, now)}${holds}`
     : withoutForecast(home, prediction);

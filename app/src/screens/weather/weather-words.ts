@@ -16,21 +16,21 @@ import {
 import { ON_TIME } from '../../format/reasons';
 import type { Tone } from '../../theme';
 
-export type Forecast = NonNullable<Prediction['forecast']>;
+export type ShownForecast = NonNullable<Prediction['forecast']>;
 
 /** The phone's cache can be days old, and old weather is no weather. */
-export function freshForecast({ forecast }: Prediction, now: number): Forecast | null {
+export function freshForecast({ forecast }: Prediction, now: number): ShownForecast | null {
   return forecast && now - Date.parse(forecast.fetchedAt) <= FORECAST_MAX_AGE ? forecast : null;
 }
 
-type Outside = { temp: number; icon: LucideIcon; tone: Tone };
+type OutsideSign = { temp: number; icon: LucideIcon; tone: Tone };
 
-export function outsideNow({ hours, low }: Forecast, now: number): Outside {
+export function outsideNow({ hours, low }: ShownForecast, now: number): OutsideSign {
   const points = hours.map(({ time, tempC }) => ({ at: Date.parse(time), tempC }));
-  return outsideAt(weatherLookups(() => points).outdoorAt(now) ?? low.tempC);
+  return outsideSign(weatherLookups(() => points).outdoorAt(now) ?? low.tempC);
 }
 
-export function outsideAt(temp: number): Outside {
+export function outsideSign(temp: number): OutsideSign {
   if (temp < 3) return { temp, icon: ThermometerSnowflake, tone: 'cooling' };
   return temp < 22
     ? { temp, icon: Thermometer, tone: 'primary' }
@@ -38,7 +38,7 @@ export function outsideAt(temp: number): Outside {
 }
 
 /** "Low of −6° tonight", or in cooling "High of 31° today". */
-export function headline(home: Home, forecast: Forecast, now: number): string {
+export function headline(home: Home, forecast: ShownForecast, now: number): string {
   const heating = home.systemMode === 'heating';
   const { time, tempC } = heating ? forecast.low : forecast.high;
   const at = Date.parse(time);
@@ -66,7 +66,7 @@ function isGettingReady({ rooms }: Prediction, { type }: Mode, now: number): boo
 export function advice(
   home: Home,
   prediction: Prediction,
-  forecast: Forecast,
+  forecast: ShownForecast,
   mode: Mode | null,
   now: number,
 ): string {

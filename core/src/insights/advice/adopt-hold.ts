@@ -12,7 +12,7 @@ import { timeOf, weekdayOf } from '../../time';
 import { daysBefore, within } from '../history';
 import { sumBy } from '../numbers';
 import type { HeldSpan, RoomDay } from '../room-day';
-import { scheduledWeek, slotOf } from '../settings';
+import { scheduledWeek, slotOf } from '../target-series';
 import type { LearnedRoom } from '../study';
 import type { Idea, ScheduleInUse } from './idea';
 

@@ -1,5 +1,5 @@
 import type { Advice, Schedule } from '../../contract';
-import type { Settings } from '../settings';
+import type { TargetSeries } from '../target-series';
 import type { LearnedRoom, SeasonStudy } from '../study';
 
 /** A schedule with those of its rooms that are learned. */
@@ -14,5 +14,5 @@ export interface Idea {
   advice: Advice;
   after: Schedule;
   /** What a room is set to by hand in this share of the weeks, which would stop. */
-  replaced?: { room: LearnedRoom; week: Settings; share: number };
+  replaced?: { room: LearnedRoom; week: TargetSeries; share: number };
 }

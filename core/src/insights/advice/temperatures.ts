@@ -2,9 +2,9 @@ import type { Schedule } from '../../contract';
 import { blocksPastEco, energySign, withLevelTemp } from '../../schedule';
 import { minutesOf } from '../../time';
 import { sumBy } from '../numbers';
+import { HOURS_PER_WEEK } from '../target-series';
 import type { Idea, ScheduleInUse } from './idea';
 
-const HOURS_PER_WEEK = 7 * 24;
 /** Past these a home stops being comfortable, or its walls get cold enough for mould. */
 const LEVELS = {
   heating: { comfort: 'comfortHeat', eco: 'ecoHeat', comfortLimit: 19, ecoLimit: 16 },

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   type DeviceStatus,
   type FoundDevice,
-  type Network,
+  type NetworkMessage,
   unitOf,
   type WiredChannel,
   wiredDeviceId,
@@ -92,7 +92,7 @@ export async function followStation(change: HomeChange, before: WiredChannel[]):
 export async function takeNetwork(
   context: Context,
   serial: string,
-  network: Network,
+  network: NetworkMessage,
 ): Promise<void> {
   const found = [...new Map(network.devices.map((device) => [device.id, device])).values()];
   const set = { found, pairingUntil: network.pairingUntil };

@@ -27,7 +27,7 @@ function stands(row: SuggestionAnswerRow, schedules: Schedule[], now: number): b
 }
 
 /** So that a change which was set back does not return with a later edit. */
-export async function forgetOldAnswers(change: HomeChange): Promise<void> {
+export async function forgetLapsedSuggestions(change: HomeChange): Promise<void> {
   const answers = await loadAnswers(change.tx, change.home.id);
   if (answers.length === 0) return;
   const schedules = await loadSchedules(change);

@@ -3,7 +3,7 @@ import { and, inArray, lt } from 'drizzle-orm';
 import { nextStaggered, type Duty } from '../../foundation/duty';
 import { roomDays } from '../../models/insights';
 import { retentionStart } from '../readings/partitions';
-import { forgetOldAnswers } from './answered';
+import { forgetLapsedSuggestions } from './answered';
 import { sendMonthSummary } from './month-summary';
 import { closeSomeDays } from './room-days';
 
@@ -21,7 +21,7 @@ export const insightsDuty: Duty = {
     await tx
       .delete(roomDays)
       .where(and(inArray(roomDays.roomId, roomIds), lt(roomDays.date, cutoff)));
-    await forgetOldAnswers(change);
+    await forgetLapsedSuggestions(change);
     await sendMonthSummary(change);
     return nextStaggered(home.id, DAY, now);
   },

@@ -21,7 +21,7 @@ export interface HomeHistory {
   schedules: Schedule[];
 }
 
-export async function loadRooms(
+export async function loadRecordedRooms(
   queries: Queries,
   rows: RoomRow[],
   today: string,
@@ -50,7 +50,7 @@ export async function loadHistory(
   return {
     home,
     today,
-    rooms: await loadRooms(db, rooms, today, dayCount),
+    rooms: await loadRecordedRooms(db, rooms, today, dayCount),
     schedules: schedules.map((schedule) => scheduleView(schedule, rooms)),
   };
 }

@@ -20,9 +20,9 @@ import { readingRefusal } from './reading-refusal';
 const CLOCK_SLACK = 5 * MINUTE;
 const OLDEST_YEARS = 10;
 
-type Reading = StoredReading & { homeId: string; meter: MeterKind };
+type MeterReadingRow = StoredReading & { homeId: string; meter: MeterKind };
 
-function timeOf({ at }: MeterEntry, now: number): number | undefined {
+function checkedTime({ at }: MeterEntry, now: number): number | undefined {
   if (at === undefined) return undefined;
   const instant = Date.parse(at);
   if (instant > now + CLOCK_SLACK) throw invalid({ at: 'Choose today or an earlier day' });
@@ -31,7 +31,7 @@ function timeOf({ at }: MeterEntry, now: number): number | undefined {
   return instant;
 }
 
-async function findReading(queries: Queries, homeId: string, id: string): Promise<Reading> {
+async function findReading(queries: Queries, homeId: string, id: string): Promise<MeterReadingRow> {
   const [row] = await queries
     .select()
     .from(meterReadings)
@@ -41,7 +41,7 @@ async function findReading(queries: Queries, homeId: string, id: string): Promis
 }
 
 /** Takes the home's history, so it is done before the home is locked. */
-async function refuseUnlikely(context: Context, reading: Reading): Promise<void> {
+async function refuseUnlikely(context: Context, reading: MeterReadingRow): Promise<void> {
   const { homeId, meter } = reading;
   const stored = await loadMeterReadings(context.db, homeId, meter);
   const readings = stored.filter(({ id }) => id !== reading.id);
@@ -61,7 +61,7 @@ async function refuseUnlikely(context: Context, reading: Reading): Promise<void>
   if (problem) throw readingRefusal(problem, reading, { meter, timeZone: facts.timezone });
 }
 
-async function store({ tx, home }: HomeChange, reading: Reading): Promise<void> {
+async function store({ tx, home }: HomeChange, reading: MeterReadingRow): Promise<void> {
   const { meter } = reading;
   const others = (await loadMeterReadings(tx, home.id, meter)).filter(
     ({ id }) => id !== reading.id,
@@ -93,7 +93,7 @@ export async function addMeterReading(
     meter,
     value,
     newMeter,
-    at: timeOf(entry, now) ?? now,
+    at: checkedTime(entry, now) ?? now,
   };
   if (!entry.confirmed) await refuseUnlikely(context, reading);
   await changeHome(context, homeId, async (change) => {
@@ -115,7 +115,7 @@ export async function correctMeterReading(
     ...before,
     value,
     newMeter,
-    at: timeOf(entry, context.clock.now()) ?? before.at,
+    at: checkedTime(entry, context.clock.now()) ?? before.at,
   };
   if (!entry.confirmed) await refuseUnlikely(context, reading);
   await changeHome(context, homeId, async (change) => {

@@ -9,7 +9,7 @@ import { roomName } from '../../foundation/room-name';
 import { monthSummaries, roomDays } from '../../models/insights';
 import { notify } from '../notifications/notify';
 import { answeredSuggestions } from './answered';
-import { BOTH_YEARS, loadRooms, loadSchedules } from './home-history';
+import { BOTH_YEARS, loadRecordedRooms, loadSchedules } from './home-history';
 import { loadCostFacts } from './home-meter';
 import { inSlices } from './in-slices';
 import { summaryNotice } from './summary-words';
@@ -60,7 +60,7 @@ async function tellHousehold(
   today: string,
 ): Promise<void> {
   const { tx, home, now } = change;
-  const rooms = await loadRooms(tx, change.rooms, today, BOTH_YEARS);
+  const rooms = await loadRecordedRooms(tx, change.rooms, today, BOTH_YEARS);
   const history = { home, today, rooms, schedules: await loadSchedules(change) };
   const study = await inSlices(studySeason(rooms, season, today));
   const facts = await loadCostFacts(tx, history, study);

@@ -60,10 +60,10 @@ async function closeNextDays(
   return until < finished ? 'more' : 'done';
 }
 
-type Home = Pick<HomeRow, 'id' | 'timezone'>;
+type HomeInZone = Pick<HomeRow, 'id' | 'timezone'>;
 
 /** Summarises each room's next few finished days. */
-export async function closeSomeDays(queries: Queries, home: Home): Promise<'done' | 'more'> {
+export async function closeSomeDays(queries: Queries, home: HomeInZone): Promise<'done' | 'more'> {
   const progress = { name: 'room_day_progress', text: PROGRESS, values: [home.id] };
   let outcome: 'done' | 'more' = 'done';
   for (const room of (await runNamed<Progress>(queries, progress)).rows) {
@@ -72,6 +72,6 @@ export async function closeSomeDays(queries: Queries, home: Home): Promise<'done
   return outcome;
 }
 
-export async function closeFinishedDays(queries: Queries, home: Home): Promise<void> {
+export async function closeFinishedDays(queries: Queries, home: HomeInZone): Promise<void> {
   while ((await closeSomeDays(queries, home)) === 'more');
 }

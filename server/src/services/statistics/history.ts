@@ -20,7 +20,7 @@ import { prepared, type Queries } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import { homes } from '../../models/homes';
 import { homeGone } from '../../refusal';
-import { readActivity, readSteps, type Activity, type StepRow } from './queries';
+import { readActivity, readSteps, type RunTime, type StepRow } from './queries';
 
 const zoneQuery = prepared((db) =>
   db
@@ -56,8 +56,8 @@ function toReading(row: StepRow): Reading {
   };
 }
 
-function totalOf(parts: Activity[], elapsed: number): ActiveTotal {
-  const sum = (field: keyof Activity): number => parts.reduce((all, part) => all + part[field], 0);
+function totalOf(parts: RunTime[], elapsed: number): ActiveTotal {
+  const sum = (field: keyof RunTime): number => parts.reduce((all, part) => all + part[field], 0);
   return {
     heatingMinutes: Math.round(sum('heatingSeconds') / 60),
     coolingMinutes: Math.round(sum('coolingSeconds') / 60),

@@ -8,7 +8,7 @@ export interface RoomSpan extends Span {
   zone: string;
 }
 
-export interface Activity {
+export interface RunTime {
   heatingSeconds: number;
   coolingSeconds: number;
   /** How many 5-minute readings told of them, and how many of those only estimated. */
@@ -16,7 +16,7 @@ export interface Activity {
   estimated: number;
 }
 
-export interface StepRow extends Activity {
+export interface StepRow extends RunTime {
   at: number;
   temp: number | null;
   target: number | null;
@@ -96,9 +96,9 @@ const SUM_ACTIVITY = `
   where room_id = $1 and at >= $3 and at < $4`;
 
 /** The parts of a span that may end at any instant: its whole hours, then the readings after them. */
-export async function readActivity(db: Queries, span: RoomSpan): Promise<Activity[]> {
+export async function readActivity(db: Queries, span: RoomSpan): Promise<RunTime[]> {
   const { roomId, from, to, zone } = span;
-  const { rows } = await runNamed<Activity>(db, {
+  const { rows } = await runNamed<RunTime>(db, {
     name: 'sum_activity',
     text: SUM_ACTIVITY,
     values: [roomId, toIso(from), toIso(localHourStart(to, zone)), toIso(to)],

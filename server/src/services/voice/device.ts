@@ -38,7 +38,7 @@ export function failure(errorCode: DeviceErrorCode): Failure {
 }
 
 /** A room or a mode, as an assistant sees it. */
-export interface Device {
+export interface VoiceDevice {
   id: string;
   description: object;
   query(): { online: boolean } & (Failure | { status: 'SUCCESS' });

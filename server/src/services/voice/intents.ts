@@ -9,7 +9,7 @@ import type { Context } from '../../foundation/context';
 import { requireSnapshot } from '../../foundation/snapshot';
 import { notFound, Refusal } from '../../refusal';
 import {
-  type Device,
+  type VoiceDevice,
   DeviceError,
   type DeviceErrorCode,
   type Failure,
@@ -29,7 +29,7 @@ const REFUSAL_CODES: Partial<Record<ErrorCode, DeviceErrorCode>> = {
   station_outdated: 'needsSoftwareUpdate',
 };
 
-async function loadDevices(context: Context, speaker: Speaker): Promise<Map<string, Device>> {
+async function loadDevices(context: Context, speaker: Speaker): Promise<Map<string, VoiceDevice>> {
   const answerBy = performance.now() + context.options.voiceTimeoutMs;
   const snapshot = await requireSnapshot(context.db, speaker.homeId);
   const thermostats = snapshot.rooms.map((room) =>
@@ -39,7 +39,7 @@ async function loadDevices(context: Context, speaker: Speaker): Promise<Map<stri
 }
 
 /** Stops at the first step that is refused. */
-async function executeInTurn(device: Device, steps: Execution[]): Promise<Success | Failure> {
+async function executeInTurn(device: VoiceDevice, steps: Execution[]): Promise<Success | Failure> {
   let outcome: Success = { status: 'SUCCESS' };
   try {
     for (const step of steps) outcome = await device.execute(step);
@@ -52,7 +52,7 @@ async function executeInTurn(device: Device, steps: Execution[]): Promise<Succes
 }
 
 /** Devices run side by side, so "all rooms" waits for the station once and not once per room. */
-function execute(devices: Map<string, Device>, commands: DeviceCommand[]): Promise<object[]> {
+function execute(devices: Map<string, VoiceDevice>, commands: DeviceCommand[]): Promise<object[]> {
   const ids = new Set(commands.flatMap((command) => command.devices.map(({ id }) => id)));
   return Promise.all(
     [...ids].map(async (id) => {

@@ -7,7 +7,7 @@ import { changeHome } from '../../foundation/run-change';
 import { loadOpenModes } from '../../foundation/snapshot';
 import { cancelMode } from '../modes/end-mode';
 import { startMode } from '../modes/start-mode';
-import { type Device, DeviceError } from './device';
+import { type VoiceDevice, DeviceError } from './device';
 import type { Speaker } from './links';
 
 const SCENES: Record<string, StartMode> = {
@@ -28,7 +28,7 @@ async function endMode(change: HomeChange, { type }: StartMode, userId: string):
   await cancelMode(change, running.id, userId);
 }
 
-export function scenes(context: Context, { homeId, userId }: Speaker): Device[] {
+export function scenes(context: Context, { homeId, userId }: Speaker): VoiceDevice[] {
   return Object.entries(SCENES).map(([name, mode]) => ({
     id: `mode-${mode.type}`,
     description: {

@@ -8,7 +8,7 @@ import type { TargetChange } from '../../models/rooms';
 import { sendCommand } from '../rooms/command-room';
 import { targetChange } from '../rooms/holds';
 import { roomView } from '../rooms/room-view';
-import { type Device, DeviceError, failure } from './device';
+import { type VoiceDevice, DeviceError, failure } from './device';
 import type { Speaker } from './links';
 
 const MODE_NAMES = { heating: 'heat', cooling: 'cool', idle: 'none' } as const;
@@ -67,7 +67,7 @@ export function thermostat(
   snapshot: HomeSnapshot,
   roomId: string,
   answerBy: number,
-): Device {
+): VoiceDevice {
   const { db, clock } = context;
   const { home } = snapshot;
   const room = roomView(snapshot, roomIn(snapshot, roomId), clock.now());

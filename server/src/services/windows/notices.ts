@@ -9,7 +9,7 @@ import { formatTemp, leftOpenWords, pauseLimit, type PausedRoom } from '@roomtid
 import { roomName } from '../../foundation/room-name';
 import type { RoomRow } from '../../models/rooms';
 
-type Notice = Pick<Notification, 'type' | 'title' | 'body'>;
+type WindowNotice = Pick<Notification, 'type' | 'title' | 'body'>;
 
 const TITLES: Record<WindowAlert, string> = {
   open: 'Window open',
@@ -38,7 +38,7 @@ export function windowNotice(
   state: WindowState,
   room: RoomRow,
   systemMode: SystemMode,
-): Notice {
+): WindowNotice {
   return {
     type: 'windowOpen',
     title: `${TITLES[alert]} in ${roomName(room)}`,

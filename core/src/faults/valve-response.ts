@@ -23,14 +23,14 @@ export const responseSchema = z.object({
     })
     .nullable(),
 });
-type Response = z.infer<typeof responseSchema>;
-type Failure = NonNullable<Response['failure']>;
+type ValveResponse = z.infer<typeof responseSchema>;
+type Failure = NonNullable<ValveResponse['failure']>;
 
 /** A room that has not been seen to answer yet may have a slow floor. */
-export const UNKNOWN_RESPONSE: Response = { stall: null, slowest: 2 * HOUR, failure: null };
+export const UNKNOWN_RESPONSE: ValveResponse = { stall: null, slowest: 2 * HOUR, failure: null };
 
 /** A cooled floor is weak, and rightly falls behind through a sunny afternoon. */
-const LIMITS: Record<SystemMode, { shortfall: number; patience: number }> = {
+const STALL_LIMITS: Record<SystemMode, { shortfall: number; patience: number }> = {
   heating: { shortfall: 150, patience: 2 * HOUR },
   cooling: { shortfall: 200, patience: 7 * HOUR },
 };
@@ -53,11 +53,15 @@ function followFailure(failure: Failure, level: number, { at, wanted }: Moment):
 }
 
 /** `excused`: something else is known to keep heat or cold from the room. */
-export function followResponse(before: Response, moment: Moment, excused: boolean): Response {
+export function followResponse(
+  before: ValveResponse,
+  moment: Moment,
+  excused: boolean,
+): ValveResponse {
   const { at, elapsed, temp, target, wanted, systemMode } = moment;
   const toLevel = (degrees: number): number => Math.round(degrees * 100 * energySign(systemMode));
   const level = toLevel(temp);
-  const limits = LIMITS[systemMode];
+  const limits = STALL_LIMITS[systemMode];
   const failure = before.failure && followFailure(before.failure, level, moment);
   if (excused || !wanted || target === null || toLevel(target) - level < limits.shortfall) {
     return { ...before, stall: null, failure };

@@ -7,21 +7,21 @@ import type { RoomHours } from './room-hours';
 
 const A_SUNDAY = 3 * DAY;
 const SLOT = SCHEDULE_STEP_MINUTES * MINUTE;
-const HOURS_PER_WEEK = WEEK / HOUR;
+export const HOURS_PER_WEEK = WEEK / HOUR;
 
 /** Targets in step with a room's hours, which start again where they run out. NaN is off. */
-export interface Settings {
+export interface TargetSeries {
   targets: Float32Array;
   perHour: number;
 }
 export type WeekSchedule = Omit<ScheduleFacts, 'exceptions'>;
 
-export function comfortAllDay({ comfort }: RoomHours): Settings {
+export function comfortAllDay({ comfort }: RoomHours): TargetSeries {
   return { targets: comfort, perHour: 1 };
 }
 
 /** The targets that the household chose on these days, averaged into one week. */
-export function livedWeek({ target }: RoomHours, days: number[]): Settings {
+export function livedWeek({ target }: RoomHours, days: number[]): TargetSeries {
   const sums = new Float32Array(HOURS_PER_WEEK);
   const counts = new Uint16Array(HOURS_PER_WEEK);
   for (const day of days) {
@@ -42,7 +42,7 @@ export function scheduledWeek(
   room: RecordedRoom,
   schedule: WeekSchedule | undefined,
   systemMode: SystemMode,
-): Settings {
+): TargetSeries {
   const facts = {
     ...newRoomFacts('UTC'),
     ...room,
