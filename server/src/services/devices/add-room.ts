@@ -44,7 +44,6 @@ export async function addRoom(
       .returning(),
   );
   change.rooms.push(room);
-  change.renewPlan();
   await markRoomsChanged(change, [room.scheduleId]);
   return room;
 }
