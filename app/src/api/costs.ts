@@ -1,10 +1,8 @@
 import type { Costs, NewMeterEntry, SystemMode } from '@roomtide/core/contract';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request, type Body } from './client';
-import { useInsightsChange } from './insights';
+import { type InsightsChange, useInsightsChange } from './insights';
 import { homeKey } from './keys';
-
-type Change<Input> = UseMutationResult<unknown, Error, Input>;
 
 export function useCosts(id: string, season: SystemMode): UseQueryResult<Costs> {
   return useQuery({
@@ -13,20 +11,20 @@ export function useCosts(id: string, season: SystemMode): UseQueryResult<Costs> 
   });
 }
 
-export function useChangeCostSettings(id: string): Change<Body<'changeCostSettings'>> {
+export function useChangeCostSettings(id: string): InsightsChange<Body<'changeCostSettings'>> {
   return useInsightsChange(id, (body) => request('changeCostSettings', { params: { id }, body }));
 }
 
-export function useSetEnergyUse(id: string): Change<Body<'setEnergyUse'>> {
+export function useSetEnergyUse(id: string): InsightsChange<Body<'setEnergyUse'>> {
   return useInsightsChange(id, (body) => request('setEnergyUse', { params: { id }, body }));
 }
 
-export function useSetRoomSizes(id: string): Change<Body<'setRoomSizes'>> {
+export function useSetRoomSizes(id: string): InsightsChange<Body<'setRoomSizes'>> {
   return useInsightsChange(id, (body) => request('setRoomSizes', { params: { id }, body }));
 }
 
 /** Corrects the reading with that id, or adds one. */
-export function useSaveMeterReading(id: string, readingId?: string): Change<NewMeterEntry> {
+export function useSaveMeterReading(id: string, readingId?: string): InsightsChange<NewMeterEntry> {
   return useInsightsChange<NewMeterEntry, unknown>(id, (body) =>
     readingId
       ? request('correctMeterReading', { params: { id, readingId }, body })
@@ -34,7 +32,7 @@ export function useSaveMeterReading(id: string, readingId?: string): Change<NewM
   );
 }
 
-export function useDeleteMeterReading(id: string): Change<string> {
+export function useDeleteMeterReading(id: string): InsightsChange<string> {
   return useInsightsChange(id, (readingId) =>
     request('deleteMeterReading', { params: { id, readingId } }),
   );

@@ -16,7 +16,7 @@ import {
 import { request, type Answer } from './client';
 import { homeKey } from './keys';
 
-type Change<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
+export type InsightsChange<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
 /** What `view` leaves open, the server chooses. */
 export function useInsights(homeId: string, view: InsightsView): UseQueryResult<Insights> {
@@ -45,7 +45,7 @@ export function useScheduleEstimate(
 export function useInsightsChange<Input, Result>(
   homeId: string,
   mutationFn: (input: Input) => Promise<Result>,
-): Change<Input, Result> {
+): InsightsChange<Input, Result> {
   const client = useQueryClient();
   return useMutation({
     mutationFn,
@@ -55,19 +55,19 @@ export function useInsightsChange<Input, Result>(
 
 export function useApplySuggestion(
   id: string,
-): Change<SuggestionChoice, Answer<'applySuggestion'>> {
+): InsightsChange<SuggestionChoice, Answer<'applySuggestion'>> {
   return useInsightsChange(id, ({ key, season }) =>
     request('applySuggestion', { params: { id }, body: { key, season } }),
   );
 }
 
-export function useDismissSuggestion(id: string): Change<SuggestionChoice> {
+export function useDismissSuggestion(id: string): InsightsChange<SuggestionChoice> {
   return useInsightsChange(id, ({ key, season }) =>
     request('dismissSuggestion', { params: { id }, body: { key, season } }),
   );
 }
 
-export function useUndoSuggestion(id: string): Change<string> {
+export function useUndoSuggestion(id: string): InsightsChange<string> {
   return useInsightsChange(id, (appliedId) =>
     request('undoSuggestion', { params: { id, appliedId } }),
   );

@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { channelNumberSchema, instantSchema, type ActiveState, type SystemMode } from './fields';
-import { LIMITS } from './limits';
+import {
+  channelNumberSchema,
+  instantSchema,
+  type ActiveState,
+  type SystemMode,
+  wiredRoomSchema,
+} from './fields';
 
 /** A network holds lamps and buttons too. Past this many, usable devices are listed first. */
 export const MAX_FOUND_DEVICES = 256;
@@ -86,7 +91,7 @@ export const foundDeviceSchema = z.object({
   wired: z
     .object({
       channel: channelNumberSchema,
-      room: z.int().min(1).max(LIMITS.roomsPerHome).nullable(),
+      room: wiredRoomSchema,
       normallyOpen: z.boolean(),
     })
     .nullable(),

@@ -19,6 +19,8 @@ export type ActiveState = z.infer<typeof activeStateSchema>;
 export const channelTypeSchema = z.enum(['thermostat', 'sensor', 'actuator']);
 export type ChannelType = z.infer<typeof channelTypeSchema>;
 export const channelNumberSchema = z.int().min(1).max(LIMITS.channelsPerHome);
+/** Channels with the same number start out in one room; null starts unassigned. */
+export const wiredRoomSchema = z.int().min(1).max(LIMITS.roomsPerHome).nullable();
 
 /** Joiners and the like draw nothing, but emoji and several scripts need them. */
 const UNSEEN = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/gu;

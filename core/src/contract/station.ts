@@ -6,8 +6,8 @@ import {
   idSchema,
   instantSchema,
   serialSchema,
+  wiredRoomSchema,
 } from './fields';
-import { LIMITS } from './limits';
 import { planSchema } from './station-plan';
 import { reportSchema } from './station-report';
 
@@ -19,8 +19,7 @@ export const MAX_REPORTS_PER_MESSAGE = 40;
 export const wiredChannelSchema = z.object({
   number: channelNumberSchema,
   type: channelTypeSchema,
-  /** Channels with the same number start out in one room; null starts unassigned. */
-  room: z.int().min(1).max(LIMITS.roomsPerHome).nullable(),
+  room: wiredRoomSchema,
 });
 export type WiredChannel = z.infer<typeof wiredChannelSchema>;
 

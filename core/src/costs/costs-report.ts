@@ -1,7 +1,7 @@
 import type { Amount, Costs, MeterReading, MonthCost } from '../contract';
 import { amountOver } from '../insights/energy-value';
 import { sumBy } from '../insights/numbers';
-import { hoursIn, placeOf, placesIn, rangeOf, usedIn } from '../insights/study';
+import { hoursIn, placeOf, placesIn, rangeOf, usedIn, usedOn } from '../insights/study';
 import { roundTo } from '../rounding';
 import { periodAround } from '../statistics';
 import { toIso } from '../time';
@@ -41,11 +41,7 @@ function monthOf(metering: Metering): MonthCost | null {
   const soFar = { from: placeOf(study, first), until: study.length };
   const whole = { ...soFar, until: placeOf(study, last) + 1 };
   const usedBy = (rooms: typeof study.rooms): Amount =>
-    rounded(
-      amountOver(study, soFar, tariff, (day) =>
-        sumBy(rooms, (room) => kwhPerUnit * usedIn(room, { from: day, until: day + 1 })),
-      ),
-    );
+    rounded(amountOver(study, soFar, tariff, (day) => kwhPerUnit * usedOn(rooms, [day])));
   const energyOn = likelyEnergy(metering);
   const shareOfMonth = (share: number): Amount =>
     rounded(amountOver(study, whole, tariff, (day) => share * kwhPerUnit * energyOn(day)));

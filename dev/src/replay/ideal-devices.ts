@@ -5,6 +5,7 @@ import type {
   PlacedDevice,
 } from '@roomtide/core/contract';
 import type { DeviceEvent } from '@roomtide/station';
+import { NOTHING_HEARD } from '@roomtide/station/zigbee/driver';
 
 function found(
   id: string,
@@ -25,23 +26,11 @@ function found(
 
 function silent({ id, kind }: FoundDevice): DeviceReading {
   return {
+    ...NOTHING_HEARD,
     id,
     online: true,
     asleep: false,
-    alarm: false,
-    batteryPct: null,
-    batteryLow: false,
-    signalPct: null,
-    lastSeen: null,
-    temp: null,
-    measuredAt: null,
-    humidity: null,
-    contactOpen: null,
-    setpoint: null,
     active: kind === 'relay' ? false : null,
-    likelyActive: null,
-    opening: null,
-    unansweredSince: null,
   };
 }
 

@@ -29,7 +29,7 @@ const OUTAGE_GRACE = 3 * MINUTE;
 const CACHE_REPLAY_TIME = MINUTE;
 const MAX_EARLY_MESSAGES = 1000;
 
-const SILENT: Omit<DeviceReading, 'id' | 'online' | 'asleep'> = {
+export const NOTHING_HEARD: Omit<DeviceReading, 'id' | 'online' | 'asleep'> = {
   batteryPct: null,
   batteryLow: false,
   signalPct: null,
@@ -95,7 +95,7 @@ export class Driver implements Devices {
     if (!device) {
       const awaited = !this.network.isListed && now - this.startedAt <= OUTAGE_GRACE;
       return {
-        ...SILENT,
+        ...NOTHING_HEARD,
         id,
         online: awaited,
         asleep: awaited,

@@ -5,7 +5,7 @@ import Power from 'lucide-react-native/icons/power';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Icon, Row, Text } from '../../components';
-import { orGeneric, SEASONS } from '../../format';
+import { orGeneric, plural, SEASONS } from '../../format';
 
 type Sign = { icon: LucideIcon; label: string };
 
@@ -15,7 +15,7 @@ const COOLING_SEASON: Sign = { icon: SEASONS.cooling.icon, label: 'Cooling seaso
 function signOf(state: BoilerState, { systemMode }: Home, rooms: Room[]): Sign {
   const name = systemMode === 'heating' ? 'Boiler' : 'Pump';
   const served = rooms.filter(({ activeState }) => activeState !== 'idle').length;
-  const purpose = served === 0 ? '' : ` for ${served} ${served === 1 ? 'room' : 'rooms'}`;
+  const purpose = served === 0 ? '' : ` for ${plural(served, 'room')}`;
   const unknown = { icon: CircleQuestionMark, label: `No word from the ${name.toLowerCase()}` };
   const signs: Record<BoilerState, Sign> = {
     running: { icon: SEASONS[systemMode].icon, label: `${name} running${purpose}` },
