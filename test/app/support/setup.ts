@@ -28,7 +28,8 @@ timeoutManager.setTimeoutProvider({
 });
 
 // React records a stack for each element that it creates, and Jest would make each 100 frames long.
-Error.stackTraceLimit = 5;
+// Not much shorter than this, though: jest-expo finds the mock of a native module by the stack.
+Error.stackTraceLimit = 10;
 // The preset's mock would record the scheduler's every look at the clock.
 performance.now = Date.now;
 
