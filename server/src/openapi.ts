@@ -1,5 +1,12 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { apiErrorSchema, paramSchema, type RouteDefinition, routes } from '@roomtide/core/contract';
+import {
+  apiErrorSchema,
+  IDEMPOTENCY_HEADER,
+  isCreate,
+  paramSchema,
+  type RouteDefinition,
+  routes,
+} from '@roomtide/core/contract';
 import { z } from 'zod';
 import manifest from '../package.json' with { type: 'json' };
 
@@ -27,6 +34,9 @@ function operation(operationId: string, route: RouteDefinition): RouteConfig {
     request: {
       params: z.object(Object.fromEntries(ids)),
       query: route.query,
+      headers: isCreate(route)
+        ? z.object({ [IDEMPOTENCY_HEADER]: z.string().optional() })
+        : undefined,
       body: route.body && { required: true, content: { [bodyType]: { schema: route.body } } },
     },
     responses: {

@@ -14,7 +14,7 @@ export function createHeavyReadQueue(): (userId: string, read: () => unknown) =>
   return async (userId, read) => {
     const line = lines.get(userId) ?? { inTurn: pLimit(1), length: 0 };
     if (line.length >= MOST_PER_USER) {
-      const message = `At most ${MOST_PER_USER} exports, charts or insights can load at once. Try again in a moment.`;
+      const message = `${MOST_PER_USER} of your exports, charts or insights are still loading. Try again in a moment.`;
       throw new Refusal(429, 'too_busy', message);
     }
     lines.set(userId, line);

@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { expo } from './support/expo';
+import { expo } from './expo';
 
 // React Native ships its Hermes compiler for Linux on x64 only.
 const CAN_COMPILE = process.platform !== 'linux' || process.arch === 'x64';

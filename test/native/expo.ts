@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-export const APP_FOLDER = join(import.meta.dirname, '../../../app');
+export const APP_FOLDER = join(import.meta.dirname, '../../app');
 const CLI = createRequire(join(APP_FOLDER, 'package.json')).resolve('expo/bin/cli');
 
 export function expo(args: string[], settings = {}, cwd = APP_FOLDER) {

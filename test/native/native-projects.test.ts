@@ -3,7 +3,7 @@ import { cp, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { APP_FOLDER, expo } from './support/expo';
+import { APP_FOLDER, expo } from './expo';
 
 describe('the native projects', () => {
   let folder: string;
