@@ -5,9 +5,9 @@ import {
   type StationMessage,
   stationMessageSchema,
 } from '@roomtide/core/contract';
-import pLimit from 'p-limit';
 import type { RawData, WebSocket } from 'ws';
 import type { Context } from '../foundation/context';
+import { inBulk } from '../foundation/right-of-way';
 import { takeNetwork } from '../services/devices/network';
 import { acknowledgePlan } from '../services/stations/acknowledge';
 import { stationLeft } from '../services/stations/heartbeat';
@@ -20,8 +20,6 @@ import { sendText, TRY_AGAIN_LATER } from './socket-server';
 const HELLO_TIMEOUT_MS = 30_000;
 /** A station sends one batch at a time, so more than this unanswered is a flood. */
 const MAX_WAITING_MESSAGES = 64;
-/** Leaves most database connections to people's requests while every station reconnects at once. */
-const BULK_CONCURRENCY = 4;
 
 interface Link {
   socket: WebSocket;
@@ -45,7 +43,6 @@ function parseMessage(data: RawData): StationMessage | undefined {
 export class StationGateway {
   readonly tasks = new OrderedTasks<Link | WebSocket>();
   private readonly links = new Map<string, Link>();
-  private readonly bulk = pLimit(BULK_CONCURRENCY);
 
   constructor(private readonly context: Context) {
     context.signals.on('signal', (signal) => {
@@ -59,7 +56,7 @@ export class StationGateway {
     });
     context.signals.on('resync', () => {
       for (const link of this.links.values())
-        this.queue(link, () => this.inBulk(link, () => this.sendPlan(link)));
+        this.queue(link, () => this.whileOpen(link, () => this.sendPlan(link)));
     });
   }
 
@@ -71,7 +68,7 @@ export class StationGateway {
       const { serial } = link;
       if (!serial || this.links.get(serial) !== link) return;
       this.links.delete(serial);
-      this.queue(link, () => this.bulk(() => this.noteLeaving(serial)), socket);
+      this.queue(link, () => inBulk(() => this.noteLeaving(serial)), socket);
     });
     socket.on('message', (data) => {
       clearTimeout(helloTimer);
@@ -99,13 +96,13 @@ export class StationGateway {
   private async handle(link: Link, message: StationMessage): Promise<void> {
     const { serial, socket } = link;
     if (message.type === 'hello' && !serial)
-      return this.inBulk(link, () => this.greet(link, message));
+      return this.whileOpen(link, () => this.greet(link, message));
     if (message.type === 'hello' || !serial)
       return socket.close(CLOSE_CODES.badMessage, 'Say hello first, and once');
     if (message.type === 'plan.ack') return acknowledgePlan(this.context, serial, message.version);
     if (message.type === 'devices')
-      return this.inBulk(link, () => takeNetwork(this.context, serial, message));
-    return this.inBulk(link, async () => {
+      return this.whileOpen(link, () => takeNetwork(this.context, serial, message));
+    return this.whileOpen(link, async () => {
       link.lastSeq = await takeReports(this.context, serial, message.reports, { ...link });
       this.send(link, { type: 'reports.ack', seq: link.lastSeq });
     });
@@ -140,8 +137,8 @@ export class StationGateway {
   }
 
   /** A station that left while it waited sends the same again, so its turn is skipped. */
-  private inBulk({ socket }: Link, task: () => Promise<void>): Promise<void> {
-    return this.bulk(() => (socket.readyState === socket.OPEN ? task() : undefined));
+  private whileOpen({ socket }: Link, task: () => Promise<void>): Promise<void> {
+    return inBulk(() => (socket.readyState === socket.OPEN ? task() : undefined));
   }
 
   /** After a failure the station reconnects and repeats whatever was not acknowledged. */

@@ -47,10 +47,17 @@ export async function loadHistory(
   const { home, rooms, schedules } = await requireSnapshot(db, homeId);
   const today = localDate(clock.now(), home.timezone);
   await closeFinishedDays(db, home);
+  // In two halves at once, so that one is parsed while PostgreSQL gathers the other.
+  const half = Math.ceil(rooms.length / 2);
+  const loaded = await Promise.all(
+    [rooms.slice(0, half), rooms.slice(half)].map((rows) =>
+      loadRecordedRooms(db, rows, today, dayCount),
+    ),
+  );
   return {
     home,
     today,
-    rooms: await loadRecordedRooms(db, rooms, today, dayCount),
+    rooms: loaded.flat(),
     schedules: schedules.map((schedule) => scheduleView(schedule, rooms)),
   };
 }

@@ -3,6 +3,7 @@ import { NOT_CONFIRMED_MESSAGE, type Room, type RoomFacts } from '@roomtide/core
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
+import { goFirst } from '../../foundation/right-of-way';
 import { roomFacts } from '../../foundation/room-facts';
 import { changeHome } from '../../foundation/run-change';
 import { loadHomeFacts } from '../../foundation/snapshot';
@@ -91,7 +92,7 @@ export async function sendCommand(context: Context, command: RoomCommand): Promi
   }
 }
 
-export async function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
-  await sendCommand(context, command);
-  return loadRoomView(context, command.homeId, command.roomId);
+export function commandRoom(context: Context, command: RoomCommand): Promise<Room> {
+  const { homeId, roomId } = command;
+  return goFirst(sendCommand(context, command).then(() => loadRoomView(context, homeId, roomId)));
 }

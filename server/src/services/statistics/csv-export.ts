@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ExportQuery } from '@roomtide/core/contract';
 import { periodAround, spanOf } from '@roomtide/core/statistics';
 import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Context } from '../../foundation/context';
+import { giveWay } from '../../foundation/right-of-way';
 import { roomName } from '../../foundation/room-name';
 import { requireSnapshot, roomIn } from '../../foundation/snapshot';
 import { hundredths, stepFor } from './history';
@@ -67,7 +67,7 @@ export async function exportReadings(
         some.map((row) => [roomName(room), ...cellsOf(row, zone)]),
         SAFE_TEXT,
       );
-      await setImmediate();
+      await giveWay();
     }
   }
   return { name: `roomtide-${period.range}-${period.first}.csv`, contents };
