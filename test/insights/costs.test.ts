@@ -1,7 +1,7 @@
 import { costsReport, meteringOf, orderProblem, sizeProblem } from '@roomtide/core/costs';
 import { studySeason } from '@roomtide/core/insights';
 import { DAY } from '@roomtide/core/time';
-import { atOnce } from '@roomtide/dev/run/insights';
+import { atOnce } from '@roomtide/dev/run/at-once';
 import { describe, expect, it } from 'vitest';
 import { KILOWATTS, LAST_MIDNIGHT, TODAY, ZONE, kwhOf, live } from './support/lived-room';
 import { roomsOf, studyOf } from './support/study';

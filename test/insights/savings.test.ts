@@ -1,7 +1,8 @@
 import { isTooSmallToTell } from '@roomtide/core/contract';
 import { chooseView, periodReport } from '@roomtide/core/insights';
 import { describeEstimate } from '@roomtide/core/words';
-import { atOnce, UNVALUED } from '@roomtide/dev/run/insights';
+import { atOnce } from '@roomtide/dev/run/at-once';
+import { UNVALUED } from '@roomtide/dev/run/insights';
 import { describe, expect, it } from 'vitest';
 import { live, percentSaved } from './support/lived-room';
 import { roomsOf, studyOf } from './support/study';

@@ -8,7 +8,7 @@ import {
 } from '@roomtide/core/insights';
 import { DEFAULT_SCHEDULE, blocksOn } from '@roomtide/core/schedule';
 import { addDays, weekdayOf } from '@roomtide/core/time';
-import { atOnce } from '@roomtide/dev/run/insights';
+import { atOnce } from '@roomtide/dev/run/at-once';
 import { describe, expect, it } from 'vitest';
 import { TODAY, live, percentSaved } from './support/lived-room';
 import { roomId, studyOf } from './support/study';

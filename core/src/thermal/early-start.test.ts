@@ -45,7 +45,7 @@ function plan({ facts = ROOM, now = MIDNIGHT, outdoor = 5, emitter, temp = 19, r
     predictionEnabled: true,
     warmOnTime: true,
     forecast: outdoor === null ? null : forecast(() => outdoor),
-    model: emitter ? learnFromReadings(null, [last], { systemMode, emitter }) : null,
+    model: emitter ? learnFromReadings(null, [last], { systemMode, emitter }).next().value : null,
     ...rest,
   });
   return { ...facts, earlyStart };

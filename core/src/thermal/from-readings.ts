@@ -12,6 +12,8 @@ export type Lesson = Pick<
 const LEARNING_SPAN = 14 * DAY;
 /** A reading's temperature is that of its middle, and a model that has taken it in stands there. */
 const MIDDLE = READING_SPAN / 2;
+/** Learning pauses after this many, so that a server can do other work in between. */
+const READINGS_PER_STEP = 1000;
 
 /** Where the finished readings start that a model has not seen: from the first through the second. */
 export function unseenReadings(model: RoomModel | null, now: number): [number, number] {
@@ -32,15 +34,16 @@ function freshTemp(readings: readonly Lesson[], index: number): number | null {
 }
 
 /** The model after these readings, oldest first, by the learner that the station's regulator uses. */
-export function learnFromReadings(
+export function* learnFromReadings(
   known: RoomModel | null,
   readings: readonly Lesson[],
   room: { systemMode: SystemMode; emitter: Emitter | null },
-): RoomModel | null {
+): Generator<void, RoomModel | null> {
   const { systemMode, emitter } = room;
   let model = known && copyOfModel(known);
-  readings.forEach((reading, index) => {
-    if (reading.systemMode !== systemMode) return;
+  for (const [index, reading] of readings.entries()) {
+    if (index > 0 && index % READINGS_PER_STEP === 0) yield;
+    if (reading.systemMode !== systemMode) continue;
     const at = reading.at + MIDDLE;
     const tempC = reading.outdoor ?? model?.course.outdoor ?? USUAL_OUTDOOR[systemMode];
     model ??= newRoomModel(systemMode, emitter, at, tempC);
@@ -51,6 +54,6 @@ export function learnFromReadings(
       reading: freshTemp(readings, index),
       disturbed: reading.reason === 'window' || reading.activeSeconds === null,
     });
-  });
+  }
   return model;
 }

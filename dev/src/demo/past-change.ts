@@ -2,7 +2,7 @@ import { studySeason, suggest } from '@roomtide/core/insights';
 import { DAY } from '@roomtide/core/time';
 import { suggestionAnswers } from '@roomtide/server/models/insights';
 import { loadHistory } from '@roomtide/server/services/insights/home-history';
-import { atOnce } from '../run/insights';
+import { atOnce } from '../run/at-once';
 import type { Diary } from '../world/past';
 import type { World } from '../world/world';
 import { DEMO_SCHEDULES } from './schedules';

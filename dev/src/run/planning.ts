@@ -9,6 +9,7 @@ import {
   type EarlyStartInputs,
   type Lesson,
 } from '@roomtide/core/thermal';
+import { atOnce } from './at-once';
 
 interface Knowledge extends Omit<EarlyStartInputs, 'warmOnTime' | 'model'> {
   /** The finished ones so far, oldest first. */
@@ -37,9 +38,11 @@ export class RoomPlanner {
     const known = this.models[systemMode] ?? null;
     const [from] = unseenReadings(known, now);
     const unseen = readings.slice(readings.findLastIndex(({ at }) => at < from) + 1);
-    return (this.models[systemMode] = learnFromReadings(known, unseen, {
-      systemMode,
-      emitter: this.emitter,
-    }));
+    return (this.models[systemMode] = atOnce(
+      learnFromReadings(known, unseen, {
+        systemMode,
+        emitter: this.emitter,
+      }),
+    ));
   }
 }

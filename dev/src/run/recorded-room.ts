@@ -9,7 +9,8 @@ import {
 } from '@roomtide/core/insights';
 import { DEFAULT_SCHEDULE } from '@roomtide/core/schedule';
 import { localDate } from '@roomtide/core/time';
-import { atOnce, UNVALUED } from './insights';
+import { atOnce } from './at-once';
+import { UNVALUED } from './insights';
 
 /** What insights know of a room that has these readings, and whose settings nobody has touched. */
 export function recordedRoom(

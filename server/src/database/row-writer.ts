@@ -1,7 +1,8 @@
+import { createHash } from 'node:crypto';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Statement } from './statements';
+import { type Queries, runNamed } from './connection';
 
 /** Collects edits to loaded rows of one table, for one statement to save them all. */
 export class RowWriter<
@@ -25,8 +26,8 @@ export class RowWriter<
     }
   }
 
-  statement(): Statement | undefined {
-    if (this.rows.size === 0) return undefined;
+  async save(queries: Queries): Promise<void> {
+    if (this.rows.size === 0) return;
     const table = getTableName(this.table);
     const fields = [...this.fields].sort();
     const assignments = fields
@@ -34,16 +35,18 @@ export class RowWriter<
       .map((column) => `"${column}" = edited."${column}"`);
     const key = this.columnName(this.key);
     const rows = [...this.rows];
-    return {
-      // The key list lets the planner use the index; it cannot see into the JSON.
-      text: `update ${table} set ${assignments.join(', ')}
+    // The key list lets the planner use the index; it cannot see into the JSON.
+    const text = `update ${table} set ${assignments.join(', ')}
         from json_populate_recordset(null::${table}, $1) as edited
-        where ${table}.${key} = edited.${key} and ${table}.${key} = any($2)`,
+        where ${table}.${key} = edited.${key} and ${table}.${key} = any($2)`;
+    await runNamed(queries, {
+      name: createHash('sha1').update(text).digest('base64'),
+      text,
       values: [
         JSON.stringify(this.toRecords(rows, [this.key, ...fields])),
         rows.map((row) => row[this.key]),
       ],
-    };
+    });
   }
 
   private columnName(field: string): string {

@@ -1,11 +1,10 @@
 import type { Transaction } from '../database/connection';
 import { RowWriter } from '../database/row-writer';
-import { runTogether } from '../database/statements';
 import { type Effect, effectsOfPatch, effectsOfTable } from '../models/effects';
 import { type DutyName, HOME_EFFECTS, type HomeRow, homes } from '../models/homes';
 import { ROOM_EFFECTS, type RoomRow, rooms } from '../models/rooms';
 import { STATION_EFFECTS, type StationRow, stations } from '../models/stations';
-import { homeSignals, type Signal, signalStatement } from '../signals/signal';
+import { homeSignals, sendSignals, type Signal } from '../signals/signal';
 import type { Context } from './context';
 import { earliest } from './duty';
 import { roomIn } from './snapshot';
@@ -90,12 +89,9 @@ export class HomeChange {
     if (roomIds.length > 0) this.signal({ kind: 'rooms', homeId, roomIds });
     // These edits have had their effects, column by column.
     this.tx.$client.onWrite = undefined;
-    await runTogether(this.tx, [
-      this.homeWriter.statement(),
-      this.stationWriter.statement(),
-      this.roomWriter.statement(),
-      signalStatement(this.signals),
-    ]);
+    for (const writer of [this.homeWriter, this.stationWriter, this.roomWriter])
+      await writer.save(this.tx);
+    await sendSignals(this.tx, this.signals);
   }
 
   private affect(effects: Effect[]): void {

@@ -1,5 +1,6 @@
 import type { insightRoutes } from '@roomtide/core/contract';
 import { estimateDraft, studySeason } from '@roomtide/core/insights';
+import { inSlices } from '../foundation/in-slices';
 import { changeHome } from '../foundation/run-change';
 import {
   applySuggestion,
@@ -7,7 +8,6 @@ import {
   undoSuggestion,
 } from '../services/insights/answer-suggestion';
 import { loadHistory } from '../services/insights/home-history';
-import { inSlices } from '../services/insights/in-slices';
 import { insightsView } from '../services/insights/insights-view';
 import { done, type Handlers } from './handler';
 

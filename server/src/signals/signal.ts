@@ -1,6 +1,5 @@
 import { type Topic, topicSchema } from '@roomtide/core/contract';
-import type { Queries } from '../database/connection';
-import { runTogether, type Statement } from '../database/statements';
+import { type Queries, runNamed } from '../database/connection';
 import type { Effect } from '../models/effects';
 
 export const SIGNAL_CHANNEL = 'roomtide';
@@ -28,15 +27,12 @@ export function homeSignals(homeId: string, effect: Effect): Signal[] {
   return topic ? [{ kind: 'topic', homeId, topic }] : [];
 }
 
-export function signalStatement(signals: Signal[]): Statement | undefined {
-  if (signals.length === 0) return undefined;
-  return {
+/** Inside a transaction, PostgreSQL delivers them only if it commits. */
+export async function sendSignals(queries: Queries, signals: Signal[]): Promise<void> {
+  if (signals.length === 0) return;
+  await runNamed(queries, {
+    name: 'send_signals',
     text: `select pg_notify('${SIGNAL_CHANNEL}', payload) from unnest($1::text[]) as payload`,
     values: [signals.map((signal) => JSON.stringify(signal))],
-  };
-}
-
-/** Inside a transaction, PostgreSQL delivers them only if it commits. */
-export function sendSignals(queries: Queries, signals: Signal[]): Promise<void> {
-  return runTogether(queries, [signalStatement(signals)]);
+  });
 }

@@ -1,5 +1,5 @@
 import { studySeason } from '@roomtide/core/insights';
-import { atOnce } from '@roomtide/dev/run/insights';
+import { atOnce } from '@roomtide/dev/run/at-once';
 import { recordedRoom } from '@roomtide/dev/run/recorded-room';
 import { TODAY, ZONE } from './lived-room';
 

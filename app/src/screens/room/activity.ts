@@ -54,8 +54,8 @@ const UNMEASURED = {
 };
 
 /** Lacking a valve is no fault in a room whose radiator rests through the cooling season. */
-function heatsOnly({ why, faults }: Room): boolean {
-  return why.reason !== 'off' && !faults.some(({ kind }) => kind === 'noValve');
+function heatsOnly({ allowHeating, faults }: Room): boolean {
+  return allowHeating && !faults.some(({ kind }) => kind === 'noValve');
 }
 
 /** What the room is really doing, as far as anyone knows. */

@@ -4,12 +4,12 @@ import { and, eq } from 'drizzle-orm';
 import { only } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
+import { inSlices } from '../../foundation/in-slices';
 import { changeHome } from '../../foundation/run-change';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { conflict, invalid, notFound } from '../../refusal';
 import { saveSchedule } from '../schedules/save-schedule';
 import { loadHistory, loadSchedules } from './home-history';
-import { inSlices } from './in-slices';
 
 /** Worked out before the home is locked; the schedule's revision catches a change in between. */
 async function findSuggestion(

@@ -5,9 +5,9 @@ import { DAY } from '@roomtide/core/time';
 import { desc, eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
+import { inSlices } from '../../foundation/in-slices';
 import { suggestionAnswers, type SuggestionAnswerRow } from '../../models/insights';
 import { loadSchedules, type HomeHistory } from './home-history';
-import { inSlices } from './in-slices';
 
 /** Someone who has given up one degree is not asked for the next one in the same year. */
 const ANSWER_LASTS = { dismissed: 60 * DAY, applied: 330 * DAY };

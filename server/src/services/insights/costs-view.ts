@@ -2,9 +2,9 @@ import type { Costs, SystemMode } from '@roomtide/core/contract';
 import { costsReport, meteringOf } from '@roomtide/core/costs';
 import { USUAL_AREA_M2, seasonsOf, studySeason } from '@roomtide/core/insights';
 import type { Context } from '../../foundation/context';
+import { inSlices } from '../../foundation/in-slices';
 import { BOTH_YEARS, loadHistory } from './home-history';
 import { loadCostFacts } from './home-meter';
-import { inSlices } from './in-slices';
 
 export async function costsView(
   context: Context,

@@ -3,10 +3,10 @@ import type { CostFacts, StoredReading } from '@roomtide/core/costs';
 import { otherSeason, studySeason, type SeasonStudy } from '@roomtide/core/insights';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
+import { inSlices } from '../../foundation/in-slices';
 import { meterReadings } from '../../models/insights';
 import { loadCostSettings } from './cost-settings';
 import type { HomeHistory } from './home-history';
-import { inSlices } from './in-slices';
 
 /** Oldest first. */
 export function loadMeterReadings(

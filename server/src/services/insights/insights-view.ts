@@ -9,11 +9,11 @@ import {
 } from '@roomtide/core/insights';
 import { localDate, toIso } from '@roomtide/core/time';
 import type { Context } from '../../foundation/context';
+import { inSlices } from '../../foundation/in-slices';
 import type { SuggestionAnswerRow } from '../../models/insights';
 import { answeredSuggestions } from './answered';
 import { BOTH_YEARS, loadHistory, type HomeHistory } from './home-history';
 import { loadCostFacts } from './home-meter';
-import { inSlices } from './in-slices';
 
 const MAX_CHANGES_SHOWN = 10;
 

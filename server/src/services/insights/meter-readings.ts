@@ -8,13 +8,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../database/connection';
 import type { Context } from '../../foundation/context';
 import type { HomeChange } from '../../foundation/home-change';
+import { inSlices } from '../../foundation/in-slices';
 import { changeHome } from '../../foundation/run-change';
 import { meterReadings } from '../../models/insights';
 import { conflict, invalid, notFound } from '../../refusal';
 import { changeCostSettings, loadCostSettings } from './cost-settings';
 import { BOTH_YEARS, loadHistory } from './home-history';
 import { loadCostFacts, loadMeterReadings } from './home-meter';
-import { inSlices } from './in-slices';
 import { readingRefusal } from './reading-refusal';
 
 const CLOCK_SLACK = 5 * MINUTE;

@@ -5,13 +5,13 @@ import { periodAround, periodBefore } from '@roomtide/core/statistics';
 import { addDays, daysBetween, localDate } from '@roomtide/core/time';
 import { and, between, eq, inArray, max, sum } from 'drizzle-orm';
 import type { HomeChange } from '../../foundation/home-change';
+import { inSlices } from '../../foundation/in-slices';
 import { roomName } from '../../foundation/room-name';
 import { monthSummaries, roomDays } from '../../models/insights';
 import { notify } from '../notifications/notify';
 import { answeredSuggestions } from './answered';
 import { BOTH_YEARS, loadRecordedRooms, loadSchedules } from './home-history';
 import { loadCostFacts } from './home-meter';
-import { inSlices } from './in-slices';
 import { summaryNotice } from './summary-words';
 
 /** All rooms together. A month with less is not worth a notice. */

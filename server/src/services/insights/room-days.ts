@@ -1,6 +1,7 @@
 import { summariseDays, type InsightReading } from '@roomtide/core/insights';
 import { addDays, instantOf, localDate, toIso } from '@roomtide/core/time';
 import { runNamed, type Queries } from '../../database/connection';
+import { giveWay } from '../../foundation/right-of-way';
 import type { HomeRow } from '../../models/homes';
 import { roomDays } from '../../models/insights';
 
@@ -47,12 +48,14 @@ async function closeNextDays(
   const next = { name: 'next_reading', text: NEXT_READING, values };
   const first = (await runNamed<{ at: number | null }>(queries, next)).rows[0]?.at ?? finished;
   const until = Math.min(finished, startOf(addDays(localDate(first, timezone), DAYS_AT_A_TIME)));
+  await giveWay();
   const { rows } = await runNamed<InsightReading>(queries, {
     name: 'day_readings',
     text: READINGS,
     values: [...values, toIso(until)],
   });
   if (rows.length === 0) return 'done';
+  await giveWay();
   await queries
     .insert(roomDays)
     .values(summariseDays(rows, timezone).map((day) => ({ ...day, roomId })))

@@ -1,6 +1,6 @@
 import type { ExportQuery } from '@roomtide/core/contract';
 import { periodAround, spanOf } from '@roomtide/core/statistics';
-import { localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
+import { DAY, localDate, localTime, MINUTE, timeOf, zoneOffset } from '@roomtide/core/time';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Context } from '../../foundation/context';
 import { giveWay } from '../../foundation/right-of-way';
@@ -22,7 +22,7 @@ const HEADINGS = [
   'Estimated',
 ];
 /** The process answers others after this many rows. */
-const ROWS_AT_A_TIME = 250;
+const PIECE = 14 * DAY;
 
 // A room's name must not run as a formula. It is quoted and comes first, so it stays one cell
 // also where a spreadsheet splits lines at semicolons.
@@ -55,16 +55,17 @@ export async function exportReadings(
   const snapshot = await requireSnapshot(db, homeId);
   const zone = snapshot.home.timezone;
   const period = periodAround(query.range, query.date ?? localDate(clock.now(), zone));
+  const span = spanOf(period, zone);
 
   // Without the byte order mark, Excel misreads "°" and accented names.
   let contents = stringify([HEADINGS], { ...SAFE_TEXT, bom: true });
   for (const roomId of new Set(query.rooms)) {
     const room = roomIn(snapshot, roomId);
-    const rows = await readSteps(db, { roomId, zone, ...spanOf(period, zone) }, stepFor(query));
-    for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
-      const some = rows.slice(start, start + ROWS_AT_A_TIME);
+    for (let from = span.from; from < span.to; from += PIECE) {
+      const to = Math.min(from + PIECE, span.to);
+      const rows = await readSteps(db, { roomId, zone, from, to }, stepFor(query));
       contents += stringify(
-        some.map((row) => [roomName(room), ...cellsOf(row, zone)]),
+        rows.map((row) => [roomName(room), ...cellsOf(row, zone)]),
         SAFE_TEXT,
       );
       await giveWay();

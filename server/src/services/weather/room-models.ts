@@ -5,7 +5,7 @@ import { HOUR, toIso } from '@roomtide/core/time';
 import { and, eq, inArray } from 'drizzle-orm';
 import { runNamed, type Queries } from '../../database/connection';
 import type { HomeChange } from '../../foundation/home-change';
-import { giveWay } from '../../foundation/right-of-way';
+import { inSlices } from '../../foundation/in-slices';
 import type { RoomRow } from '../../models/rooms';
 import { roomModels } from '../../models/weather';
 
@@ -50,8 +50,7 @@ export async function catchUpOnRooms(
       text: READINGS_OF_ROOM,
       values,
     });
-    if (!stored) await giveWay();
-    const model = learnFromReadings(stored, rows, { systemMode, emitter });
+    const model = await inSlices(learnFromReadings(stored, rows, { systemMode, emitter }));
     if (!model) continue;
     models.set(roomId, model);
     if (stored && model.course.at - stored.course.at < STORE_EVERY) continue;

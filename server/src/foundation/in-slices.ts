@@ -1,5 +1,5 @@
 import type { Steps } from '@roomtide/core/insights';
-import { giveWay } from '../../foundation/right-of-way';
+import { giveWay } from './right-of-way';
 
 /** Lets the process answer others after each step. */
 export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
