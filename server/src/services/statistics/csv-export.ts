@@ -21,7 +21,7 @@ const HEADINGS = [
   'Cooling (min)',
   'Estimated',
 ];
-/** The process answers others after this many rows. */
+/** The process answers others after each such span of a room's history. */
 const PIECE = 14 * DAY;
 
 // A room's name must not run as a formula. It is quoted and comes first, so it stays one cell
